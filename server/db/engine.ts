@@ -1,0 +1,45 @@
+import type { Compilable, CompiledQuery, Kysely, QueryResult } from 'kysely';
+import type { Broadcast } from './broadcast';
+import type { SqlFlavor } from './compiler';
+import type { Tables } from './tables';
+
+export type RunQuery = (query: CompiledQuery) => Promise<QueryResult<unknown>>;
+
+export interface CompanyLock {
+  companyId: string;
+  exclusive: boolean;
+}
+
+export interface OpenTransaction {
+  run: RunQuery;
+  /** Read once the company's lock is held. 0 for a company that does not exist yet. */
+  directoryVersion: number;
+}
+
+/** What a database must provide. The store builds everything else on top. */
+export interface Engine {
+  readonly flavor: SqlFlavor;
+  readonly broadcast: Broadcast;
+  /** Sees committed data only. */
+  read: RunQuery;
+  /** Resolves once the commit is durable. Without a company, it excludes the other company-less transactions. */
+  transact<Result>(lock: CompanyLock | null, unit: (transaction: OpenTransaction) => Promise<Result>): Promise<Result>;
+  snapshot<Result>(reader: (run: RunQuery) => Promise<Result>): Promise<Result>;
+  applyAll(db: Kysely<Tables>, writes: readonly Compilable[]): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** The database is down, full or busy for too long. The same call may work later. */
+export class StoreUnavailableError extends Error {
+  constructor(cause: unknown) {
+    super('The database is unavailable', { cause });
+    this.name = 'StoreUnavailableError';
+  }
+}
+
+const UNIQUE_VIOLATIONS = new Set(['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY']);
+
+/** A failed statement spoils a PostgreSQL transaction, so catch this outside the write unit. */
+export function isUniqueViolation(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && UNIQUE_VIOLATIONS.has(String(error.code));
+}

@@ -1,0 +1,40 @@
+import { Kysely, type Compilable } from 'kysely';
+import { CompanyScope } from './company-scope';
+import { dialectOver } from './dialect';
+import type { Engine, OpenTransaction, RunQuery } from './engine';
+import type { Tables } from './tables';
+
+/** Kysely, confined to one company: every query, join and subquery gets its `companyId` without being asked. */
+export class CompanyDb extends Kysely<Tables> {
+  readonly companyId: string;
+  /** The version of the company's people when this handle was made, where that is known. */
+  readonly directoryVersion?: number;
+
+  constructor(engine: Engine, run: RunQuery, companyId: string, directoryVersion?: number) {
+    super({ dialect: dialectOver(run, engine.flavor, new CompanyScope(companyId)) });
+    this.companyId = companyId;
+    this.directoryVersion = directoryVersion;
+  }
+}
+
+/** A company's handle inside a write unit. Lock rows with `.forUpdate()`, which works on both databases. */
+export class Tx extends CompanyDb {
+  readonly #engine: Engine;
+  readonly #commitHooks: (() => void)[];
+
+  constructor(engine: Engine, companyId: string, transaction: OpenTransaction, commitHooks: (() => void)[]) {
+    super(engine, transaction.run, companyId, transaction.directoryVersion);
+    this.#engine = engine;
+    this.#commitHooks = commitHooks;
+  }
+
+  /** Runs writes in one round trip. None may depend on another's effect, or touch the same row. */
+  applyAll(writes: readonly Compilable[]): Promise<void> {
+    return this.#engine.applyAll(this, writes);
+  }
+
+  /** Runs `hook`, which must not throw, once this unit's changes are durable. */
+  afterCommit(hook: () => void): void {
+    this.#commitHooks.push(hook);
+  }
+}

@@ -1,0 +1,7 @@
+export type { Broadcast, BroadcastListener } from './broadcast';
+export { isUniqueViolation, StoreUnavailableError } from './engine';
+export { CompanyDb, Tx } from './handles';
+export { MIGRATIONS_TABLE, NewerDatabaseError } from './migrate';
+export { openStore, type StoreLocation } from './open-store';
+export type { Store, UnscopedDb } from './store';
+export type { Tables } from './tables';

@@ -1,0 +1,7 @@
+import type { Migration } from '../schema';
+import { accounts } from './accounts';
+
+/** Applied in this order and remembered by name. Once released, a migration never changes: add another. */
+export const migrations: Record<string, Migration> = {
+  accounts,
+};

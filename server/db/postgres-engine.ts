@@ -1,0 +1,118 @@
+import { crc32 } from 'node:zlib';
+import { sql, type Compilable, type CompiledQuery, type Kysely, type QueryResult } from 'kysely';
+import pg from 'pg';
+import { StoreUnavailableError, type CompanyLock, type Engine, type OpenTransaction, type RunQuery } from './engine';
+import { PostgresBroadcast } from './postgres-broadcast';
+import type { Tables } from './tables';
+
+const POOL_SIZE = 16;
+const CONNECT_TIMEOUT_MS = 10_000;
+const MAX_NAMED_STATEMENTS = 500;
+const MAX_NAMED_PARAMETERS = 200;
+const LOCK_SPACE = { database: 1, company: 2 };
+/** Connection, transaction rollback, insufficient resources, operator intervention, I/O, and a read-only standby. */
+const OUTAGE_CODES = /^(08|40|53|57|58|25006)/;
+
+// Counts and sums come back as numbers, as they do from SQLite.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+export class PostgresEngine implements Engine {
+  readonly flavor = 'postgres';
+  readonly broadcast: PostgresBroadcast;
+  readonly #pool: pg.Pool;
+  readonly #statementNames = new Map<string, string>();
+
+  constructor(url: string) {
+    const config = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true, types };
+    this.#pool = new pg.Pool({ ...config, max: POOL_SIZE, pipeline: true });
+    // A lost connection fails its queries and leaves the pool. Unheard, the event would end the process too.
+    this.#pool.on('error', ignore);
+    this.#pool.on('connect', (client) => client.on('error', ignore));
+    this.broadcast = new PostgresBroadcast(config, this.#pool);
+  }
+
+  read: RunQuery = async (query) => {
+    const client = await this.#pool.connect().catch(rethrowAsOutage);
+    try {
+      return await this.#run(client, query);
+    } finally {
+      client.release();
+    }
+  };
+
+  transact<Result>(lock: CompanyLock | null, unit: (transaction: OpenTransaction) => Promise<Result>): Promise<Result> {
+    return this.#inTransaction(`begin; ${lockStatements(lock)}`, (run, opened) =>
+      unit({ run, directoryVersion: opened[2]?.rows[0]?.directoryVersion ?? 0 }),
+    );
+  }
+
+  snapshot<Result>(reader: (run: RunQuery) => Promise<Result>): Promise<Result> {
+    return this.#inTransaction('begin isolation level repeatable read read only', reader);
+  }
+
+  async applyAll(db: Kysely<Tables>, writes: readonly Compilable[]): Promise<void> {
+    const parts = writes.map((write, index) => sql`${sql.raw(`write${index}`)} as (${write})`);
+    if (parts.length > 0) await sql`with ${sql.join(parts)} select`.execute(db);
+  }
+
+  async close(): Promise<void> {
+    await this.broadcast.close();
+    await this.#pool.end();
+  }
+
+  async #inTransaction<Result>(
+    begin: string,
+    body: (run: RunQuery, opened: pg.QueryResult<{ directoryVersion?: number }>[]) => Promise<Result>,
+  ): Promise<Result> {
+    const client = await this.#pool.connect().catch(rethrowAsOutage);
+    let isBroken = false;
+    try {
+      const opened = [await client.query(begin).catch(rethrowClassified)].flat();
+      const result = await body((query) => this.#run(client, query), opened);
+      const { command } = await client.query('commit').catch(rethrowClassified);
+      if (command !== 'COMMIT') throw new Error('The transaction was rolled back after a failed statement');
+      return result;
+    } catch (error) {
+      await client.query('rollback').catch(() => (isBroken = true));
+      throw error;
+    } finally {
+      client.release(isBroken);
+    }
+  }
+
+  async #run(client: pg.PoolClient, query: CompiledQuery): Promise<QueryResult<unknown>> {
+    const { rows, rowCount, command } = await client
+      .query({ name: this.#nameOf(query), text: query.sql, values: query.parameters as unknown[] })
+      .catch(rethrowClassified);
+    return { rows, numAffectedRows: command === 'SELECT' ? undefined : BigInt(rowCount ?? 0) };
+  }
+
+  /** A named statement is parsed and planned once a connection, which then holds it for good. */
+  #nameOf({ sql: text, parameters }: CompiledQuery): string | undefined {
+    const names = this.#statementNames;
+    const isWorthNaming = parameters.length > 0 && parameters.length <= MAX_NAMED_PARAMETERS;
+    if (isWorthNaming && names.size < MAX_NAMED_STATEMENTS && !names.has(text)) names.set(text, `s${names.size}`);
+    return names.get(text);
+  }
+}
+
+/** Literals, not parameters, so that these travel with BEGIN. Each statement sees what committed before it began. */
+function lockStatements(lock: CompanyLock | null): string {
+  if (!lock) return `select pg_advisory_xact_lock(${LOCK_SPACE.database}, 0)`;
+  const acquire = lock.exclusive ? 'pg_advisory_xact_lock' : 'pg_advisory_xact_lock_shared';
+  return `select ${acquire}(${LOCK_SPACE.company}, ${crc32(lock.companyId) >>> 1});
+    select "directoryVersion" from companies where "companyId" = ${pg.escapeLiteral(lock.companyId)}`;
+}
+
+function ignore(): void {}
+
+function rethrowAsOutage(error: unknown): never {
+  throw new StoreUnavailableError(error);
+}
+
+function rethrowClassified(error: unknown): never {
+  const isStatementAtFault = error instanceof pg.DatabaseError && !OUTAGE_CODES.test(error.code ?? '');
+  throw isStatementAtFault ? error : new StoreUnavailableError(error);
+}

@@ -1,0 +1,53 @@
+import Database from 'better-sqlite3';
+import type { CompiledQuery, QueryResult } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { StoreUnavailableError } from './engine';
+
+/** How long to wait for another process's write, such as the command line's. */
+const BUSY_TIMEOUT_MS = 10_000;
+const MAX_CACHED_SQL_LENGTH = 500_000;
+const OUTAGE_CODES = /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|NOMEM|READONLY)/;
+
+export class SqliteConnection {
+  readonly #database: Database.Database;
+  readonly #statements = new LRUCache<string, Database.Statement>({
+    maxSize: MAX_CACHED_SQL_LENGTH,
+    sizeCalculation: (_statement, text) => text.length,
+  });
+
+  constructor(file: string) {
+    this.#database = new Database(file, { timeout: BUSY_TIMEOUT_MS });
+    this.#database.pragma('journal_mode = WAL');
+    this.#database.pragma('synchronous = FULL');
+    this.#database.pragma('temp_store = MEMORY');
+  }
+
+  get inTransaction(): boolean {
+    return this.#database.inTransaction;
+  }
+
+  run({ sql, parameters }: Pick<CompiledQuery, 'sql' | 'parameters'>): QueryResult<unknown> {
+    try {
+      const statement = this.#prepare(sql);
+      if (statement.reader) return { rows: statement.all(parameters) };
+      return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+    } catch (error) {
+      const isOutage = error instanceof Database.SqliteError && OUTAGE_CODES.test(error.code);
+      throw isOutage ? new StoreUnavailableError(error) : error;
+    }
+  }
+
+  command(sql: string): void {
+    this.run({ sql, parameters: [] });
+  }
+
+  close(): void {
+    this.#database.close();
+  }
+
+  #prepare(sql: string): Database.Statement {
+    let statement = this.#statements.get(sql);
+    if (!statement) this.#statements.set(sql, (statement = this.#database.prepare(sql)));
+    return statement;
+  }
+}

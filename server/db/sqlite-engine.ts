@@ -1,0 +1,72 @@
+import type { Compilable, Kysely } from 'kysely';
+import { Broadcast } from './broadcast';
+import { StoreUnavailableError, type CompanyLock, type Engine, type OpenTransaction, type RunQuery } from './engine';
+import { GroupCommit } from './group-commit';
+import { SqliteConnection } from './sqlite-connection';
+import type { Tables } from './tables';
+
+export const IN_MEMORY = ':memory:';
+
+export class SqliteEngine implements Engine {
+  readonly flavor = 'sqlite';
+  readonly broadcast = new Broadcast();
+  readonly #file: string;
+  readonly #main: SqliteConnection;
+  readonly #writes: GroupCommit;
+  #spareReader?: SqliteConnection;
+
+  constructor(file: string) {
+    this.#file = file;
+    this.#main = new SqliteConnection(file);
+    this.#writes = new GroupCommit(this.#main);
+  }
+
+  // The main connection has the warm page cache, but would show an open transaction's changes.
+  read: RunQuery = async (query) => {
+    if (this.#main.inTransaction && this.#file !== IN_MEMORY) {
+      return (this.#spareReader ??= new SqliteConnection(this.#file)).run(query);
+    }
+    while (this.#main.inTransaction) await this.#writes.openBatch;
+    return this.#main.run(query);
+  };
+
+  transact<Result>(lock: CompanyLock | null, unit: (transaction: OpenTransaction) => Promise<Result>): Promise<Result> {
+    return this.#writes.submit(async () =>
+      unit({ run: this.#runInTransaction, directoryVersion: lock ? this.#directoryVersion(lock.companyId) : 0 }),
+    );
+  }
+
+  async snapshot<Result>(reader: (run: RunQuery) => Promise<Result>): Promise<Result> {
+    if (this.#file === IN_MEMORY) return this.transact(null, ({ run }) => reader(run));
+    const connection = new SqliteConnection(this.#file);
+    try {
+      connection.command('begin');
+      return await reader(async (query) => connection.run(query));
+    } finally {
+      connection.close();
+    }
+  }
+
+  async applyAll(db: Kysely<Tables>, writes: readonly Compilable[]): Promise<void> {
+    for (const write of writes) await db.executeQuery(write);
+  }
+
+  async close(): Promise<void> {
+    await this.#writes.idle();
+    this.#spareReader?.close();
+    this.#main.close();
+  }
+
+  #runInTransaction: RunQuery = async (query) => {
+    if (!this.#main.inTransaction) throw new StoreUnavailableError('SQLite dropped the transaction');
+    return this.#main.run(query);
+  };
+
+  #directoryVersion(companyId: string): number {
+    const { rows } = this.#main.run({
+      sql: 'select "directoryVersion" from companies where "companyId" = ?',
+      parameters: [companyId],
+    });
+    return (rows as { directoryVersion: number }[])[0]?.directoryVersion ?? 0;
+  }
+}

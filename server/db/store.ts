@@ -1,0 +1,84 @@
+import { Kysely } from 'kysely';
+import type { Broadcast } from './broadcast';
+import type { SqlFlavor } from './compiler';
+import { dialectOver } from './dialect';
+import type { CompanyLock, Engine, OpenTransaction, RunQuery } from './engine';
+import { CompanyDb, Tx } from './handles';
+import type { Tables } from './tables';
+
+/** Sees every company. For the few jobs that must: the company check, sessions, the command line and sweeps. */
+export type UnscopedDb = Kysely<Tables>;
+
+export interface WriteOptions {
+  /** Waits for the company's other write units and keeps new ones out. Changes to people need this. */
+  exclusive?: boolean;
+}
+
+export class Store {
+  readonly flavor: SqlFlavor;
+  readonly broadcast: Broadcast;
+  /** For reads. */
+  readonly unscoped: UnscopedDb;
+  readonly #engine: Engine;
+
+  constructor(engine: Engine) {
+    this.#engine = engine;
+    this.flavor = engine.flavor;
+    this.broadcast = engine.broadcast;
+    this.unscoped = this.#unscopedOver(engine.read);
+  }
+
+  /** For reads. Inside a write unit use its `tx`: this handle would wait for the unit to end. */
+  read(companyId: string, directoryVersion?: number): CompanyDb {
+    return new CompanyDb(this.#engine, this.#engine.read, companyId, directoryVersion);
+  }
+
+  /** Commits all of `unit` or none. On SQLite every other write waits for it, so await nothing in it but `tx`. */
+  async write<Result>(
+    companyId: string,
+    unit: (tx: Tx) => Promise<Result>,
+    { exclusive = false }: WriteOptions = {},
+  ): Promise<Result> {
+    const commitHooks: (() => void)[] = [];
+    const result = await this.#transact({ companyId, exclusive }, (transaction) =>
+      unit(new Tx(this.#engine, companyId, transaction, commitHooks)),
+    );
+    for (const hook of commitHooks) hook();
+    return result;
+  }
+
+  /** One at a time across all processes. */
+  writeUnscoped<Result>(unit: (db: UnscopedDb) => Promise<Result>): Promise<Result> {
+    return this.#transact(null, ({ run }) => unit(this.#unscopedOver(run)));
+  }
+
+  /** Reads everything as of one moment, while writes go on. */
+  snapshot<Result>(reader: (db: UnscopedDb) => Promise<Result>): Promise<Result> {
+    return this.#engine.snapshot((run) => reader(this.#unscopedOver(run)));
+  }
+
+  close(): Promise<void> {
+    return this.#engine.close();
+  }
+
+  #transact<Result>(
+    lock: CompanyLock | null,
+    unit: (transaction: OpenTransaction) => Promise<Result>,
+  ): Promise<Result> {
+    return this.#engine.transact(lock, async ({ run, directoryVersion }) => {
+      let isOpen = true;
+      // A straggler must not land in the next transaction on the same connection.
+      const runWhileOpen: RunQuery = (query) =>
+        isOpen ? run(query) : Promise.reject(new Error('This write unit has ended'));
+      try {
+        return await unit({ run: runWhileOpen, directoryVersion });
+      } finally {
+        isOpen = false;
+      }
+    });
+  }
+
+  #unscopedOver(run: RunQuery): UnscopedDb {
+    return new Kysely({ dialect: dialectOver(run, this.flavor) });
+  }
+}

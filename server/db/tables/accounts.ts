@@ -1,0 +1,81 @@
+export interface CompanyRow {
+  code: string;
+  /** The code without case, spaces or dashes. */
+  codeKey: string;
+  name: string;
+  status: 'active' | 'suspended';
+  timeZone: string;
+  currency: string;
+  /** JSON: the job roles that people may hold. */
+  roles: string;
+  /** Grows with each change to people or departments, whose rows are stamped with it. */
+  directoryVersion: number;
+  createdAt: string;
+}
+
+export interface DepartmentRow {
+  id: string;
+  name: string;
+  parentId: string | null;
+  headId: string | null;
+  directoryVersion: number;
+}
+
+export interface UserRow {
+  id: string;
+  email: string;
+  name: string;
+  phone: string | null;
+  departmentId: string;
+  managerId: string | null;
+  /** JSON. */
+  roles: string;
+  status: 'invited' | 'active' | 'deactivated';
+  /** JSON. */
+  away: string | null;
+  /** JSON. Null until the user changes a default. */
+  notificationSettings: string | null;
+  passwordHash: string | null;
+  createdAt: string;
+  directoryVersion: number;
+}
+
+export interface InvitationRow {
+  userId: string;
+  codeHash: string;
+  expiresAt: string;
+}
+
+export interface SessionRow {
+  userId: string;
+  tokenHash: string;
+  createdAt: string;
+  lastUsedAt: string;
+}
+
+/** Tries since the last successful sign-in, for an address that may or may not have an account. */
+export interface SignInAttemptRow {
+  email: string;
+  count: number;
+  lastAt: string;
+}
+
+export interface AuditEntryRow {
+  /** Sorts by time. */
+  id: string;
+  at: string;
+  action: string;
+  actorId: string | null;
+  subject: string | null;
+  detail: string | null;
+}
+
+export interface AccountTables {
+  companies: CompanyRow;
+  departments: DepartmentRow;
+  users: UserRow;
+  invitations: InvitationRow;
+  sessions: SessionRow;
+  signInAttempts: SignInAttemptRow;
+  auditEntries: AuditEntryRow;
+}

@@ -1,0 +1,7 @@
+import type { Generated } from 'kysely';
+import type { AccountTables } from './accounts';
+
+type AreaTables = AccountTables;
+
+/** Every table has a `companyId`, which a company's handle fills in and filters by. */
+export type Tables = { [Name in keyof AreaTables]: AreaTables[Name] & { companyId: Generated<string> } };
