@@ -1,0 +1,99 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import tseslint from 'typescript-eslint';
+
+const TESTS = ['**/*.{test,spec}.{ts,tsx}', '**/testing/**', '**/__{tests,mocks}__/**', 'vitest.config.ts'];
+
+const NO_MOBILE = {
+  regex: '^@form-approval/mobile|^\\.\\./(\\.\\./)*mobile/',
+  message: 'Only the app uses the app. Move what is shared to core.',
+};
+const NO_SERVER = {
+  regex: '(^|/)\\.\\./server/',
+  message: 'Only the server uses the server. Move what is shared to core.',
+};
+const NO_SCHEMAS = {
+  regex: '^zod|^@form-approval/core/api',
+  allowTypeImports: true,
+  message: 'The schemas would weigh the app down. Use `import type`.',
+};
+const NO_BARRELS = {
+  regex: '^(date-fns|date-fns/locale|@expo/vector-icons|@expo-google-fonts/[^/]+)$',
+  allowTypeImports: true,
+  message: 'The app bundle is not tree-shaken. Import the one module by its path.',
+};
+const NO_IO = {
+  regex: '^node:|^react|^expo|^fastify|^kysely',
+  message: 'The phone and the server both run this code, so it does no I/O and uses no framework.',
+};
+const NO_API_FOLDER = { ...NO_SCHEMAS, regex: '^\\.\\.?/api(/|$)' };
+
+/** @type {(files: string[], patterns: object[]) => import('eslint').Linter.Config} */
+const restrictImports = (files, patterns) => ({
+  files,
+  ignores: TESTS,
+  rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
+});
+
+/** @type {(project: string, files: string[]) => Parameters<typeof defineConfig>[0]} */
+const typedSource = (project, files) => ({
+  files,
+  ignores: TESTS,
+  extends: [tseslint.configs.strictTypeChecked],
+  languageOptions: { parserOptions: { project, tsconfigRootDir: import.meta.dirname } },
+  rules: {
+    '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+    '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+    // `import { type A }` alone would still load the module.
+    '@typescript-eslint/no-import-type-side-effects': 'error',
+    '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+    '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
+  },
+});
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', 'data/', 'test-results/', 'mobile/{ios,android}/', 'mobile/expo-env.d.ts']),
+  js.configs.recommended,
+  { files: ['**/*.{ts,tsx}'], extends: [tseslint.configs.recommended] },
+  {
+    files: ['mobile/**/*.{js,cjs,mjs,ts,tsx}'],
+    extends: [expo],
+    // The compiler checks imports, and knows the platform twins and path aliases.
+    rules: {
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+
+  typedSource('tsconfig.json', ['{core,catalog,server}/**/*.ts']),
+  typedSource('tsconfig.tools.json', ['{scripts,bench,e2e/support}/**/*.ts', 'playwright.config.ts']),
+  typedSource('mobile/tsconfig.json', ['mobile/**/*.{ts,tsx}']),
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }] },
+  },
+  {
+    files: ['mobile/**/*.{ts,tsx}'],
+    // Metro takes pictures and fonts by require().
+    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|jpg|ttf|otf)$'] }] },
+  },
+
+  restrictImports(['core/**/*.ts'], [NO_MOBILE, NO_SERVER, NO_IO, NO_SCHEMAS, NO_API_FOLDER, NO_BARRELS]),
+  restrictImports(['core/api/**/*.ts', 'catalog/**/*.ts'], [NO_MOBILE, NO_SERVER, NO_IO]),
+  restrictImports(['server/**/*.ts'], [NO_MOBILE]),
+  restrictImports(['mobile/**/*.{ts,tsx}'], [NO_SERVER, NO_SCHEMAS, NO_BARRELS]),
+
+  {
+    files: TESTS.map((pattern) => [pattern, '**/*.{ts,tsx}']),
+    rules: { '@typescript-eslint/no-explicit-any': 'off', '@typescript-eslint/no-require-imports': 'off' },
+  },
+  // Playwright reads a fixture's needs from its first parameter, which may be empty.
+  { files: ['e2e/**/*.ts'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
+  { files: ['scripts/*.js'], rules: { 'no-undef': 'off' } },
+);

@@ -1,0 +1,24 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+import manifest from '../../package.json' with { type: 'json' };
+import { DIST, ROOT } from './paths';
+
+/** Bundles the server with core and the catalog. The package's dependencies stay outside, to be installed with it. */
+export async function buildServer(): Promise<void> {
+  await rm(join(DIST, 'server'), { recursive: true, force: true });
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: { cli: 'server/cli/main.ts' },
+    outdir: DIST,
+    chunkNames: 'server/[name]-[hash]',
+    bundle: true,
+    // Each command loads only the code that it needs.
+    splitting: true,
+    external: Object.keys(manifest.dependencies),
+    format: 'esm',
+    platform: 'node',
+    target: 'node20.19',
+    logLevel: 'warning',
+  });
+}

@@ -1,0 +1,58 @@
+import type { ProgramName } from './programs';
+
+export interface Tally {
+  passed: number;
+  failed: number;
+  skipped: number;
+}
+
+export interface Suite {
+  name: string;
+  needs: ProgramName[];
+  /** The npm arguments that run the suite and write its JSON report to the given file. */
+  command: (reportFile: string) => { args: string[]; env?: Record<string, string> };
+  tally: (report: string) => Tally;
+}
+
+type JestReport = Record<'numPassedTests' | 'numFailedTests' | 'numPendingTests', number>;
+interface PlaywrightReport {
+  stats: Record<'expected' | 'unexpected' | 'flaky' | 'skipped', number>;
+}
+
+/** Vitest writes the same report as Jest. */
+function tallyJest(report: string): Tally {
+  const { numPassedTests, numFailedTests, numPendingTests } = JSON.parse(report) as JestReport;
+  return { passed: numPassedTests, failed: numFailedTests, skipped: numPendingTests };
+}
+
+function vitest(name: string, projects: string, needs: ProgramName[]): Suite {
+  const run = ['exec', '--', 'vitest', 'run', '--project', projects, '--reporter=dot', '--reporter=json'];
+  return { name, needs, command: (file) => ({ args: [...run, '--outputFile', file] }), tally: tallyJest };
+}
+
+function playwright(name: string, project: string, needs: ProgramName[]): Suite {
+  const args = ['exec', '--', 'playwright', 'test', '--project', project, '--reporter=list,json'];
+  return {
+    name,
+    needs,
+    command: (file) => ({ args, env: { PLAYWRIGHT_JSON_OUTPUT_FILE: file } }),
+    tally(report) {
+      const { expected, unexpected, flaky, skipped } = (JSON.parse(report) as PlaywrightReport).stats;
+      return { passed: expected, failed: unexpected + flaky, skipped };
+    },
+  };
+}
+
+export const SUITES: Suite[] = [
+  vitest('The rules, the catalog and the server on SQLite', '!postgres', []),
+  vitest('The server on PostgreSQL', 'postgres', ['PostgreSQL']),
+  {
+    name: 'The app under the iOS and Android presets',
+    needs: [],
+    command: (file) => ({ args: ['test', '--workspace', 'mobile', '--', '--json', '--outputFile', file] }),
+    tally: tallyJest,
+  },
+  playwright('The app in a browser', 'app', ['Chromium']),
+  playwright('The command line, backups and faults', 'operations', []),
+  playwright('Several servers on PostgreSQL behind nginx', 'cluster', ['PostgreSQL', 'nginx']),
+];
