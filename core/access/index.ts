@@ -1,0 +1,3 @@
+export * from './records';
+export type * from './schema';
+export * from './scope';

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { eventSchema } from '../approval/schema';
+import { NOTIFICATION_TYPES } from '../approval/vocabulary';
+import { id, instant } from '../schema-parts';
+import { pageOf, pageQuery, type Endpoint } from './endpoint';
+import { byRecordId } from './records';
+
+/** It holds no form values, so it is fit for a lock screen. */
+const notificationSchema = z.object({
+  id,
+  recordId: id,
+  type: z.enum(NOTIFICATION_TYPES),
+  /** The form's name. */
+  title: z.string(),
+  serialNo: z.string(),
+  /** The applicant for new work, and otherwise whoever acted. */
+  actorName: z.string(),
+  createdAt: instant,
+  read: z.boolean(),
+});
+
+export type Notification = z.infer<typeof notificationSchema>;
+
+/** The `data` of a message on either stream. */
+export interface StreamMessage extends Pick<z.infer<typeof eventSchema>, 'seq' | 'type' | 'status' | 'currentStep'> {
+  recordId: string;
+  /** On the user's stream, when the change comes with a notification for them. */
+  notification?: Notification;
+}
+
+const deviceSchema = z.object({ pushId: id, platform: z.enum(['ios', 'android', 'web']) });
+
+export const liveEndpoints = {
+  'GET /records/:id/events': {
+    summary: "A record's events. `Last-Event-ID` replays those after it",
+    access: 'user',
+    params: byRecordId,
+    produces: 'text/event-stream',
+  },
+  'GET /events': {
+    summary: "The caller's notifications, and changes to their lists",
+    access: 'user',
+    produces: 'text/event-stream',
+  },
+  'GET /notifications': {
+    summary: "The caller's notifications, newest first",
+    access: 'user',
+    query: pageQuery,
+    reply: pageOf(notificationSchema),
+  },
+  'POST /notifications/read': {
+    summary: "Mark one record's notifications as read, or all of them",
+    access: 'user',
+    body: z.object({ recordId: id.optional() }).optional(),
+  },
+  'POST /devices': { summary: 'Register a device', access: 'user', body: deviceSchema },
+  'DELETE /devices/:pushId': {
+    summary: 'Forget a device',
+    access: 'user',
+    params: deviceSchema.pick({ pushId: true }),
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,86 @@
+import { z } from 'zod';
+import { flowSchema } from '../approval/schema';
+import { RECORD_ACTIONS, STEP_STATES } from '../approval/vocabulary';
+import { valuesSchema } from '../forms/schema';
+import { FIELD_TYPES } from '../forms/vocabulary';
+import { personRefSchema } from '../people/schema';
+import { id, instant } from '../schema-parts';
+import { templateSchema } from '../templates/schema';
+import { attachmentSchema } from './attachments';
+import { previewStepSchema } from './templates';
+
+export const commentSchema = z.object({ id, recordId: id, authorId: id, body: z.string(), createdAt: instant });
+
+export const recordSchema = flowSchema.extend({
+  templateId: id,
+  templateVersion: z.int(),
+  /** The record's own version. */
+  template: templateSchema,
+  /** Given at the first submit. */
+  serialNo: z.string().optional(),
+  urgent: z.boolean(),
+  /** Goes up by 1 with each save. With the timeline's length, it tells a newer copy from an older. */
+  revision: z.int(),
+  createdAt: instant,
+  /** The latest round's values. The applicant of a draft or returned form gets their own edits. */
+  values: valuesSchema,
+  /** The values of the rounds before the latest, and of the latest too while it stands returned. */
+  earlierRounds: z.array(z.object({ round: z.int(), values: valuesSchema })),
+  attachments: z.array(attachmentSchema),
+  comments: z.array(commentSchema),
+  /** Who would be asked at the steps to come, as things stand. */
+  upcoming: z.array(previewStepSchema),
+  /** The name of everyone whom the record mentions, by id. */
+  people: z.record(z.string(), z.string()),
+  actions: z.array(z.enum(RECORD_ACTIONS)),
+});
+
+const progressSchema = z.object({
+  /** The latest round's steps, without those left out. */
+  steps: z.array(z.enum(STEP_STATES)),
+  /** Who has the form now, and since when. */
+  holders: z.array(personRefSchema),
+  waitingSince: instant.optional(),
+});
+
+export const recordSummarySchema = recordSchema
+  .pick({
+    id: true,
+    templateId: true,
+    status: true,
+    serialNo: true,
+    urgent: true,
+    round: true,
+    revision: true,
+    currentStep: true,
+    submittedAt: true,
+    closedAt: true,
+  })
+  .extend({
+    ...progressSchema.shape,
+    title: z.string(),
+    category: templateSchema.shape.category,
+    icon: templateSchema.shape.icon,
+    applicant: personRefSchema,
+    keyValues: z.array(z.object({ label: z.string(), type: z.enum(FIELD_TYPES), value: z.unknown() })),
+    /** The number of the record's latest event. */
+    seq: z.int(),
+    updatedAt: instant,
+  });
+
+/** What an admin may know of a waiting form: no values. */
+export const waitingFormSchema = recordSummarySchema
+  .pick({ id: true, serialNo: true, title: true, category: true, icon: true, currentStep: true })
+  .extend({
+    stepName: z.string(),
+    waitingSince: instant,
+    /** Empty when the step has nobody. */
+    tasks: z.array(z.object({ approvalId: id, holder: personRefSchema, deactivated: z.boolean() })),
+    /** False on the admin's own forms. */
+    canReassign: z.boolean(),
+  });
+
+export type Comment = z.infer<typeof commentSchema>;
+export type FormRecord = z.infer<typeof recordSchema>;
+export type RecordSummary = z.infer<typeof recordSummarySchema>;
+export type WaitingForm = z.infer<typeof waitingFormSchema>;

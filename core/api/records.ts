@@ -1,0 +1,107 @@
+import { z } from 'zod';
+import { DECISIONS, RECORD_STATUSES, SEGMENTS } from '../approval/vocabulary';
+import { valuesSchema } from '../forms/schema';
+import { LIMITS } from '../limits';
+import { clientId, day, id, textUpTo } from '../schema-parts';
+import { pageOf, pageQuery, searchText, type Endpoint } from './endpoint';
+import { commentSchema, recordSchema, recordSummarySchema, waitingFormSchema } from './record-schemas';
+
+export const byRecordId = z.object({ id: id.toLowerCase() });
+
+const comment = textUpTo(LIMITS.commentLength);
+
+const recordFilterSchema = z.object({
+  templateId: id.optional(),
+  status: z.enum(RECORD_STATUSES).optional(),
+  /** Days of the first submit in the company's time zone. Both count. */
+  from: day.optional(),
+  to: day.optional(),
+  /** The start of a serial number, or part of the applicant's name. */
+  q: searchText.optional(),
+});
+
+export type RecordFilter = z.infer<typeof recordFilterSchema>;
+
+const onRecord = { access: 'user', params: byRecordId, reply: recordSchema } as const;
+
+export const recordEndpoints = {
+  'GET /records': {
+    summary: 'To Do (urgent first, then longest waiting), My Forms or Browse (newest first)',
+    access: 'user',
+    query: pageQuery.extend({
+      ...recordFilterSchema.shape,
+      view: z.enum(['todo', 'mine', 'browse']).default('mine'),
+      segment: z.enum(SEGMENTS).optional(),
+    }),
+    reply: pageOf(recordSummarySchema),
+  },
+  'GET /records/counts': {
+    summary: 'How many forms wait for the caller, and how many of their own stand returned',
+    access: 'user',
+    reply: z.object({ todo: z.int(), returned: z.int() }),
+  },
+  'GET /records/export': {
+    summary: "One template's browsable records as CSV",
+    access: 'user',
+    query: recordFilterSchema.extend({ templateId: id }),
+    produces: 'text/csv',
+  },
+  'GET /records/waiting': {
+    summary: 'Forms in review: those with nobody to act first, then the longest waiting',
+    access: 'admin',
+    query: pageQuery,
+    reply: pageOf(waitingFormSchema),
+  },
+  'POST /records': {
+    summary: "Create the caller's draft, or replace the values of their draft or returned form",
+    access: 'user',
+    body: z.object({
+      id: clientId,
+      templateId: id,
+      values: valuesSchema,
+      templateVersion: z.int().optional(),
+      /** The revision that this save builds on: 0 for a draft that was never saved. A stale one is a 409. */
+      revision: z.int().optional(),
+      urgent: z.boolean().optional(),
+    }),
+    reply: recordSchema,
+  },
+  'GET /records/:id': { ...onRecord, summary: 'One record' },
+  'DELETE /records/:id': { summary: 'Delete a draft', access: 'user', params: byRecordId },
+  'GET /records/:id/estimate': {
+    summary: "The time within which 4 in 5 of this template's recent rounds were approved",
+    access: 'user',
+    params: byRecordId,
+    reply: z.object({ withinMs: z.int().nullable(), samples: z.int() }),
+  },
+  'POST /records/:id/submit': {
+    ...onRecord,
+    summary: 'Submit or resubmit. `round` is the round that this starts, and `revision` the save that it means',
+    body: z.object({ round: z.int().min(1).optional(), revision: z.int().optional() }).optional(),
+  },
+  'POST /records/:id/decision': {
+    ...onRecord,
+    summary: 'Approve, reject or return',
+    body: z.object({ approvalId: id, decision: z.enum(DECISIONS), comment: comment.optional() }),
+  },
+  'POST /records/:id/withdraw': { ...onRecord, summary: 'Withdraw a form on which nobody has decided' },
+  'POST /records/:id/view': { ...onRecord, summary: 'Note that the approver has opened the form' },
+  'POST /records/:id/remind': { ...onRecord, summary: 'Remind the current approvers, at most once an hour' },
+  'POST /records/:id/pass': {
+    ...onRecord,
+    summary: "Pass the caller's task to a colleague",
+    body: z.object({ approvalId: id, toId: id, comment: comment.optional() }),
+  },
+  'POST /records/:id/reassign': {
+    summary: 'Move a task to someone else. Without `approvalId`, give a step that has nobody an approver',
+    access: 'admin',
+    params: byRecordId,
+    body: z.object({ approvalId: id.optional(), toId: id }),
+  },
+  'POST /records/:id/comments': {
+    ...onRecord,
+    summary: 'Add a comment',
+    body: z.object({ body: comment, id: clientId.optional() }),
+    reply: commentSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

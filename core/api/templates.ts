@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { valuesSchema } from '../forms/schema';
+import { personRefSchema } from '../people/schema';
+import { clientId, id } from '../schema-parts';
+import { routeStepSchema, templateDefinitionSchema, templateSchema, workingCopySchema } from '../templates/schema';
+import { byId, pageOf, queryFlag, type Endpoint } from './endpoint';
+
+export const previewStepSchema = z.object({
+  order: z.int(),
+  name: z.string(),
+  rule: routeStepSchema.shape.rule,
+  /** `skipped`: the applicant is the only approver. `no_approver`: this step blocks the submit. */
+  outcome: z.enum(['asked', 'skipped', 'no_approver']),
+  approvers: z.array(personRefSchema),
+});
+
+const routePreviewSchema = z.object({
+  /** Steps whose conditions are false are not listed. */
+  steps: z.array(previewStepSchema),
+  /** Why a submit would be refused, if it would. */
+  problem: z.string().optional(),
+});
+
+export type PreviewStep = z.infer<typeof previewStepSchema>;
+export type RoutePreview = z.infer<typeof routePreviewSchema>;
+
+export const templateEndpoints = {
+  'GET /templates': {
+    summary: 'The published templates that the caller may use. With `manage`, admins get every working copy',
+    access: 'user',
+    query: z.object({ manage: queryFlag.optional() }),
+    reply: pageOf(z.union([workingCopySchema, templateSchema])),
+  },
+  'GET /templates/browsable': {
+    summary: 'The templates whose records the caller may browse',
+    access: 'user',
+    reply: pageOf(templateSchema.pick({ id: true, name: true, category: true, icon: true })),
+  },
+  'GET /templates/:id': {
+    summary: "A template's published version",
+    access: 'user',
+    params: byId,
+    reply: templateSchema,
+  },
+  'GET /templates/:id/working-copy': {
+    summary: "A template's working copy",
+    access: 'admin',
+    params: byId,
+    reply: workingCopySchema,
+  },
+  'PUT /templates/:id': {
+    summary: 'Create a template or save its working copy. A stale `revision` is a 409',
+    access: 'admin',
+    params: z.object({ id: clientId }),
+    body: templateDefinitionSchema.extend({ revision: z.int().optional() }),
+    reply: workingCopySchema,
+  },
+  'POST /templates/:id/publish': {
+    summary: 'Publish the working copy. A stale `revision` is a 409',
+    access: 'admin',
+    params: byId,
+    body: z.object({ revision: z.int().optional() }).optional(),
+    reply: workingCopySchema,
+  },
+  'POST /templates/:id/retire': {
+    summary: 'Take a template out of use',
+    access: 'admin',
+    params: byId,
+    reply: workingCopySchema,
+  },
+  'POST /templates/:id/route-preview': {
+    summary: 'Who would be asked. For a returned form, `recordId` selects its own version',
+    access: 'user',
+    params: byId,
+    body: z.object({ values: valuesSchema, recordId: id.optional() }),
+    reply: routePreviewSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

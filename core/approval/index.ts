@@ -1,0 +1,2 @@
+export type * from './schema';
+export * from './vocabulary';

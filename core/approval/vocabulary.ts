@@ -1,0 +1,79 @@
+export const RECORD_STATUSES = [
+  'draft',
+  'submitted',
+  'in_review',
+  'approved',
+  'rejected',
+  'returned',
+  'withdrawn',
+] as const;
+export const SEGMENTS = ['draft', 'in_progress', 'done', 'returned'] as const;
+export const DECISIONS = ['approved', 'rejected', 'returned'] as const;
+
+export const EVENT_TYPES = [
+  'submitted',
+  'step_opened',
+  'step_skipped',
+  'viewed',
+  ...DECISIONS,
+  'withdrawn',
+  'commented',
+  'reminded',
+  'reassigned',
+] as const;
+
+export const RECORD_ACTIONS = [
+  'edit',
+  'delete',
+  'submit',
+  'resubmit',
+  'withdraw',
+  'remind',
+  'copy',
+  'approve',
+  'reject',
+  'return',
+  'pass',
+  'comment',
+] as const;
+
+export const STEP_STATES = [
+  ...DECISIONS,
+  'withdrawn',
+  'current',
+  'upcoming',
+  /** The applicant was the only approver. */
+  'skipped',
+  /** The step's condition was false. */
+  'left_out',
+  'not_reached',
+] as const;
+
+export const NOTIFICATION_TYPES = ['approval_requested', 'reminder', ...DECISIONS, 'commented'] as const;
+
+export type RecordStatus = (typeof RECORD_STATUSES)[number];
+export type Segment = (typeof SEGMENTS)[number];
+export type Decision = (typeof DECISIONS)[number];
+export type RecordAction = (typeof RECORD_ACTIONS)[number];
+export type StepState = (typeof STEP_STATES)[number];
+export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
+
+export const SEGMENT_OF: Record<RecordStatus, Segment> = {
+  draft: 'draft',
+  submitted: 'in_progress',
+  in_review: 'in_progress',
+  approved: 'done',
+  rejected: 'done',
+  withdrawn: 'done',
+  returned: 'returned',
+};
+
+export const STATUS_LABELS: Record<RecordStatus, string> = {
+  draft: 'Draft',
+  submitted: 'Submitted',
+  in_review: 'In review',
+  approved: 'Approved',
+  rejected: 'Rejected',
+  returned: 'Returned',
+  withdrawn: 'Withdrawn',
+};

@@ -1,0 +1,18 @@
+export * from './conditions';
+export * from './kinds';
+export { checkFileCount, checkFileSize } from './kinds/attachment';
+export { formatDay, isDay } from './kinds/date';
+export { countDays, type DateRange } from './kinds/daterange';
+export type { DisplayContext } from './kinds/kind';
+export type { LocationValue } from './kinds/location';
+export type { Point, Signature } from './kinds/signature';
+export * from './move-draft';
+export * from './number-format';
+export * from './references';
+export * from './resolve';
+export type * from './schema';
+export * from './summary';
+export { inputsOf } from './totals';
+export * from './typed-numbers';
+export * from './validate';
+export * from './vocabulary';

@@ -1,0 +1,11 @@
+import { LIMITS } from '../../limits';
+import { countOf } from '../../text';
+import type { Values } from '../schema';
+import { isObject, type FieldKind } from './kind';
+
+export const table: FieldKind<Values[]> = {
+  accepts: (value): value is Values[] => Array.isArray(value) && value.every(isObject),
+  expected: 'Add rows.',
+  check: (rows) => (rows.length > LIMITS.tableRows ? `Use at most ${LIMITS.tableRows} rows.` : undefined),
+  display: (rows) => countOf(rows.length, 'row'),
+};

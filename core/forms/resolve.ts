@@ -1,0 +1,71 @@
+import { testCondition } from './conditions';
+import { isBlank, kindOf, rowsOf } from './kinds';
+import type { Field, Values } from './schema';
+import { computeValue } from './totals';
+
+export interface ResolvedForm {
+  /** The fields that their conditions show, in order. */
+  shown: Field[];
+  /** What would be submitted: computed values filled in, hidden and blank ones left out. */
+  values: Values;
+}
+
+/** Applies conditions and totals to a form's values, or with a table's columns, to one of its rows. */
+export function resolveForm(fields: readonly Field[], typed: Values): ResolvedForm {
+  const byKey = new Map(fields.map((field) => [field.key, field]));
+  // A field may depend on a later one, so each is settled on first use. Null means hidden.
+  const settled = new Map<string, { value: unknown } | null>();
+
+  function settle(key: string): { value: unknown } | null {
+    const field = byKey.get(key);
+    if (field && !settled.has(key)) {
+      settled.set(key, null);
+      if (isShown(field)) settled.set(key, { value: valueOf(field) });
+    }
+    return settled.get(key) ?? null;
+  }
+
+  function isShown({ showIf }: Field): boolean {
+    if (!showIf) return true;
+    const tested = byKey.get(showIf.field);
+    const state = settle(showIf.field);
+    return tested !== undefined && state !== null && testCondition(showIf, tested, state.value) === true;
+  }
+
+  function valueOf(field: Field): unknown {
+    if (field.computed) return computeValue(field, field.computed, (key) => settle(key)?.value);
+    const value = typed[field.key];
+    if (value === false && field.type === 'checkbox') return value;
+    if (isBlank(field.type, value)) return undefined;
+
+    const rows = rowsOf(field, value);
+    if (rows.length > 0) return rows.map((row) => resolveForm(field.columns ?? [], row).values);
+    const kind = kindOf(field.type);
+    return kind.normalize && kind.accepts(value) ? kind.normalize(value) : value;
+  }
+
+  const shown = fields.filter(({ key }) => settle(key));
+  const values: Values = {};
+  for (const { key } of shown) {
+    const value = settle(key)?.value;
+    if (value !== undefined) values[key] = value;
+  }
+  return { shown, values };
+}
+
+export interface Section {
+  heading: string | undefined;
+  fields: Field[];
+}
+
+/** Groups the shown fields under their headings. A heading stays even when the field that starts it is hidden. */
+export function groupBySection(fields: readonly Field[], shown: readonly Field[] = fields): Section[] {
+  const visible = new Set(shown);
+  const sections: Section[] = [];
+  for (const field of fields) {
+    const startsSection = sections.length === 0 || (field.section && field.section !== sections.at(-1)?.heading);
+    if (startsSection) sections.push({ heading: field.section, fields: [] });
+    if (visible.has(field)) sections.at(-1)?.fields.push(field);
+  }
+  return sections.filter((section) => section.fields.length > 0);
+}

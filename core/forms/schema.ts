@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { listUpTo, textUpTo } from '../schema-parts';
+import { CONDITION_OPS, FIELD_TYPES } from './vocabulary';
+
+const key = z
+  .string()
+  .regex(/^[A-Za-z][\w-]{0,63}$/, 'A key is a letter, then up to 63 letters, digits, dashes or underscores.')
+  .refine((candidate) => !(candidate in {}), 'That key is reserved.');
+
+const comparand = z.union([z.string().max(LIMITS.textLength), z.number(), z.boolean()]);
+
+export const conditionSchema = z.object({
+  field: z.string().max(64),
+  op: z.enum(CONDITION_OPS),
+  value: z.union([comparand, listUpTo(comparand, LIMITS.optionsPerField, 'values')]),
+});
+
+const computedSchema = z.discriminatedUnion('op', [
+  z.object({ op: z.literal('sum'), field: z.string().max(64), column: z.string().max(64) }),
+  z.object({ op: z.literal('product'), columns: z.tuple([z.string().max(64), z.string().max(64)]) }),
+  z.object({ op: z.literal('days'), field: z.string().max(64) }),
+]);
+
+const columnSchema = z.object({
+  key,
+  label: textUpTo(LIMITS.nameLength),
+  type: z.enum(FIELD_TYPES),
+  required: z.boolean().default(false),
+  order: z.int(),
+  options: listUpTo(textUpTo(LIMITS.nameLength), LIMITS.optionsPerField, 'options').optional(),
+  min: z.number().optional(),
+  max: z.number().optional(),
+  help: textUpTo(LIMITS.textLength).optional(),
+  /** A heading that starts at this field and runs to the next different one. */
+  section: textUpTo(LIMITS.nameLength).optional(),
+  multiline: z.boolean().optional(),
+  showIf: conditionSchema.optional(),
+  computed: computedSchema.optional(),
+});
+
+export const fieldSchema = columnSchema.extend({
+  columns: listUpTo(columnSchema, LIMITS.tableColumns, 'columns').optional(),
+});
+
+/** A draft may hold anything, so values are only known to fit their fields once `checkValues` has passed them. */
+export const valuesSchema = z.record(z.string(), z.unknown());
+
+export type Condition = z.infer<typeof conditionSchema>;
+export type Computed = z.infer<typeof computedSchema>;
+export type Field = z.infer<typeof fieldSchema>;
+export type Values = z.infer<typeof valuesSchema>;

@@ -1,0 +1,21 @@
+const MEGABYTE = 1024 ** 2;
+
+export const LIMITS = {
+  fieldsPerTemplate: 200,
+  optionsPerField: 500,
+  stepsPerRoute: 20,
+  tableRows: 200,
+  tableColumns: 12,
+  nameLength: 200,
+  textLength: 2000,
+  commentLength: 2000,
+  attachmentBytes: 20 * MEGABYTE,
+  attachmentsPerField: 10,
+  signaturePoints: 10_000,
+  jsonBodyBytes: 2 * MEGABYTE,
+  pageRows: 100,
+  importRows: 50_000,
+  importBytes: 10 * MEGABYTE,
+  streamsPerUser: 20,
+  callsPerMinute: 1200,
+} as const;

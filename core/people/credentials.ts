@@ -1,0 +1,28 @@
+import { countCodePoints } from '../text';
+
+export const PASSWORD_LENGTH = { min: 12, max: 128 } as const;
+
+/** Company and invitation codes ignore letter case, spaces and dashes. */
+export function normalizeCode(typed: string): string {
+  return typed
+    .normalize('NFKC')
+    .replace(/[\s\-\u2010-\u2015\u2212]/g, '')
+    .toUpperCase();
+}
+
+export function normalizeEmail(typed: string): string {
+  return typed.trim().toLowerCase();
+}
+
+export function checkEmail(typed: string): string | undefined {
+  const email = normalizeEmail(typed);
+  const wellFormed = email.length <= 254 && /^[^\s@,;<>]+@[^\s@,;<>]+\.[^\s@,;<>.]+$/.test(email);
+  return wellFormed ? undefined : 'Enter an e-mail address, such as name@company.com.';
+}
+
+/** The server also refuses common passwords, whose list is too large for the phone. */
+export function checkPassword(password: string): string | undefined {
+  const { min, max } = PASSWORD_LENGTH;
+  const length = countCodePoints(password);
+  return length >= min && length <= max ? undefined : `Use ${min} to ${max} characters.`;
+}

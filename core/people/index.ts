@@ -1,0 +1,4 @@
+export * from './credentials';
+export * from './directory';
+export * from './roles';
+export type * from './schema';

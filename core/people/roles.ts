@@ -1,0 +1,28 @@
+export const EMPLOYEE_ROLE = 'employee';
+export const ADMIN_ROLE = 'admin';
+
+/** The roles that the ready-made templates route to. Admins may add others. */
+export const JOB_ROLES = [
+  'finance',
+  'hr',
+  'it',
+  'office',
+  'procurement',
+  'production',
+  'quality',
+  'sales',
+  'legal',
+  'executive',
+] as const;
+
+export type JobRole = (typeof JOB_ROLES)[number];
+
+const ACRONYMS = new Set(['hr', 'it']);
+
+export function roleLabel(role: string): string {
+  return ACRONYMS.has(role) ? role.toUpperCase() : role.charAt(0).toUpperCase() + role.slice(1);
+}
+
+export function isAdmin(person: { roles: readonly string[] }): boolean {
+  return person.roles.includes(ADMIN_ROLE);
+}

@@ -1,0 +1,106 @@
+import { isEmptyScope } from '../access/scope';
+import { inputsOf, isDay, OPS_BY_TYPE, type Computed, type Condition, type Field } from '../forms';
+import type { FieldErrors } from '../refusal';
+import type { RouteStep, TemplateDefinition } from './schema';
+
+type Problems = Record<string, string | false | undefined>;
+
+const isNumeric = (field: Field | undefined): boolean => field?.type === 'number' || field?.type === 'money';
+const byKey = (fields: readonly Field[] | undefined, key: string): Field | undefined =>
+  fields?.find((field) => field.key === key);
+
+/** What stops a template from being published, by path: `name`, `fields.2.options`, `fields.3.columns.0.key`, `route.0.when`. */
+export function checkTemplate({ name, fields, route, useScope }: TemplateDefinition): FieldErrors {
+  const problems: Problems = {
+    name: name.trim() === '' && 'Enter a name.',
+    fields: fields.length === 0 && 'Add at least one field.',
+    ...checkEach('fields', fields, (field) => checkField(field, fields)),
+    route: route.length === 0 && 'Add at least one step.',
+    ...checkEach('route', route, (step) => checkStep(step, fields)),
+    useScope: isEmptyScope(useScope) && 'Choose who may use this form.',
+  };
+  return Object.fromEntries(Object.entries(problems).filter((entry): entry is [string, string] => Boolean(entry[1])));
+}
+
+function checkEach<T>(path: string, items: readonly T[], check: (item: T) => Problems): Problems {
+  return Object.fromEntries(
+    items.flatMap((item, index) => Object.entries(check(item)).map(([key, text]) => [`${path}.${index}.${key}`, text])),
+  );
+}
+
+function checkField(field: Field, siblings: readonly Field[]): Problems {
+  const { type, min, max, options = [], showIf, computed } = field;
+  const columns = type === 'table' ? (field.columns ?? []) : [];
+  const loop = dependsOnItself(field, siblings) && 'This field depends on itself.';
+  return {
+    key: byKey(siblings, field.key) !== field && `Another field has the key “${field.key}”.`,
+    label: field.label.trim() === '' && 'Enter a label.',
+    min: min !== undefined && max !== undefined && min > max && 'The minimum is above the maximum.',
+    options: (type === 'select' || type === 'multiselect') && checkOptions(options),
+    showIf: showIf && (checkCondition(showIf, siblings) ?? loop),
+    computed: computed && (checkComputed(field, computed, siblings) ?? loop),
+    columns: type === 'table' && columns.length === 0 && 'Add at least one column.',
+    ...checkEach('columns', columns, (column) =>
+      column.type === 'table' ? { type: 'A table cannot hold a table.' } : checkField(column, columns),
+    ),
+  };
+}
+
+function checkOptions(options: string[]): string | undefined {
+  if (options.length === 0) return 'Add at least one option.';
+  if (options.some((option) => option.trim() === '')) return 'An option is empty.';
+  return new Set(options).size < options.length ? 'Two options are the same.' : undefined;
+}
+
+function checkStep({ approverType, approverRef, when }: RouteStep, fields: readonly Field[]): Problems {
+  return {
+    approverRef:
+      approverType !== 'manager' && !approverRef && `Choose a ${approverType === 'user' ? 'person' : 'role'}.`,
+    when: when && checkCondition(when, fields),
+  };
+}
+
+function checkCondition({ field: key, op, value }: Condition, fields: readonly Field[]): string | undefined {
+  const field = byKey(fields, key);
+  if (!field) return 'The condition names a field that does not exist.';
+  if (!OPS_BY_TYPE[field.type]?.includes(op)) return `“${field.label}” cannot be compared in that way.`;
+
+  const comparands = [value].flat();
+  const fits = Array.isArray(value) === (op === 'in') && comparands.every((one) => canEqual(field, one));
+  return fits && comparands.length > 0 ? undefined : `Compare with a value that “${field.label}” can have.`;
+}
+
+function canEqual(field: Field, comparand: unknown): boolean {
+  if (isNumeric(field)) return typeof comparand === 'number';
+  if (field.type === 'checkbox') return typeof comparand === 'boolean';
+  if (field.type === 'date') return isDay(comparand);
+  if (typeof comparand !== 'string' || comparand === '') return false;
+  return field.type === 'text' || field.type === 'user' || (field.options ?? []).includes(comparand);
+}
+
+function checkComputed(field: Field, computed: Computed, siblings: readonly Field[]): string | undefined {
+  if (!isNumeric(field)) return 'Only a number or an amount can be calculated.';
+  switch (computed.op) {
+    case 'sum': {
+      const table = byKey(siblings, computed.field);
+      const fits = table?.type === 'table' && isNumeric(byKey(table.columns, computed.column));
+      return fits ? undefined : 'The total needs a number or amount column of a table on this form.';
+    }
+    case 'product':
+      return computed.columns.every((key) => isNumeric(byKey(siblings, key)))
+        ? undefined
+        : 'The product needs two numbers or amounts beside this field.';
+    case 'days':
+      return byKey(siblings, computed.field)?.type === 'daterange' ? undefined : 'Counting days needs a date range.';
+  }
+}
+
+function dependsOnItself(field: Field, siblings: readonly Field[]): boolean {
+  const needs = (dependent: Field | undefined): string[] => [
+    ...(dependent?.showIf ? [dependent.showIf.field] : []),
+    ...(dependent?.computed ? inputsOf(dependent.computed) : []),
+  ];
+  const reached = new Set(needs(field));
+  for (const key of reached) for (const next of needs(byKey(siblings, key))) reached.add(next);
+  return reached.has(field.key);
+}

@@ -1,0 +1,4 @@
+export * from './categories';
+export * from './check-template';
+export * from './ordering';
+export type * from './schema';

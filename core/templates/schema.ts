@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { scopeSchema } from '../access/schema';
+import { conditionSchema, fieldSchema } from '../forms/schema';
+import { LIMITS } from '../limits';
+import { id, instant, listUpTo, name, textUpTo } from '../schema-parts';
+import { CATEGORIES } from './categories';
+
+export const routeStepSchema = z.object({
+  order: z.int(),
+  name: textUpTo(LIMITS.nameLength).optional(),
+  approverType: z.enum(['user', 'role', 'manager']),
+  /** A user's id or a role's name. */
+  approverRef: z.string().max(100).optional(),
+  rule: z.enum(['any', 'all']),
+  when: conditionSchema.optional(),
+});
+
+/** What an admin writes. */
+export const templateDefinitionSchema = z.object({
+  name,
+  description: textUpTo(LIMITS.textLength).default(''),
+  /** A MaterialIcons name. Without one, the category's icon is shown. */
+  icon: z.string().max(60).optional(),
+  category: z.enum(CATEGORIES),
+  confidential: z.boolean().default(false),
+  fields: listUpTo(fieldSchema, LIMITS.fieldsPerTemplate, 'fields'),
+  route: listUpTo(routeStepSchema, LIMITS.stepsPerRoute, 'steps'),
+  useScope: scopeSchema,
+  browseScope: scopeSchema,
+});
+
+export const templateSchema = templateDefinitionSchema.extend({
+  id,
+  companyId: id,
+  /** 0 until first published. */
+  version: z.int(),
+  status: z.enum(['draft', 'published', 'retired']),
+  updatedAt: instant,
+});
+
+/** A template's working copy, as admins see it. */
+export const workingCopySchema = templateSchema.extend({
+  /** Goes up by 1 with each save, so that a second editor is told of the first. */
+  revision: z.int(),
+  hasUnpublishedChanges: z.boolean(),
+});
+
+export type RouteStep = z.infer<typeof routeStepSchema>;
+export type TemplateDefinition = z.infer<typeof templateDefinitionSchema>;
+export type Template = z.infer<typeof templateSchema>;
+export type WorkingCopy = z.infer<typeof workingCopySchema>;
