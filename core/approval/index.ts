@@ -1,2 +1,17 @@
+export { allowedActions, requireAction } from './actions';
+export { stepAt, type Routing } from './approvers';
+export * from './attention';
+export * from './comments';
+export * from './decide';
+export * from './estimate';
+export * from './flow';
+export { passTask, reassignTask, rerouteTasks } from './move-task';
+export * from './notices';
+export * from './plan-route';
+export * from './progress';
 export type * from './schema';
+export * from './serial';
+export * from './submit';
+export type { FlowContext, Outcome } from './transition';
 export * from './vocabulary';
+export * from './withdraw';

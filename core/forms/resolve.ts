@@ -69,3 +69,9 @@ export function groupBySection(fields: readonly Field[], shown: readonly Field[]
   }
   return sections.filter((section) => section.fields.length > 0);
 }
+
+/** On a screen an unticked box is an answer, "no". Left out, it would be blank, and keep the steps that test it. */
+export function withUntickedBoxes(fields: readonly Field[], typed: Values): Values {
+  const boxes = fields.filter(({ type }) => type === 'checkbox');
+  return { ...Object.fromEntries(boxes.map(({ key }) => [key, false])), ...typed };
+}
