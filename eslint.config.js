@@ -27,7 +27,7 @@ const NO_IO = {
   regex: '^node:|^react|^expo|^fastify|^kysely',
   message: 'The phone and the server both run this code, so it does no I/O and uses no framework.',
 };
-const NO_API_FOLDER = { ...NO_SCHEMAS, regex: '^\\.\\.?/api(/|$)' };
+const NO_SCHEMA_FILES = { ...NO_SCHEMAS, regex: '^\\..*/(api(/.*)?|schema|schema-parts)$' };
 
 /** @type {(files: string[], patterns: object[]) => import('eslint').Linter.Config} */
 const restrictImports = (files, patterns) => ({
@@ -48,6 +48,8 @@ const typedSource = (project, files) => ({
     '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
     // `import { type A }` alone would still load the module.
     '@typescript-eslint/no-import-type-side-effects': 'error',
+    // An async function without an await still turns a throw into a rejection.
+    '@typescript-eslint/require-await': 'off',
     '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
   },
@@ -84,8 +86,8 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|jpg|ttf|otf)$'] }] },
   },
 
-  restrictImports(['core/**/*.ts'], [NO_MOBILE, NO_SERVER, NO_IO, NO_SCHEMAS, NO_API_FOLDER, NO_BARRELS]),
-  restrictImports(['core/api/**/*.ts', 'catalog/**/*.ts'], [NO_MOBILE, NO_SERVER, NO_IO]),
+  restrictImports(['core/**/*.ts'], [NO_MOBILE, NO_SERVER, NO_IO, NO_SCHEMAS, NO_SCHEMA_FILES, NO_BARRELS]),
+  restrictImports(['core/api/**/*.ts', 'core/**/schema*.ts', 'catalog/**/*.ts'], [NO_MOBILE, NO_SERVER, NO_IO]),
   restrictImports(['server/**/*.ts'], [NO_MOBILE]),
   restrictImports(['mobile/**/*.{ts,tsx}'], [NO_SERVER, NO_SCHEMAS, NO_BARRELS]),
 

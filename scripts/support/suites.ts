@@ -44,8 +44,8 @@ function playwright(name: string, project: string, needs: ProgramName[]): Suite 
 }
 
 export const SUITES: Suite[] = [
-  vitest('The rules, the catalog and the server on SQLite', '!postgres', []),
-  vitest('The server on PostgreSQL', 'postgres', ['PostgreSQL']),
+  vitest('The rules, the catalog and the server on SQLite', '!server-postgres', []),
+  vitest('The server on PostgreSQL', 'server-postgres', ['PostgreSQL']),
   {
     name: 'The app under the iOS and Android presets',
     needs: [],
