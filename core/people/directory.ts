@@ -5,6 +5,8 @@ export class Directory {
   readonly people: ReadonlyMap<string, User>;
   readonly departments: ReadonlyMap<string, Department>;
   private readonly holdersByRole = new Map<string, User[]>();
+  private peopleByEmail?: Map<string, User>;
+  private root?: Department;
 
   /** Of two entries with one id, the later wins. */
   constructor(people: readonly User[], departments: readonly Department[]) {
@@ -14,6 +16,19 @@ export class Directory {
 
   withChanges(people: readonly User[], departments: readonly Department[]): Directory {
     return new Directory([...this.people.values(), ...people], [...this.departments.values(), ...departments]);
+  }
+
+  /** Every other department lies below this one. */
+  get rootDepartment(): Department {
+    this.root ??= [...this.departments.values()].find((department) => department.parentId === undefined);
+    if (!this.root) throw new Error('The directory has no root department');
+    return this.root;
+  }
+
+  /** Deactivated people keep their address. */
+  withEmail(email: string): User | undefined {
+    this.peopleByEmail ??= new Map(Array.from(this.people.values(), (person) => [person.email, person]));
+    return this.peopleByEmail.get(email);
   }
 
   /** The person, unless they are unknown or deactivated. Invited people count. */

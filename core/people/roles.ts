@@ -26,3 +26,8 @@ export function roleLabel(role: string): string {
 export function isAdmin(person: { roles: readonly string[] }): boolean {
   return person.roles.includes(ADMIN_ROLE);
 }
+
+/** Everyone holds `employee`. No role is listed twice. */
+export function withEmployeeRole(roles: readonly string[]): string[] {
+  return [...new Set([EMPLOYEE_ROLE, ...roles])];
+}

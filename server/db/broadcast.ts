@@ -14,9 +14,9 @@ export class Broadcast {
   }
 
   /** Resolves, once listening, to a function that unsubscribes. */
-  async subscribe(listener: BroadcastListener): Promise<() => void> {
+  subscribe(listener: BroadcastListener): Promise<() => void> {
     this.#listeners.add(listener);
-    return () => this.#listeners.delete(listener);
+    return Promise.resolve(() => this.#listeners.delete(listener));
   }
 
   protected deliver(message: string): void {

@@ -1,6 +1,7 @@
 import {
   DefaultQueryCompiler,
-  ListNode,
+  type OperationNode,
+  type WhereNode,
   type DeleteQueryNode,
   type InsertQueryNode,
   type JoinNode,
@@ -25,7 +26,7 @@ export class Compiler extends DefaultQueryCompiler {
   protected override visitSelectQuery(node: SelectQueryNode): void {
     super.visitSelectQuery({
       ...node,
-      where: this.#scope ? this.#scope.where(node.from?.froms ?? [], node.where) : node.where,
+      where: this.#where(node.from?.froms ?? [], node.where),
       // SQLite has one writer at a time, so it needs no FOR UPDATE and has none.
       endModifiers: this.#isSqlite ? undefined : node.endModifiers,
     });
@@ -40,16 +41,13 @@ export class Compiler extends DefaultQueryCompiler {
   }
 
   protected override visitUpdateQuery(node: UpdateQueryNode): void {
-    // The update inside an upsert has no table of its own.
-    if (!this.#scope || !node.table) return super.visitUpdateQuery(node);
-    const sources = [...(ListNode.is(node.table) ? node.table.items : [node.table]), ...(node.from?.froms ?? [])];
-    super.visitUpdateQuery({ ...node, where: this.#scope.where(sources, node.where) });
+    const sources = [...(node.table ? [node.table] : []), ...(node.from?.froms ?? [])];
+    super.visitUpdateQuery({ ...node, where: this.#where(sources, node.where) });
   }
 
   protected override visitDeleteQuery(node: DeleteQueryNode): void {
-    if (!this.#scope) return super.visitDeleteQuery(node);
     const sources = [...node.from.froms, ...(node.using?.tables ?? [])];
-    super.visitDeleteQuery({ ...node, where: this.#scope.where(sources, node.where) });
+    super.visitDeleteQuery({ ...node, where: this.#where(sources, node.where) });
   }
 
   protected override visitDefaultInsertValue(): void {
@@ -58,5 +56,9 @@ export class Compiler extends DefaultQueryCompiler {
 
   protected override getCurrentParameterPlaceholder(): string {
     return this.#isSqlite ? '?' : super.getCurrentParameterPlaceholder();
+  }
+
+  #where(sources: readonly OperationNode[], where?: WhereNode): WhereNode | undefined {
+    return this.#scope ? this.#scope.where(sources, where) : where;
   }
 }

@@ -20,8 +20,8 @@ class EngineDriver extends DummyDriver {
     this.#connection = { executeQuery: run as DatabaseConnection['executeQuery'], streamQuery: unsupported };
   }
 
-  override async acquireConnection(): Promise<DatabaseConnection> {
-    return this.#connection;
+  override acquireConnection(): Promise<DatabaseConnection> {
+    return Promise.resolve(this.#connection);
   }
 
   override beginTransaction(): never {

@@ -3,7 +3,7 @@ import type { Broadcast } from './broadcast';
 import type { SqlFlavor } from './compiler';
 import type { Tables } from './tables';
 
-export type RunQuery = (query: CompiledQuery) => Promise<QueryResult<unknown>>;
+export type RunQuery = (query: CompiledQuery) => QueryResult<unknown> | Promise<QueryResult<unknown>>;
 
 export interface CompanyLock {
   companyId: string;

@@ -1,8 +1,11 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Kysely, type Compilable } from 'kysely';
 import { CompanyScope } from './company-scope';
 import { dialectOver } from './dialect';
 import type { Engine, OpenTransaction, RunQuery } from './engine';
 import type { Tables } from './tables';
+
+const BATCH_ROWS = 500;
 
 /** Kysely, confined to one company: every query, join and subquery gets its `companyId` without being asked. */
 export class CompanyDb extends Kysely<Tables> {
@@ -31,6 +34,14 @@ export class Tx extends CompanyDb {
   /** Runs writes in one round trip. None may depend on another's effect, or touch the same row. */
   applyAll(writes: readonly Compilable[]): Promise<void> {
     return this.#engine.applyAll(this, writes);
+  }
+
+  /** Writes any number of rows, a batch at a time. Other calls' reads go on between the batches. */
+  async inBatches<Row>(rows: readonly Row[], write: (batch: Row[]) => Compilable): Promise<void> {
+    for (let start = 0; start < rows.length; start += BATCH_ROWS) {
+      if (start > 0) await nextTurn();
+      await this.executeQuery(write(rows.slice(start, start + BATCH_ROWS)));
+    }
   }
 
   /** Runs `hook`, which must not throw, once this unit's changes are durable. */

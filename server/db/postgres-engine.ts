@@ -69,7 +69,7 @@ export class PostgresEngine implements Engine {
     const client = await this.#pool.connect().catch(rethrowAsOutage);
     let isBroken = false;
     try {
-      const opened = [await client.query(begin).catch(rethrowClassified)].flat();
+      const opened = [await client.query<{ directoryVersion?: number }>(begin).catch(rethrowClassified)].flat();
       const result = await body((query) => this.#run(client, query), opened);
       const { command } = await client.query('commit').catch(rethrowClassified);
       if (command !== 'COMMIT') throw new Error('The transaction was rolled back after a failed statement');

@@ -41,7 +41,7 @@ export class SqliteEngine implements Engine {
     const connection = new SqliteConnection(this.#file);
     try {
       connection.command('begin');
-      return await reader(async (query) => connection.run(query));
+      return await reader((query) => connection.run(query));
     } finally {
       connection.close();
     }
@@ -57,7 +57,7 @@ export class SqliteEngine implements Engine {
     this.#main.close();
   }
 
-  #runInTransaction: RunQuery = async (query) => {
+  #runInTransaction: RunQuery = (query) => {
     if (!this.#main.inTransaction) throw new StoreUnavailableError('SQLite dropped the transaction');
     return this.#main.run(query);
   };

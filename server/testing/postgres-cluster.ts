@@ -1,13 +1,12 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, mkdtempSync, realpathSync, rmSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { dirname, join } from 'node:path';
 import pg from 'pg';
-
-const DEBIAN_VERSIONS = '/usr/lib/postgresql';
+import { requireProgram } from '../../scripts/support/programs';
 
 export interface PostgresCluster {
   /** Of the `postgres` database. */
@@ -16,16 +15,6 @@ export interface PostgresCluster {
   stop(mode?: 'fast' | 'immediate'): void;
   /** Stops it and deletes its files. */
   destroy(): void;
-}
-
-/** The folder with `pg_ctl`: `POSTGRES_BIN`, the PATH, or where Debian keeps it. */
-export function findPostgresPrograms(): string | undefined {
-  const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS).reverse() : [];
-  return [
-    process.env.POSTGRES_BIN,
-    ...(process.env.PATH ?? '').split(delimiter),
-    ...versions.map((version) => join(DEBIAN_VERSIONS, version, 'bin')),
-  ].find((folder) => folder && existsSync(join(folder, 'pg_ctl')) && existsSync(join(folder, 'postgres')));
 }
 
 export async function freePort(): Promise<number> {
@@ -38,9 +27,7 @@ export async function freePort(): Promise<number> {
 
 /** A throwaway PostgreSQL on loopback. Benchmarks and fault tests want it `durable`, with the default settings. */
 export async function startPostgresCluster({ durable = true } = {}): Promise<PostgresCluster> {
-  const programs = findPostgresPrograms();
-  if (!programs)
-    throw new Error('PostgreSQL was not found. Install it, or set POSTGRES_BIN to the folder with pg_ctl.');
+  const programs = dirname(realpathSync(requireProgram('PostgreSQL')));
 
   const folder = mkdtempSync(join(tmpdir(), 'form-approval-postgres-'));
   const data = join(folder, 'data');

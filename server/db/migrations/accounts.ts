@@ -10,7 +10,6 @@ export const accounts: Migration = async (schema) => {
       status: 'text',
       timeZone: 'text',
       currency: 'text',
-      roles: 'text',
       directoryVersion: 'integer',
       createdAt: 'text',
     },
@@ -55,11 +54,11 @@ export const accounts: Migration = async (schema) => {
   );
   await schema.index('sessions_by_token', 'sessions', ['tokenHash'], { unique: true, acrossCompanies: true });
 
-  await schema.table('signInAttempts', { email: 'text', count: 'integer', lastAt: 'text' }, { key: ['email'] });
+  await schema.table('signInFailures', { email: 'text', count: 'integer', lastAt: 'text' }, { key: ['email'] });
 
   await schema.table(
     'auditEntries',
-    { id: 'text', at: 'text', action: 'text', actorId: 'text?', subject: 'text?', detail: 'text?' },
+    { id: 'text', at: 'text', type: 'text', actorId: 'text?', summary: 'text' },
     { key: ['id'] },
   );
 };

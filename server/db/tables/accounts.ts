@@ -6,8 +6,6 @@ export interface CompanyRow {
   status: 'active' | 'suspended';
   timeZone: string;
   currency: string;
-  /** JSON: the job roles that people may hold. */
-  roles: string;
   /** Grows with each change to people or departments, whose rows are stamped with it. */
   directoryVersion: number;
   createdAt: string;
@@ -53,8 +51,8 @@ export interface SessionRow {
   lastUsedAt: string;
 }
 
-/** Tries since the last successful sign-in, for an address that may or may not have an account. */
-export interface SignInAttemptRow {
+/** Recent wrong passwords, for an address that may or may not have an account. */
+export interface SignInFailureRow {
   email: string;
   count: number;
   lastAt: string;
@@ -64,10 +62,9 @@ export interface AuditEntryRow {
   /** Sorts by time. */
   id: string;
   at: string;
-  action: string;
+  type: string;
   actorId: string | null;
-  subject: string | null;
-  detail: string | null;
+  summary: string;
 }
 
 export interface AccountTables {
@@ -76,6 +73,6 @@ export interface AccountTables {
   users: UserRow;
   invitations: InvitationRow;
   sessions: SessionRow;
-  signInAttempts: SignInAttemptRow;
+  signInFailures: SignInFailureRow;
   auditEntries: AuditEntryRow;
 }

@@ -1,0 +1,31 @@
+import type { Directory } from './directory';
+import type { User } from './schema';
+
+export interface PersonChange {
+  part: 'name' | 'address' | 'phone' | 'department' | 'manager' | 'roles' | 'status';
+  /** The new value, in words. */
+  to: string;
+}
+
+/** How two versions of a person differ. `directory` holds the departments and managers that the second names. */
+export function changesBetween(directory: Directory, before: User, after: User): PersonChange[] {
+  const changes: PersonChange[] = [];
+  const note = (part: PersonChange['part'], differs: boolean, to = 'none'): void => {
+    if (differs) changes.push({ part, to });
+  };
+  const sameRoles =
+    before.roles.length === after.roles.length && after.roles.every((role) => before.roles.includes(role));
+
+  note('name', before.name !== after.name, after.name);
+  note('address', before.email !== after.email, after.email);
+  note('phone', before.phone !== after.phone, after.phone);
+  note('department', before.departmentId !== after.departmentId, directory.departments.get(after.departmentId)?.name);
+  note('manager', before.managerId !== after.managerId, after.managerId && directory.refTo(after.managerId).name);
+  note('roles', !sameRoles, after.roles.join(', '));
+  note('status', before.status !== after.status, after.status);
+  return changes;
+}
+
+export function describeChanges(directory: Directory, before: User, after: User): string[] {
+  return changesBetween(directory, before, after).map(({ part, to }) => `${part} to ${to}`);
+}

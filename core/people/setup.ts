@@ -1,0 +1,36 @@
+import type { Setup } from '../api/people';
+import type { Directory } from './directory';
+import { ADMIN_ROLE, EMPLOYEE_ROLE, JOB_ROLES } from './roles';
+
+const PEOPLE_NAMED = 20;
+
+/** The built-in roles, then the company's own by name. */
+export function listRoles(directory: Directory): { name: string; holders: number }[] {
+  const holders = new Map<string, number>();
+  for (const { roles, status } of directory.people.values()) {
+    for (const role of roles) holders.set(role, (holders.get(role) ?? 0) + Number(status !== 'deactivated'));
+  }
+  const names = new Set([EMPLOYEE_ROLE, ADMIN_ROLE, ...JOB_ROLES, ...[...holders.keys()].sort()]);
+  return Array.from(names, (name) => ({ name, holders: holders.get(name) ?? 0 }));
+}
+
+/** What would block or misroute a form. */
+export function reviewSetup(directory: Directory): Setup {
+  const everyone = [...directory.people.values()];
+  const withoutManager = everyone.filter(
+    (person) => person.status !== 'deactivated' && !directory.present(person.managerId) && !directory.headOf(person),
+  );
+  const jobRoles = listRoles(directory).filter(({ name }) => name !== EMPLOYEE_ROLE && name !== ADMIN_ROLE);
+  const firstAdminRoles = directory.holdersOf(ADMIN_ROLE)[0]?.roles ?? [];
+  return {
+    withoutManager: {
+      count: withoutManager.length,
+      people: withoutManager.slice(0, PEOPLE_NAMED).map(({ id, name }) => ({ id, name })),
+    },
+    rolesWithoutHolder: jobRoles.filter(({ holders }) => holders === 0).map(({ name }) => name),
+    rolesOnlyWithFirstAdmin: jobRoles
+      .filter(({ name, holders }) => holders === 1 && firstAdminRoles.includes(name))
+      .map(({ name }) => name),
+    notJoined: everyone.filter((person) => person.status === 'invited').length,
+  };
+}

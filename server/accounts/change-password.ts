@@ -1,0 +1,38 @@
+import { invalidField } from '@form-approval/core';
+import type { Parsed } from '@form-approval/core/api';
+import { auditEntry } from '../audit/audit-entry';
+import type { Services } from '../services';
+import type { Caller } from './authenticate';
+import { withRightPassword } from './check-password';
+import { deleteInvitation } from './invitations';
+import { hashPassword, refuseCommonPassword } from './passwords';
+import { deleteSessions } from './sessions';
+
+export async function changePassword(
+  services: Services,
+  { user, tokenHash }: Caller,
+  { currentPassword, newPassword }: Parsed<'POST /auth/password', 'body'>,
+): Promise<void> {
+  await refuseCommonPassword('newPassword', newPassword);
+  const passwordHash = await hashPassword(newPassword);
+  const changed = await withRightPassword(
+    services,
+    { companyId: user.companyId, email: user.email, password: currentPassword },
+    async (tx, _account, now) => {
+      await tx.applyAll([
+        tx.updateTable('users').set({ passwordHash }).where('id', '=', user.id),
+        deleteSessions(tx, user.id).where('tokenHash', '!=', tokenHash),
+        deleteInvitation(tx, user.id),
+        auditEntry(tx, now, {
+          type: 'password_changed',
+          summary: `Changed the password of ${user.email}.`,
+          actorId: user.id,
+        }),
+      ]);
+      return true;
+    },
+    // No sign-in with the old password may slip in beside this.
+    { exclusive: true },
+  );
+  if (!changed) throw invalidField('currentPassword', 'This is not your current password.');
+}

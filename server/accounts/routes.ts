@@ -1,0 +1,43 @@
+import { milliseconds } from 'date-fns/milliseconds';
+import { route, type App } from '../http';
+import { changePassword } from './change-password';
+import { sweepFailures } from './lockout';
+import { refuseCommonPassword } from './passwords';
+import { describeMe, updateMe } from './profile';
+import { register } from './register';
+import { sweepSessions } from './sessions';
+import { signIn } from './sign-in';
+import { signOut, signOutOthers } from './sign-out';
+
+export function accountRoutes(app: App): void {
+  const { services, rateLimits } = app;
+
+  route(app, 'POST /auth/register', async (call) => {
+    await refuseCommonPassword('password', call.body.password);
+    return rateLimits.guardGuessing(call, () => register(services, call.body));
+  });
+  route(app, 'POST /auth/login', (call) => rateLimits.guardGuessing(call, () => signIn(services, call.body)));
+  route(app, 'POST /auth/logout', ({ caller }) => signOut(services, caller));
+  route(app, 'POST /auth/logout-others', ({ caller }) => signOutOthers(services, caller));
+  route(app, 'POST /auth/password', ({ caller, body }) => changePassword(services, caller, body));
+  route(app, 'GET /me', ({ caller }) => describeMe(caller));
+  route(app, 'PATCH /me', ({ caller, body }) => updateMe(services, caller, body));
+
+  sweepHourly(app);
+}
+
+function sweepHourly(app: App): void {
+  const { store, clock } = app.services;
+  const timer = setInterval(
+    () => {
+      store
+        .writeUnscoped(async (db) => {
+          await sweepSessions(db, clock());
+          await sweepFailures(db, clock());
+        })
+        .catch((error: unknown) => app.log.error({ err: error }, 'sweeping ended sessions failed'));
+    },
+    milliseconds({ hours: 1 }),
+  ).unref();
+  app.addHook('onClose', () => clearInterval(timer));
+}

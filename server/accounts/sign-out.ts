@@ -1,0 +1,19 @@
+import { auditEntry } from '../audit/audit-entry';
+import type { Services } from '../services';
+import type { Caller } from './authenticate';
+import { deleteSessions } from './sessions';
+
+export async function signOut({ store }: Services, { user, tokenHash }: Caller): Promise<void> {
+  await store.write(user.companyId, (tx) => deleteSessions(tx, user.id).where('tokenHash', '=', tokenHash).execute());
+}
+
+export function signOutOthers({ store, clock }: Services, { user, tokenHash }: Caller): Promise<void> {
+  const event = {
+    type: 'signed_out_elsewhere',
+    summary: `Signed ${user.email} out of other devices.`,
+    actorId: user.id,
+  };
+  return store.write(user.companyId, (tx) =>
+    tx.applyAll([deleteSessions(tx, user.id).where('tokenHash', '!=', tokenHash), auditEntry(tx, clock(), event)]),
+  );
+}

@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { ADMIN_ROLE, invalidField, JOB_ROLES, normalizeCode, type Company, type User } from '@form-approval/core';
+import { issueInvitation } from '../accounts/invitations';
+import { randomCode } from '../accounts/secrets';
+import { isUniqueViolation } from '../db';
+import { parseInput } from '../http';
+import { newUser } from '../people/add-user';
+import { changePeople } from '../people/change-people';
+import type { Services } from '../services';
+import { nameFromAddress, newCompanySchema, type NewCompany } from './new-company';
+
+export interface CreatedCompany {
+  company: Company;
+  admin: User;
+  invitationCode: string;
+}
+
+/** A company that works at once: its first admin heads the root department and holds every job role. */
+export async function createCompany(services: Services, input: NewCompany): Promise<CreatedCompany> {
+  const { adminEmail, adminName, code = randomCode(2), ...details } = parseInput(newCompanySchema, input);
+  const company: Company = { id: randomUUID(), code, status: 'active', ...details };
+
+  try {
+    return await changePeople(services, { company }, async ({ tx, now, directory, save, audit }) => {
+      await tx
+        .insertInto('companies')
+        .values({
+          ...details,
+          code,
+          codeKey: normalizeCode(code),
+          status: 'active',
+          directoryVersion: 0,
+          createdAt: now.toISOString(),
+        })
+        .execute();
+      const root = { id: randomUUID(), companyId: company.id, name: company.name };
+      const profile = {
+        email: adminEmail,
+        name: adminName ?? nameFromAddress(adminEmail),
+        roles: [ADMIN_ROLE, ...JOB_ROLES],
+      };
+      const admin = newUser(directory.withChanges([], [root]), profile, now);
+      await save({ people: [admin], departments: [{ ...root, headId: admin.id }] });
+      await audit('company_created', `The service provider registered ${company.name} and invited ${adminEmail}.`);
+      return { company, admin, invitationCode: (await issueInvitation(tx, admin, now)).invitationCode };
+    });
+  } catch (error) {
+    throw isUniqueViolation(error) ? invalidField('code', `Another company has the code ${code}.`) : error;
+  }
+}

@@ -1,0 +1,43 @@
+import { normalizeCode, Refusal, type Company } from '@form-approval/core';
+import type { CompanyRow } from '../db/tables/accounts';
+import type { Services } from '../services';
+
+export const COMPANY_COLUMNS = [
+  'companies.companyId',
+  'code',
+  'name',
+  'status',
+  'timeZone',
+  'currency',
+  'directoryVersion',
+] as const;
+
+export type CompanyColumns = Omit<CompanyRow, 'codeKey' | 'createdAt'> & { companyId: string };
+
+export function companyFrom({ companyId, code, name, status, timeZone, currency }: CompanyColumns): Company {
+  return { id: companyId, code, name, status, timeZone, currency };
+}
+
+export async function findCompany({ store }: Services, typedCode: string): Promise<Company | undefined> {
+  const row = await store.unscoped
+    .selectFrom('companies')
+    .select(COMPANY_COLUMNS)
+    .where('codeKey', '=', normalizeCode(typedCode))
+    .executeTakeFirst();
+  return row && companyFrom(row);
+}
+
+/** For the service provider. */
+export async function requireCompany(services: Services, typedCode: string): Promise<Company> {
+  const company = await findCompany(services, typedCode);
+  if (!company) throw new Refusal('not_found', `No company has the code ${typedCode}.`);
+  return company;
+}
+
+/** For the public, who cannot tell an unknown company from a suspended one. */
+export async function requireActiveCompany(services: Services, typedCode: string): Promise<Company> {
+  const company = await findCompany(services, typedCode);
+  if (company?.status !== 'active')
+    throw new Refusal('company_suspended', 'Your company is not registered for this service.');
+  return company;
+}

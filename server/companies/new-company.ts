@@ -1,0 +1,45 @@
+import { normalizeCode } from '@form-approval/core';
+import { endpoints } from '@form-approval/core/api';
+import { z } from 'zod';
+
+const person = endpoints['POST /users'].body.shape;
+
+export const adminSchema = z.object({ email: person.email, name: person.name.optional() });
+
+export const newCompanySchema = z.object({
+  name: person.name,
+  adminEmail: person.email,
+  adminName: person.name.optional(),
+  code: z
+    .string()
+    .trim()
+    .max(64)
+    .refine(
+      (code) => /^[A-Z\d]{3,32}$/.test(normalizeCode(code)),
+      'Use 3 to 32 letters and digits. Spaces and dashes may part them.',
+    )
+    .optional(),
+  timeZone: z.string().refine(isTimeZone, 'Use a time zone name, such as Europe/Berlin.').default('UTC'),
+  currency: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .refine((currency) => Intl.supportedValuesOf('currency').includes(currency), 'Use a currency code, such as EUR.')
+    .default('USD'),
+});
+
+export type NewCompany = z.input<typeof newCompanySchema>;
+
+/** Stands in until the admin gives their name at registration. */
+export function nameFromAddress(email: string): string {
+  return email.slice(0, email.indexOf('@'));
+}
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}

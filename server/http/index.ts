@@ -1,0 +1,3 @@
+export { storableText } from './request-text';
+export { route, type App, type Call } from './route';
+export { parseInput } from './validation';

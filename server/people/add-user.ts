@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+import { checkPerson, refuseIfInvalid, withEmployeeRole, type Directory, type User } from '@form-approval/core';
+import type { Parsed, Reply } from '@form-approval/core/api';
+import { issueInvitation } from '../accounts/invitations';
+import type { Services } from '../services';
+import { changePeople, nameAndAddress, type Actor } from './change-people';
+
+type UserInput = Parsed<'POST /users', 'body'>;
+
+export function addUser(services: Services, actor: Actor, input: UserInput): Promise<Reply<'POST /users'>> {
+  return changePeople(services, actor, async ({ tx, now, directory, save, audit }) => {
+    const user = newUser(directory, input, now);
+    refuseIfInvalid(checkPerson(directory, user), 'This person cannot be added.');
+    await save({ people: [user] });
+    await audit('user_added', `Added and invited ${nameAndAddress(user)}, with the roles ${user.roles.join(', ')}.`);
+    const { invitationCode, expiresAt } = await issueInvitation(tx, user, now);
+    return { user, invitationCode, expiresAt };
+  });
+}
+
+export function newUser(directory: Directory, input: UserInput, now: Date): User {
+  const root = directory.rootDepartment;
+  return {
+    id: randomUUID(),
+    companyId: root.companyId,
+    email: input.email,
+    name: input.name,
+    phone: input.phone || undefined,
+    departmentId: input.departmentId ?? root.id,
+    managerId: input.managerId ?? undefined,
+    roles: withEmployeeRole(input.roles ?? []),
+    status: 'invited',
+    createdAt: now.toISOString(),
+  };
+}

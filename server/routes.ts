@@ -1,0 +1,12 @@
+import { accountRoutes } from './accounts/routes';
+import { auditRoutes } from './audit/routes';
+import { companyRoutes } from './companies/routes';
+import type { App } from './http';
+import { peopleRoutes } from './people/routes';
+
+export const areaRoutes: ((app: App) => void | Promise<void>)[] = [
+  companyRoutes,
+  accountRoutes,
+  peopleRoutes,
+  auditRoutes,
+];

@@ -1,0 +1,21 @@
+import type { Store } from './db';
+import { DirectoryCache } from './people/directory-cache';
+
+/** The only source of the time, so that tests and the sample company can move it. */
+export type Clock = () => Date;
+
+export interface ServiceOptions {
+  store: Store;
+  /** Where attachments are kept. */
+  filesFolder: string;
+  clock?: Clock;
+}
+
+/** What use cases work with. There is one set a process, shared by the routes and the command line. */
+export interface Services extends Required<ServiceOptions> {
+  directories: DirectoryCache;
+}
+
+export function createServices({ store, filesFolder, clock = () => new Date() }: ServiceOptions): Services {
+  return { store, filesFolder, clock, directories: new DirectoryCache() };
+}

@@ -1,0 +1,3 @@
+export { Client, upload } from './client';
+export { afterThisFile, onPostgres, temporaryFolder } from './test-location';
+export { PASSWORD, Person, startServer, type TestCompany, type TestServer } from './test-server';
