@@ -1,4 +1,5 @@
 export type { Broadcast, BroadcastListener } from './broadcast';
+export { copyDatabase } from './copy-database';
 export { isUniqueViolation, StoreUnavailableError } from './engine';
 export { CompanyDb, Tx } from './handles';
 export { MIGRATIONS_TABLE, NewerDatabaseError } from './migrate';

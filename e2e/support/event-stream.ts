@@ -1,0 +1,28 @@
+import type { StreamMessage } from '@form-approval/core/api';
+import { createParser } from 'eventsource-parser';
+import type { Client } from '../../server/testing/client';
+
+export interface EventStream {
+  /** Grows as messages arrive. */
+  messages: StreamMessage[];
+  /** Settles when the stream ends: `clean` if the server finished it, `cut` if the connection broke. */
+  ended: Promise<'clean' | 'cut'>;
+  close: () => void;
+}
+
+/** Opens `/api/events` or `/api/records/ID/events`. */
+export async function openStream(api: Client, path: string, lastEventId?: number): Promise<EventStream> {
+  const abort = new AbortController();
+  const headers = lastEventId === undefined ? undefined : { 'last-event-id': String(lastEventId) };
+  const reply = await api.fetch(path, { headers, signal: abort.signal });
+  if (!reply.ok || !reply.body) throw new Error(`${path} answered ${reply.status}: ${await reply.text()}`);
+
+  const messages: StreamMessage[] = [];
+  const parser = createParser({ onEvent: ({ data }) => messages.push(JSON.parse(data) as StreamMessage) });
+  const decoder = new TextDecoder();
+  const read = async (body: AsyncIterable<Uint8Array>): Promise<'clean'> => {
+    for await (const chunk of body) parser.feed(decoder.decode(chunk, { stream: true }));
+    return 'clean';
+  };
+  return { messages, ended: read(reply.body).catch(() => 'cut'), close: () => abort.abort() };
+}

@@ -1,0 +1,46 @@
+import { existsSync, readdirSync } from 'node:fs';
+import { mkdir, rename, rm } from 'node:fs/promises';
+import { join, sep } from 'node:path';
+import { Refusal } from '@form-approval/core';
+import { copyDatabase, openStore } from '../db';
+import type { Services } from '../services';
+import { copyMissingFiles, syncToDisk } from './copy-files';
+import { BACKUP_DATABASE, BACKUP_FILES } from './layout';
+
+/** Copies everything as of one moment, while servers go on writing. `folder` must be new or empty. */
+export async function createBackup(services: Services, folder: string): Promise<void> {
+  if (existsSync(folder) && readdirSync(folder).length > 0) {
+    throw new Refusal('conflict', `${folder} is not empty. A backup needs a folder of its own.`);
+  }
+  if ((folder + sep).startsWith(services.filesFolder + sep)) {
+    throw new Refusal('conflict', `${folder} is among the files that it would hold. Choose another folder.`);
+  }
+  await mkdir(folder, { recursive: true });
+
+  // The database takes its name last, so a backup that was cut short is never taken for a whole one.
+  const unfinished = join(folder, 'unfinished.sqlite');
+  try {
+    await copyInto(services, unfinished, join(folder, BACKUP_FILES));
+    await rename(unfinished, join(folder, BACKUP_DATABASE));
+    await syncToDisk(folder);
+  } catch (error) {
+    for (const name of readdirSync(folder)) await rm(join(folder, name), { recursive: true });
+    throw error;
+  }
+}
+
+async function copyInto({ store, filesFolder }: Services, databaseFile: string, files: string): Promise<void> {
+  // Files are copied on both sides of the snapshot's moment, to have those just added and those about to be deleted.
+  await copyMissingFiles(filesFolder, files);
+  const copy = await openStore({ kind: 'sqlite', file: databaseFile });
+  try {
+    await store.snapshot(async (source) => {
+      // A snapshot's moment is that of its first read.
+      await source.selectFrom('companies').select('code').limit(1).execute();
+      await copyMissingFiles(filesFolder, files);
+      await copy.writeUnscoped((target) => copyDatabase(source, target));
+    });
+  } finally {
+    await copy.close();
+  }
+}

@@ -1,0 +1,2 @@
+export { createBackup } from './create-backup';
+export { requireBackup, restoreBackup } from './restore-backup';
