@@ -1,0 +1,37 @@
+import { createContext, createElement, use, type ComponentType, type ReactElement, type Ref } from 'react';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
+
+import { fontFamily, size, space } from '@/constants/theme';
+import { themedStyles, usePalette } from '@/hooks/use-theme';
+
+export type BareInputProps = TextInputProps & { ref?: Ref<TextInput> };
+
+/** A sheet supplies its own input here, which lifts the sheet above the keyboard. */
+export const InputContext = createContext<ComponentType<BareInputProps>>(TextInput);
+
+/** A themed text input with no box, for controls that draw their own. */
+export function BareInput({ style, ...rest }: BareInputProps): ReactElement {
+  const colors = usePalette();
+  const styles = useStyles();
+  return createElement(use(InputContext), {
+    placeholderTextColor: colors.muted,
+    cursorColor: colors.accentMark,
+    ...rest,
+    style: [styles.input, style],
+  });
+}
+
+const useStyles = themedStyles((colors) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.touch,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    fontFamily,
+    fontSize: 16,
+    color: colors.text,
+    // The box around the input shows the focus.
+    ...Platform.select({ web: { outlineStyle: 'solid', outlineWidth: 0 } as const }),
+  },
+}));

@@ -1,0 +1,24 @@
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import { space } from '@/constants/theme';
+
+const NARROWEST_BUTTON = 104;
+
+/** Buttons side by side at equal widths. They stack when large text leaves no room. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.row}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((button) => (
+          <View key={button.key} style={{ flexGrow: 1, flexBasis: NARROWEST_BUTTON * fontScale }}>
+            {button}
+          </View>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md } });

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { fontFamily, radius, size, space } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-theme';
+
+import type { DateInputProps } from './date-input';
+import { FieldFrame, useControlStyles } from './field-frame';
+
+export function DateInput({ value, onChange, onBlur, min, ...field }: DateInputProps): ReactElement {
+  const colors = usePalette();
+  const control = useControlStyles();
+  return (
+    <FieldFrame {...field}>
+      <View style={[control.box, !!field.error && control.invalid]}>
+        <input
+          type="date"
+          aria-label={field.label}
+          aria-required={field.required}
+          aria-invalid={!!field.error}
+          value={value ?? ''}
+          min={min}
+          max="9999-12-31"
+          onChange={(event) => onChange(event.target.value || undefined)}
+          onBlur={onBlur}
+          style={{ ...layout, color: value ? colors.text : colors.muted }}
+        />
+      </View>
+    </FieldFrame>
+  );
+}
+
+const layout = {
+  flex: 1,
+  width: 0,
+  minHeight: size.control - 2,
+  padding: `0 ${space.md}px`,
+  border: 0,
+  borderRadius: radius.sm,
+  background: 'none',
+  fontFamily,
+  fontSize: 16,
+};

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+
+import { radius, size, space } from '@/constants/theme';
+import { themedStyles } from '@/hooks/use-theme';
+
+import { Overlay } from './overlay';
+import { Scrim } from './scrim';
+import { Text } from './text';
+
+export interface DialogProps {
+  visible: boolean;
+  title: string;
+  message?: string;
+  onClose: () => void;
+  /** Shown above the title, which it centres. */
+  emblem?: ReactNode;
+  /** Ignores taps outside, so that a slip of the thumb loses nothing typed. */
+  holdsInput?: boolean;
+  children: ReactNode;
+}
+
+export function Dialog({ visible, title, message, onClose, emblem, holdsInput, children }: DialogProps): ReactElement | null {
+  const styles = useStyles();
+  if (!visible) return null;
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <Scrim onPress={holdsInput ? undefined : onClose} />
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.stage}>
+        <View style={styles.box}>
+          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            {emblem}
+            <View style={styles.words}>
+              <Text role="heading" aria-level={2} variant="sheetTitle" centered={!!emblem}>
+                {title}
+              </Text>
+              {!!message && (
+                <Text variant="callout" color="secondary" centered={!!emblem}>
+                  {message}
+                </Text>
+              )}
+            </View>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: size.gutter },
+  box: { width: '100%', maxWidth: size.narrowColumn, maxHeight: '86%', borderRadius: radius.lg, backgroundColor: colors.surface },
+  content: { gap: space.lg, padding: space.xl },
+  words: { gap: space.sm },
+}));

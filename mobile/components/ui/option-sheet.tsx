@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from './button';
+import { EmptyState } from './empty-state';
+import { OptionRow, type Option } from './option-row';
+import { SearchBox } from './search-box';
+import { Sheet } from './sheet';
+import { Text } from './text';
+
+/** Longer lists get a search box. */
+export const SHORT_LIST = 10;
+const MOST_ROWS = 100;
+
+interface OptionSheetProps<Value extends string> {
+  title: string;
+  options: readonly Option<Value>[];
+  selected: readonly Value[];
+  multiple?: boolean;
+  onPick: (value: Value) => void;
+  /** Adds a button that empties the choice. */
+  onClear?: () => void;
+  onClose: () => void;
+}
+
+/** Open for as long as it is mounted, so that a search never outlives it. */
+export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>): ReactElement {
+  const { title, options, selected, multiple, onPick, onClear, onClose } = props;
+  const [search, setSearch] = useState('');
+  const searchable = options.length > SHORT_LIST;
+  const wanted = search.trim().toLowerCase();
+  const matches = options.filter(({ label, detail = '' }) => `${label} ${detail}`.toLowerCase().includes(wanted));
+  return (
+    <Sheet
+      visible
+      title={title}
+      onClose={onClose}
+      tall={searchable}
+      header={searchable && <SearchBox label="Search options" value={search} onChange={setSearch} />}
+      footer={
+        multiple ? (
+          <Button label="Done" onPress={onClose} />
+        ) : (
+          onClear && <Button label="Clear" variant="grey" onPress={onClear} />
+        )
+      }
+    >
+      <View role={multiple ? 'group' : 'radiogroup'} aria-label={title} style={styles.rows}>
+        {matches.slice(0, MOST_ROWS).map(({ value, label, detail }) => (
+          <OptionRow
+            key={value}
+            label={label}
+            detail={detail}
+            multiple={multiple}
+            selected={selected.includes(value)}
+            onPress={() => onPick(value)}
+          />
+        ))}
+      </View>
+      {matches.length === 0 && <EmptyState icon="search-off" message="Nothing matches." />}
+      {matches.length > MOST_ROWS && (
+        <Text variant="small" color="muted" centered>
+          Search to see the other {matches.length - MOST_ROWS}.
+        </Text>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ rows: { gap: 2 } });

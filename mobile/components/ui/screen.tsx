@@ -1,0 +1,72 @@
+import { useIsFocused } from 'expo-router';
+import { createContext, use, type ReactElement, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { column, size, space } from '@/constants/theme';
+import { themedStyles } from '@/hooks/use-theme';
+
+import { OfflineBanner } from './offline-banner';
+
+/** True above the tab bar, which keeps clear of the home bar by itself. */
+export const AboveTabBarContext = createContext(false);
+
+interface ScreenProps {
+  /** A Header or a TabTitle. */
+  header?: ReactNode;
+  /** Pinned at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** False when the children scroll by themselves, as a PagedList does. They then get no padding. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** Centres a narrow column on the page, as on Sign-in. */
+  centered?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of every screen: safe areas, the Offline banner, the keyboard, and a centred column on wide screens. */
+export function Screen({ header, footer, scroll = true, scrollRef, centered, children }: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const focused = useIsFocused();
+  const bottomInset = use(AboveTabBarContext) ? 0 : insets.bottom;
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      // The keyboard covers the home bar's inset, so that much needs no lifting.
+      keyboardVerticalOffset={-bottomInset}
+      // On the web a tab that was left stays in the page, where the Tab key would still reach it.
+      style={[styles.page, Platform.OS === 'web' && !focused && styles.left]}
+    >
+      <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset, paddingLeft: insets.left, paddingRight: insets.right }]}>
+        <OfflineBanner />
+        {header}
+        {scroll ? (
+          <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, centered && styles.centered]}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, column]}>{children}</View>
+        )}
+        {!!footer && (
+          <View style={styles.footerRule}>
+            <View style={styles.footer}>{footer}</View>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const invisible: object = { visibility: 'hidden' };
+
+const useStyles = themedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  left: invisible,
+  fill: { flex: 1 },
+  content: { ...column, flexGrow: 1, gap: space.xl, padding: size.gutter, paddingBottom: space.section },
+  centered: { maxWidth: size.narrowColumn, justifyContent: 'center', padding: space.xxl },
+  footerRule: { borderTopWidth: 1, borderTopColor: colors.rule },
+  footer: { ...column, gap: space.sm, paddingHorizontal: size.gutter, paddingVertical: space.md },
+}));

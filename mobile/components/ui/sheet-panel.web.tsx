@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { column } from '@/constants/theme';
+
+import { Scrim } from './scrim';
+import type { SheetPanelProps } from './sheet-panel';
+import { useSheetStyles } from './sheet-styles';
+
+/** Slides in by CSS, which keeps the gesture and animation libraries out of the web's first load. */
+export function SheetPanel({ tall, onClose, top, bottom, children }: SheetPanelProps): ReactElement {
+  const sheet = useSheetStyles();
+  return (
+    <>
+      <Scrim onPress={onClose} />
+      <View style={[sheet.panel, styles.panel, tall && styles.tall]}>
+        <View style={sheet.handle} />
+        {top}
+        <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+        {bottom}
+      </View>
+    </>
+  );
+}
+
+const slideUp: object = {
+  animationKeyframes: [{ from: { transform: 'translateY(100%)' } }],
+  animationDuration: '200ms',
+  animationTimingFunction: 'cubic-bezier(0.2, 0.8, 0.2, 1)',
+};
+
+const styles = StyleSheet.create({
+  panel: { ...column, ...slideUp, marginTop: 'auto', maxHeight: '92%' },
+  tall: { height: '92%' },
+});

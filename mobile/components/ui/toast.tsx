@@ -1,0 +1,84 @@
+import { createRef, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ToastStack from 'react-native-toast-notifications';
+
+import { radius, size, space } from '@/constants/theme';
+import { themedStyles } from '@/hooks/use-theme';
+
+import { Icon } from './icon';
+import { noticeIcons } from './notice';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+type ToastTone = keyof typeof noticeIcons;
+
+interface ToastOptions {
+  tone?: ToastTone;
+  title?: string;
+  onPress?: () => void;
+}
+
+const stack = createRef<ToastStack>();
+
+/** A short message at the top of the screen. It replaces the one before it. */
+export function showToast(message: string, options: ToastOptions = {}): void {
+  const needsTime = options.tone === 'danger' || options.onPress;
+  stack.current?.hideAll();
+  stack.current?.show(<ToastCard message={message} {...options} />, { duration: needsTime ? 6000 : 3000 });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function hideToasts(): void {
+  stack.current?.hideAll();
+}
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  // Clear of the header, whose buttons must stay in reach.
+  const offset = insets.top + size.touch + space.lg;
+  return <ToastStack ref={stack} placement="top" offsetTop={offset} renderToast={({ message }) => <>{message}</>} />;
+}
+
+function ToastCard({ message, tone = 'success', title, onPress }: ToastOptions & { message: string }): ReactElement {
+  const styles = useStyles();
+  const card = (
+    <View role="status" style={styles.card}>
+      <Icon name={noticeIcons[tone]} size={22} color={tone} />
+      <View style={styles.words}>
+        {!!title && <Text variant="smallStrong">{title}</Text>}
+        <Text variant="small">{message}</Text>
+      </View>
+    </View>
+  );
+  if (!onPress) return card;
+  return (
+    <Touchable
+      onPress={() => {
+        hideToasts();
+        onPress();
+      }}
+    >
+      {card}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    minHeight: size.control,
+    maxWidth: size.narrowColumn,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginHorizontal: size.gutter,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.raised,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.16)',
+  },
+  words: { flexShrink: 1 },
+}));
