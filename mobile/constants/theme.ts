@@ -21,6 +21,7 @@ const light = {
   accentFill: '#CC4A12',
   dangerFill: '#B91C1C',
   onAccent: '#FFFFFF',
+  badge: '#11181C',
 
   accent: '#B8400E',
   success: '#166534',
@@ -62,6 +63,7 @@ const dark: Palette = {
   accentFill: '#CC4A12',
   dangerFill: '#B91C1C',
   onAccent: '#FFFFFF',
+  badge: '#11181C',
 
   accent: '#F07A45',
   success: '#22C55E',

@@ -11,7 +11,12 @@ export function Avatar({ name, size = 32 }: { name: string; size?: number }): Re
   const [initial = ''] = name.trim();
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
-      <Text variant="strong" color="accent" allowFontScaling={false} style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}>
+      <Text
+        variant="strong"
+        color="accent"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
+      >
         {initial.toUpperCase()}
       </Text>
     </View>
@@ -19,5 +24,10 @@ export function Avatar({ name, size = 32 }: { name: string; size?: number }): Re
 }
 
 const useStyles = themedStyles((colors) => ({
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill, backgroundColor: colors.accentTint },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.accentTint,
+  },
 }));

@@ -25,5 +25,12 @@ export function Card({ children, onPress, accessibilityLabel, style }: CardProps
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { gap: space.md, padding: space.lg, borderRadius: radius.md, borderWidth: 1, borderColor: colors.rule, backgroundColor: colors.raised },
+  card: {
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.raised,
+  },
 }));

@@ -17,8 +17,18 @@ export function Checkbox({ checked, onChange, ...field }: CheckboxProps): ReactE
   const emptyColor = field.error ? 'danger' : 'outline';
   return (
     <FieldFrame {...field} labelHidden>
-      <Touchable role="checkbox" aria-label={field.label} aria-checked={checked} onPress={() => onChange(!checked)} style={styles.row}>
-        <Icon name={checked ? 'check-box' : 'check-box-outline-blank'} size={26} color={checked ? 'accentMark' : emptyColor} />
+      <Touchable
+        role="checkbox"
+        aria-label={field.label}
+        aria-checked={checked}
+        onPress={() => onChange(!checked)}
+        style={styles.row}
+      >
+        <Icon
+          name={checked ? 'check-box' : 'check-box-outline-blank'}
+          size={26}
+          color={checked ? 'accentMark' : emptyColor}
+        />
         <Text variant="label" style={styles.label}>
           {field.label}
           {field.required && <RequiredMark />}

@@ -22,7 +22,13 @@ export function Chip({ label, onPress, selected, icon, trailingIcon, accessibili
   const styles = useStyles();
   const ink = selected ? 'accent' : 'secondary';
   return (
-    <Touchable role={selected === undefined ? 'button' : 'checkbox'} aria-checked={selected} aria-label={accessibilityLabel} onPress={onPress} style={styles.target}>
+    <Touchable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={18} color={ink} />}
         <Text variant="smallStrong" color={ink} style={styles.label}>

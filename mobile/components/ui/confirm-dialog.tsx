@@ -20,7 +20,12 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
       {children}
       <ButtonRow>
         <Button label={cancelLabel} variant="grey" onPress={dialog.onClose} />
-        <Button label={confirmLabel} variant={destructive ? 'danger' : 'filled'} loading={loading} onPress={onConfirm} />
+        <Button
+          label={confirmLabel}
+          variant={destructive ? 'danger' : 'filled'}
+          loading={loading}
+          onPress={onConfirm}
+        />
       </ButtonRow>
     </Dialog>
   );

@@ -49,7 +49,13 @@ export function DateInput({ value, onChange, onBlur, min, ...field }: DateInputP
 
   return (
     <>
-      <SelectTrigger {...field} text={value && formatDay(value)} placeholder="Choose a date" icon="event" onPress={open} />
+      <SelectTrigger
+        {...field}
+        text={value && formatDay(value)}
+        placeholder="Choose a date"
+        icon="event"
+        onPress={open}
+      />
       {marked && (
         <Sheet
           visible

@@ -20,7 +20,15 @@ export interface DialogProps {
   children: ReactNode;
 }
 
-export function Dialog({ visible, title, message, onClose, emblem, holdsInput, children }: DialogProps): ReactElement | null {
+export function Dialog({
+  visible,
+  title,
+  message,
+  onClose,
+  emblem,
+  holdsInput,
+  children,
+}: DialogProps): ReactElement | null {
   const styles = useStyles();
   if (!visible) return null;
   return (
@@ -28,7 +36,11 @@ export function Dialog({ visible, title, message, onClose, emblem, holdsInput, c
       <Scrim onPress={holdsInput ? undefined : onClose} />
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.stage}>
         <View style={styles.box}>
-          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
             {emblem}
             <View style={styles.words}>
               <Text role="heading" aria-level={2} variant="sheetTitle" centered={!!emblem}>
@@ -50,7 +62,13 @@ export function Dialog({ visible, title, message, onClose, emblem, holdsInput, c
 
 const useStyles = themedStyles((colors) => ({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: size.gutter },
-  box: { width: '100%', maxWidth: size.narrowColumn, maxHeight: '86%', borderRadius: radius.lg, backgroundColor: colors.surface },
+  box: {
+    width: '100%',
+    maxWidth: size.narrowColumn,
+    maxHeight: '86%',
+    borderRadius: radius.lg,
+    backgroundColor: colors.surface,
+  },
   content: { gap: space.lg, padding: space.xl },
   words: { gap: space.sm },
 }));

@@ -33,6 +33,13 @@ export function EmptyState({ icon, message, hint, action }: EmptyStateProps): Re
 }
 
 const styles = StyleSheet.create({
-  block: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, paddingHorizontal: space.xxl, paddingVertical: space.hero },
+  block: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.xxl,
+    paddingVertical: space.hero,
+  },
   action: { minWidth: 160, marginTop: space.sm },
 });

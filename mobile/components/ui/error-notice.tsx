@@ -14,5 +14,12 @@ interface ErrorNoticeProps {
 export function ErrorNotice({ error, onRetry }: ErrorNoticeProps): ReactElement | null {
   if (!error) return null;
   if (!isUnreachable(error)) return <Notice tone="danger" message={describeError(error)} />;
-  return <Notice tone="danger" icon="cloud-off" title={describeError(error)} action={onRetry && { label: 'Retry', onPress: onRetry }} />;
+  return (
+    <Notice
+      tone="danger"
+      icon="cloud-off"
+      title={describeError(error)}
+      action={onRetry && { label: 'Retry', onPress: onRetry }}
+    />
+  );
 }

@@ -15,6 +15,8 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   const online = useOnline();
   const action = { label: 'Retry', onPress: onRetry };
   if (!isUnreachable(error)) return <EmptyState icon="error-outline" message={describeError(error)} action={action} />;
-  const hint = online ? 'Check your connection, then try again.' : 'This is not saved on your device. Connect to see it.';
+  const hint = online
+    ? 'Check your connection, then try again.'
+    : 'This is not saved on your device. Connect to see it.';
   return <EmptyState icon="cloud-off" message={describeError(error)} hint={hint} action={action} />;
 }

@@ -27,6 +27,12 @@ export function IconButton({ icon, label, onPress, color, filled, disabled }: Ic
 }
 
 const useStyles = themedStyles((colors) => ({
-  disc: { width: size.touch, height: size.touch, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+  disc: {
+    width: size.touch,
+    height: size.touch,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   filled: { backgroundColor: colors.accentFill },
 }));

@@ -25,7 +25,9 @@ export function MultiSelect<Value extends string>(props: MultiSelectProps<Value>
           title={field.label}
           options={options}
           selected={values}
-          onPick={(value) => onChange(values.includes(value) ? values.filter((kept) => kept !== value) : [...values, value])}
+          onPick={(value) =>
+            onChange(values.includes(value) ? values.filter((kept) => kept !== value) : [...values, value])
+          }
           onClose={() => setOpen(false)}
         />
       )}

@@ -8,7 +8,12 @@ import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
-export const noticeIcons = { info: 'info-outline', success: 'check-circle', warning: 'warning-amber', danger: 'error-outline' } as const;
+export const noticeIcons = {
+  info: 'info-outline',
+  success: 'check-circle',
+  warning: 'warning-amber',
+  danger: 'error-outline',
+} as const;
 
 export interface NoticeProps {
   tone?: keyof typeof noticeIcons;
@@ -23,7 +28,11 @@ export interface NoticeProps {
 export function Notice({ tone = 'info', icon, title, message, action, children }: NoticeProps): ReactElement {
   const colors = usePalette();
   return (
-    <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}
+    >
       <Icon name={icon ?? noticeIcons[tone]} size={20} color={tone} />
       <View style={styles.words}>
         {!!title && (
@@ -33,7 +42,14 @@ export function Notice({ tone = 'info', icon, title, message, action, children }
         )}
         {!!message && <Text variant="small">{message}</Text>}
         {children}
-        {action && <Button {...action} size="small" variant="outline" style={[styles.action, { backgroundColor: colors.surface }]} />}
+        {action && (
+          <Button
+            {...action}
+            size="small"
+            variant="outline"
+            style={[styles.action, { backgroundColor: colors.surface }]}
+          />
+        )}
       </View>
     </View>
   );

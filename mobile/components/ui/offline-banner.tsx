@@ -22,5 +22,12 @@ export function OfflineBanner(): ReactElement | null {
 }
 
 const useStyles = themedStyles((colors) => ({
-  banner: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: 6, backgroundColor: colors.warningTint },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: 6,
+    backgroundColor: colors.warningTint,
+  },
 }));

@@ -37,7 +37,11 @@ export function PagedList<Item extends { id: string | number }>(props: PagedList
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
   }
 
-  const withoutData = query.error ? <ErrorState error={query.error} onRetry={() => void query.refetch()} /> : <LoadingState />;
+  const withoutData = query.error ? (
+    <ErrorState error={query.error} onRetry={() => void query.refetch()} />
+  ) : (
+    <LoadingState />
+  );
   return (
     <FlashList
       data={items}
@@ -62,7 +66,11 @@ export function PagedList<Item extends { id: string | number }>(props: PagedList
       }
       ListEmptyComponent={items ? empty : withoutData}
       ListFooterComponent={
-        query.isFetchingNextPage ? <LoadingState /> : <ErrorNotice error={query.isFetchNextPageError && failure} onRetry={loadMore} />
+        query.isFetchingNextPage ? (
+          <LoadingState />
+        ) : (
+          <ErrorNotice error={query.isFetchNextPageError && failure} onRetry={loadMore} />
+        )
       }
     />
   );

@@ -6,5 +6,12 @@ import { usePalette } from '@/hooks/use-theme';
 /** For a scroll view's `refreshControl`. */
 export function PullToRefresh(props: RefreshControlProps): ReactElement {
   const colors = usePalette();
-  return <RefreshControl {...props} tintColor={colors.accentMark} colors={[colors.accentMark]} progressBackgroundColor={colors.raised} />;
+  return (
+    <RefreshControl
+      {...props}
+      tintColor={colors.accentMark}
+      colors={[colors.accentMark]}
+      progressBackgroundColor={colors.raised}
+    />
+  );
 }

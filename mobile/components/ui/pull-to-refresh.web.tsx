@@ -30,7 +30,13 @@ export function PullToRefresh({ refreshing, onRefresh, children }: RefreshContro
   const height = refreshing ? TRIGGER_HEIGHT : pull;
   return (
     <div style={frame} onTouchStart={begin} onTouchMove={follow} onTouchEnd={release} onTouchCancel={() => setPull(0)}>
-      {height > 0 && <ActivityIndicator aria-label="Refreshing" color={colors.accentMark} style={{ height, opacity: height / TRIGGER_HEIGHT }} />}
+      {height > 0 && (
+        <ActivityIndicator
+          aria-label="Refreshing"
+          color={colors.accentMark}
+          style={{ height, opacity: height / TRIGGER_HEIGHT }}
+        />
+      )}
       {children}
     </div>
   );

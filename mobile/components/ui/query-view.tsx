@@ -16,7 +16,8 @@ interface QueryViewProps<Data> {
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactElement {
   const online = useOnline();
   const retry = (): void => void query.refetch();
-  if (query.data === undefined) return query.error ? <ErrorState error={query.error} onRetry={retry} /> : <LoadingState />;
+  if (query.data === undefined)
+    return query.error ? <ErrorState error={query.error} onRetry={retry} /> : <LoadingState />;
   return (
     <>
       {online && !query.isFetching && <ErrorNotice error={query.error} onRetry={retry} />}

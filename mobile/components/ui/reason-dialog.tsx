@@ -12,7 +12,14 @@ interface ReasonDialogProps extends Omit<ConfirmDialogProps, 'onConfirm'> {
 }
 
 /** Asks for a few words before an action. They last as long as the dialog is mounted, visible or not. */
-export function ReasonDialog({ label = 'Reason', optional, error, onConfirm, children, ...dialog }: ReasonDialogProps): ReactElement {
+export function ReasonDialog({
+  label = 'Reason',
+  optional,
+  error,
+  onConfirm,
+  children,
+  ...dialog
+}: ReasonDialogProps): ReactElement {
   const [text, setText] = useState('');
   const [tried, setTried] = useState(false);
   const reason = text.trim();
@@ -26,7 +33,15 @@ export function ReasonDialog({ label = 'Reason', optional, error, onConfirm, chi
   return (
     <ConfirmDialog {...dialog} holdsInput onConfirm={confirm}>
       {children}
-      <TextField label={label} required={!optional} multiline autoFocus value={text} onChangeText={setText} error={tried && missing ? 'Give a reason.' : error} />
+      <TextField
+        label={label}
+        required={!optional}
+        multiline
+        autoFocus
+        value={text}
+        onChangeText={setText}
+        error={tried && missing ? 'Give a reason.' : error}
+      />
     </ConfirmDialog>
   );
 }

@@ -39,11 +39,20 @@ export function Screen({ header, footer, scroll = true, scrollRef, centered, chi
       // On the web a tab that was left stays in the page, where the Tab key would still reach it.
       style={[styles.page, Platform.OS === 'web' && !focused && styles.left]}
     >
-      <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset, paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <View
+        style={[
+          styles.fill,
+          { paddingTop: insets.top, paddingBottom: bottomInset, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
         <OfflineBanner />
         {header}
         {scroll ? (
-          <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, centered && styles.centered]}>
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, centered && styles.centered]}
+          >
             {children}
           </ScrollView>
         ) : (

@@ -7,6 +7,11 @@ import { usePalette } from '@/hooks/use-theme';
 export function Scrim({ onPress }: { onPress?: () => void }): ReactElement {
   const colors = usePalette();
   return (
-    <View aria-hidden onStartShouldSetResponder={() => true} onResponderRelease={onPress} style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]} />
+    <View
+      aria-hidden
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={onPress}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+    />
   );
 }

@@ -16,14 +16,25 @@ interface SegmentsProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-export function Segments<Value extends string>({ label, options, value, onChange }: SegmentsProps<Value>): ReactElement {
+export function Segments<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentsProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <View role="tablist" aria-label={label} style={styles.row}>
       {options.map((option) => {
         const selected = option.value === value;
         return (
-          <Touchable key={option.value} role="tab" aria-selected={selected} onPress={() => onChange(option.value)} style={[styles.segment, selected && styles.selected]}>
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, selected && styles.selected]}
+          >
             <Text variant="smallStrong" color={selected ? 'accent' : 'muted'} centered>
               {option.label}
             </Text>
@@ -36,6 +47,12 @@ export function Segments<Value extends string>({ label, options, value, onChange
 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
-  segment: { flexGrow: 1, minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: radius.sm },
+  segment: {
+    flexGrow: 1,
+    minHeight: size.touch,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.sm,
+  },
   selected: { backgroundColor: colors.accentTint },
 }));

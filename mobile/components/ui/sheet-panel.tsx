@@ -1,4 +1,9 @@
-import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView, BottomSheetTextInput, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  BottomSheetTextInput,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
 import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -53,7 +58,10 @@ export function SheetPanel({ tall, onClose, top, bottom, children }: SheetPanelP
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View onLayout={(event) => setBodyHeight(event.nativeEvent.layout.height)}>{children}</View>
         </BottomSheetScrollView>
-        <View onLayout={(event) => setBottomHeight(event.nativeEvent.layout.height)} style={{ paddingBottom: insets.bottom }}>
+        <View
+          onLayout={(event) => setBottomHeight(event.nativeEvent.layout.height)}
+          style={{ paddingBottom: insets.bottom }}
+        >
           {bottom}
         </View>
       </InputContext>

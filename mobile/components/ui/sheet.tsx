@@ -23,7 +23,16 @@ interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({ visible, title, subtitle, onClose, tall, header, footer, children }: SheetProps): ReactElement | null {
+export function Sheet({
+  visible,
+  title,
+  subtitle,
+  onClose,
+  tall,
+  header,
+  footer,
+  children,
+}: SheetProps): ReactElement | null {
   if (!visible) return null;
   const top = (
     <View style={styles.top}>
@@ -45,7 +54,12 @@ export function Sheet({ visible, title, subtitle, onClose, tall, header, footer,
   );
   return (
     <Overlay label={title} onClose={onClose}>
-      <SheetPanel tall={tall} onClose={onClose} top={top} bottom={footer ? <View style={styles.footer}>{footer}</View> : null}>
+      <SheetPanel
+        tall={tall}
+        onClose={onClose}
+        top={top}
+        bottom={footer ? <View style={styles.footer}>{footer}</View> : null}
+      >
         <View style={styles.body}>{children}</View>
       </SheetPanel>
     </Overlay>

@@ -19,5 +19,13 @@ export function SuccessDialog(props: Omit<DialogProps, 'emblem'>): ReactElement 
 }
 
 const useStyles = themedStyles((colors) => ({
-  disc: { alignSelf: 'center', width: 64, height: 64, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill, backgroundColor: colors.accentFill },
+  disc: {
+    alignSelf: 'center',
+    width: 64,
+    height: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.accentFill,
+  },
 }));

@@ -17,6 +17,12 @@ export function SwitchMark({ on }: { on: boolean }): ReactElement {
 const useStyles = themedStyles((colors) => ({
   track: { width: 48, padding: 3, borderRadius: radius.pill, backgroundColor: colors.outline },
   trackOn: { backgroundColor: colors.accentFill },
-  thumb: { width: 22, height: 22, borderRadius: radius.pill, backgroundColor: colors.onAccent, transitionDuration: '120ms' },
+  thumb: {
+    width: 22,
+    height: 22,
+    borderRadius: radius.pill,
+    backgroundColor: colors.onAccent,
+    transitionDuration: '120ms',
+  },
   thumbOn: { transform: 'translateX(20px)' },
 }));

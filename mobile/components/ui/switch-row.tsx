@@ -18,7 +18,15 @@ interface SwitchRowProps {
 /** The whole row is the switch; the one drawn at its end only shows the state. */
 export function SwitchRow({ label, help, value, onChange, disabled }: SwitchRowProps): ReactElement {
   return (
-    <Touchable role="switch" aria-label={label} aria-checked={value} accessibilityHint={help} disabled={disabled} onPress={() => onChange(!value)} style={styles.row}>
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={help}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
       <View style={styles.words}>
         <Text variant="label">{label}</Text>
         {!!help && (
@@ -35,7 +43,13 @@ export function SwitchRow({ label, help, value, onChange, disabled }: SwitchRowP
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: size.control, flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingVertical: space.xs },
+  row: {
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    paddingVertical: space.xs,
+  },
   words: { flex: 1, gap: 2 },
   indicator: { pointerEvents: 'none' },
 });

@@ -21,10 +21,18 @@ export function TextField(props: TextFieldProps): ReactElement {
   const control = useControlStyles();
   const [focused, setFocused] = useState(false);
   // Given a return key, iOS draws a Done bar above the pads that have none.
-  const needsDoneBar = Platform.OS === 'ios' && PADS_WITHOUT_RETURN.includes(input.inputMode ?? input.keyboardType ?? '');
+  const needsDoneBar =
+    Platform.OS === 'ios' && PADS_WITHOUT_RETURN.includes(input.inputMode ?? input.keyboardType ?? '');
   return (
     <FieldFrame label={label} labelHidden={labelHidden} required={required} help={help} error={error}>
-      <View style={[control.box, input.readOnly && control.readOnly, !!error && control.invalid, focused && control.focused]}>
+      <View
+        style={[
+          control.box,
+          input.readOnly && control.readOnly,
+          !!error && control.invalid,
+          focused && control.focused,
+        ]}
+      >
         {!!prefix && (
           <Text color="muted" style={styles.prefix}>
             {prefix}

@@ -12,7 +12,9 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', centered, style, ...rest }: TextProps): ReactElement {
   const colors = usePalette();
-  return <NativeText {...rest} style={[styles[variant], { color: colors[color] }, centered && styles.centered, style]} />;
+  return (
+    <NativeText {...rest} style={[styles[variant], { color: colors[color] }, centered && styles.centered, style]} />
+  );
 }
 
 const styles = StyleSheet.create({ ...typography, centered: { textAlign: 'center' } });

@@ -1,0 +1,17 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { SendToSignIn } from '@/components/account/send-to-sign-in';
+import { useFreshProfile } from '@/hooks/use-fresh-profile';
+import { useSignedIn } from '@/stores/session';
+
+/** Every route in this folder needs a session. */
+export default function SessionGate(): ReactElement {
+  return useSignedIn() ? <SignedInApp /> : <SendToSignIn />;
+}
+
+/** Mounted for exactly as long as a session lasts. */
+function SignedInApp(): ReactElement {
+  useFreshProfile();
+  return <Stack screenOptions={{ headerShown: false }} />;
+}

@@ -1,0 +1,27 @@
+import { Stack, router } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+
+import { takePlace } from '@/lib/return-place';
+import { useSession } from '@/stores/session';
+
+/** The way in. Sign-in and Register exist only once a company has passed the check. */
+export default function EntryGate(): ReactElement {
+  const userId = useSession((state) => (state.token ? state.me?.user.id : undefined));
+  const companyPassed = useSession((state) => state.companyCode !== undefined);
+
+  useEffect(() => {
+    if (userId) router.replace(takePlace(userId));
+  }, [userId]);
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={!companyPassed}>
+        <Stack.Screen name="company" />
+      </Stack.Protected>
+      <Stack.Protected guard={companyPassed}>
+        <Stack.Screen name="sign-in" />
+        <Stack.Screen name="register" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

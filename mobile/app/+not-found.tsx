@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen } from '@/components/ui/screen';
+
+export default function NotFoundScreen(): ReactElement {
+  return (
+    <Screen>
+      <EmptyState
+        icon="link-off"
+        message="This link leads nowhere."
+        action={{ label: 'Go to the start', onPress: () => router.replace('/') }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { SplashScreen, Stack } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+
+import { GestureRoot } from '@/components/shell/gesture-root';
+import { Themed } from '@/components/shell/themed';
+import { ToastHost } from '@/components/ui/toast';
+import { restoreSession } from '@/lib/account';
+import { loadFonts } from '@/lib/fonts';
+import { queryClient, watchDevice } from '@/lib/query-client';
+import { serverOrigin } from '@/lib/server-address';
+import { useSession } from '@/stores/session';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/crash-screen';
+
+void SplashScreen.preventAutoHideAsync();
+void restoreSession();
+watchDevice();
+loadFonts();
+
+export default function RootLayout(): ReactElement {
+  const restored = useSession((state) => state.restored);
+
+  // Throws on an address that is not https, before anything can be typed.
+  useEffect(() => void serverOrigin(), []);
+
+  useEffect(() => {
+    if (restored) SplashScreen.hide();
+  }, [restored]);
+
+  return (
+    <GestureRoot>
+      <QueryClientProvider client={queryClient}>
+        <Themed>
+          {restored && <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />}
+          <ToastHost />
+        </Themed>
+      </QueryClientProvider>
+    </GestureRoot>
+  );
+}

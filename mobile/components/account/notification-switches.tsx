@@ -1,0 +1,43 @@
+import type { NotificationSettings } from '@form-approval/core/api';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { ErrorNotice } from '@/components/ui/error-notice';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { useOnline } from '@/hooks/use-online';
+import { updateMe } from '@/lib/account';
+import { api } from '@/lib/api';
+import { useMe } from '@/stores/session';
+
+const SWITCHES: { key: keyof NotificationSettings; label: string; help: string }[] = [
+  { key: 'tasks', label: 'Forms to approve', help: 'New work and reminders' },
+  { key: 'results', label: 'Results of my forms', help: 'Approved, rejected or returned' },
+  { key: 'comments', label: 'Comments', help: 'On forms that you take part in' },
+];
+
+export function NotificationSwitches(): ReactElement {
+  const online = useOnline();
+  const saved = useMe().notificationSettings;
+  const saving = useMutation({
+    // One scope sends quick taps in order.
+    scope: { id: 'notification-settings' },
+    mutationFn: (notificationSettings: NotificationSettings) => api('PATCH /me', { body: { notificationSettings } }),
+    onSuccess: updateMe,
+  });
+  const settings = saving.isPending ? saving.variables : saved;
+  return (
+    <>
+      {SWITCHES.map(({ key, label, help }) => (
+        <SwitchRow
+          key={key}
+          label={label}
+          help={help}
+          value={settings[key]}
+          disabled={!online}
+          onChange={(on) => saving.mutate({ ...settings, [key]: on })}
+        />
+      ))}
+      <ErrorNotice error={saving.error} onRetry={() => saving.variables && saving.mutate(saving.variables)} />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { EMPLOYEE_ROLE, roleLabel } from '@form-approval/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '@/components/ui/avatar';
+import { MenuRow } from '@/components/ui/menu-row';
+import { Text } from '@/components/ui/text';
+import { space } from '@/constants/theme';
+import { useMe } from '@/stores/session';
+
+export function Profile(): ReactElement {
+  const { user, company, departmentName, managerName } = useMe();
+  const roles = user.roles.filter((role) => role !== EMPLOYEE_ROLE).map(roleLabel);
+  return (
+    <View>
+      <View style={styles.identity}>
+        <Avatar name={user.name} size={56} />
+        <View style={styles.names}>
+          <Text variant="title">{user.name}</Text>
+          <Text variant="callout" color="muted">
+            {company.name} · {company.code}
+          </Text>
+        </View>
+      </View>
+      <MenuRow icon="mail" label="E-mail" value={user.email} />
+      {!!user.phone && <MenuRow icon="phone" label="Phone" value={user.phone} />}
+      <MenuRow icon="apartment" label="Department" value={departmentName} />
+      {!!managerName && <MenuRow icon="supervisor-account" label="Manager" value={managerName} />}
+      {roles.length > 0 && <MenuRow icon="badge" label="Roles" value={roles.join(', ')} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: space.lg, marginBottom: space.md },
+  names: { flex: 1 },
+});

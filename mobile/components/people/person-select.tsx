@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from 'react';
+
+import type { FieldProps } from '@/components/ui/field-frame';
+import { SelectTrigger } from '@/components/ui/select-trigger';
+import { usePersonName } from '@/hooks/use-people';
+
+import { PersonPicker } from './person-picker';
+
+interface PersonSelectProps extends FieldProps {
+  /** A user's id. */
+  value: string | undefined;
+  onChange: (id: string | undefined) => void;
+  excludeIds?: readonly string[];
+  placeholder?: string;
+}
+
+/** A field that holds one colleague. Unless it is required, it can be emptied again. */
+export function PersonSelect(props: PersonSelectProps): ReactElement {
+  const { value, onChange, excludeIds, placeholder = 'Choose a person', ...field } = props;
+  const [open, setOpen] = useState(false);
+  const name = usePersonName(value);
+
+  function choose(id: string | undefined): void {
+    setOpen(false);
+    onChange(id);
+  }
+
+  return (
+    <>
+      <SelectTrigger
+        {...field}
+        text={value && (name ?? '…')}
+        placeholder={placeholder}
+        icon="person-search"
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <PersonPicker
+          title={field.label}
+          selectedId={value}
+          excludeIds={excludeIds}
+          onPick={(person) => choose(person.id)}
+          onClear={value && !field.required ? () => choose(undefined) : undefined}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import type { FieldErrors } from '@form-approval/core';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { fieldErrors } from '@/lib/api-error';
+import { haptic } from '@/lib/haptics';
+
+interface FormOptions<Values> {
+  initial: Values;
+  /** What is wrong with the values, by key. Nothing is sent while anything is. */
+  check?: (values: Values) => Partial<Record<keyof Values, string | false>>;
+  send: (values: Values) => Promise<unknown>;
+}
+
+export interface Form<Values> {
+  values: Values;
+  /** Whether anything differs from the initial values. */
+  changed: boolean;
+  sending: boolean;
+  /** A failure that belongs to no field. */
+  failure: Error | null;
+  submit: () => void;
+  /** Props for a select, a person select or the like. */
+  choice: <Key extends keyof Values & string>(
+    key: Key,
+  ) => { value: Values[Key]; onChange: (value: Values[Key]) => void; error?: string };
+  /** Props for a TextField. */
+  text: (key: TextKey<Values>) => {
+    value: string;
+    onChangeText: (text: string) => void;
+    onSubmitEditing: () => void;
+    error?: string;
+  };
+}
+
+type TextKey<Values> = { [Key in keyof Values]: Values[Key] extends string ? Key : never }[keyof Values] & string;
+
+/** A small form of fixed fields: checked on the device first, with the server's field errors shown in place. */
+export function useForm<Values extends object>({ initial, check, send }: FormOptions<Values>): Form<Values> {
+  const [values, setValues] = useState(initial);
+  const [tried, setTried] = useState(false);
+  const sending = useMutation({ mutationFn: (sent: Values) => send(sent), onError: () => haptic('error') });
+  const problems = Object.entries(check?.(values) ?? {}).filter(([, problem]) => problem);
+  const refused = fieldErrors(sending.error);
+  const errors = { ...refused, ...(tried && (Object.fromEntries(problems) as FieldErrors)) };
+
+  function submit(): void {
+    setTried(true);
+    if (problems.length > 0) haptic('error');
+    else if (!sending.isPending) sending.mutate(values);
+  }
+
+  function set(key: string, value: unknown): void {
+    if (sending.isError) sending.reset();
+    setValues((current) => ({ ...current, [key]: value }));
+  }
+
+  return {
+    values,
+    changed: JSON.stringify(values) !== JSON.stringify(initial),
+    sending: sending.isPending,
+    failure: Object.keys(refused).some((key) => key in values) ? null : sending.error,
+    submit,
+    choice: (key) => ({ value: values[key], onChange: (value) => set(key, value), error: errors[key] }),
+    text: (key) => ({
+      value: values[key] as string,
+      onChangeText: (text) => set(key, text),
+      onSubmitEditing: submit,
+      error: errors[key],
+    }),
+  };
+}

@@ -1,0 +1,77 @@
+import type { Me, SignedIn } from '@form-approval/core/api';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { endSession, ownerKey, useSession } from '@/stores/session';
+
+import { api } from './api';
+import { closeQueryStorage, openQueryStorage, writeWithPriority } from './query-storage';
+import { tokenVault } from './token-vault';
+
+const ACCOUNT_KEY = 'account';
+const PATIENCE_AT_SIGN_OUT_MS = 2000;
+
+interface StoredAccount {
+  companyCode?: string;
+  me?: Me;
+}
+
+const signOutTasks = new Set<() => Promise<unknown>>();
+let restoring: Promise<void> | undefined;
+
+/** A storage that fails costs a sign-in at the next start, and must not stop the app now. */
+function ignoreFailure(work: Promise<unknown>): Promise<unknown> {
+  return work.catch(() => undefined);
+}
+
+function keepDeviceInStep(): void {
+  useSession.subscribe(({ companyCode, token, me }, previous) => {
+    const account: StoredAccount = { companyCode, me: token ? me : undefined };
+    void ignoreFailure(writeWithPriority(ACCOUNT_KEY, JSON.stringify(account)));
+    if (token === previous.token) return;
+    void ignoreFailure(token ? tokenVault.write(token) : Promise.all([tokenVault.erase(), closeQueryStorage()]));
+  });
+}
+
+async function readDevice(): Promise<void> {
+  const [token, json] = await Promise.all([tokenVault.read(), AsyncStorage.getItem(ACCOUNT_KEY)]);
+  const { companyCode, me } = JSON.parse(json ?? '{}') as StoredAccount;
+  // The iOS keychain outlives an uninstall, so a token alone is no session.
+  if (!token || !me) return useSession.setState({ companyCode });
+  await ignoreFailure(openQueryStorage(ownerKey(me)));
+  useSession.setState({ companyCode, token, me });
+}
+
+/** Brings back the company, the session and the cached lists, with no network. Safe to call again. */
+export function restoreSession(): Promise<void> {
+  restoring ??= ignoreFailure(readDevice()).then(() => {
+    useSession.setState({ restored: true });
+    keepDeviceInStep();
+  });
+  return restoring;
+}
+
+export async function beginSession({ token, ...me }: SignedIn): Promise<void> {
+  await ignoreFailure(openQueryStorage(ownerKey(me)));
+  useSession.setState({ token, me, companyCode: me.company.code, ended: undefined });
+}
+
+/** Takes the server's latest word on the user, such as the reply to `PATCH /me`. */
+export function updateMe(me: Me): void {
+  if (JSON.stringify(me) !== JSON.stringify(useSession.getState().me)) useSession.setState({ me });
+}
+
+/** Work that needs the token one last time when the user signs out. Returns how to withdraw it. */
+export function beforeSignOut(task: () => Promise<unknown>): () => void {
+  signOutTasks.add(task);
+  return () => signOutTasks.delete(task);
+}
+
+/** Signs out of this device even if the server cannot be told. */
+export async function signOut(): Promise<void> {
+  await new Promise((resolve) => {
+    const timer = setTimeout(resolve, PATIENCE_AT_SIGN_OUT_MS);
+    void Promise.allSettled([...signOutTasks].map((task) => task())).then(() => resolve(clearTimeout(timer)));
+  });
+  void ignoreFailure(api('POST /auth/logout'));
+  endSession('signed_out');
+}

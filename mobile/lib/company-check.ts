@@ -1,0 +1,17 @@
+import { useSession } from '@/stores/session';
+
+import { api } from './api';
+import { ApiError } from './api-error';
+
+export const NOT_REGISTERED = 'Your company is not registered for this service.';
+
+/** Resolves only for an active customer. A failed call rejects with its own error, never as "not registered". */
+export async function requireActiveCompany(code: string): Promise<void> {
+  const { active } = await api('POST /company/check', { body: { code } });
+  if (!active) throw new ApiError({ error: 'not_found', message: NOT_REGISTERED });
+}
+
+/** Opens Sign-in and Register on this device, or with no code closes them again. */
+export function setCompany(companyCode: string | undefined): void {
+  useSession.setState({ companyCode, ended: undefined });
+}

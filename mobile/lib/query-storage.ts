@@ -1,0 +1,104 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { InfiniteData, Query, QueryKey } from '@tanstack/react-query';
+
+import { queryClient } from './query-client';
+
+const PREFIX = 'cache/';
+/** In characters. The whole storage holds 2.5 million in Safari, and drafts need their share. */
+const BUDGET = 1_200_000;
+const LARGEST_ENTRY = 600_000;
+/** Without these a new form cannot be started offline, so they are the last to go. */
+const ESSENTIAL = ['GET /templates', 'GET /users'];
+
+interface Entry {
+  queryKey: QueryKey;
+  data: unknown;
+  updatedAt: number;
+}
+
+/** What the storage holds, with the least recently written first. */
+const stored = new Map<string, { length: number; essential: boolean }>();
+let stopSaving: (() => void) | undefined;
+
+function track(key: string, json: string, queryKey: QueryKey): void {
+  stored.delete(key);
+  stored.set(key, { length: json.length, essential: ESSENTIAL.includes(String(queryKey[0])) });
+}
+
+async function remove(keys: string[]): Promise<void> {
+  for (const key of keys) stored.delete(key);
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+}
+
+function overBudget(): string[] {
+  const entries = [...stored].sort(([, a], [, b]) => Number(a.essential) - Number(b.essential));
+  let total = entries.reduce((sum, [, { length }]) => sum + length, 0);
+  const evicted = [];
+  for (const [key, { length }] of entries) {
+    if (total <= BUDGET) break;
+    total -= length;
+    evicted.push(key);
+  }
+  return evicted;
+}
+
+/** Searches are as many as keystrokes, and the answer to a POST is no copy of anything. */
+function isWorthKeeping({ queryKey, meta }: Query): boolean {
+  const [name, input] = queryKey as [unknown, { query?: { q?: string } } | undefined];
+  return String(name).startsWith('GET ') && !input?.query?.q && meta?.persist !== false;
+}
+
+async function save(key: string, { queryKey, state }: Query): Promise<void> {
+  const { pages, pageParams } = state.data as Partial<InfiniteData<unknown>>;
+  const data = pages && pageParams ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) } : state.data;
+  const json = JSON.stringify({ queryKey, data, updatedAt: state.dataUpdatedAt } satisfies Entry);
+  if (json.length > LARGEST_ENTRY) return remove([key]);
+  track(key, json, queryKey);
+  await Promise.all([remove(overBudget()), AsyncStorage.setItem(key, json)]);
+}
+
+async function cacheKeys(): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+}
+
+/** Fills the query cache with what this owner's device holds, then keeps a copy of each answer as it arrives. */
+export async function openQueryStorage(owner: string): Promise<void> {
+  const prefix = `${PREFIX}${owner}/`;
+  const keys = await cacheKeys();
+  await remove(keys.filter((key) => !key.startsWith(prefix)));
+  const pairs = await AsyncStorage.multiGet(keys.filter((key) => key.startsWith(prefix)));
+  const entries = pairs.flatMap(([key, json]) => (json ? [{ key, json, ...(JSON.parse(json) as Entry) }] : []));
+  for (const { key, json, queryKey, data, updatedAt } of entries.sort((a, b) => a.updatedAt - b.updatedAt)) {
+    track(key, json, queryKey);
+    queryClient.setQueryData(queryKey, data, { updatedAt });
+  }
+
+  stopSaving?.();
+  stopSaving = queryClient.getQueryCache().subscribe((event) => {
+    const query = event.query as Query;
+    const key = prefix + query.queryHash;
+    // A copy that cannot be written or removed costs only its use offline.
+    if (event.type === 'removed' && stored.has(key)) remove([key]).catch(() => undefined);
+    if (event.type === 'updated' && event.action.type === 'success' && isWorthKeeping(query)) {
+      save(key, query).catch(() => stored.delete(key));
+    }
+  });
+}
+
+/** Forgets every answer, in memory and on the device. */
+export async function closeQueryStorage(): Promise<void> {
+  stopSaving?.();
+  stopSaving = undefined;
+  queryClient.clear();
+  await remove(await cacheKeys());
+}
+
+/** For what must not be lost, such as a draft. If the storage is full, cached answers make way. */
+export async function writeWithPriority(key: string, value: string): Promise<void> {
+  try {
+    await AsyncStorage.setItem(key, value);
+  } catch {
+    await remove(await cacheKeys());
+    await AsyncStorage.setItem(key, value);
+  }
+}

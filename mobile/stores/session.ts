@@ -1,0 +1,47 @@
+import type { Me } from '@form-approval/core/api';
+import { create } from 'zustand';
+
+export type SessionEnd = 'signed_out' | 'expired' | 'suspended';
+
+interface SessionState {
+  /** Whether what the device remembers has been read. */
+  restored: boolean;
+  /** The code that passed the company check on this device. */
+  companyCode?: string;
+  /** Present while signed in. */
+  token?: string;
+  /** Outlasts the session, for the screens that are closing and to offer the address again. */
+  me?: Me;
+  /** Why the last session ended, until the next begins. */
+  ended?: SessionEnd;
+}
+
+export const useSession = create<SessionState>(() => ({ restored: false }));
+
+export function useSignedIn(): boolean {
+  return useSession((state) => state.token !== undefined);
+}
+
+/** The signed-in user and their company, for the screens behind sign-in. */
+export function useMe(): Me {
+  const me = useSession((state) => state.me);
+  if (!me) throw new Error('useMe is for the screens behind sign-in.');
+  return me;
+}
+
+/** Names whose data this is, for keys in the device's storage. */
+export function ownerKey({ company, user }: Me): string {
+  return `${company.id}/${user.id}`;
+}
+
+/** Sign-out, expiry and suspension all come through here. A suspended company must pass the check again. */
+export function endSession(ended: SessionEnd): void {
+  useSession.setState({ token: undefined, ended, ...(ended === 'suspended' && { companyCode: undefined }) });
+}
+
+/** Runs whenever a session ends, for whatever reason. The token is already gone. Returns how to stop listening. */
+export function onSessionEnd(listener: () => void): () => void {
+  return useSession.subscribe((state, previous) => {
+    if (previous.token && state.token !== previous.token) listener();
+  });
+}
