@@ -21,18 +21,23 @@ const notificationSchema = z.object({
 
 export type Notification = z.infer<typeof notificationSchema>;
 
-/** The `data` of a message on either stream. */
+/**
+ * The `data` of a message. A record's stream has one for each event. The user's stream has one for each action, with
+ * the `type` of its first event and the `seq` of its last.
+ */
 export interface StreamMessage extends Pick<z.infer<typeof eventSchema>, 'seq' | 'type' | 'status' | 'currentStep'> {
   recordId: string;
   /** On the user's stream, when the change comes with a notification for them. */
   notification?: Notification;
 }
 
-const deviceSchema = z.object({ pushId: id, platform: z.enum(['ios', 'android', 'web']) });
+const deviceSchema = z.object({ userId: id, pushId: id, platform: z.enum(['ios', 'android', 'web']) });
+
+export type Device = z.infer<typeof deviceSchema>;
 
 export const liveEndpoints = {
   'GET /records/:id/events': {
-    summary: "A record's events. `Last-Event-ID` replays those after it",
+    summary: "A record's events. `Last-Event-ID` replays those after it, and 0 replays all",
     access: 'user',
     params: byRecordId,
     produces: 'text/event-stream',
@@ -43,7 +48,7 @@ export const liveEndpoints = {
     produces: 'text/event-stream',
   },
   'GET /notifications': {
-    summary: "The caller's notifications, newest first",
+    summary: "The caller's notifications of the last 90 days, newest first",
     access: 'user',
     query: pageQuery,
     reply: pageOf(notificationSchema),
@@ -53,7 +58,12 @@ export const liveEndpoints = {
     access: 'user',
     body: z.object({ recordId: id.optional() }).optional(),
   },
-  'POST /devices': { summary: 'Register a device', access: 'user', body: deviceSchema },
+  'GET /devices': { summary: "The caller's registered devices", access: 'user', reply: pageOf(deviceSchema) },
+  'POST /devices': {
+    summary: "Register this session's device, for as long as the session lasts",
+    access: 'user',
+    body: deviceSchema.omit({ userId: true }),
+  },
   'DELETE /devices/:pushId': {
     summary: 'Forget a device',
     access: 'user',

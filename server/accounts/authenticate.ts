@@ -23,7 +23,7 @@ export interface Caller {
   tokenHash: string;
 }
 
-type FoundSession = SessionRow & CompanyColumns;
+type FoundSession = Omit<SessionRow, 'pushId' | 'platform'> & CompanyColumns;
 
 /** One query, and no session is cached, so a suspension or a sign-out holds at once in every process. */
 export async function authenticate(services: Services, token: string | undefined): Promise<Caller> {

@@ -1,5 +1,4 @@
-import { milliseconds } from 'date-fns/milliseconds';
-import { route, type App } from '../http';
+import { route, runHourly, type App } from '../http';
 import { changePassword } from './change-password';
 import { sweepFailures } from './lockout';
 import { refuseCommonPassword } from './passwords';
@@ -23,21 +22,10 @@ export function accountRoutes(app: App): void {
   route(app, 'GET /me', ({ caller }) => describeMe(caller));
   route(app, 'PATCH /me', ({ caller, body }) => updateMe(services, caller, body));
 
-  sweepHourly(app);
-}
-
-function sweepHourly(app: App): void {
-  const { store, clock } = app.services;
-  const timer = setInterval(
-    () => {
-      store
-        .writeUnscoped(async (db) => {
-          await sweepSessions(db, clock());
-          await sweepFailures(db, clock());
-        })
-        .catch((error: unknown) => app.log.error({ err: error }, 'sweeping ended sessions failed'));
-    },
-    milliseconds({ hours: 1 }),
-  ).unref();
-  app.addHook('onClose', () => clearInterval(timer));
+  runHourly(app, 'sweeping ended sessions', () =>
+    services.store.writeUnscoped(async (db) => {
+      await sweepSessions(db, services.clock());
+      await sweepFailures(db, services.clock());
+    }),
+  );
 }

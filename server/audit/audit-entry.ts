@@ -1,6 +1,6 @@
-import { randomBytes } from 'node:crypto';
 import type { InsertQueryBuilder, InsertResult } from 'kysely';
 import type { Tables, Tx } from '../db';
+import { orderedId } from '../db/ordered-id';
 
 export interface AuditEvent {
   type: string;
@@ -10,15 +10,12 @@ export interface AuditEvent {
   actorId?: string;
 }
 
-const PROCESS_TAG = randomBytes(6).toString('hex');
-let sequence = 0;
-
 /** The insert of an audit entry. Execute it, or pass it to `applyAll`, in the unit that makes the change. */
 export function auditEntry(
   tx: Tx,
   now: Date,
   { type, summary, actorId }: AuditEvent,
 ): InsertQueryBuilder<Tables, 'auditEntries', InsertResult> {
-  const id = [now.getTime(), sequence++].map((part) => part.toString(36).padStart(9, '0')).join('') + PROCESS_TAG;
+  const id = orderedId(now);
   return tx.insertInto('auditEntries').values({ id, at: now.toISOString(), type, summary, actorId: actorId ?? null });
 }

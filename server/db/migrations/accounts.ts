@@ -49,7 +49,7 @@ export const accounts: Migration = async (schema) => {
 
   await schema.table(
     'sessions',
-    { userId: 'text', tokenHash: 'text', createdAt: 'text', lastUsedAt: 'text' },
+    { userId: 'text', tokenHash: 'text', createdAt: 'text', lastUsedAt: 'text', pushId: 'text?', platform: 'text?' },
     { key: ['userId', 'tokenHash'] },
   );
   await schema.index('sessions_by_token', 'sessions', ['tokenHash'], { unique: true, acrossCompanies: true });

@@ -1,3 +1,5 @@
+import type { Device } from '@form-approval/core/api';
+
 export interface CompanyRow {
   code: string;
   /** The code without case, spaces or dashes. */
@@ -49,6 +51,9 @@ export interface SessionRow {
   tokenHash: string;
   createdAt: string;
   lastUsedAt: string;
+  /** The device that this session has registered for notifications. */
+  pushId: string | null;
+  platform: Device['platform'] | null;
 }
 
 /** Recent wrong passwords, for an address that may or may not have an account. */

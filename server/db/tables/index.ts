@@ -1,7 +1,9 @@
 import type { Generated } from 'kysely';
 import type { AccountTables } from './accounts';
+import type { AttachmentTables } from './attachments';
+import type { LiveTables } from './live';
 
-type AreaTables = AccountTables;
+type AreaTables = AccountTables & AttachmentTables & LiveTables;
 
 /** Every table has a `companyId`, which a company's handle fills in and filters by. */
 export type Tables = { [Name in keyof AreaTables]: AreaTables[Name] & { companyId: Generated<string> } };
