@@ -1,0 +1,46 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#FFFFFF" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#040404" media="(prefers-color-scheme: dark)" />
+    <title>Form Approval</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        overscroll-behavior: none;
+        background: light-dark(#ffffff, #040404);
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid #e25b21;
+        outline-offset: -2px;
+      }
+      nav :focus-visible {
+        outline-color: #ffffff;
+      }
+      @media (prefers-reduced-motion: reduce) {
+        [aria-modal] * {
+          animation-duration: 1ms !important;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Form Approval needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
