@@ -2,11 +2,13 @@ import { accountRoutes } from './accounts/routes';
 import { auditRoutes } from './audit/routes';
 import { companyRoutes } from './companies/routes';
 import type { App } from './http';
+import { importRoutes } from './people/import/routes';
 import { peopleRoutes } from './people/routes';
 
 export const areaRoutes: ((app: App) => void | Promise<void>)[] = [
   companyRoutes,
   accountRoutes,
   peopleRoutes,
+  importRoutes,
   auditRoutes,
 ];

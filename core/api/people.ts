@@ -38,6 +38,8 @@ const importResultSchema = z.object({
   updated: z.int(),
   unchanged: z.int(),
   newDepartments: z.array(z.string()),
+  /** Headings in the file that name nothing that is imported. */
+  ignoredColumns: z.array(z.string()),
   /** The first of the people who are added or changed. */
   changes: z.array(
     z.object({ row: z.int(), name: z.string(), email: z.string(), isNew: z.boolean(), changed: z.array(z.string()) }),

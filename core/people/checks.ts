@@ -3,6 +3,7 @@ import type { Directory } from './directory';
 import { ADMIN_ROLE, isAdmin } from './roles';
 import type { Department, User } from './schema';
 
+const LAST_ADMIN_MESSAGE = 'This is the last active administrator. Make someone else an administrator first.';
 const CHOOSE_SOMEONE = 'Choose someone who works here.';
 
 /** What is wrong with putting this new or changed person into the directory. */
@@ -24,7 +25,7 @@ export function checkPerson(directory: Directory, person: User): FieldErrors {
     else if (findLoops([person.id], managerOf).size > 0) errors.managerId = managerLoopMessage(person);
   }
 
-  if (before && isActiveAdmin(before) && !isActiveAdmin(person) && !hasActiveAdmin(directory, person.id)) {
+  if (before && isActiveAdmin(before) && !isActiveAdmin(person) && !hasOtherActiveAdmin(directory, person.id)) {
     errors[isAdmin(person) ? 'status' : 'roles'] = LAST_ADMIN_MESSAGE;
   }
   return errors;
@@ -57,9 +58,7 @@ export function checkAway(directory: Directory, { id, away }: User): FieldErrors
   return errors;
 }
 
-export const LAST_ADMIN_MESSAGE = 'This is the last active administrator. Make someone else an administrator first.';
-
-export function hasActiveAdmin(directory: Directory, apartFromId?: string): boolean {
+function hasOtherActiveAdmin(directory: Directory, apartFromId: string): boolean {
   return directory.holdersOf(ADMIN_ROLE).some((admin) => admin.id !== apartFromId && isActiveAdmin(admin));
 }
 

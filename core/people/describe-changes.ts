@@ -26,6 +26,6 @@ export function changesBetween(directory: Directory, before: User, after: User):
   return changes;
 }
 
-export function describeChanges(directory: Directory, before: User, after: User): string[] {
-  return changesBetween(directory, before, after).map(({ part, to }) => `${part} to ${to}`);
+export function describeChanges(changes: PersonChange[]): string {
+  return changes.map(({ part, to }) => `${part} to ${to}`).join('; ');
 }

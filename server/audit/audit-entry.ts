@@ -10,12 +10,16 @@ export interface AuditEvent {
   actorId?: string;
 }
 
+type AuditInsert = InsertQueryBuilder<Tables, 'auditEntries', InsertResult>;
+
 /** The insert of an audit entry. Execute it, or pass it to `applyAll`, in the unit that makes the change. */
-export function auditEntry(
-  tx: Tx,
-  now: Date,
-  { type, summary, actorId }: AuditEvent,
-): InsertQueryBuilder<Tables, 'auditEntries', InsertResult> {
-  const id = orderedId(now);
-  return tx.insertInto('auditEntries').values({ id, at: now.toISOString(), type, summary, actorId: actorId ?? null });
+export function auditEntry(tx: Tx, now: Date, event: AuditEvent): AuditInsert {
+  return auditEntries(tx, now, [event]);
+}
+
+export function auditEntries(tx: Tx, now: Date, events: AuditEvent[]): AuditInsert {
+  const at = now.toISOString();
+  return tx
+    .insertInto('auditEntries')
+    .values(events.map(({ type, summary, actorId = null }) => ({ id: orderedId(now), at, type, summary, actorId })));
 }

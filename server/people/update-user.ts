@@ -1,4 +1,11 @@
-import { checkPerson, describeChanges, refuseIfInvalid, withEmployeeRole, type User } from '@form-approval/core';
+import {
+  changesBetween,
+  checkPerson,
+  describeChanges,
+  refuseIfInvalid,
+  withEmployeeRole,
+  type User,
+} from '@form-approval/core';
 import type { Parsed } from '@form-approval/core/api';
 import { deleteInvitation } from '../accounts/invitations';
 import { deleteSessions } from '../accounts/sessions';
@@ -22,14 +29,14 @@ export function updateUser(services: Services, actor: Actor, userId: string, pat
       status: patch.status === 'active' ? await statusWhenPresent(tx, userId) : (patch.status ?? before.status),
     };
     refuseIfInvalid(checkPerson(directory, user), 'This change cannot be made.');
-    const changes = describeChanges(directory, before, user);
+    const changes = changesBetween(directory, before, user);
     if (changes.length === 0) return before;
 
     const isLeaving = user.status === 'deactivated' && before.status !== 'deactivated';
     await save({ people: [user] });
     await audit(
       isLeaving ? 'user_deactivated' : 'user_changed',
-      `Changed ${nameAndAddress(before)}: ${changes.join('; ')}.`,
+      `Changed ${nameAndAddress(before)}: ${describeChanges(changes)}.`,
     );
     // An invitation is for one address.
     if (isLeaving || user.email !== before.email) await deleteInvitation(tx, userId).execute();

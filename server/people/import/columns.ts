@@ -1,0 +1,28 @@
+import { foldForSearch } from '@form-approval/core';
+
+/** The headings that each column goes by, without letter case, spaces or punctuation. */
+const HEADINGS = {
+  name: ['name', 'fullname', 'employeename', 'displayname', '姓名'],
+  email: ['email', 'emailaddress', 'workemail', 'mail', '邮箱', '电子邮件', '電子郵件'],
+  department: ['department', 'departmentname', 'dept', '部门', '部門'],
+  manager: ['manager', 'manageremail', 'managersemail', 'reportsto', '主管'],
+  roles: ['roles', 'role', '角色'],
+  phone: ['phone', 'phonenumber', 'telephone', 'workphone', '电话', '電話'],
+};
+
+export type Column = keyof typeof HEADINGS;
+
+export const COLUMNS = Object.keys(HEADINGS) as Column[];
+
+/** How far down a file the header row may be. */
+export const HEADER_SEARCH_ROWS = 50;
+
+export function columnHeaded(heading: string): Column | undefined {
+  const key = foldForSearch(heading).replace(/[^\p{L}\p{N}]/gu, '');
+  return COLUMNS.find((column) => HEADINGS[column].includes(key));
+}
+
+export function isHeaderRow(cells: string[]): boolean {
+  const columns = cells.map(columnHeaded);
+  return columns.includes('name') && columns.includes('email');
+}

@@ -1,0 +1,62 @@
+import { countOf, describeChanges } from '@form-approval/core';
+import type { ImportResult } from '@form-approval/core/api';
+import type { Caller } from '../../accounts/authenticate';
+import { issueInvitations } from '../../accounts/invitations';
+import { auditEntries, type AuditEvent } from '../../audit/audit-entry';
+import type { Services } from '../../services';
+import { changePeople, nameAndAddress } from '../change-people';
+import { planImport, type ImportPlan, type PlannedPerson } from './plan-import';
+import type { StaffList } from './read-staff-list';
+
+const CHANGES_SHOWN = 100;
+
+export function previewImport({ clock }: Services, { directory }: Caller, list: StaffList): ImportResult {
+  return summarize(list, planImport(directory, list.rows, clock()));
+}
+
+/** All or nothing. Only new people are invited, so running it again spoils no code that was handed out. */
+export function importPeople(services: Services, caller: Caller, list: StaffList): Promise<ImportResult> {
+  return changePeople(services, caller, async ({ tx, now, directory, save, audit }) => {
+    const plan = planImport(directory, list.rows, now);
+    const result = summarize(list, plan);
+    if (plan.people.length === 0) return result;
+
+    await save({ people: plan.people.map(({ person }) => person), departments: plan.newDepartments });
+    const events = plan.people.flatMap((planned) => auditEventsOf(planned, caller.user.id));
+    await tx.inBatches(events, (batch) => auditEntries(tx, now, batch));
+    await audit(
+      'people_imported',
+      `Imported a staff list: ${result.created} added and invited, ${result.updated} changed, ${countOf(plan.newDepartments.length, 'new department')}.`,
+    );
+    const newcomers = plan.people.filter(({ isNew }) => isNew).map(({ person }) => person);
+    return { ...result, invitations: await issueInvitations(tx, newcomers, now) };
+  });
+}
+
+/** Plain newcomers are only counted, or they would bury the rest of the trail. */
+function auditEventsOf({ person, isNew, changes }: PlannedPerson, actorId: string): AuditEvent[] {
+  const who = nameAndAddress(person);
+  if (!isNew)
+    return [{ type: 'user_changed', summary: `An import changed ${who}: ${describeChanges(changes)}.`, actorId }];
+  const summary = `An import added ${who}, with the roles ${person.roles.join(', ')}.`;
+  return person.roles.length > 1 ? [{ type: 'user_added', summary, actorId }] : [];
+}
+
+function summarize({ rows, ignoredColumns }: StaffList, { people, newDepartments }: ImportPlan): ImportResult {
+  const created = people.filter(({ isNew }) => isNew).length;
+  return {
+    created,
+    updated: people.length - created,
+    unchanged: rows.length - people.length,
+    newDepartments: newDepartments.map(({ name }) => name),
+    ignoredColumns,
+    changes: people.slice(0, CHANGES_SHOWN).map(({ row, person: { name, email }, isNew, changes }) => ({
+      row,
+      name,
+      email,
+      isNew,
+      changed: changes.map(({ part }) => part),
+    })),
+    invitations: [],
+  };
+}

@@ -1,0 +1,162 @@
+import { randomUUID } from 'node:crypto';
+import {
+  ADMIN_ROLE,
+  changesBetween,
+  departmentKey,
+  findLoops,
+  isAdmin,
+  managerLoopMessage,
+  normalizeEmail,
+  withEmployeeRole,
+  type Department,
+  type Directory,
+  type PersonChange,
+  type User,
+} from '@form-approval/core';
+import { endpoints } from '@form-approval/core/api';
+import { newUser } from '../add-user';
+import { COLUMNS } from './columns';
+import { rowsRefusal, type RowProblem } from './problems';
+import type { StaffRow } from './read-staff-list';
+
+const rowSchema = endpoints['POST /users'].body.extend({
+  department: endpoints['POST /departments'].body.shape.name.optional(),
+});
+
+export interface PlannedPerson {
+  row: number;
+  person: User;
+  isNew: boolean;
+  /** Empty for someone new. */
+  changes: PersonChange[];
+}
+
+export interface ImportPlan {
+  /** Those added or changed. */
+  people: PlannedPerson[];
+  newDepartments: Department[];
+}
+
+/**
+ * What the rows would change, matching people by address. A blank cell leaves what is there, and a file never
+ * deactivates, reactivates or demotes an admin, so an old or partial list can lock nobody out.
+ */
+export function planImport(directory: Directory, rows: StaffRow[], now: Date): ImportPlan {
+  const planner = new Planner(directory, now);
+  for (const row of rows) planner.place(row);
+  planner.linkManagers();
+  return planner.finish();
+}
+
+class Planner {
+  readonly #directory: Directory;
+  readonly #now: Date;
+  readonly #departmentsByName = new Map<string, Department[]>();
+  readonly #newDepartments: Department[] = [];
+  readonly #listed = new Map<string, { row: StaffRow; person: User }>();
+  readonly #faultyAddresses = new Set<string>();
+  readonly #problems: RowProblem[] = [];
+
+  constructor(directory: Directory, now: Date) {
+    this.#directory = directory;
+    this.#now = now;
+    for (const department of directory.departments.values()) {
+      const key = departmentKey(department.name);
+      this.#departmentsByName.set(key, [...(this.#departmentsByName.get(key) ?? []), department]);
+    }
+  }
+
+  place(row: StaffRow): void {
+    const input = this.#read(row);
+    if (!input) {
+      this.#faultyAddresses.add(normalizeEmail(row.email));
+      return;
+    }
+    const earlier = this.#listed.get(input.email);
+    if (earlier) this.#report(row, `${input.email} is also on row ${earlier.row.row}.`);
+
+    const before = this.#directory.withEmail(input.email) ?? newUser(this.#directory, input, this.#now);
+    const person: User = {
+      ...before,
+      name: input.name,
+      phone: input.phone || before.phone,
+      departmentId: input.department ? this.#departmentNamed(input.department, row, before) : before.departmentId,
+      roles: input.roles?.length
+        ? withEmployeeRole(isAdmin(before) ? [ADMIN_ROLE, ...input.roles] : input.roles)
+        : before.roles,
+    };
+    if (!earlier) this.#listed.set(input.email, { row, person });
+  }
+
+  /** After every row is placed, since a manager may be listed below their people. */
+  linkManagers(): void {
+    for (const { row, person } of this.#listed.values()) {
+      const email = normalizeEmail(row.manager);
+      if (!email || this.#faultyAddresses.has(email)) continue;
+      const manager = this.#listed.get(email)?.person ?? this.#directory.withEmail(email);
+      if (!manager)
+        this.#report(
+          row,
+          `The manager "${row.manager}" is not the e-mail address of anyone in the file or the company.`,
+        );
+      else if (manager.status === 'deactivated' && manager.id !== person.managerId)
+        this.#report(row, `The manager ${email} is deactivated.`);
+      else person.managerId = manager.id;
+    }
+  }
+
+  finish(): ImportPlan {
+    const listed = [...this.#listed.values()];
+    const after = this.#directory.withChanges(
+      listed.map(({ person }) => person),
+      this.#newDepartments,
+    );
+    const looping = findLoops(after.people.keys(), (id) => after.people.get(id)?.managerId);
+    for (const { row, person } of listed) if (looping.has(person.id)) this.#report(row, managerLoopMessage(person));
+    if (this.#problems.length > 0) throw rowsRefusal(this.#problems);
+
+    const people = listed.map(({ row: { row }, person }) => {
+      const before = this.#directory.people.get(person.id);
+      return { row, person, isNew: !before, changes: before ? changesBetween(after, before, person) : [] };
+    });
+    return {
+      people: people.filter(({ isNew, changes }) => isNew || changes.length > 0),
+      newDepartments: this.#newDepartments,
+    };
+  }
+
+  #read(row: StaffRow): ReturnType<typeof rowSchema.parse> | undefined {
+    if (COLUMNS.some((column) => row[column].includes('\ufffd'))) {
+      this.#report(row, 'This row has characters that are not UTF-8. Save the file as CSV UTF-8 or as .xlsx.');
+      return undefined;
+    }
+    const roles = row.roles.split(/[,;|，；、]/).filter((role) => role.trim());
+    const { data, error } = rowSchema.safeParse({ ...row, roles, department: row.department || undefined });
+    for (const { path, message } of error?.issues ?? []) this.#report(row, `Column "${String(path[0])}": ${message}`);
+    return data;
+  }
+
+  #departmentNamed(name: string, row: StaffRow, person: User): string {
+    const key = departmentKey(name);
+    const [match, ...others] = this.#departmentsByName.get(key) ?? [];
+    if (match) {
+      if ([match, ...others].some(({ id }) => id === person.departmentId)) return person.departmentId;
+      if (others.length > 0)
+        this.#report(row, `Several departments are named "${name}". Give them different names first.`);
+      return match.id;
+    }
+    const department = {
+      id: randomUUID(),
+      companyId: person.companyId,
+      name,
+      parentId: this.#directory.rootDepartment.id,
+    };
+    this.#departmentsByName.set(key, [department]);
+    this.#newDepartments.push(department);
+    return department.id;
+  }
+
+  #report({ row }: StaffRow, message: string): void {
+    this.#problems.push({ row, message });
+  }
+}
