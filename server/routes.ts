@@ -4,6 +4,8 @@ import { companyRoutes } from './companies/routes';
 import type { App } from './http';
 import { importRoutes } from './people/import/routes';
 import { peopleRoutes } from './people/routes';
+import { recordRoutes } from './records/routes';
+import { templateRoutes } from './templates/routes';
 
 export const areaRoutes: ((app: App) => void | Promise<void>)[] = [
   companyRoutes,
@@ -11,4 +13,6 @@ export const areaRoutes: ((app: App) => void | Promise<void>)[] = [
   peopleRoutes,
   importRoutes,
   auditRoutes,
+  templateRoutes,
+  recordRoutes,
 ];

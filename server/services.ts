@@ -1,5 +1,6 @@
 import type { Store } from './db';
 import { DirectoryCache } from './people/directory-cache';
+import { TemplateCache } from './templates/template-cache';
 
 /** The only source of the time, so that tests and the sample company can move it. */
 export type Clock = () => Date;
@@ -14,8 +15,9 @@ export interface ServiceOptions {
 /** What use cases work with. There is one set a process, shared by the routes and the command line. */
 export interface Services extends Required<ServiceOptions> {
   directories: DirectoryCache;
+  templates: TemplateCache;
 }
 
 export function createServices({ store, filesFolder, clock = () => new Date() }: ServiceOptions): Services {
-  return { store, filesFolder, clock, directories: new DirectoryCache() };
+  return { store, filesFolder, clock, directories: new DirectoryCache(), templates: new TemplateCache() };
 }

@@ -69,6 +69,6 @@ export class Directory {
   }
 }
 
-export function isAway(person: User, today: string): boolean {
+export function isAway(person: Pick<User, 'away'>, today: string): boolean {
   return person.away !== undefined && person.away.from <= today && today <= person.away.to;
 }

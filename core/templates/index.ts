@@ -1,4 +1,5 @@
 export * from './categories';
+export * from './check-people';
 export * from './check-template';
 export * from './ordering';
 export type * from './schema';

@@ -2,6 +2,7 @@ import { checkAway, refuseIfInvalid, type Away, type Directory } from '@form-app
 import type { Me, NotificationSettings, Parsed, SignedIn } from '@form-approval/core/api';
 import { changePeople, requirePerson } from '../people/change-people';
 import { placeOf } from '../people/list-people';
+import { rerouteTasksOf } from '../records/reroute-tasks';
 import type { Services } from '../services';
 import { authenticate, type Caller } from './authenticate';
 
@@ -44,13 +45,15 @@ export async function updateMe(
 }
 
 function setAway(services: Services, caller: Caller, away?: Away): Promise<Directory> {
-  return changePeople(services, caller, async ({ directory, save, audit }) => {
+  return changePeople(services, caller, async ({ tx, directory, save, audit }) => {
     const user = { ...requirePerson(directory, caller.user.id), away };
     refuseIfInvalid(checkAway(directory, user), 'These away dates cannot be saved.');
     const state = away
       ? `is away from ${away.from} to ${away.to}, and ${directory.refTo(away.delegateId).name} stands in`
       : 'is no longer away';
     await audit('away_changed', `${user.name} ${state}.`);
-    return save({ people: [user] });
+    const saved = await save({ people: [user] });
+    await rerouteTasksOf(services, tx, user.id);
+    return saved;
   });
 }

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { Kysely, type Compilable } from 'kysely';
+import { Kysely, sql, type Compilable, type RawBuilder } from 'kysely';
 import { CompanyScope } from './company-scope';
 import { dialectOver } from './dialect';
 import type { Engine, OpenTransaction, RunQuery } from './engine';
@@ -12,11 +12,22 @@ export class CompanyDb extends Kysely<Tables> {
   readonly companyId: string;
   /** The version of the company's people when this handle was made, where that is known. */
   readonly directoryVersion?: number;
+  readonly #isSqlite: boolean;
 
   constructor(engine: Engine, run: RunQuery, companyId: string, directoryVersion?: number) {
     super({ dialect: dialectOver(run, engine.flavor, new CompanyScope(companyId)) });
     this.companyId = companyId;
     this.directoryVersion = directoryVersion;
+    this.#isSqlite = engine.flavor === 'sqlite';
+  }
+
+  /** An `in` whose list is one parameter, so that any length is one prepared statement. */
+  isAmong(column: string, values: readonly string[]): RawBuilder<boolean> {
+    const reference = sql.ref(column);
+    if (values.length === 1) return sql`${reference} = ${values[0]}`;
+    return this.#isSqlite
+      ? sql`${reference} in (select value from json_each(${JSON.stringify(values)}))`
+      : sql`${reference} = any(${sql.val(values)})`;
   }
 }
 

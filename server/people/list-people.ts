@@ -6,6 +6,7 @@ interface SearchEntry {
   person: User;
   /** Orders by name, and serves as the cursor. */
   position: string;
+  name: string;
   text: string;
 }
 
@@ -34,6 +35,14 @@ export async function listUsers(
     ),
     nextCursor: last ? Buffer.from(last.position).toString('base64url') : null,
   };
+}
+
+/** Everyone, leavers too, whose name holds each of the words. */
+export function findPeopleByName(directory: Directory, text: string): User[] {
+  const words = foldForSearch(text).split(/\s+/);
+  return entriesByName(directory)
+    .filter((entry) => words.every((word) => entry.name.includes(word)))
+    .map((entry) => entry.person);
 }
 
 export async function asListed({ user, directory, db }: Caller, people: User[]): Promise<ListedUser[]> {
@@ -78,6 +87,7 @@ function entryOf(person: User): SearchEntry {
     const name = foldForSearch(person.name);
     entry = {
       person,
+      name,
       position: `${Array.from(name).slice(0, 100).join('')}\t${person.id}`,
       text: `${name} ${foldForSearch(person.email)}`,
     };

@@ -10,6 +10,7 @@ import type { Parsed } from '@form-approval/core/api';
 import { deleteInvitation } from '../accounts/invitations';
 import { deleteSessions } from '../accounts/sessions';
 import type { Tx } from '../db';
+import { rerouteTasksOf } from '../records/reroute-tasks';
 import type { Services } from '../services';
 import { changePeople, nameAndAddress, requirePerson, type Actor } from './change-people';
 
@@ -41,6 +42,7 @@ export function updateUser(services: Services, actor: Actor, userId: string, pat
     // An invitation is for one address.
     if (isLeaving || user.email !== before.email) await deleteInvitation(tx, userId).execute();
     if (isLeaving) await deleteSessions(tx, userId).execute();
+    if (user.status !== before.status) await rerouteTasksOf(services, tx, userId);
     return user;
   });
 }

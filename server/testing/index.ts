@@ -1,3 +1,4 @@
 export { Client, upload } from './client';
 export { afterThisFile, onPostgres, temporaryFolder } from './test-location';
 export { PASSWORD, Person, startServer, type TestCompany, type TestServer } from './test-server';
+export * from './forms';

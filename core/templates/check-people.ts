@@ -1,0 +1,22 @@
+import type { Scope } from '../access/schema';
+import type { Directory } from '../people';
+import type { FieldErrors } from '../refusal';
+import type { TemplateDefinition } from './schema';
+
+/** A template may name only its own company's people and departments. */
+export function checkTemplatePeople(template: TemplateDefinition, { people, departments }: Directory): FieldErrors {
+  const errors: FieldErrors = {};
+  template.route.forEach(({ approverType, approverRef }, index) => {
+    if (approverType === 'user' && approverRef && !people.has(approverRef)) {
+      errors[`route.${index}.approverRef`] = 'Choose someone who works at your company.';
+    }
+  });
+
+  const isKnown = ({ userIds, departmentIds, excludeDepartmentIds = [] }: Scope): boolean =>
+    userIds.every((id) => people.has(id)) &&
+    [...departmentIds, ...excludeDepartmentIds].every((id) => departments.has(id));
+  for (const scope of ['useScope', 'browseScope'] as const) {
+    if (!isKnown(template[scope])) errors[scope] = "Choose from your company's people and departments.";
+  }
+  return errors;
+}

@@ -1,0 +1,50 @@
+import type { Company, Directory, Flow, FlowContext, Outcome } from '@form-approval/core';
+import type { Caller } from '../accounts/authenticate';
+import { companyDay } from '../companies/company-day';
+import type { Tx } from '../db';
+import { requirePerson } from '../people/change-people';
+import type { Services } from '../services';
+import { storeOutcome } from './store-outcome';
+import { loadVisibleRecord, type StoredRecord } from './stored-record';
+
+export type Action = (flow: Flow, context: FlowContext) => Outcome;
+
+export function contextFor(
+  { clock }: Services,
+  company: Pick<Company, 'timeZone'>,
+  directory: Directory,
+  { flow, template }: StoredRecord,
+): FlowContext {
+  const now = clock();
+  const applicant = requirePerson(directory, flow.applicantId);
+  return { template, directory, applicant, now: now.toISOString(), today: companyDay(company, now) };
+}
+
+/** Runs `unit` in a transaction that holds the record, if the caller may see it. */
+export function withRecord<Result>(
+  services: Services,
+  { company, user }: Caller,
+  id: string,
+  unit: (tx: Tx, record: StoredRecord, context: FlowContext) => Promise<Result>,
+): Promise<Result> {
+  return services.store.write(company.id, async (tx) => {
+    const directory = await services.directories.of(tx);
+    const record = await loadVisibleRecord(services, tx, { user, directory }, id);
+    return unit(tx, record, contextFor(services, company, directory, record));
+  });
+}
+
+export async function applyAction(
+  tx: Tx,
+  record: StoredRecord,
+  context: FlowContext,
+  action: Action,
+): Promise<StoredRecord> {
+  const outcome = action(record.flow, context);
+  return outcome.events.length > 0 ? storeOutcome(tx, record, outcome, context) : record;
+}
+
+/** Locks the record, asks core what happens, and stores it. */
+export function actOnRecord(services: Services, caller: Caller, id: string, action: Action): Promise<StoredRecord> {
+  return withRecord(services, caller, id, (tx, record, context) => applyAction(tx, record, context, action));
+}

@@ -1,0 +1,38 @@
+import { pendingApprovals, stepAt, waitingSince } from '@form-approval/core';
+import type { Page, Parsed, WaitingForm } from '@form-approval/core/api';
+import type { Caller } from '../../accounts/authenticate';
+import type { Services } from '../../services';
+import { pageAt } from './page';
+
+/** For admins: where forms wait and with whom, without their values or applicants. */
+export async function listWaiting(
+  services: Services,
+  { db, user, directory }: Caller,
+  { cursor = '', limit }: Parsed<'GET /records/waiting', 'query'>,
+): Promise<Page<WaitingForm>> {
+  const rows = await db
+    .selectFrom('records')
+    .select('waitingPosition')
+    .where('waitingPosition', '>', cursor)
+    .orderBy('waitingPosition')
+    .limit(limit + 1)
+    .execute();
+  const positions = rows.flatMap(({ waitingPosition }) => waitingPosition ?? []);
+
+  return pageAt(services, db, positions, limit, ({ row, flow, template }) => ({
+    id: flow.id,
+    serialNo: row.serialNo ?? undefined,
+    title: template.name,
+    category: template.category,
+    icon: template.icon,
+    currentStep: flow.currentStep,
+    stepName: stepAt(template.route, flow.currentStep).name,
+    waitingSince: waitingSince(flow) ?? row.updatedAt,
+    tasks: pendingApprovals(flow).map(({ id, approverId }) => ({
+      approvalId: id,
+      holder: directory.refTo(approverId),
+      deactivated: !directory.present(approverId),
+    })),
+    canReassign: flow.applicantId !== user.id,
+  }));
+}

@@ -1,0 +1,33 @@
+import { pendingApprovals, waitingSince, type Approval, type Directory, type Flow } from '@form-approval/core';
+
+// A position is text that sorts a record into a list and ends in the record's id. It also serves as the cursor.
+
+const UUID_LENGTH = 36;
+
+/** Sorts after every position, and after every one that starts with the text before it. */
+export const END = '~';
+
+const sortableTime = (instant: string): string => Date.parse(instant).toString(36).padStart(9, '0');
+
+export const dayPrefix = (day: string): string => day.replaceAll('-', '');
+
+export const recordIdAt = (position: string): string => position.slice(-UUID_LENGTH);
+
+/** The first submit, or a draft's last save. It starts with the company's day, so a date filter is a range. */
+export function listPosition(id: string, { now, today }: { now: string; today: string }): string {
+  return dayPrefix(today) + sortableTime(now) + id;
+}
+
+/** Urgent first, then the longest waiting. */
+export function taskPosition({ assignedAt, recordId }: Approval, urgent: boolean): string {
+  return (urgent ? '0' : '1') + sortableTime(assignedAt) + recordId;
+}
+
+/** Forms that cannot move without an admin first, then the longest waiting. */
+export function waitingPosition(flow: Flow, directory: Directory): string | null {
+  const since = waitingSince(flow);
+  if (!since) return null;
+  const pending = pendingApprovals(flow);
+  const isStuck = pending.length === 0 || pending.some(({ approverId }) => !directory.present(approverId));
+  return (isStuck ? '0' : '1') + sortableTime(since) + flow.id;
+}

@@ -1,0 +1,68 @@
+import {
+  allowedActions,
+  leftOutStepsOf,
+  planSteps,
+  referencesIn,
+  type Directory,
+  type Flow,
+  type Values,
+} from '@form-approval/core';
+import type { Comment, FormRecord } from '@form-approval/core/api';
+import type { Caller } from '../accounts/authenticate';
+import type { Services } from '../services';
+import { presentSteps } from '../templates/preview-route';
+import type { StoredRecord } from './stored-record';
+
+/** The record as this caller may see it. */
+export async function presentRecord(services: Services, caller: Caller, record: StoredRecord): Promise<FormRecord> {
+  const { flow, template, serialNo, urgent, revision, createdAt, edits, rounds } = record;
+  const { user, directory } = caller;
+  const values = (user.id === flow.applicantId ? edits : undefined) ?? rounds.at(-1) ?? {};
+  const applicant = directory.people.get(flow.applicantId);
+  const upcoming =
+    applicant && flow.status === 'in_review'
+      ? planSteps({ template, directory, applicant }, leftOutStepsOf(flow), flow.currentStep)
+      : [];
+
+  return {
+    ...flow,
+    templateId: template.id,
+    templateVersion: template.version,
+    template,
+    serialNo,
+    urgent,
+    revision,
+    createdAt,
+    values,
+    earlierRounds: (flow.status === 'returned' ? rounds : rounds.slice(0, -1)).map((earlier, index) => ({
+      round: index + 1,
+      values: earlier,
+    })),
+    attachments: [],
+    comments: commentsOf(flow),
+    upcoming: presentSteps(template, upcoming),
+    people: namesIn(record, values, directory),
+    actions: allowedActions(flow, user.id, services.clock().toISOString()),
+  };
+}
+
+export function commentsOf({ id: recordId, timeline }: Flow): Comment[] {
+  return timeline.flatMap(({ commentId, actorId = '', comment = '', at }) =>
+    commentId ? [{ id: commentId, recordId, authorId: actorId, body: comment, createdAt: at }] : [],
+  );
+}
+
+function namesIn({ flow, template, rounds }: StoredRecord, values: Values, directory: Directory): FormRecord['people'] {
+  const ids = [
+    flow.applicantId,
+    ...flow.approvals.map(({ approverId }) => approverId),
+    ...flow.timeline.map(({ actorId }) => actorId),
+    ...[values, ...rounds].flatMap((some) => referencesIn(template.fields, some, 'user').map(({ id }) => id)),
+  ];
+  const names: FormRecord['people'] = {};
+  for (const id of ids) {
+    const person = id === undefined ? undefined : directory.people.get(id);
+    if (person) names[person.id] = person.name;
+  }
+  return names;
+}

@@ -1,0 +1,29 @@
+import { notFound, reassignTask } from '@form-approval/core';
+import type { Parsed } from '@form-approval/core/api';
+import type { Caller } from '../accounts/authenticate';
+import { auditEntry } from '../audit/audit-entry';
+import type { Services } from '../services';
+import { applyAction, contextFor } from './act-on-record';
+import { findRecord } from './stored-record';
+
+/** An admin moves a task without gaining any right to read the form. */
+export function reassignRecord(
+  services: Services,
+  { company, user }: Caller,
+  id: string,
+  move: Parsed<'POST /records/:id/reassign', 'body'>,
+): Promise<void> {
+  return services.store.write(company.id, async (tx) => {
+    const directory = await services.directories.of(tx);
+    const record = await findRecord(services, tx, id);
+    if (!record?.serialNo) throw notFound('form');
+
+    const context = contextFor(services, company, directory, record);
+    const moved = await applyAction(tx, record, context, (flow) =>
+      reassignTask(flow, { ...move, actorId: user.id }, context),
+    );
+    if (moved === record) return;
+    const summary = `Reassigned ${record.serialNo} to ${directory.refTo(move.toId).name}.`;
+    await auditEntry(tx, services.clock(), { type: 'form_reassigned', summary, actorId: user.id }).execute();
+  });
+}

@@ -1,0 +1,134 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  invalidField,
+  isEditable,
+  keyValuesOf,
+  newFlow,
+  notFound,
+  Refusal,
+  requireAction,
+  resolveForm,
+  type Directory,
+  type Template,
+} from '@form-approval/core';
+import type { Parsed } from '@form-approval/core/api';
+import type { Caller } from '../accounts/authenticate';
+import { companyDay } from '../companies/company-day';
+import type { Tx } from '../db';
+import type { RecordRow } from '../db/tables/forms';
+import type { Services } from '../services';
+import { findCurrent, mayUse } from '../templates/find-templates';
+import { requireUsable } from '../templates/require-usable';
+import { listPosition } from './positions';
+import { findRecord, isVisible, type StoredRecord } from './stored-record';
+
+type Input = Parsed<'POST /records', 'body'>;
+
+interface Save {
+  services: Services;
+  caller: Caller;
+  tx: Tx;
+  directory: Directory;
+  input: Input;
+  now: Date;
+}
+
+/** Creates a draft, or replaces the values of a draft or returned form. The value rules wait for the submit. */
+export function saveRecord(services: Services, caller: Caller, input: Input): Promise<StoredRecord> {
+  return services.store.write(caller.company.id, async (tx) => {
+    const save = { services, caller, tx, input, directory: await services.directories.of(tx), now: services.clock() };
+    const current = await findCurrent(services, tx, input.templateId);
+    const isUsable = current !== undefined && mayUse(current, caller.user, save.directory);
+    // Inserting first settles a race between two tries of one save: the loser finds the winner's row.
+    const created = isUsable && (await createDraft(save, await chooseVersion(save, current)));
+    if (created) return created;
+
+    const record = await findRecord(services, tx, input.id);
+    if (!record) requireUsable(current, caller.user, save.directory, 'not_found');
+    if (!record || !(await isVisible(services, tx, { ...save, user: caller.user }, record))) throw notFound('form');
+    if (record.template.id !== input.templateId) throw invalidField('templateId', 'A form never changes its template.');
+    const mayUpgrade = isUsable && record.flow.status === 'draft';
+    return replaceValues(save, record, mayUpgrade ? await chooseVersion(save, current) : record.template);
+  });
+}
+
+/** A draft may rest on an older version, until it is submitted. */
+async function chooseVersion({ services, tx, input }: Save, current: Template): Promise<Template> {
+  const { templateVersion: version = current.version } = input;
+  if (version < 1 || version > current.version) throw invalidField('templateVersion', 'There is no such version.');
+  return services.templates.version(tx, current.id, version);
+}
+
+function draftColumns({ caller, input, now }: Save, template: Template): Pick<RecordRow, 'position' | 'keyValues'> {
+  return {
+    position: listPosition(input.id, { now: now.toISOString(), today: companyDay(caller.company, now) }),
+    keyValues: JSON.stringify(keyValuesOf(template.fields, input.values)),
+  };
+}
+
+async function createDraft(save: Save, template: Template): Promise<StoredRecord | undefined> {
+  const { id, values, urgent = false } = save.input;
+  const flow = newFlow(id, save.caller.user.id);
+  const createdAt = save.now.toISOString();
+  const { numInsertedOrUpdatedRows } = await save.tx
+    .insertInto('records')
+    .values({
+      ...draftColumns(save, template),
+      id,
+      templateId: template.id,
+      templateVersion: template.version,
+      applicantId: flow.applicantId,
+      urgent: urgent ? 1 : 0,
+      revision: 1,
+      createdAt,
+      updatedAt: createdAt,
+      browsable: 0,
+      status: 'draft',
+      segment: 'draft',
+      flow: JSON.stringify(flow),
+      edits: JSON.stringify(values),
+      rounds: '[]',
+    })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .executeTakeFirst();
+  return numInsertedOrUpdatedRows
+    ? { flow, template, urgent, revision: 1, createdAt, edits: values, rounds: [] }
+    : undefined;
+}
+
+/** Whether the record holds this save already, as when its reply, or that of the submit after it, was lost. */
+function isRepeat({ values, urgent }: Input, record: StoredRecord, template: Template): boolean {
+  if (template.version !== record.template.version || (urgent ?? record.urgent) !== record.urgent) return false;
+  return isEditable(record.flow)
+    ? isDeepStrictEqual(values, record.edits)
+    : isDeepStrictEqual(resolveForm(template.fields, values).values, record.rounds.at(-1));
+}
+
+async function replaceValues(save: Save, record: StoredRecord, template: Template): Promise<StoredRecord> {
+  const { tx, caller, input, now } = save;
+  if (record.flow.applicantId === caller.user.id && isRepeat(input, record, template)) return record;
+  requireAction('edit', record.flow, caller.user.id, now.toISOString());
+  requireRevision(record, input.revision);
+
+  const { values, urgent = record.urgent } = input;
+  const revision = record.revision + 1;
+  await tx
+    .updateTable('records')
+    .set({
+      // Others see a returned form in their lists, so it keeps its submitted place and key values.
+      ...(record.flow.status === 'draft' && { ...draftColumns(save, template), updatedAt: now.toISOString() }),
+      templateVersion: template.version,
+      urgent: urgent ? 1 : 0,
+      revision,
+      edits: JSON.stringify(values),
+    })
+    .where('id', '=', input.id)
+    .execute();
+  return { ...record, template, urgent, revision, edits: values };
+}
+
+export function requireRevision(record: StoredRecord, revision: number | undefined): void {
+  if (revision !== undefined && revision !== record.revision) {
+    throw new Refusal('stale_revision', 'This form was changed on another device.');
+  }
+}

@@ -1,0 +1,92 @@
+import {
+  canViewRecord,
+  notFound,
+  takesPart,
+  type Directory,
+  type Flow,
+  type Template,
+  type User,
+  type Values,
+} from '@form-approval/core';
+import { Tx, type CompanyDb } from '../db';
+import type { RecordRow } from '../db/tables/forms';
+import type { Services } from '../services';
+import { findCurrent, mayBrowse } from '../templates/find-templates';
+
+export interface StoredRecord {
+  flow: Flow;
+  /** The record's own version. */
+  template: Template;
+  serialNo?: string;
+  urgent: boolean;
+  revision: number;
+  createdAt: string;
+  /** The applicant's unsubmitted values, which nobody else sees. */
+  edits?: Values;
+  /** The values that each round was submitted with. */
+  rounds: Values[];
+}
+
+export interface Viewer {
+  user: User;
+  directory: Directory;
+}
+
+export const RECORD_COLUMNS = [
+  'templateId',
+  'templateVersion',
+  'serialNo',
+  'urgent',
+  'revision',
+  'createdAt',
+  'flow',
+  'edits',
+  'rounds',
+] as const;
+
+export async function recordFrom(
+  { templates }: Services,
+  db: CompanyDb,
+  row: Pick<RecordRow, (typeof RECORD_COLUMNS)[number]>,
+): Promise<StoredRecord> {
+  return {
+    flow: JSON.parse(row.flow) as Flow,
+    template: await templates.version(db, row.templateId, row.templateVersion),
+    serialNo: row.serialNo ?? undefined,
+    urgent: row.urgent === 1,
+    revision: row.revision,
+    createdAt: row.createdAt,
+    edits: row.edits === null ? undefined : (JSON.parse(row.edits) as Values),
+    rounds: JSON.parse(row.rounds) as Values[],
+  };
+}
+
+/** Inside a write unit this locks the record, so whatever is checked afterwards still holds at the commit. */
+export async function findRecord(services: Services, db: CompanyDb, id: string): Promise<StoredRecord | undefined> {
+  const query = db.selectFrom('records').select(RECORD_COLUMNS).where('id', '=', id);
+  const row = await (db instanceof Tx ? query.forUpdate() : query).executeTakeFirst();
+  return row && recordFrom(services, db, row);
+}
+
+export async function isVisible(
+  services: Services,
+  db: CompanyDb,
+  { user, directory }: Viewer,
+  { flow, template }: StoredRecord,
+): Promise<boolean> {
+  const current = takesPart(flow, user.id) ? undefined : await findCurrent(services, db, template.id);
+  const inBrowseScope = current !== undefined && mayBrowse(current, user, directory);
+  return canViewRecord(flow, user.id, { inBrowseScope, confidential: template.confidential });
+}
+
+/** A record that may not be seen is answered like one that does not exist. */
+export async function loadVisibleRecord(
+  services: Services,
+  db: CompanyDb,
+  viewer: Viewer,
+  id: string,
+): Promise<StoredRecord> {
+  const record = await findRecord(services, db, id);
+  if (!record || !(await isVisible(services, db, viewer, record))) throw notFound('form');
+  return record;
+}

@@ -1,0 +1,87 @@
+import {
+  isEditable,
+  isSubmitRetry,
+  keyValuesOf,
+  referencesIn,
+  Refusal,
+  refuseIfInvalid,
+  resolveForm,
+  serialNumber,
+  serialSeries,
+  submit,
+  type FlowContext,
+  type Values,
+} from '@form-approval/core';
+import type { Parsed } from '@form-approval/core/api';
+import { sql } from 'kysely';
+import type { Caller } from '../accounts/authenticate';
+import type { Tx } from '../db';
+import type { Services } from '../services';
+import { findCurrent } from '../templates/find-templates';
+import { requireUsable } from '../templates/require-usable';
+import { withRecord } from './act-on-record';
+import { listPosition } from './positions';
+import { requireRevision } from './save-record';
+import { storeOutcome } from './store-outcome';
+import type { StoredRecord } from './stored-record';
+
+export function submitRecord(
+  services: Services,
+  caller: Caller,
+  id: string,
+  { round, revision }: Parsed<'POST /records/:id/submit', 'body'> = {},
+): Promise<StoredRecord> {
+  return withRecord(services, caller, id, async (tx, record, context) => {
+    const { flow, template } = record;
+    const isFirst = flow.round === 0;
+    if (flow.applicantId === caller.user.id && isEditable(flow) && !isSubmitRetry(flow, round)) {
+      requireRevision(record, revision);
+      if (isFirst) await requireCurrentVersion(services, tx, record, context);
+    }
+
+    const typed = record.edits ?? record.rounds.at(-1) ?? {};
+    const outcome = submit(flow, { actorId: caller.user.id, values: typed, round }, context);
+    if (outcome.events.length === 0) return record;
+    const { values } = resolveForm(template.fields, typed);
+    requireOwnPeople(context, values);
+
+    // The counter is locked from here to the commit, so it is taken last.
+    const serialNo = record.serialNo ?? (await nextSerialNumber(tx, serialSeries(template.category, context.today)));
+    const submitted = { ...record, serialNo, edits: undefined, rounds: [...record.rounds, values] };
+    return storeOutcome(tx, submitted, outcome, context, {
+      ...(isFirst && { serialNo, position: listPosition(id, context), browsable: template.confidential ? 0 : 1 }),
+      keyValues: JSON.stringify(keyValuesOf(template.fields, values)),
+      edits: null,
+      rounds: JSON.stringify(submitted.rounds),
+    });
+  });
+}
+
+/** Only for a first submit. A resubmit keeps its version, even a retired one. */
+async function requireCurrentVersion(
+  services: Services,
+  tx: Tx,
+  { template }: StoredRecord,
+  { applicant, directory }: FlowContext,
+): Promise<void> {
+  const current = await findCurrent(services, tx, template.id);
+  if (requireUsable(current, applicant, directory, 'template_unavailable').version !== template.version) {
+    throw new Refusal('template_changed', 'This form has been updated. Check your answers and submit again.');
+  }
+}
+
+function requireOwnPeople({ template, directory }: FlowContext, values: Values): void {
+  const strangers = referencesIn(template.fields, values, 'user').filter(({ id }) => !directory.people.has(id));
+  const errors = strangers.map(({ path }) => [path, 'Choose someone who works at your company.'] as const);
+  refuseIfInvalid(Object.fromEntries(errors), 'Some fields need your attention.');
+}
+
+async function nextSerialNumber(tx: Tx, series: string): Promise<string> {
+  const { count } = await tx
+    .insertInto('serialCounters')
+    .values({ series, count: 1 })
+    .onConflict((conflict) => conflict.column('series').doUpdateSet({ count: sql`"serialCounters".count + 1` }))
+    .returning('count')
+    .executeTakeFirstOrThrow();
+  return serialNumber(series, count);
+}

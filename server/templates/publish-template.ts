@@ -1,0 +1,69 @@
+import { checkTemplate, Refusal, refuseIfInvalid, type WorkingCopy } from '@form-approval/core';
+import type { Caller } from '../accounts/authenticate';
+import { auditEntry, type AuditEvent } from '../audit/audit-entry';
+import type { Tx } from '../db';
+import type { TemplateRow } from '../db/tables/forms';
+import type { Services } from '../services';
+import { definitionOf, loadWorkingCopy, requireRevision } from './working-copy';
+
+type StatusChange = Pick<AuditEvent, 'type' | 'summary'> & { set: Partial<TemplateRow> };
+
+/** With the company to itself, so that no form is submitted on a version that is being replaced. */
+function changeStatus(
+  services: Services,
+  { company, user }: Caller,
+  id: string,
+  plan: (before: WorkingCopy, tx: Tx) => Promise<StatusChange | undefined> | StatusChange | undefined,
+): Promise<WorkingCopy> {
+  async function change(tx: Tx): Promise<WorkingCopy> {
+    const planned = await plan(await loadWorkingCopy(services, tx, id), tx);
+    if (planned) {
+      const { set, ...event } = planned;
+      const now = services.clock();
+      await tx.applyAll([
+        tx
+          .updateTable('templates')
+          .set({ ...set, updatedAt: now.toISOString() })
+          .where('id', '=', id),
+        auditEntry(tx, now, { ...event, actorId: user.id }),
+      ]);
+    }
+    return loadWorkingCopy(services, tx, id);
+  }
+  return services.store.write(company.id, change, { exclusive: true });
+}
+
+/** Adds exactly 1 to the version. With nothing changed, it only brings a retired template back. */
+export function publishTemplate(
+  services: Services,
+  caller: Caller,
+  id: string,
+  revision?: number,
+): Promise<WorkingCopy> {
+  return changeStatus(services, caller, id, async (before, tx) => {
+    requireRevision(before, revision);
+    const { hasUnpublishedChanges, name, status } = before;
+    if (!hasUnpublishedChanges && status === 'published') return undefined;
+
+    const version = before.version + Number(hasUnpublishedChanges);
+    if (hasUnpublishedChanges) {
+      refuseIfInvalid(checkTemplate(before), 'This template cannot be published yet.');
+      const [publishedAt, definition] = [services.clock().toISOString(), JSON.stringify(definitionOf(before))];
+      await tx.insertInto('templateVersions').values({ templateId: id, version, publishedAt, definition }).execute();
+    }
+    return {
+      set: { status: 'published', version, workingCopy: null },
+      type: 'template_published',
+      summary: `Published version ${version} of “${name}”.`,
+    };
+  });
+}
+
+/** Forms in flight go on, and returned ones can still be resubmitted. */
+export function retireTemplate(services: Services, caller: Caller, id: string): Promise<WorkingCopy> {
+  return changeStatus(services, caller, id, ({ status, name }) => {
+    if (status === 'draft') throw new Refusal('conflict', 'This template has never been published.');
+    if (status === 'retired') return undefined;
+    return { set: { status: 'retired' }, type: 'template_retired', summary: `Retired “${name}”.` };
+  });
+}
