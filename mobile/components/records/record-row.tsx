@@ -1,0 +1,92 @@
+import { isClosed } from '@form-approval/core';
+import type { RecordSummary } from '@form-approval/core/api';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconTile } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { templateLook } from '@/constants/categories';
+import { space } from '@/constants/theme';
+import { useKeyValues } from '@/hooks/use-key-values';
+import { useNow } from '@/hooks/use-now';
+import { themedStyles } from '@/hooks/use-theme';
+import { listNames } from '@/lib/list-names';
+import { prefetchRecord } from '@/lib/record-cache';
+import { describeMoment, describeTimeSince } from '@/lib/time-words';
+
+import { RecordStatusPill, UrgentPill } from './record-pills';
+import { StepBar } from './step-bar';
+
+interface RecordRowProps {
+  record: RecordSummary;
+  /** `mine` says who has the form, and the others say who sent it. */
+  view: 'todo' | 'mine' | 'browse';
+}
+
+function whereabouts({ status, holders, waitingSince, closedAt, updatedAt }: RecordSummary, now: number): string {
+  if (status === 'returned') return `Back with you since ${describeMoment(updatedAt, now)}`;
+  if (!waitingSince) return `Closed ${describeMoment(closedAt ?? updatedAt, now)}`;
+  if (holders.length === 0) return 'Waiting for an approver to be named';
+  return `With ${listNames(holders.map(({ name }) => name))} for ${describeTimeSince(waitingSince, now)}`;
+}
+
+function origin({ applicant, submittedAt, updatedAt }: RecordSummary, now: number): string {
+  return `${applicant.name} · ${describeMoment(submittedAt ?? updatedAt, now)}`;
+}
+
+/** Opens Form Detail, or Form Fill for the user's own returned form. */
+export function RecordRow({ record, view }: RecordRowProps): ReactElement {
+  const { id, status } = record;
+  const styles = useStyles();
+  const now = useNow();
+  const keyValues = useKeyValues(record.keyValues);
+  const toFill = view === 'mine' && status === 'returned';
+  return (
+    <Touchable
+      onPressIn={() => prefetchRecord(id)}
+      onPress={() => router.push(toFill ? `/fill/${id}` : `/records/${id}`)}
+      style={styles.row}
+    >
+      <IconTile {...templateLook(record)} />
+      <View style={styles.words}>
+        <View style={styles.titleLine}>
+          <Text variant="strong" numberOfLines={2} style={styles.title}>
+            {record.title}
+          </Text>
+          {record.urgent && !isClosed(record) && <UrgentPill />}
+          {view !== 'todo' && <RecordStatusPill status={status} />}
+        </View>
+        {keyValues.length > 0 && (
+          <Text variant="callout" numberOfLines={1}>
+            {keyValues.map(({ text }) => text).join(' · ')}
+          </Text>
+        )}
+        <Text variant="small" color="muted" numberOfLines={2}>
+          {view === 'mine' ? whereabouts(record, now) : origin(record, now)}
+        </Text>
+        <View style={styles.footLine}>
+          <StepBar steps={record.steps} />
+          <Text variant="caption" color="muted">
+            {record.serialNo}
+          </Text>
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    gap: space.md,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+  words: { flex: 1, gap: 1 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  footLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, marginTop: 3 },
+}));

@@ -1,0 +1,65 @@
+import type { EndpointName, FormRecord, Page, RecordSummary } from '@form-approval/core/api';
+import { replaceEqualDeep, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+
+import { coalesce } from './coalesce';
+import { apiQuery } from './queries';
+import { queryClient } from './query-client';
+
+const LISTS: EndpointName[] = ['GET /records', 'GET /records/counts', 'GET /records/waiting'];
+/** Keeps a storm of changes well inside the limit on calls. */
+const LIST_REFRESH_GAP_MS = 400;
+
+function isOlder(copy: FormRecord, than: FormRecord): boolean {
+  return (copy.timeline.length - than.timeline.length || copy.revision - than.revision) < 0;
+}
+
+// Replies overtake one another. Whichever way a copy reaches the cache, it never replaces a newer one.
+queryClient.setQueryDefaults(['GET /records/:id'], {
+  structuralSharing: (held, arrived) =>
+    held && isOlder(arrived as FormRecord, held as FormRecord) ? held : replaceEqualDeep(held, arrived),
+});
+
+export function recordQuery(id: string): ReturnType<typeof apiQuery<'GET /records/:id'>> {
+  return apiQuery('GET /records/:id', { params: { id } });
+}
+
+export function cachedRecord(id: string): FormRecord | undefined {
+  return queryClient.getQueryData(recordQuery(id).queryKey);
+}
+
+export function prefetchRecord(id: string): void {
+  void queryClient.prefetchQuery(recordQuery(id));
+}
+
+/** Fetches what is on screen again. Unlike `refresh`, it also follows up a first load that began before the change. */
+export async function fetchAgain(queryKey: QueryKey): Promise<void> {
+  await queryClient.refetchQueries(
+    { queryKey, fetchStatus: 'fetching', predicate: ({ state }) => state.data === undefined },
+    { cancelRefetch: false },
+  );
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+/** To Do, its badge, My Forms, Browse and the admins' waiting list. */
+export const refreshRecordLists = coalesce(
+  () => Promise.all(LISTS.map((name) => fetchAgain([name]))),
+  LIST_REFRESH_GAP_MS,
+);
+
+/** Takes the server's reply to a save or an action: Form Detail shows it at once, and the lists follow. */
+export function storeRecord(record: FormRecord): void {
+  queryClient.setQueryData(recordQuery(record.id).queryKey, record);
+  if (!record.actions.includes('approve')) dropFromTodo(record.id);
+  refreshRecordLists();
+}
+
+function dropFromTodo(id: string): void {
+  queryClient.setQueriesData<InfiniteData<Page<RecordSummary>>>(
+    { queryKey: ['GET /records', { query: { view: 'todo' } }, 'pages'] },
+    (list) =>
+      list && {
+        ...list,
+        pages: list.pages.map((page) => ({ ...page, items: page.items.filter((item) => item.id !== id) })),
+      },
+  );
+}
