@@ -13,6 +13,8 @@ export interface ServerOptions {
   /** More options for `serve`, such as `--demo`. */
   args?: string[];
   env?: Record<string, string>;
+  /** Leaves the server to make its own certificate, which `api` does not trust. */
+  selfSigned?: boolean;
   /** What runs in place of `node dist/cli.js`. */
   command?: [string, ...string[]];
 }
@@ -51,12 +53,11 @@ export class Server {
   /** Does nothing if it is running. */
   async start(): Promise<void> {
     if (this.#child) return;
-    const { args = [], env, command = [process.execPath, BUILT_CLI] } = this.#options;
+    const { args = [], env, selfSigned, command = [process.execPath, BUILT_CLI] } = this.#options;
     const { file } = await testCertificate();
-    const tls = args.includes('--behind-proxy') ? [] : ['--tls-cert', file, '--tls-key', file];
+    const tls = selfSigned || args.includes('--behind-proxy') ? [] : ['--tls-cert', file, '--tls-key', file];
     const port = this.url === '' ? '0' : new URL(this.url).port;
-    const storage = args.includes('--memory') ? [] : this.#storageArgs();
-    const serve = ['serve', '--port', port, '--rate-limit', '0', ...tls, ...storage, ...args];
+    const serve = ['serve', '--port', port, '--rate-limit', '0', ...tls, ...this.#storageArgs(), ...args];
 
     const child = spawn(command[0], [...command.slice(1), ...serve], { env: cliEnvironment(env) });
     this.#child = child;

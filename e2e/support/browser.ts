@@ -1,0 +1,69 @@
+import { chromium, type Browser, type BrowserContextOptions, type LaunchOptions, type Page } from '@playwright/test';
+import { requireProgram } from '../../scripts/support/programs';
+import { Client } from '../../server/testing/client';
+import { testCertificate } from './certificate';
+import type { Person } from './company';
+
+export type Credentials = Pick<Person, 'companyCode' | 'email' | 'password'>;
+
+export interface AppOptions extends BrowserContextOptions {
+  /** Where the app opens: `/` by default. */
+  path?: string;
+  /** Runs before the app loads, to set up routes, a clock or listeners. */
+  prepare?: (page: Page) => unknown;
+}
+
+const PHONE: BrowserContextOptions = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  locale: 'en-US',
+  timezoneId: 'UTC',
+  // `page.route` misses what a service worker handles, so a test asks for one with `serviceWorkers: 'allow'`.
+  serviceWorkers: 'block',
+};
+
+export async function chromiumOptions(): Promise<LaunchOptions> {
+  const { publicKeyHash } = await testCertificate();
+  return {
+    executablePath: requireProgram('Chromium'),
+    args: [
+      `--ignore-certificate-errors-spki-list=${publicKeyHash}`,
+      '--use-fake-device-for-media-stream',
+      // The app needs no other host, and the browser's own look-ups are kept off the network.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+    ],
+  };
+}
+
+/** For scripts and benchmarks. Tests get their browser from the runner. */
+export async function launchBrowser(): Promise<Browser> {
+  return chromium.launch(await chromiumOptions());
+}
+
+/** Opens the app on a phone of its own: signed in with a new session, or freshly installed if `person` is null. */
+export async function openAppIn(
+  browser: Browser,
+  origin: string,
+  person: Credentials | null,
+  { path = '/', prepare, ...contextOptions }: AppOptions = {},
+): Promise<Page> {
+  const localStorage = person ? await storedSession(origin, person) : [];
+  const storageState = { cookies: [], origins: [{ origin, localStorage }] };
+  const context = await browser.newContext({ ...PHONE, baseURL: origin, storageState, ...contextOptions });
+  const page = await context.newPage();
+  await prepare?.(page);
+  await page.goto(path);
+  return page;
+}
+
+/** Signs in, and gives what the app keeps on the device once it has. */
+async function storedSession(origin: string, person: Credentials): Promise<{ name: string; value: string }[]> {
+  const { companyCode, email, password } = person;
+  const { token, ...me } = await new Client(origin).call('POST /auth/login', {
+    body: { companyCode, email, password },
+  });
+  return [
+    { name: 'session-token', value: token },
+    { name: 'account', value: JSON.stringify({ companyCode, me }) },
+  ];
+}
