@@ -7,8 +7,14 @@ import { hashSecret, randomCode } from './secrets';
 
 const LIFETIME_MS = milliseconds({ days: 14 });
 
-/** A person has one invitation at most, so a fresh one ends the last. */
-export async function issueInvitations(tx: Tx, people: readonly User[], now: Date): Promise<Invitation[]> {
+export interface PreparedInvitations {
+  invitations: Invitation[];
+  /** A person has one invitation at most, so saving a fresh one ends the last. */
+  save: (tx: Tx) => Promise<void>;
+}
+
+/** Thousands of codes take a while to make, so this can be done before the write unit. */
+export function prepareInvitations(people: readonly User[], now: Date): PreparedInvitations {
   const expiresAt = new Date(now.getTime() + LIFETIME_MS).toISOString();
   const invitations = people.map(({ id, name, email }) => ({
     userId: id,
@@ -17,14 +23,17 @@ export async function issueInvitations(tx: Tx, people: readonly User[], now: Dat
     invitationCode: randomCode(3),
     expiresAt,
   }));
-  await tx.inBatches(invitations, (batch) =>
-    tx
-      .insertInto('invitations')
-      .values(batch.map(({ userId, invitationCode }) => ({ userId, codeHash: hashCode(invitationCode), expiresAt })))
-      .onConflict((conflict) =>
-        conflict.column('userId').doUpdateSet((eb) => ({ codeHash: eb.ref('excluded.codeHash'), expiresAt })),
-      ),
-  );
+  const rows = invitations.map(({ userId, invitationCode }) => ({
+    userId,
+    codeHash: hashCode(invitationCode),
+    expiresAt,
+  }));
+  return { invitations, save: (tx) => tx.upsertAll('invitations', 'userId', rows) };
+}
+
+export async function issueInvitations(tx: Tx, people: readonly User[], now: Date): Promise<Invitation[]> {
+  const { invitations, save } = prepareInvitations(people, now);
+  await save(tx);
   return invitations;
 }
 

@@ -26,8 +26,16 @@ export async function invite(code: string, options: Options<{ email: string }>):
 
 export async function list(options: Options): Promise<void> {
   const companies = await withExistingDatabase(options, listCompanies);
-  const headings = ['CODE', 'STATUS', 'PEOPLE', 'TIME ZONE', 'CURRENCY', 'NAME'];
-  const rows = companies.map((it) => [it.code, it.status, String(it.people), it.timeZone, it.currency, it.name]);
+  const headings = ['CODE', 'STATUS', 'PEOPLE', 'FORMS', 'TIME ZONE', 'CURRENCY', 'NAME'];
+  const rows = companies.map((it) => [
+    it.code,
+    it.status,
+    String(it.people),
+    String(it.forms),
+    it.timeZone,
+    it.currency,
+    it.name,
+  ]);
   console.log(options.json ? JSON.stringify(companies) : inColumns([headings, ...rows]));
 }
 

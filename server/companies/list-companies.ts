@@ -5,6 +5,8 @@ import { COMPANY_COLUMNS, companyFrom } from './find-company';
 export interface ListedCompany extends Company {
   /** Those not deactivated. */
   people: number;
+  /** Those ever submitted. */
+  forms: number;
 }
 
 export async function listCompanies({ store }: Services): Promise<ListedCompany[]> {
@@ -18,8 +20,14 @@ export async function listCompanies({ store }: Services): Promise<ListedCompany[
         .whereRef('users.companyId', '=', 'companies.companyId')
         .where('users.status', '!=', 'deactivated')
         .as('people'),
+      eb
+        .selectFrom('records')
+        .select(eb.fn.countAll<number>().as('count'))
+        .whereRef('records.companyId', '=', 'companies.companyId')
+        .where('records.status', '!=', 'draft')
+        .as('forms'),
     ])
     .orderBy('name')
     .execute();
-  return rows.map((row) => ({ ...companyFrom(row), people: row.people ?? 0 }));
+  return rows.map((row) => ({ ...companyFrom(row), people: row.people ?? 0, forms: row.forms ?? 0 }));
 }

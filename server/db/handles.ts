@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { Kysely, sql, type Compilable, type RawBuilder } from 'kysely';
+import { Kysely, sql, type Compilable, type Insertable, type RawBuilder } from 'kysely';
+import { bulkUpsert, type PlainRow } from './bulk-upsert';
 import { CompanyScope } from './company-scope';
 import { dialectOver } from './dialect';
 import type { Engine, OpenTransaction, RunQuery } from './engine';
@@ -53,6 +54,18 @@ export class Tx extends CompanyDb {
       if (start > 0) await nextTurn();
       await this.executeQuery(write(rows.slice(start, start + BATCH_ROWS)));
     }
+  }
+
+  /** Adds any number of rows, which all have the same columns. Where `key` is taken, it replaces those columns. */
+  upsertAll<Table extends keyof Tables>(
+    table: Table,
+    key: keyof Tables[Table] & string,
+    rows: readonly Insertable<Tables[Table]>[],
+  ): Promise<void> {
+    const db = this as unknown as Kysely<Record<string, PlainRow>>;
+    return this.inBatches(rows as readonly PlainRow[], (batch) =>
+      bulkUpsert(db, this.#engine.flavor, { table, key, rows: batch }),
+    );
   }
 
   /** Runs `hook`, which must not throw, once this unit's changes are durable. */

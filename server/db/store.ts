@@ -10,7 +10,7 @@ import type { Tables } from './tables';
 export type UnscopedDb = Kysely<Tables>;
 
 export interface WriteOptions {
-  /** Waits for the company's other write units and keeps new ones out. Changes to people need this. */
+  /** Waits for the company's other write units and keeps new ones out. */
   exclusive?: boolean;
 }
 

@@ -20,23 +20,27 @@ export interface PeopleChange {
   audit: (type: string, summary: string) => Promise<unknown>;
 }
 
-/** A write unit with the company to itself, so that no step opens on someone who is being deactivated. */
+/**
+ * A write unit with the company to itself, so that no step opens on someone who is being deactivated. A long change
+ * that sends nobody away need not be `exclusive`: it then holds up only other changes to people.
+ */
 export function changePeople<Result>(
   { store, directories, clock }: Services,
   { company, user }: Actor,
   change: (change: PeopleChange) => Promise<Result>,
+  { exclusive = true } = {},
 ): Promise<Result> {
   const unit = async (tx: Tx): Promise<Result> => {
     const now = clock();
     return change({
       tx,
       now,
-      directory: await directories.of(tx),
+      directory: await directories.lock(tx),
       save: (rows) => directories.save(tx, rows),
       audit: (type, summary) => auditEntry(tx, now, { type, summary, actorId: user?.id }).execute(),
     });
   };
-  return store.write(company.id, unit, { exclusive: true });
+  return store.write(company.id, unit, { exclusive });
 }
 
 export function requirePerson(directory: Directory, id: string): User {

@@ -32,7 +32,13 @@ export class DirectoryCache {
     return (await this.#current(db)).directory;
   }
 
-  /** Writes people and departments. The unit must be exclusive: see `changePeople`. */
+  /** Waits for any other change to the company's people, and keeps the next one out until this unit ends. */
+  async lock(tx: Tx): Promise<Directory> {
+    const row = await tx.selectFrom('companies').select('directoryVersion').forUpdate().executeTakeFirst();
+    return this.#stage(tx, await this.#current(tx, row?.directoryVersion)).directory;
+  }
+
+  /** Writes people and departments, after `lock`. */
   async save(tx: Tx, { people = [], departments = [] }: Partial<DirectoryRows>): Promise<Directory> {
     const before = await this.#current(tx);
     const version = before.version + 1;
@@ -41,8 +47,8 @@ export class DirectoryCache {
     return this.#stage(tx, { version, directory: before.directory.withChanges(people, departments) }).directory;
   }
 
-  async #current(db: CompanyDb): Promise<Versioned> {
-    const version = db.directoryVersion ?? (await readVersion(db));
+  async #current(db: CompanyDb, knownVersion = db.directoryVersion): Promise<Versioned> {
+    const version = knownVersion ?? (await readVersion(db));
     const known = this.#staged.get(db) ?? this.#committed.get(db.companyId) ?? EMPTY;
     if (known.version >= version) return known;
     if (db instanceof Tx) return this.#stage(db, await catchUp(db, known, version));

@@ -1,9 +1,6 @@
 import type { Away, Department, User } from '@form-approval/core';
 import type { CompanyDb, Tx } from '../db';
 
-const USER_COLUMNS = ['email', 'name', 'phone', 'departmentId', 'managerId', 'roles', 'status', 'away'] as const;
-const DEPARTMENT_COLUMNS = ['name', 'parentId', 'headId'] as const;
-
 export interface DirectoryRows {
   people: readonly User[];
   departments: readonly Department[];
@@ -14,12 +11,12 @@ export async function loadRowsChangedSince(db: CompanyDb, version: number): Prom
   // People first: a department that one of them has just joined is then sure to be read too.
   const users = await db
     .selectFrom('users')
-    .select(['id', 'createdAt', ...USER_COLUMNS])
+    .select(['id', 'createdAt', 'email', 'name', 'phone', 'departmentId', 'managerId', 'roles', 'status', 'away'])
     .where('directoryVersion', '>', version)
     .execute();
   const departments = await db
     .selectFrom('departments')
-    .select(['id', ...DEPARTMENT_COLUMNS])
+    .select(['id', 'name', 'parentId', 'headId'])
     .where('directoryVersion', '>', version)
     .execute();
   return {
@@ -46,42 +43,32 @@ export async function saveRows(
   { people, departments }: DirectoryRows,
   directoryVersion: number,
 ): Promise<void> {
-  await tx.inBatches(departments, (batch) =>
-    tx
-      .insertInto('departments')
-      .values(
-        batch.map(({ id, name, parentId = null, headId = null }) => ({ id, name, parentId, headId, directoryVersion })),
-      )
-      .onConflict((conflict) =>
-        conflict.column('id').doUpdateSet((eb) => ({
-          ...Object.fromEntries(DEPARTMENT_COLUMNS.map((column) => [column, eb.ref(`excluded.${column}`)])),
-          directoryVersion,
-        })),
-      ),
+  await tx.upsertAll(
+    'departments',
+    'id',
+    departments.map(({ id, name, parentId = null, headId = null }) => ({
+      id,
+      name,
+      parentId,
+      headId,
+      directoryVersion,
+    })),
   );
-  await tx.inBatches(people, (batch) =>
-    tx
-      .insertInto('users')
-      .values(
-        batch.map((person) => ({
-          id: person.id,
-          email: person.email,
-          name: person.name,
-          phone: person.phone ?? null,
-          departmentId: person.departmentId,
-          managerId: person.managerId ?? null,
-          roles: JSON.stringify(person.roles),
-          status: person.status,
-          away: person.away ? JSON.stringify(person.away) : null,
-          createdAt: person.createdAt,
-          directoryVersion,
-        })),
-      )
-      .onConflict((conflict) =>
-        conflict.column('id').doUpdateSet((eb) => ({
-          ...Object.fromEntries(USER_COLUMNS.map((column) => [column, eb.ref(`excluded.${column}`)])),
-          directoryVersion,
-        })),
-      ),
+  await tx.upsertAll(
+    'users',
+    'id',
+    people.map((person) => ({
+      id: person.id,
+      email: person.email,
+      name: person.name,
+      phone: person.phone ?? null,
+      departmentId: person.departmentId,
+      managerId: person.managerId ?? null,
+      roles: JSON.stringify(person.roles),
+      status: person.status,
+      away: person.away ? JSON.stringify(person.away) : null,
+      createdAt: person.createdAt,
+      directoryVersion,
+    })),
   );
 }

@@ -1,10 +1,11 @@
-import { countOf, describeChanges } from '@form-approval/core';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { countOf, describeChanges, type Directory } from '@form-approval/core';
 import type { ImportResult } from '@form-approval/core/api';
 import type { Caller } from '../../accounts/authenticate';
-import { issueInvitations } from '../../accounts/invitations';
+import { prepareInvitations, type PreparedInvitations } from '../../accounts/invitations';
 import { auditEntries, type AuditEvent } from '../../audit/audit-entry';
 import type { Services } from '../../services';
-import { changePeople, nameAndAddress } from '../change-people';
+import { changePeople, nameAndAddress, type PeopleChange } from '../change-people';
 import { planImport, type ImportPlan, type PlannedPerson } from './plan-import';
 import type { StaffList } from './read-staff-list';
 
@@ -15,22 +16,37 @@ export function previewImport({ clock }: Services, { directory }: Caller, list: 
 }
 
 /** All or nothing. Only new people are invited, so running it again spoils no code that was handed out. */
-export function importPeople(services: Services, caller: Caller, list: StaffList): Promise<ImportResult> {
-  return changePeople(services, caller, async ({ tx, now, directory, save, audit }) => {
-    const plan = planImport(directory, list.rows, now);
+export async function importPeople(services: Services, caller: Caller, list: StaffList): Promise<ImportResult> {
+  // Worked out before any write is held up, and again only if the company's people changed meanwhile.
+  const early = await prepare(caller.directory, list, services.clock());
+  const apply = async ({ tx, now, directory, save, audit }: PeopleChange): Promise<ImportResult> => {
+    const { plan, invited } = directory === caller.directory ? early : await prepare(directory, list, now);
     const result = summarize(list, plan);
     if (plan.people.length === 0) return result;
 
     await save({ people: plan.people.map(({ person }) => person), departments: plan.newDepartments });
+    await invited.save(tx);
     const events = plan.people.flatMap((planned) => auditEventsOf(planned, caller.user.id));
     await tx.inBatches(events, (batch) => auditEntries(tx, now, batch));
+    const departments = countOf(plan.newDepartments.length, 'new department');
     await audit(
       'people_imported',
-      `Imported a staff list: ${result.created} added and invited, ${result.updated} changed, ${countOf(plan.newDepartments.length, 'new department')}.`,
+      `Imported a staff list: ${result.created} invited, ${result.updated} changed, ${departments}.`,
     );
-    const newcomers = plan.people.filter(({ isNew }) => isNew).map(({ person }) => person);
-    return { ...result, invitations: await issueInvitations(tx, newcomers, now) };
-  });
+    return { ...result, invitations: invited.invitations };
+  };
+  return changePeople(services, caller, apply, { exclusive: false });
+}
+
+async function prepare(
+  directory: Directory,
+  list: StaffList,
+  now: Date,
+): Promise<{ plan: ImportPlan; invited: PreparedInvitations }> {
+  const plan = planImport(directory, list.rows, now);
+  await nextTurn();
+  const newcomers = plan.people.filter(({ isNew }) => isNew).map(({ person }) => person);
+  return { plan, invited: prepareInvitations(newcomers, now) };
 }
 
 /** Plain newcomers are only counted, or they would bury the rest of the trail. */

@@ -2,7 +2,7 @@ import { LIMITS } from '@form-approval/core';
 import { zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
-import { PASSWORD, startServer, upload, type TestCompany } from '../../testing';
+import { onPostgres, PASSWORD, startServer, upload, type TestCompany } from '../../testing';
 
 const server = await startServer();
 
@@ -67,6 +67,17 @@ test('a preview changes nothing, the import invites the new people, and a second
     body: { companyCode: company.code, email, invitationCode, password: PASSWORD },
   });
   expect(joined).toMatchObject({ departmentName: 'Finance', managerName: 'Zoë Müller', user: { phone: '0912 345' } });
+});
+
+test('the same file sent to two servers at once adds its people once', async () => {
+  const company = await server.addCompany();
+  const admin = company.admin.on(await startServer({ sharing: server }));
+  // In one process, two SQLite connections would block each other.
+  const answers = await Promise.all(
+    [company, onPostgres ? { ...company, admin } : company].map((it) => send(it, csv(TABLE))),
+  );
+  expect(answers.map(({ body }) => body.created).sort()).toEqual([0, 2]);
+  expect(await staffOf(company)).toEqual(IMPORTED);
 });
 
 test('the sample file imports', async () => {

@@ -1,0 +1,29 @@
+import { sql, type Compilable, type Kysely } from 'kysely';
+import type { SqlFlavor } from './compiler';
+
+export type PlainRow = Record<string, string | number | null>;
+
+/** The rows travel as one JSON parameter, which is several times quicker than a parameter for each value. */
+export function bulkUpsert(
+  db: Kysely<Record<string, PlainRow>>,
+  flavor: SqlFlavor,
+  { table, key, rows }: { table: string; key: string; rows: PlainRow[] },
+): Compilable {
+  const isSqlite = flavor === 'sqlite';
+  const columns = Object.keys(rows[0] ?? {});
+  const json = JSON.stringify(rows);
+  const source = isSqlite ? sql`jsonb_each(${json})` : sql`json_populate_recordset(null::${sql.table(table)}, ${json})`;
+  const values = db
+    .selectFrom(source.as('given'))
+    .select(columns.map((column) => (isSqlite ? sql`value ->> ${sql.lit(column)}` : sql.ref(column)).as(column)))
+    // Without a `where`, SQLite reads the `on` that follows as part of a join.
+    .where(sql.lit(true));
+  const replaced = columns
+    .filter((column) => column !== key)
+    .map((column) => [column, sql.ref<string>(`excluded.${column}`)] as const);
+  return db
+    .insertInto(table)
+    .columns(columns)
+    .expression(values)
+    .onConflict((conflict) => conflict.column(key).doUpdateSet(Object.fromEntries(replaced)));
+}
