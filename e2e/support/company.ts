@@ -40,14 +40,22 @@ export interface CompanyOptions {
   currency?: string;
 }
 
-export function personOf(origin: string, session: SignedIn, password: string): Person {
+/** The same session, on another server. */
+export function on(server: { url: string }, person: Person): Person {
+  return personOf(server.url, person.session, person.password);
+}
+
+function personOf(origin: string, session: SignedIn, password: string): Person {
   const { user, company, token } = session;
   const { id, name, email } = user;
   return { id, name, email, password, companyCode: company.code, api: new Client(origin, token), session };
 }
 
 /** Makes a customer as the provider would, with the command line, and signs four people up through the API. */
-export async function createCompany(server: Server, options: CompanyOptions = {}): Promise<TestCompany> {
+export async function createCompany(
+  server: Pick<Server, 'url' | 'api' | 'cli'>,
+  options: CompanyOptions = {},
+): Promise<TestCompany> {
   const { name = 'Harbor Works', timeZone = 'UTC', currency = 'USD' } = options;
   const adminEmail = 'ada.admin@example.com';
   const settings = ['--name', name, '--admin-email', adminEmail, '--time-zone', timeZone, '--currency', currency];

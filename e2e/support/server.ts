@@ -50,10 +50,10 @@ export class Server {
     return runCli([...args, ...this.#storageArgs()]);
   }
 
-  /** Does nothing if it is running. */
-  async start(): Promise<void> {
+  /** Does nothing if it is running. `changes` hold for this run only. */
+  async start(changes: Pick<ServerOptions, 'command' | 'env'> = {}): Promise<void> {
     if (this.#child) return;
-    const { args = [], env, selfSigned, command = [process.execPath, BUILT_CLI] } = this.#options;
+    const { args = [], env, selfSigned, command = [process.execPath, BUILT_CLI] } = { ...this.#options, ...changes };
     const { file } = await testCertificate();
     const tls = selfSigned || args.includes('--behind-proxy') ? [] : ['--tls-cert', file, '--tls-key', file];
     const port = this.url === '' ? '0' : new URL(this.url).port;
@@ -96,6 +96,11 @@ export class Server {
       child.once('error', reject).once('close', () => reject(new Error(`The server did not start: ${this.output}`)));
     });
   }
+}
+
+/** A `command` that runs the server from a shell, once `setUp` has limited or changed its surroundings. */
+export function afterShell(setUp: string): [string, ...string[]] {
+  return ['sh', '-c', `${setUp} && exec "$@"`, 'sh', process.execPath, BUILT_CLI];
 }
 
 export async function startServer(options: ServerOptions = {}): Promise<Server> {

@@ -97,7 +97,7 @@ export class WriteLoad {
   }
 
   async #insist<Name extends EndpointName>({ api }: Person, name: Name, input: Input<Name>): Promise<Reply<Name>> {
-    for (const deadline = Date.now() + GIVE_UP_MS; Date.now() < deadline; await sleep(RETRY_MS)) {
+    for (const deadline = Date.now() + GIVE_UP_MS; Date.now() < deadline;) {
       const signal = AbortSignal.timeout(GIVE_UP_MS);
       const answer = await api.attempt(name, { ...input, signal }).catch(() => null);
       if (answer && !OUTAGE_STATUSES.includes(answer.status)) {
@@ -106,6 +106,7 @@ export class WriteLoad {
         return answer.body as Reply<Name>;
       }
       this.retriedCalls += 1;
+      await sleep(RETRY_MS);
     }
     throw new Error(`${name} did not work again within ${GIVE_UP_MS} ms.`);
   }

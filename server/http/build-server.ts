@@ -4,6 +4,7 @@ import fastify, { type FastifyServerOptions } from 'fastify';
 import { areaRoutes } from '../routes';
 import type { Services } from '../services';
 import { sendError } from './errors';
+import { finishCallsBeforeClosing } from './finish-calls';
 import { loggingOptions, type LogOptions } from './logging';
 import { createRateLimits } from './rate-limits';
 import { readJsonBodies, storableUrl } from './request-text';
@@ -50,6 +51,8 @@ export async function buildServer(services: Services, options: ServerOptions = {
   serverRoutes(app);
   for (const addRoutes of areaRoutes) await addRoutes(app);
   if (options.webRoot) await serveWebApp(app, options.webRoot);
+  // Last, so that the streams have been ended by then.
+  finishCallsBeforeClosing(app);
   return app;
 }
 

@@ -3,7 +3,7 @@ import type { ErrorBody } from '@form-approval/core/api';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { StoreUnavailableError } from '../db';
 
-const FULL_DISK_CODES = new Set(['ENOSPC', 'EDQUOT']);
+const FULL_DISK_CODES = new Set(['ENOSPC', 'EDQUOT', 'EFBIG']);
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = asRefusal(error);
