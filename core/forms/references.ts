@@ -38,3 +38,19 @@ export function findField(fields: readonly Field[], fieldKey: string): Field | u
     fields.flatMap((table) => table.columns?.filter(({ key }) => columnKey(table.key, key) === fieldKey) ?? [])[0]
   );
 }
+
+/** The values with each file under another id, or left out where `newIdOf` has none. A file belongs to one record. */
+export function renameFiles(
+  fields: readonly Field[],
+  values: Values,
+  newIdOf: (id: string) => string | undefined,
+): Values {
+  const renamed = { ...values };
+  for (const field of fields) {
+    const ids = field.type === 'attachment' && valueAs('attachment', values[field.key]);
+    const rows = rowsOf(field, values[field.key]);
+    if (ids) renamed[field.key] = ids.flatMap((id) => newIdOf(id) ?? []);
+    if (rows.length > 0) renamed[field.key] = rows.map((row) => renameFiles(field.columns ?? [], row, newIdOf));
+  }
+  return renamed;
+}

@@ -88,3 +88,14 @@ export function writeTypedNumber(value: unknown, locale: string): string {
   const grouped = Number.isSafeInteger(Number(whole)) ? toAscii(formatNumber(Number(whole), locale)) : whole;
   return `${sign}${grouped.replace(/_/g, '\u00a0')}${marksOf(locale).decimal}${fraction ?? '00'}`;
 }
+
+/**
+ * The text to carry on with when the user edits what `writeTypedNumber` wrote. One key would leave its thousands
+ * separators in the wrong places, where they could pass for a decimal mark, so they go. A paste is left as it is.
+ */
+export function continueTypedNumber(written: string, edited: string, locale: string): string {
+  const [shorter, longer] = written.length < edited.length ? [written, edited] : [edited, written];
+  const isOneKey = Array.from(longer).some((_, at) => longer.slice(0, at) + longer.slice(at + 1) === shorter);
+  const { group } = marksOf(locale);
+  return isOneKey && toAscii(written).includes(group) ? toAscii(edited).replaceAll(group, '') : edited;
+}

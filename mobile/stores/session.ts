@@ -34,6 +34,13 @@ export function ownerKey({ company, user }: Me): string {
   return `${company.id}/${user.id}`;
 }
 
+/** The `ownerKey` of the signed-in user, for code that runs outside a screen. */
+export function currentOwner(): string {
+  const { me } = useSession.getState();
+  if (!me) throw new Error('Nobody has signed in.');
+  return ownerKey(me);
+}
+
 /** Sign-out, expiry and suspension all come through here. A suspended company must pass the check again. */
 export function endSession(ended: SessionEnd): void {
   useSession.setState({ token: undefined, ended, ...(ended === 'suspended' && { companyCode: undefined }) });

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { DateInput } from '@/components/ui/date-input';
+
+import type { EditorProps, FieldParts } from './parts';
+
+/** A browser reports a year as it is typed, 0002 before 2027, so any text is handed back to the input. */
+export function typedDay(value: unknown): string | undefined {
+  return typeof value === 'string' ? value : undefined;
+}
+
+function DateEditor({ value, frame, onChange, onDone }: EditorProps): ReactElement {
+  return <DateInput {...frame} value={typedDay(value)} onChange={onChange} onBlur={onDone} />;
+}
+
+export const date: FieldParts = { Editor: DateEditor };

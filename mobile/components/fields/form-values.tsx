@@ -1,0 +1,102 @@
+import { changedFields, groupBySection, isBlank, resolveForm, type Field, type Values } from '@form-approval/core';
+import type { FormRecord } from '@form-approval/core/api';
+import { Fragment, memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { LabelValue } from '@/components/ui/label-value';
+import { StatusPill } from '@/components/ui/status-pill';
+import { Text } from '@/components/ui/text';
+import { radius, space } from '@/constants/theme';
+import { useDisplayContext } from '@/hooks/use-display-context';
+import { themedStyles } from '@/hooks/use-theme';
+import { filesById } from '@/lib/files/file-info';
+
+import { FieldValue } from './field-value';
+import type { ValueProps } from './parts';
+import { SectionHeading } from './section-heading';
+import { TableValue } from './table-value';
+
+interface FormValuesProps {
+  record: Pick<FormRecord, 'template' | 'values' | 'people' | 'attachments'>;
+  /** Another round's values, in place of the record's own. */
+  values?: Values;
+  /** The values of the round before. What differs from them is marked, with the old value beside the new. */
+  previous?: Values;
+}
+
+/** A form's values, read-only: label over value, under their section headings. Blank ones are left out. */
+export const FormValues = memo(function FormValues(props: FormValuesProps): ReactElement {
+  const { template, people, attachments, values: ownValues } = props.record;
+  const { fields } = template;
+  const styles = useStyles();
+  const context = { ...useDisplayContext(people), files: filesById(attachments) };
+  const { shown, values } = resolveForm(fields, props.values ?? ownValues);
+  const before = props.previous && resolveForm(fields, props.previous).values;
+  const changed = before ? changedFields(fields, before, values) : [];
+  const isAnswered = ({ key, type }: Field): boolean => type === 'checkbox' || !isBlank(type, values[key]);
+  const sections = groupBySection(fields, [...shown.filter(isAnswered), ...changed]);
+
+  return (
+    <View style={styles.list}>
+      {sections.map(({ heading, fields }, index) => (
+        <Fragment key={index}>
+          {!!heading && <SectionHeading title={heading} ruled={index > 0} />}
+          {fields.map((field) => {
+            const now = { field, context, value: values[field.key] };
+            if (changed.includes(field)) return <ChangedValue key={field.key} {...now} old={before?.[field.key]} />;
+            return (
+              <LabelValue key={field.key} label={field.label}>
+                <AnyValue {...now} />
+              </LabelValue>
+            );
+          })}
+        </Fragment>
+      ))}
+    </View>
+  );
+});
+
+function AnyValue(props: ValueProps): ReactElement {
+  const hasRows = props.field.type === 'table' && !isBlank('table', props.value);
+  return hasRows ? <TableValue {...props} /> : <FieldValue {...props} />;
+}
+
+const SHORT_TYPES: readonly Field['type'][] = ['number', 'money', 'date', 'select', 'user', 'checkbox'];
+
+function ChangedValue({ old, ...now }: ValueProps & { old: unknown }): ReactElement {
+  const styles = useStyles();
+  const { label, type } = now.field;
+  const side = SHORT_TYPES.includes(type) ? styles.half : styles.whole;
+  return (
+    <View role="group" aria-label={`${label}, changed`} style={styles.changed}>
+      <View style={styles.changedTop}>
+        <Text variant="smallStrong" style={styles.changedLabel}>
+          {label}
+        </Text>
+        <StatusPill label="Changed" tone="warning" />
+      </View>
+      <View style={styles.sides}>
+        <View style={side}>
+          <LabelValue label="Before">
+            <AnyValue {...now} value={old} />
+          </LabelValue>
+        </View>
+        <View style={side}>
+          <LabelValue label="Now">
+            <AnyValue {...now} />
+          </LabelValue>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  list: { gap: space.lg },
+  changed: { gap: space.sm, padding: space.md, borderRadius: radius.md, borderWidth: 1, borderColor: colors.warning },
+  changedTop: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  changedLabel: { flex: 1 },
+  sides: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  half: { flexGrow: 1, flexBasis: 110 },
+  whole: { width: '100%' },
+}));

@@ -1,0 +1,50 @@
+import { continueTypedNumber, isUnreadableNumber, readTypedNumber, writeTypedNumber } from '@form-approval/core';
+import { useState, type ReactElement } from 'react';
+import { Platform, type TextInputProps } from 'react-native';
+
+import { TextField } from '@/components/ui/text-field';
+import { locale } from '@/lib/locale';
+
+import type { EditorProps, FieldParts } from './parts';
+
+const DECIMAL_PAD: TextInputProps = { inputMode: 'decimal' };
+/** The decimal pad has no minus key. */
+const SIGNED_PAD: TextInputProps = {
+  keyboardType: Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' } as const),
+};
+
+export function NumberEditor(props: EditorProps & { currency?: string }): ReactElement {
+  const { field, value, frame, currency, onChange, onDone } = props;
+  const type = field.type === 'money' ? 'money' : 'number';
+  // The text stays as typed until the user leaves. Then it shows the number that it was read as.
+  const [typing, setTyping] = useState<string>();
+  const written = writeTypedNumber(value, locale);
+
+  function edit(edited: string): void {
+    const editsWritten = typing === undefined && !isUnreadableNumber(value);
+    const typed = editsWritten ? continueTypedNumber(written, edited, locale) : edited;
+    const read = readTypedNumber(typed, type, locale);
+    setTyping(typed);
+    onChange(read);
+    // More digits cannot mend this one, so it need not wait.
+    if (field.max !== undefined && field.max >= 0 && Number(read) > field.max) onDone();
+  }
+
+  return (
+    <TextField
+      {...frame}
+      {...(type === 'money' || (field.min ?? -1) >= 0 ? DECIMAL_PAD : SIGNED_PAD)}
+      prefix={currency}
+      autoCorrect={false}
+      autoComplete="off"
+      value={typing ?? written}
+      onChangeText={edit}
+      onBlur={() => {
+        setTyping(undefined);
+        onDone();
+      }}
+    />
+  );
+}
+
+export const number: FieldParts = { Editor: NumberEditor };

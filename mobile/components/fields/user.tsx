@@ -1,0 +1,67 @@
+import { displayValue, valueAs, type PersonRef } from '@form-approval/core';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PersonPicker } from '@/components/people/person-picker';
+import { Avatar } from '@/components/ui/avatar';
+import { SelectTrigger } from '@/components/ui/select-trigger';
+import { Text } from '@/components/ui/text';
+import { space } from '@/constants/theme';
+import { useDisplayContext } from '@/hooks/use-display-context';
+import { useFormStore, useOpenForm } from '@/hooks/use-open-form';
+
+import type { EditorProps, FieldParts, ValueProps } from './parts';
+
+/** The name is kept with the draft, which must still read well offline and after the caches are gone. */
+function UserEditor({ field, address, value, frame, onDone }: EditorProps): ReactElement {
+  const { change } = useFormStore().getState();
+  const display = useDisplayContext(useOpenForm(({ content }) => content.people));
+  const [open, setOpen] = useState(false);
+  const chosenId = valueAs('user', value);
+
+  function choose(person?: PersonRef): void {
+    setOpen(false);
+    change(address, () => person?.id, person && { people: { [person.id]: person.name } });
+    onDone();
+  }
+
+  return (
+    <>
+      <SelectTrigger
+        {...frame}
+        text={displayValue('user', value, display)}
+        placeholder="Choose a person"
+        icon="person-search"
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <PersonPicker
+          title={field.label}
+          selectedId={chosenId}
+          onPick={choose}
+          onClear={chosenId && !field.required ? () => choose() : undefined}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function UserValue({ value, context }: ValueProps): ReactElement {
+  const name = displayValue('user', value, context);
+  return (
+    <View style={styles.person}>
+      <Avatar name={name} size={28} />
+      <Text selectable style={styles.name}>
+        {name}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  person: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  name: { flexShrink: 1 },
+});
+
+export const user: FieldParts = { Editor: UserEditor, Value: UserValue };

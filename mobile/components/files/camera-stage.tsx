@@ -1,0 +1,90 @@
+import { CameraView, PermissionStatus, useCameraPermissions } from 'expo-camera';
+import { format } from 'date-fns/format';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { Touchable } from '@/components/ui/touchable';
+import { showToast } from '@/components/ui/toast';
+import { palettes, radius } from '@/constants/theme';
+import type { PickedFile } from '@/lib/files/take-in-file';
+import { openSettings } from '@/lib/open-settings';
+
+import { DarkStage } from './dark-stage';
+
+interface CameraStageProps {
+  onTake: (photo: PickedFile) => void;
+  onClose: () => void;
+}
+
+/** The camera runs inside the app, so the system has no reason to end the app while a photo is being taken. */
+export function CameraStage({ onTake, onClose }: CameraStageProps): ReactElement {
+  const camera = useRef<CameraView>(null);
+  const [permission] = useCameraPermissions({ request: true });
+  const [state, setState] = useState<'starting' | 'ready' | 'taking' | 'broken'>('starting');
+  const [torch, setTorch] = useState(false);
+  const isLive = permission?.granted === true && state !== 'broken';
+
+  function take(): void {
+    setState('taking');
+    camera.current?.takePictureAsync({ imageType: 'jpg', quality: 0.9 }).then(
+      ({ uri }) =>
+        onTake({ uri, mime: 'image/jpeg', fileName: `Photo ${format(new Date(), 'yyyy-MM-dd HH.mm.ss')}.jpg` }),
+      () => {
+        setState('ready');
+        showToast('The photo could not be taken. Try again.', { tone: 'danger' });
+      },
+    );
+  }
+
+  const light = (
+    <IconButton
+      icon={torch ? 'flash-on' : 'flash-off'}
+      label={torch ? 'Turn the light off' : 'Turn the light on'}
+      onPress={() => setTorch(!torch)}
+    />
+  );
+  const shutter = (
+    <Touchable aria-label="Take photo" disabled={state !== 'ready'} onPress={take} style={styles.ring}>
+      <View style={styles.shutter} />
+    </Touchable>
+  );
+  return (
+    <DarkStage title="Camera" onClose={onClose} action={isLive && light} controls={isLive && shutter}>
+      {isLive && (
+        <CameraView
+          ref={camera}
+          facing="back"
+          enableTorch={torch}
+          onCameraReady={() => setState('ready')}
+          onMountError={() => setState('broken')}
+          style={styles.view}
+        />
+      )}
+      {state === 'broken' && (
+        <EmptyState icon="no-photography" message="The camera could not be started." hint="Attach a file instead." />
+      )}
+      {permission?.status === PermissionStatus.DENIED && (
+        <EmptyState
+          icon="no-photography"
+          message="Camera access is off"
+          hint="Allow it in settings, or attach a file instead."
+          action={{
+            label: 'Open settings',
+            onPress() {
+              onClose();
+              openSettings();
+            },
+          }}
+        />
+      )}
+    </DarkStage>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: { flex: 1 },
+  ring: { padding: 4, borderWidth: 3, borderRadius: radius.pill, borderColor: palettes.dark.onAccent },
+  shutter: { width: 58, height: 58, borderRadius: radius.pill, backgroundColor: palettes.dark.onAccent },
+});

@@ -1,0 +1,38 @@
+import { createContext, use, useEffect, useRef, type RefObject } from 'react';
+import type { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { FormState, FormStore } from '@/stores/form';
+
+interface OpenForm {
+  store: FormStore;
+  scrollTo: (view: View) => void;
+}
+
+export const FormContext = createContext<OpenForm | undefined>(undefined);
+
+function useFormContext(): OpenForm {
+  const form = use(FormContext);
+  if (!form) throw new Error('A field is shown outside a FormBody');
+  return form;
+}
+
+export function useFormStore(): FormStore {
+  return useFormContext().store;
+}
+
+/** Renders again only when the selected part changes. */
+export function useOpenForm<Part>(select: (state: FormState) => Part): Part {
+  return useStore(useFormStore(), select);
+}
+
+/** A ref for the view that the form scrolls to when it asks for this name. */
+export function useScrollTarget(name: string): RefObject<View | null> {
+  const { store, scrollTo } = useFormContext();
+  const view = useRef<View>(null);
+  const request = useStore(store, ({ target }) => (target?.name === name ? target : undefined));
+  useEffect(() => {
+    if (request && view.current) scrollTo(view.current);
+  }, [request, scrollTo]);
+  return view;
+}

@@ -1,0 +1,71 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import { currentOwner } from '@/stores/session';
+
+import type { FileInfo } from './file-info';
+
+/** Drafts' files are documents, which the system never clears to make room. */
+function keptFolder(): Directory {
+  return new Directory(Paths.document, 'drafts', currentOwner());
+}
+
+function downloadsFolder(): Directory {
+  return new Directory(Paths.cache, 'attachments');
+}
+
+function place(folder: Directory, id: string): File {
+  folder.create({ intermediates: true, idempotent: true });
+  return new File(folder, id);
+}
+
+function find(id: string): File | undefined {
+  return [new File(keptFolder(), id), new File(downloadsFolder(), id)].find((file) => file.exists);
+}
+
+/** The files that this device holds for the signed-in user, by attachment id. */
+export const deviceFiles = {
+  async sizeOf(uri: string): Promise<number> {
+    return new File(uri).size;
+  },
+
+  /** Keeps a copy until it is removed. */
+  async keep(id: string, uri: string): Promise<void> {
+    await new File(uri).copy(place(keptFolder(), id));
+  },
+
+  /** Holds a download until the session ends. Gives its address. */
+  async hold(id: string, content: ArrayBuffer, _info: FileInfo): Promise<string> {
+    const file = place(downloadsFolder(), id);
+    file.create({ overwrite: true });
+    file.write(new Uint8Array(content));
+    return file.uri;
+  },
+
+  async uriOf(id: string): Promise<string | undefined> {
+    return find(id)?.uri;
+  },
+
+  async read(uri: string): Promise<ArrayBuffer> {
+    return (await new File(uri).bytes()).buffer;
+  },
+
+  /** React Native streams such a part from disk. The real name travels in a field of its own. */
+  async uploadPart(id: string, { mime }: FileInfo): Promise<Blob | undefined> {
+    const file = find(id);
+    return file && ({ uri: file.uri, name: id, type: mime } as unknown as Blob);
+  },
+
+  async keptIds(): Promise<string[]> {
+    const folder = keptFolder();
+    return folder.exists ? folder.list().map(({ name }) => name) : [];
+  },
+
+  async remove(ids: readonly string[]): Promise<void> {
+    for (const file of ids.map((id) => new File(keptFolder(), id))) if (file.exists) file.delete();
+  },
+
+  forgetDownloads(): void {
+    const folder = downloadsFolder();
+    if (folder.exists) folder.delete();
+  },
+};

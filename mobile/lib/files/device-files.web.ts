@@ -1,0 +1,64 @@
+import { delMany, get, keys, set } from 'idb-keyval';
+
+import { currentOwner } from '@/stores/session';
+
+import type { deviceFiles as onPhone } from './device-files';
+import { isPicture } from './file-info';
+
+const uris = new Map<string, string>();
+const downloads = new Map<string, Blob>();
+
+const keyOf = (id: string): string => `draft-file/${currentOwner()}/${id}`;
+const blobAt = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
+const find = async (id: string): Promise<Blob | undefined> => (await get<Blob>(keyOf(id))) ?? downloads.get(id);
+
+function addressFor(id: string, blob: Blob): string {
+  const uri = uris.get(id) ?? URL.createObjectURL(blob);
+  uris.set(id, uri);
+  return uri;
+}
+
+/** A browser keeps drafts' files in IndexedDB, and downloads in memory. */
+export const deviceFiles: typeof onPhone = {
+  sizeOf: async (uri) => (await blobAt(uri)).size,
+
+  async keep(id, uri) {
+    const picked = await blobAt(uri);
+    // A picked file is only a pointer to the disk, where it may change or go, so its bytes are copied.
+    await set(keyOf(id), new Blob([await picked.arrayBuffer()], { type: picked.type }));
+  },
+
+  async hold(id, content, info) {
+    const blob = new Blob([content], { type: isPicture(info) ? info.mime : 'application/octet-stream' });
+    downloads.set(id, blob);
+    return addressFor(id, blob);
+  },
+
+  async uriOf(id) {
+    const blob = await find(id);
+    return blob && addressFor(id, blob);
+  },
+
+  read: async (uri) => (await blobAt(uri)).arrayBuffer(),
+
+  uploadPart: find,
+
+  async keptIds() {
+    const prefix = keyOf('');
+    return (await keys<string>()).filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+  },
+
+  async remove(ids) {
+    for (const id of ids) {
+      URL.revokeObjectURL(uris.get(id) ?? '');
+      uris.delete(id);
+    }
+    await delMany(ids.map(keyOf));
+  },
+
+  forgetDownloads() {
+    for (const uri of uris.values()) URL.revokeObjectURL(uri);
+    uris.clear();
+    downloads.clear();
+  },
+};

@@ -1,0 +1,18 @@
+import type { Attachment } from '@form-approval/core/api';
+
+export type FileInfo = Pick<Attachment, 'fileName' | 'mime' | 'sizeBytes'>;
+
+export function filesById(attachments: readonly Attachment[]): Record<string, FileInfo> {
+  return Object.fromEntries(
+    attachments.map(({ id, fileName, mime, sizeBytes }) => [id, { fileName, mime, sizeBytes }]),
+  );
+}
+
+/** The pictures that every platform can draw. SVG is not one: it can carry scripts. */
+export function isPicture({ mime }: FileInfo): boolean {
+  return /^image\/(jpeg|png|gif|webp|avif)$/.test(mime);
+}
+
+export function formatSize(bytes: number): string {
+  return bytes < 1024 ** 2 ? `${Math.ceil(bytes / 1024)} KB` : `${(bytes / 1024 ** 2).toFixed(1)} MB`;
+}

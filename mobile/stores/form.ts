@@ -1,0 +1,182 @@
+import {
+  checkValues,
+  resolveForm,
+  valueAs,
+  type Field,
+  type FieldErrors,
+  type ResolvedForm,
+  type Values,
+} from '@form-approval/core';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { FileInfo } from '@/lib/files/file-info';
+
+/** Everything that the user has put into a form. */
+export interface FormContent {
+  values: Values;
+  urgent: boolean;
+  /** What the ids in the values stand for, so that they can be shown offline. */
+  files: Record<string, FileInfo>;
+  people: Record<string, string>;
+}
+
+export const EMPTY_CONTENT: FormContent = { values: {}, urgent: false, files: {}, people: {} };
+
+/** Names a field, or a cell. A row's id stays with it when rows above it come and go. */
+export interface Address {
+  key: string;
+  row?: { table: string; id: number };
+}
+
+export interface FormState {
+  fields: readonly Field[];
+  content: FormContent;
+  resolved: ResolvedForm;
+  rowIds: Record<string, number[]>;
+  /** Each table has at most one row open for editing. */
+  openRows: Record<string, number | undefined>;
+  /** The inputs that the user has left, by `nameOf`. They show their errors. */
+  visited: Record<string, true>;
+  /** From the first Submit on, every input shows its error. */
+  submitTried: boolean;
+  /** Errors that only the server or an upload could find, by `nameOf`. Each lasts until its input changes. */
+  refused: Record<string, string>;
+  /** The input to scroll to. A new object asks again. */
+  target?: { name: string };
+  /** How many batches of files are still being attached. Submit waits for them. */
+  arrivals: number;
+
+  change: (address: Address, next: (current: unknown) => unknown, named?: Partial<FormContent>) => void;
+  visit: (address: Address) => void;
+  setUrgent: (urgent: boolean) => void;
+  countArrivals: (step: 1 | -1) => void;
+  openRow: (table: string, id: number | undefined) => void;
+  insertRow: (table: string, index: number, row: Values) => void;
+  removeRow: (table: string, id: number) => void;
+  /** Shows every error and scrolls to the first. True if there is none. */
+  validate: () => boolean;
+  showRefusals: (errors: FieldErrors) => void;
+}
+
+/** One store per open form, so that each input can listen to its own value alone. */
+export type FormStore = StoreApi<FormState>;
+
+export function nameOf({ key, row }: Address): string {
+  return row ? `${row.table}.${row.id}.${key}` : key;
+}
+
+export function rowsAt(values: Values, table: string): Values[] {
+  return valueAs('table', values[table]) ?? [];
+}
+
+/** Reads from the typed values or from the resolved ones, whose rows are in the same order. */
+export function valueAt({ rowIds }: FormState, values: Values, { key, row }: Address): unknown {
+  if (!row) return values[key];
+  return (values[row.table] as Values[] | undefined)?.[rowIds[row.table]?.indexOf(row.id) ?? -1]?.[key];
+}
+
+/** A table that needs a row starts with one, which saves a tap. */
+function withFirstRows(fields: readonly Field[], values: Values): Values {
+  const needRow = fields.filter(({ required, columns }) => required && columns?.some((column) => column.required));
+  return { ...Object.fromEntries(needRow.map(({ key }) => [key, [{}]])), ...values };
+}
+
+export function createFormStore(fields: readonly Field[], start: FormContent = EMPTY_CONTENT): FormStore {
+  const content = { ...start, values: withFirstRows(fields, start.values) };
+  const tables = fields.filter(({ type }) => type === 'table').map(({ key }) => key);
+  let lastRowId = 0;
+  const rowIds = Object.fromEntries(tables.map((key) => [key, rowsAt(content.values, key).map(() => ++lastRowId)]));
+
+  return createStore<FormState>((set, get) => {
+    function setValue(key: string, value: unknown, also: Partial<FormState>, named?: Partial<FormContent>): void {
+      const { content } = get();
+      const { [key]: _old, ...others } = content.values;
+      const values = value === undefined ? others : { ...content.values, [key]: value };
+      const files = named?.files ? { ...content.files, ...named.files } : content.files;
+      const people = named?.people ? { ...content.people, ...named.people } : content.people;
+      set({ ...also, content: { ...content, values, files, people }, resolved: resolveForm(fields, values) });
+    }
+
+    /** Errors name a cell by its row's position. */
+    function addressOf(path: string): Address {
+      const [table = '', index, key] = path.split('.');
+      const id = get().rowIds[table]?.[Number(index)];
+      return key === undefined || id === undefined ? { key: table } : { key, row: { table, id } };
+    }
+
+    function goToFirst(errors: FieldErrors): void {
+      const [path] = Object.keys(errors);
+      if (path === undefined) return;
+      const address = addressOf(path);
+      if (address.row) get().openRow(address.row.table, address.row.id);
+      set({ submitTried: true, target: { name: nameOf(address) } });
+    }
+
+    return {
+      fields,
+      content,
+      resolved: resolveForm(fields, content.values),
+      rowIds,
+      openRows: Object.fromEntries(tables.map((key) => [key, rowIds[key]?.length === 1 ? rowIds[key][0] : undefined])),
+      visited: {},
+      submitTried: false,
+      refused: {},
+      arrivals: 0,
+
+      change(address, next, named) {
+        const state = get();
+        const { key, row } = address;
+        const value = next(valueAt(state, state.content.values, address));
+        const { [nameOf(address)]: _mended, [row?.table ?? key]: _ofTable, ...refused } = state.refused;
+        if (!row) return setValue(key, value, { refused }, named);
+
+        const rows = rowsAt(state.content.values, row.table).map((cells, index) =>
+          state.rowIds[row.table]?.[index] === row.id ? { ...cells, [key]: value } : cells,
+        );
+        setValue(row.table, rows, { refused }, named);
+      },
+
+      visit: (address) => set(({ visited }) => ({ visited: { ...visited, [nameOf(address)]: true } })),
+
+      setUrgent: (urgent) => set(({ content }) => ({ content: { ...content, urgent } })),
+
+      countArrivals: (step) => set(({ arrivals }) => ({ arrivals: arrivals + step })),
+
+      openRow: (table, id) => set(({ openRows }) => ({ openRows: { ...openRows, [table]: id }, target: undefined })),
+
+      insertRow(table, index, row) {
+        const { content, rowIds, openRows } = get();
+        const id = ++lastRowId;
+        const insert = <T>(list: T[], item: T): T[] => [...list.slice(0, index), item, ...list.slice(index)];
+        setValue(table, insert(rowsAt(content.values, table), row), {
+          rowIds: { ...rowIds, [table]: insert(rowIds[table] ?? [], id) },
+          openRows: { ...openRows, [table]: id },
+          target: { name: nameOf({ key: '', row: { table, id } }) },
+        });
+      },
+
+      removeRow(table, id) {
+        const { content, rowIds, refused } = get();
+        const ids = rowIds[table] ?? [];
+        const rows = rowsAt(content.values, table).filter((_, index) => ids[index] !== id);
+        const { [table]: _mended, ...stillRefused } = refused;
+        setValue(table, rows, {
+          rowIds: { ...rowIds, [table]: ids.filter((other) => other !== id) },
+          refused: stillRefused,
+        });
+      },
+
+      validate() {
+        const errors = checkValues(fields, get().content.values);
+        goToFirst(errors);
+        return Object.keys(errors).length === 0;
+      },
+
+      showRefusals(errors) {
+        const named = Object.entries(errors).map(([path, message]) => [nameOf(addressOf(path)), message] as const);
+        set({ refused: Object.fromEntries(named) });
+        goToFirst(errors);
+      },
+    };
+  });
+}
