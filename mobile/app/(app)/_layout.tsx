@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { SendToSignIn } from '@/components/account/send-to-sign-in';
 import { useFreshProfile } from '@/hooks/use-fresh-profile';
+import { useOfflineKit } from '@/hooks/use-offline-kit';
 import { useSignedIn } from '@/stores/session';
 
 /** Every route in this folder needs a session. */
@@ -13,5 +14,6 @@ export default function SessionGate(): ReactElement {
 /** Mounted for exactly as long as a session lasts. */
 function SignedInApp(): ReactElement {
   useFreshProfile();
+  useOfflineKit();
   return <Stack screenOptions={{ headerShown: false }} />;
 }

@@ -14,6 +14,8 @@ import { PullToRefresh } from './pull-to-refresh';
 interface PagedListProps<Item> {
   /** From `useInfiniteQuery(apiPages(…))`. */
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
+  /** Shown in place of the query's own, for a list that adds rows from elsewhere. */
+  items?: Item[];
   renderItem: (item: Item) => ReactElement;
   empty: ReactElement;
   /** Scrolls away with the rows. */
@@ -25,7 +27,7 @@ export function PagedList<Item extends { id: string | number }>(props: PagedList
   const { query, renderItem, empty, header } = props;
   const online = useOnline();
   const [pulled, setPulled] = useState(false);
-  const items = query.data?.pages.flatMap((page) => page.items);
+  const items = props.items ?? query.data?.pages.flatMap((page) => page.items);
   const failure = online && items && !query.isFetching ? query.error : null;
 
   function refresh(): void {

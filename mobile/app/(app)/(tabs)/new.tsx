@@ -1,0 +1,26 @@
+import { useState, type ReactElement } from 'react';
+import { useDebounce } from 'use-debounce';
+
+import { TemplateList } from '@/components/new/template-list';
+import { Screen } from '@/components/ui/screen';
+import { SearchBox } from '@/components/ui/search-box';
+import { TabTitle } from '@/components/ui/tab-title';
+
+const SEARCH_DELAY_MS = 120;
+
+export default function NewScreen(): ReactElement {
+  const [typed, setTyped] = useState('');
+  const [search] = useDebounce(typed, SEARCH_DELAY_MS);
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <TabTitle title="New">
+          <SearchBox label="Search forms" value={typed} onChange={setTyped} />
+        </TabTitle>
+      }
+    >
+      <TemplateList search={search} />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { CATEGORIES, CATEGORY_LABELS, type Category, type Template } from '@form-approval/core';
+
+import { searchTemplates } from '@/lib/templates';
+
+const RECENT_SHOWN = 4;
+
+export interface TemplateChoice {
+  category: Category | undefined;
+  search: string;
+  /** The latest first. */
+  recentIds: readonly string[];
+}
+
+/** The New tab's list: recently used first, then by category. A string is a heading. A search has no headings. */
+export function arrangeTemplates(all: readonly Template[], choice: TemplateChoice): (Template | string)[] {
+  const offered = all.filter(({ category }) => category === (choice.category ?? category));
+  const used = choice.recentIds.flatMap((id) => offered.find((template) => template.id === id) ?? []);
+  if (choice.search.trim()) return searchTemplates([...new Set([...used, ...offered])], choice.search);
+
+  const recent = used.slice(0, RECENT_SHOWN);
+  const others = offered.filter((template) => !recent.includes(template));
+  const under = (heading: string, templates: Template[]): (Template | string)[] =>
+    templates.length > 0 ? [heading, ...templates] : [];
+  return [
+    ...under('Recently used', recent),
+    ...CATEGORIES.flatMap((one) =>
+      under(
+        CATEGORY_LABELS[one],
+        others.filter(({ category }) => category === one),
+      ),
+    ),
+  ];
+}

@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+
+import { deviceFiles } from '@/lib/files/device-files';
+import { queryClient } from '@/lib/query-client';
+import { templatesQuery } from '@/lib/templates';
+import { listDrafts, loadDrafts } from '@/stores/drafts';
+
+import { colleaguesQuery } from './use-people';
+
+/** A preview, or a kill at the wrong moment, can leave files that no draft names. */
+async function sweepFiles(): Promise<void> {
+  const kept = await deviceFiles.keptIds();
+  await loadDrafts();
+  const named = new Set(listDrafts().flatMap(({ content }) => Object.keys(content.files)));
+  await deviceFiles.remove(kept.filter((id) => !named.has(id)));
+}
+
+/** For the length of a session, keeps on the device what it takes to fill in a form with no network. */
+export function useOfflineKit(): void {
+  useEffect(() => {
+    void queryClient.prefetchQuery(templatesQuery);
+    void queryClient.prefetchQuery(colleaguesQuery);
+    sweepFiles().catch(() => undefined);
+    return () => deviceFiles.forgetDownloads();
+  }, []);
+}

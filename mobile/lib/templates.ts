@@ -1,0 +1,27 @@
+import { CATEGORY_LABELS, foldForSearch, type Template } from '@form-approval/core';
+
+import { apiQuery } from './queries';
+import { queryClient } from './query-client';
+
+/** The templates that the user may use, with their fields, so that any of them can be started offline. */
+export const templatesQuery = apiQuery('GET /templates');
+
+export function templateQuery(id: string): ReturnType<typeof apiQuery<'GET /templates/:id'>> {
+  return apiQuery('GET /templates/:id', { params: { id } });
+}
+
+export async function findTemplate(id: string): Promise<Template> {
+  const listed = queryClient.getQueryData(templatesQuery.queryKey)?.items.find((template) => template.id === id);
+  return listed ?? queryClient.fetchQuery(templateQuery(id));
+}
+
+/** The templates that hold every word. Those with all of them in the name come first; otherwise the order is kept. */
+export function searchTemplates(templates: readonly Template[], search: string): Template[] {
+  const words = foldForSearch(search).split(/\s+/);
+  function holdsAll(text: string): boolean {
+    const folded = foldForSearch(text);
+    return words.every((word) => folded.includes(word));
+  }
+  const found = templates.filter((one) => holdsAll(`${one.name} ${one.description} ${CATEGORY_LABELS[one.category]}`));
+  return [...new Set([...found.filter(({ name }) => holdsAll(name)), ...found])];
+}
