@@ -1,3 +1,4 @@
+import { SessionFinder } from './accounts/session-finder';
 import type { Store } from './db';
 import { DirectoryCache } from './people/directory-cache';
 import { TemplateCache } from './templates/template-cache';
@@ -14,10 +15,18 @@ export interface ServiceOptions {
 
 /** What use cases work with. There is one set a process, shared by the routes and the command line. */
 export interface Services extends Required<ServiceOptions> {
+  sessions: SessionFinder;
   directories: DirectoryCache;
   templates: TemplateCache;
 }
 
 export function createServices({ store, filesFolder, clock = () => new Date() }: ServiceOptions): Services {
-  return { store, filesFolder, clock, directories: new DirectoryCache(), templates: new TemplateCache() };
+  return {
+    store,
+    filesFolder,
+    clock,
+    sessions: new SessionFinder(store),
+    directories: new DirectoryCache(),
+    templates: new TemplateCache(),
+  };
 }

@@ -1,15 +1,14 @@
 import { Refusal, type Company, type Directory, type User } from '@form-approval/core';
 import { milliseconds } from 'date-fns/milliseconds';
-import { companyFrom, COMPANY_COLUMNS, type CompanyColumns } from '../companies/find-company';
-import { StoreUnavailableError, type CompanyDb, type UnscopedDb } from '../db';
-import type { SessionRow } from '../db/tables/accounts';
+import { companyFrom } from '../companies/find-company';
+import { StoreUnavailableError, type CompanyDb } from '../db';
 import type { Services } from '../services';
 import { hashSecret } from './secrets';
+import type { FoundSession } from './session-finder';
 import { hasExpired } from './sessions';
 
 /** Idle time is counted in days, so noting a use once an hour is enough. */
 const TOUCH_INTERVAL_MS = milliseconds({ hours: 1 });
-const RECHECK_BATCH = 500;
 
 /** A person and their company, as they were when the call arrived. */
 export interface Caller {
@@ -23,14 +22,11 @@ export interface Caller {
   tokenHash: string;
 }
 
-type FoundSession = Omit<SessionRow, 'pushId' | 'platform'> & CompanyColumns;
-
-/** One query, and no session is cached, so a suspension or a sign-out holds at once in every process. */
 export async function authenticate(services: Services, token: string | undefined): Promise<Caller> {
   if (!token) throw signedOut();
   const tokenHash = hashSecret(token);
   const now = services.clock();
-  const [session] = await findSessions(services.store.unscoped, [tokenHash]);
+  const session = await services.sessions.find(tokenHash);
   const refusal = refusalOf(session, now);
   if (!session || refusal) throw refusal ?? signedOut();
 
@@ -44,31 +40,17 @@ export async function authenticate(services: Services, token: string | undefined
 
 /** For open streams: which of these sessions no longer hold, and why. Deactivating a user deletes theirs. */
 export async function findEndedSessions(
-  { store, clock }: Services,
+  { sessions, clock }: Services,
   tokenHashes: Iterable<string>,
 ): Promise<Map<string, Refusal>> {
-  const unchecked = [...new Set(tokenHashes)];
   const ended = new Map<string, Refusal>();
-  while (unchecked.length > 0) {
-    const batch = unchecked.splice(0, RECHECK_BATCH);
-    const sessions = new Map(
-      (await findSessions(store.unscoped, batch)).map((session) => [session.tokenHash, session]),
-    );
-    for (const tokenHash of batch) {
-      const refusal = refusalOf(sessions.get(tokenHash), clock());
+  await Promise.all(
+    Array.from(tokenHashes, async (tokenHash) => {
+      const refusal = refusalOf(await sessions.find(tokenHash), clock());
       if (refusal) ended.set(tokenHash, refusal);
-    }
-  }
+    }),
+  );
   return ended;
-}
-
-function findSessions(db: UnscopedDb, tokenHashes: string[]): Promise<FoundSession[]> {
-  return db
-    .selectFrom('sessions')
-    .innerJoin('companies', 'companies.companyId', 'sessions.companyId')
-    .select(['userId', 'tokenHash', 'sessions.createdAt', 'lastUsedAt', ...COMPANY_COLUMNS])
-    .where('tokenHash', 'in', tokenHashes)
-    .execute();
 }
 
 function refusalOf(session: FoundSession | undefined, now: Date): Refusal | undefined {

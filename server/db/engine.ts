@@ -1,7 +1,6 @@
-import type { Compilable, CompiledQuery, Kysely, QueryResult } from 'kysely';
+import type { CompiledQuery, QueryResult } from 'kysely';
 import type { Broadcast } from './broadcast';
 import type { SqlFlavor } from './compiler';
-import type { Tables } from './tables';
 
 export type RunQuery = (query: CompiledQuery) => QueryResult<unknown> | Promise<QueryResult<unknown>>;
 
@@ -12,6 +11,8 @@ export interface CompanyLock {
 
 export interface OpenTransaction {
   run: RunQuery;
+  /** Runs a query in its turn, without waiting for its result. If it fails, so does the transaction. */
+  send: (query: CompiledQuery) => void;
   /** Read once the company's lock is held. 0 for a company that does not exist yet. */
   directoryVersion: number;
 }
@@ -25,7 +26,6 @@ export interface Engine {
   /** Resolves once the commit is durable. Without a company, it excludes the other company-less transactions. */
   transact<Result>(lock: CompanyLock | null, unit: (transaction: OpenTransaction) => Promise<Result>): Promise<Result>;
   snapshot<Result>(reader: (run: RunQuery) => Promise<Result>): Promise<Result>;
-  applyAll(db: Kysely<Tables>, writes: readonly Compilable[]): Promise<void>;
   close(): Promise<void>;
 }
 

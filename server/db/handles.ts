@@ -1,9 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { Kysely, sql, type Compilable, type Insertable, type RawBuilder } from 'kysely';
-import { bulkUpsert, type PlainRow } from './bulk-upsert';
+import { Kysely, type Compilable, type Insertable, type RawBuilder } from 'kysely';
+import { bulkUpsert, combineWrites, isAmong, type PlainRow } from './bulk-sql';
 import { CompanyScope } from './company-scope';
 import { dialectOver } from './dialect';
-import type { Engine, OpenTransaction, RunQuery } from './engine';
+import type { SqlFlavor } from './compiler';
+import type { OpenTransaction, RunQuery } from './engine';
 import type { Tables } from './tables';
 
 const BATCH_ROWS = 500;
@@ -13,39 +14,38 @@ export class CompanyDb extends Kysely<Tables> {
   readonly companyId: string;
   /** The version of the company's people when this handle was made, where that is known. */
   readonly directoryVersion?: number;
-  readonly #isSqlite: boolean;
+  protected readonly flavor: SqlFlavor;
 
-  constructor(engine: Engine, run: RunQuery, companyId: string, directoryVersion?: number) {
-    super({ dialect: dialectOver(run, engine.flavor, new CompanyScope(companyId)) });
+  constructor(flavor: SqlFlavor, run: RunQuery, companyId: string, directoryVersion?: number) {
+    super({ dialect: dialectOver(run, flavor, new CompanyScope(companyId)) });
     this.companyId = companyId;
     this.directoryVersion = directoryVersion;
-    this.#isSqlite = engine.flavor === 'sqlite';
+    this.flavor = flavor;
   }
 
-  /** An `in` whose list is one parameter, so that any length is one prepared statement. */
   isAmong(column: string, values: readonly string[]): RawBuilder<boolean> {
-    const reference = sql.ref(column);
-    if (values.length === 1) return sql`${reference} = ${values[0]}`;
-    return this.#isSqlite
-      ? sql`${reference} in (select value from json_each(${JSON.stringify(values)}))`
-      : sql`${reference} = any(${sql.val(values)})`;
+    return isAmong(this.flavor, column, values);
   }
 }
 
 /** A company's handle inside a write unit. Lock rows with `.forUpdate()`, which works on both databases. */
 export class Tx extends CompanyDb {
-  readonly #engine: Engine;
+  readonly #send: OpenTransaction['send'];
   readonly #commitHooks: (() => void)[];
 
-  constructor(engine: Engine, companyId: string, transaction: OpenTransaction, commitHooks: (() => void)[]) {
-    super(engine, transaction.run, companyId, transaction.directoryVersion);
-    this.#engine = engine;
+  constructor(flavor: SqlFlavor, companyId: string, transaction: OpenTransaction, commitHooks: (() => void)[]) {
+    super(flavor, transaction.run, companyId, transaction.directoryVersion);
+    this.#send = transaction.send;
     this.#commitHooks = commitHooks;
   }
 
-  /** Runs writes in one round trip. None may depend on another's effect, or touch the same row. */
+  /**
+   * Runs writes along with the unit's next query or its commit, so they cost no round trip of their own. None may
+   * depend on another's effect, or touch the same row. If one fails, so does the unit.
+   */
   applyAll(writes: readonly Compilable[]): Promise<void> {
-    return this.#engine.applyAll(this, writes);
+    for (const query of combineWrites(this, this.flavor, writes)) this.#send(query);
+    return Promise.resolve();
   }
 
   /** Writes any number of rows, a batch at a time. Other calls' reads go on between the batches. */
@@ -64,7 +64,7 @@ export class Tx extends CompanyDb {
   ): Promise<void> {
     const db = this as unknown as Kysely<Record<string, PlainRow>>;
     return this.inBatches(rows as readonly PlainRow[], (batch) =>
-      bulkUpsert(db, this.#engine.flavor, { table, key, rows: batch }),
+      bulkUpsert(db, this.flavor, { table, key, rows: batch }),
     );
   }
 

@@ -1,9 +1,8 @@
 import { crc32 } from 'node:zlib';
-import { sql, type Compilable, type CompiledQuery, type Kysely, type QueryResult } from 'kysely';
+import type { CompiledQuery, QueryResult } from 'kysely';
 import pg from 'pg';
 import { StoreUnavailableError, type CompanyLock, type Engine, type OpenTransaction, type RunQuery } from './engine';
 import { PostgresBroadcast } from './postgres-broadcast';
-import type { Tables } from './tables';
 
 const POOL_SIZE = 16;
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -43,18 +42,11 @@ export class PostgresEngine implements Engine {
   };
 
   transact<Result>(lock: CompanyLock | null, unit: (transaction: OpenTransaction) => Promise<Result>): Promise<Result> {
-    return this.#inTransaction(`begin; ${lockStatements(lock)}`, (run, opened) =>
-      unit({ run, directoryVersion: opened[2]?.rows[0]?.directoryVersion ?? 0 }),
-    );
+    return this.#inTransaction(`begin; ${lockStatements(lock)}`, unit);
   }
 
   snapshot<Result>(reader: (run: RunQuery) => Promise<Result>): Promise<Result> {
-    return this.#inTransaction('begin isolation level repeatable read read only', reader);
-  }
-
-  async applyAll(db: Kysely<Tables>, writes: readonly Compilable[]): Promise<void> {
-    const parts = writes.map((write, index) => sql`${sql.raw(`write${index}`)} as (${write})`);
-    if (parts.length > 0) await sql`with ${sql.join(parts)} select`.execute(db);
+    return this.#inTransaction('begin isolation level repeatable read read only', ({ run }) => reader(run));
   }
 
   async close(): Promise<void> {
@@ -64,19 +56,26 @@ export class PostgresEngine implements Engine {
 
   async #inTransaction<Result>(
     begin: string,
-    body: (run: RunQuery, opened: pg.QueryResult<{ directoryVersion?: number }>[]) => Promise<Result>,
+    unit: (transaction: OpenTransaction) => Promise<Result>,
   ): Promise<Result> {
     const client = await this.#pool.connect().catch(rethrowAsOutage);
+    const run = (query: CompiledQuery): Promise<QueryResult<unknown>> => this.#run(client, query);
+    let sendFailure: unknown;
     let isBroken = false;
+    const send = (query: CompiledQuery): void => {
+      holdWrites(client);
+      run(query).catch((error: unknown) => (sendFailure ??= error));
+    };
     try {
       const opened = [await client.query<{ directoryVersion?: number }>(begin).catch(rethrowClassified)].flat();
-      const result = await body((query) => this.#run(client, query), opened);
+      const result = await unit({ run, send, directoryVersion: opened[2]?.rows[0]?.directoryVersion ?? 0 });
+      // After a failed statement, PostgreSQL answers a commit by rolling back.
       const { command } = await client.query('commit').catch(rethrowClassified);
       if (command !== 'COMMIT') throw new Error('The transaction was rolled back after a failed statement');
       return result;
     } catch (error) {
       await client.query('rollback').catch(() => (isBroken = true));
-      throw error;
+      throw sendFailure ?? error;
     } finally {
       client.release(isBroken);
     }
@@ -104,6 +103,12 @@ function lockStatements(lock: CompanyLock | null): string {
   const acquire = lock.exclusive ? 'pg_advisory_xact_lock' : 'pg_advisory_xact_lock_shared';
   return `select ${acquire}(${LOCK_SPACE.company}, ${crc32(lock.companyId) >>> 1});
     select "directoryVersion" from companies where "companyId" = ${pg.escapeLiteral(lock.companyId)}`;
+}
+
+/** Lets the statements that are issued next leave in the same packet. */
+function holdWrites({ connection: { stream } }: pg.PoolClient): void {
+  stream.cork();
+  process.nextTick(() => stream.uncork());
 }
 
 function ignore(): void {}

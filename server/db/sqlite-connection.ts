@@ -20,6 +20,8 @@ export class SqliteConnection {
     this.#database.pragma('journal_mode = WAL');
     this.#database.pragma('synchronous = FULL');
     this.#database.pragma('temp_store = MEMORY');
+    // Busy pages are rewritten many times between checkpoints, so fewer checkpoints copy less in all.
+    this.#database.pragma('wal_autocheckpoint = 4000');
   }
 
   get inTransaction(): boolean {

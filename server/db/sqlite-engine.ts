@@ -1,9 +1,8 @@
-import type { Compilable, Kysely } from 'kysely';
+import type { CompiledQuery, QueryResult } from 'kysely';
 import { Broadcast } from './broadcast';
 import { StoreUnavailableError, type CompanyLock, type Engine, type OpenTransaction, type RunQuery } from './engine';
 import { GroupCommit } from './group-commit';
 import { SqliteConnection } from './sqlite-connection';
-import type { Tables } from './tables';
 
 export const IN_MEMORY = ':memory:';
 
@@ -32,7 +31,11 @@ export class SqliteEngine implements Engine {
 
   transact<Result>(lock: CompanyLock | null, unit: (transaction: OpenTransaction) => Promise<Result>): Promise<Result> {
     return this.#writes.submit(async () =>
-      unit({ run: this.#runInTransaction, directoryVersion: lock ? this.#directoryVersion(lock.companyId) : 0 }),
+      unit({
+        run: this.#runInTransaction,
+        send: this.#runInTransaction,
+        directoryVersion: lock ? this.#directoryVersion(lock.companyId) : 0,
+      }),
     );
   }
 
@@ -47,17 +50,13 @@ export class SqliteEngine implements Engine {
     }
   }
 
-  async applyAll(db: Kysely<Tables>, writes: readonly Compilable[]): Promise<void> {
-    for (const write of writes) await db.executeQuery(write);
-  }
-
   async close(): Promise<void> {
     await this.#writes.idle();
     this.#spareReader?.close();
     this.#main.close();
   }
 
-  #runInTransaction: RunQuery = (query) => {
+  #runInTransaction = (query: CompiledQuery): QueryResult<unknown> => {
     if (!this.#main.inTransaction) throw new StoreUnavailableError('SQLite dropped the transaction');
     return this.#main.run(query);
   };

@@ -90,6 +90,20 @@ describe.each(locations)('the $kind store', async (location) => {
     expect(await names(store.read(company))).toEqual(['a', 'c']);
   });
 
+  test('a unit fails with the error of an applied write, and its later reads see the earlier writes', async () => {
+    const company = randomUUID();
+    for (const readsAfterwards of [true, false]) {
+      const failing = store.write(company, async (tx) => {
+        await tx.applyAll([add(tx, 'a'), add(tx, 'b')]);
+        expect(await names(tx)).toEqual(['a', 'b']);
+        await tx.applyAll([add(tx, 'a'), add(tx, 'c')]);
+        if (readsAfterwards) await names(tx);
+      });
+      await expect(failing).rejects.toSatisfy(isUniqueViolation);
+    }
+    expect(await names(store.read(company))).toEqual([]);
+  });
+
   test('reads never see what has not committed', async () => {
     const company = randomUUID();
     let read;

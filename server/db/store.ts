@@ -1,5 +1,6 @@
-import { Kysely } from 'kysely';
+import { Kysely, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { Broadcast } from './broadcast';
+import { isAmong } from './bulk-sql';
 import type { SqlFlavor } from './compiler';
 import { dialectOver } from './dialect';
 import type { CompanyLock, Engine, OpenTransaction, RunQuery } from './engine';
@@ -30,7 +31,7 @@ export class Store {
 
   /** For reads. Inside a write unit use its `tx`: this handle would wait for the unit to end. */
   read(companyId: string, directoryVersion?: number): CompanyDb {
-    return new CompanyDb(this.#engine, this.#engine.read, companyId, directoryVersion);
+    return new CompanyDb(this.flavor, this.#engine.read, companyId, directoryVersion);
   }
 
   /** Commits all of `unit` or none. On SQLite every other write waits for it, so await nothing in it but `tx`. */
@@ -41,7 +42,7 @@ export class Store {
   ): Promise<Result> {
     const commitHooks: (() => void)[] = [];
     const result = await this.#transact({ companyId, exclusive }, (transaction) =>
-      unit(new Tx(this.#engine, companyId, transaction, commitHooks)),
+      unit(new Tx(this.flavor, companyId, transaction, commitHooks)),
     );
     for (const hook of commitHooks) hook();
     return result;
@@ -57,6 +58,10 @@ export class Store {
     return this.#engine.snapshot((run) => reader(this.#unscopedOver(run)));
   }
 
+  isAmong(column: string, values: readonly string[]): RawBuilder<boolean> {
+    return isAmong(this.flavor, column, values);
+  }
+
   close(): Promise<void> {
     return this.#engine.close();
   }
@@ -65,13 +70,17 @@ export class Store {
     lock: CompanyLock | null,
     unit: (transaction: OpenTransaction) => Promise<Result>,
   ): Promise<Result> {
-    return this.#engine.transact(lock, async ({ run, directoryVersion }) => {
+    return this.#engine.transact(lock, async ({ run, send, directoryVersion }) => {
       let isOpen = true;
       // A straggler must not land in the next transaction on the same connection.
-      const runWhileOpen: RunQuery = (query) =>
-        isOpen ? run(query) : Promise.reject(new Error('This write unit has ended'));
+      const whileOpen =
+        <Answer>(act: (query: CompiledQuery) => Answer) =>
+        (query: CompiledQuery): Answer => {
+          if (!isOpen) throw new Error('This write unit has ended');
+          return act(query);
+        };
       try {
-        return await unit({ run: runWhileOpen, directoryVersion });
+        return await unit({ run: whileOpen(run), send: whileOpen(send), directoryVersion });
       } finally {
         isOpen = false;
       }

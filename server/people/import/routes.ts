@@ -2,7 +2,6 @@ import { invalidField, LIMITS, Refusal } from '@form-approval/core';
 import type { FastifyRequest } from 'fastify';
 import { route, type App } from '../../http';
 import { importPeople, previewImport } from './import-people';
-import { readStaffList } from './read-staff-list';
 import { SAMPLE_STAFF_LIST } from './sample';
 
 export function importRoutes(app: App): void {
@@ -12,6 +11,7 @@ export function importRoutes(app: App): void {
   route(app, 'POST /users/import', async ({ services, caller, query, request }) => {
     const { fileName, bytes } = await receiveFile(request);
     const result = lastImport.then(async () => {
+      const { readStaffList } = await import('./read-staff-list');
       const list = await readStaffList(fileName, bytes);
       return query.dryRun === 'true' ? previewImport(services, caller, list) : importPeople(services, caller, list);
     });

@@ -1,7 +1,24 @@
-import { sql, type Compilable, type Kysely } from 'kysely';
+import { sql, type Compilable, type CompiledQuery, type Kysely, type RawBuilder } from 'kysely';
 import type { SqlFlavor } from './compiler';
+import type { Tables } from './tables';
 
 export type PlainRow = Record<string, string | number | null>;
+
+/** An `in` whose list is one parameter, so that any length is one prepared statement. */
+export function isAmong(flavor: SqlFlavor, column: string, values: readonly string[]): RawBuilder<boolean> {
+  const reference = sql.ref(column);
+  if (values.length === 1) return sql`${reference} = ${values[0]}`;
+  return flavor === 'sqlite'
+    ? sql`${reference} in (select value from json_each(${JSON.stringify(values)}))`
+    : sql`${reference} = any(${sql.val(values)})`;
+}
+
+/** PostgreSQL takes independent writes as one statement. SQLite cannot, and has no round trips to save. */
+export function combineWrites(db: Kysely<Tables>, flavor: SqlFlavor, writes: readonly Compilable[]): CompiledQuery[] {
+  if (flavor === 'sqlite' || writes.length < 2) return writes.map((write) => write.compile());
+  const parts = writes.map((write, index) => sql`${sql.raw(`write${index}`)} as (${write})`);
+  return [sql`with ${sql.join(parts)} select`.compile(db)];
+}
 
 /** The rows travel as one JSON parameter, which is several times quicker than a parameter for each value. */
 export function bulkUpsert(
