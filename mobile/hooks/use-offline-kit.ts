@@ -18,9 +18,8 @@ async function sweepFiles(): Promise<void> {
 /** For the length of a session, keeps on the device what it takes to fill in a form with no network. */
 export function useOfflineKit(): void {
   useEffect(() => {
-    void queryClient.prefetchQuery(templatesQuery);
-    void queryClient.prefetchQuery(colleaguesQuery);
-    sweepFiles().catch(() => undefined);
+    // Whatever fails here is tried again by the screen that needs it.
+    void Promise.allSettled([queryClient.query(templatesQuery), queryClient.query(colleaguesQuery), sweepFiles()]);
     return () => deviceFiles.forgetDownloads();
   }, []);
 }

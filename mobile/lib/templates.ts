@@ -12,7 +12,7 @@ export function templateQuery(id: string): ReturnType<typeof apiQuery<'GET /temp
 
 export async function findTemplate(id: string): Promise<Template> {
   const listed = queryClient.getQueryData(templatesQuery.queryKey)?.items.find((template) => template.id === id);
-  return listed ?? queryClient.fetchQuery(templateQuery(id));
+  return listed ?? queryClient.query(templateQuery(id));
 }
 
 /** The templates that hold every word. Those with all of them in the name come first; otherwise the order is kept. */

@@ -128,12 +128,11 @@ export function createFormStore(fields: readonly Field[], start: FormContent = E
         const { key, row } = address;
         const value = next(valueAt(state, state.content.values, address));
         const { [nameOf(address)]: _mended, [row?.table ?? key]: _ofTable, ...refused } = state.refused;
-        if (!row) return setValue(key, value, { refused }, named);
-
-        const rows = rowsAt(state.content.values, row.table).map((cells, index) =>
-          state.rowIds[row.table]?.[index] === row.id ? { ...cells, [key]: value } : cells,
-        );
-        setValue(row.table, rows, { refused }, named);
+        const withCell = ({ table, id }: NonNullable<typeof row>): Values[] =>
+          rowsAt(state.content.values, table).map((cells, index) =>
+            state.rowIds[table]?.[index] === id ? { ...cells, [key]: value } : cells,
+          );
+        setValue(row?.table ?? key, row ? withCell(row) : value, { refused }, named);
       },
 
       visit: (address) => set(({ visited }) => ({ visited: { ...visited, [nameOf(address)]: true } })),

@@ -39,8 +39,8 @@ function LocationEditor({ field, value, frame, onChange, onDone }: EditorProps):
     setProblem(undefined);
     const found = await findPosition();
     setSearching(false);
-    if (typeof found === 'string') return setProblem(found);
-    onChange(found);
+    if (typeof found === 'string') setProblem(found);
+    else onChange(found);
     onDone();
   }
 

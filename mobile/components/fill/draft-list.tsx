@@ -28,7 +28,7 @@ export function DraftList(): ReactElement {
   const isKnown = rows.length > 0 || query.data !== undefined || !online;
   return (
     <>
-      <PagedList
+      <PagedList<DraftRow>
         query={query}
         items={isKnown ? rows : undefined}
         renderItem={(row) => <Row row={row} onDelete={() => setDeleting(row)} />}

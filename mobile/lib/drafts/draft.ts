@@ -31,7 +31,7 @@ export interface Draft {
   returned?: { by: string; reason: string };
 }
 
-export function newDraft(id: string, template: Template, content: FormContent = EMPTY_CONTENT): Draft {
+export function newDraft(id: string, template: Template, content = EMPTY_CONTENT): Draft {
   const updatedAt = new Date().toISOString();
   return { id, template, content, state: 'untouched', round: 0, revision: 0, updatedAt, edition: 0, notes: [] };
 }

@@ -34,9 +34,12 @@ export function startFromRecord({
 export async function openDraft(id: string, templateId: string | undefined): Promise<void> {
   await loadDrafts(id);
   if (findDraft(id)) return;
-  if (templateId) return putDraft(newDraft(id, await findTemplate(templateId)));
+  if (templateId) {
+    putDraft(newDraft(id, await findTemplate(templateId)));
+    return;
+  }
   const cached = cachedRecord(id);
-  const record = cached?.actions.includes('edit') ? cached : await queryClient.fetchQuery(recordQuery(id));
+  const record = cached?.actions.includes('edit') ? cached : await queryClient.query(recordQuery(id));
   if (record.actions.includes('edit')) putDraft(draftOf(record));
 }
 

@@ -1,4 +1,4 @@
-import { changedFields, isEditable, resolveForm, withUntickedBoxes, type Field } from '@form-approval/core';
+import { changedFields, isEditable, resolveForm, withUntickedBoxes } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 import { hashKey } from '@tanstack/react-query';
 
@@ -13,9 +13,10 @@ import { draftOf, type Answers, type Draft } from './draft';
 import { keepCopy } from './keep-copy';
 import { postAnswers, uploadMissingFiles } from './send';
 
-function isSame(fields: readonly Field[], one: Answers, other: Answers): boolean {
-  const spell = ({ values, urgent }: Answers): string => hashKey([withUntickedBoxes(fields, values), urgent]);
-  return spell(one) === spell(other);
+/** Whether the record holds nothing but what this device has saved or seen. */
+function isOwnWork({ template, revision, sent, content }: Draft, record: FormRecord): boolean {
+  const spell = ({ values, urgent }: Answers): string => hashKey([withUntickedBoxes(template.fields, values), urgent]);
+  return record.revision === revision || [sent, content].some((own) => own && spell(own) === spell(record));
 }
 
 function takeServerCopy(draft: Draft, record: FormRecord): void {
@@ -54,13 +55,13 @@ async function closeRound(draft: Draft, record: FormRecord): Promise<void> {
 export async function reconcile(id: string, record: FormRecord | undefined): Promise<void> {
   const draft = findDraft(id);
   if (!draft) return;
-  if (!record) return draft.state === 'changed' ? updateDraft(id, { revision: 0, sent: undefined }) : discardDraft(id);
-  if (record.round !== draft.round) return closeRound(draft, record);
-
-  const isOurs = [draft.sent, draft.content].some((own) => own && isSame(draft.template.fields, own, record));
-  if (isOurs || record.revision === draft.revision)
-    return updateDraft(id, { revision: record.revision, sent: undefined });
-  return draft.state === 'changed' ? keepBoth(id, record) : takeServerCopy(draft, record);
+  if (!record) {
+    if (draft.state === 'changed') updateDraft(id, { revision: 0, sent: undefined });
+    else discardDraft(id);
+  } else if (record.round !== draft.round) await closeRound(draft, record);
+  else if (isOwnWork(draft, record)) updateDraft(id, { revision: record.revision, sent: undefined });
+  else if (draft.state === 'changed') await keepBoth(id, record);
+  else takeServerCopy(draft, record);
 }
 
 /** Asks the server what has become of the draft, and reconciles. Gives the record, unless there is none. */
