@@ -1,11 +1,14 @@
 import { z } from 'zod';
-import { id } from '../schema-parts';
+import { id, listUpTo } from '../schema-parts';
+
+const MAX_ENTRIES = 10_000;
+const departmentIds = listUpTo(id, MAX_ENTRIES, 'departments');
 
 export const scopeSchema = z.object({
-  departmentIds: z.array(id),
-  userIds: z.array(id),
-  roles: z.array(z.string().trim().toLowerCase().min(1).max(100)),
-  excludeDepartmentIds: z.array(id).optional(),
+  departmentIds,
+  userIds: listUpTo(id, MAX_ENTRIES, 'people'),
+  roles: listUpTo(z.string().trim().toLowerCase().min(1).max(100), MAX_ENTRIES, 'roles'),
+  excludeDepartmentIds: departmentIds.optional(),
 });
 
 export type Scope = z.infer<typeof scopeSchema>;

@@ -43,7 +43,7 @@ export class Directory {
     if (!holders) {
       holders = [...this.people.values()]
         .filter((person) => person.status !== 'deactivated' && person.roles.includes(role))
-        .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+        .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt) || (a.id < b.id ? -1 : 1));
       this.holdersByRole.set(role, holders);
     }
     return holders;

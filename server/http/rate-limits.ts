@@ -5,7 +5,8 @@ import type { App } from './route';
 
 const MINUTE_MS = 60_000;
 const FAILURES = { max: 100, minutes: 10 };
-const TRACKED_KEYS = 50_000;
+/** How many users or addresses a limiter remembers. */
+const CAPACITY = { cache: 50_000 };
 
 type Exchange = { request: FastifyRequest; reply: FastifyReply };
 
@@ -21,13 +22,14 @@ export interface RateLimits {
 }
 
 export async function createRateLimits(app: App, callsPerMinute: number): Promise<RateLimits> {
-  await app.register(fastifyRateLimit, { global: false, cache: TRACKED_KEYS });
+  await app.register(fastifyRateLimit, { global: false });
   const calls = app.createRateLimit({
+    ...CAPACITY,
     max: callsPerMinute,
     timeWindow: MINUTE_MS,
     keyGenerator: (request) => request.caller?.user.id ?? '',
   });
-  const failures = app.createRateLimit({ max: FAILURES.max, timeWindow: FAILURES.minutes * MINUTE_MS });
+  const failures = app.createRateLimit({ ...CAPACITY, max: FAILURES.max, timeWindow: FAILURES.minutes * MINUTE_MS });
 
   function refuseIfExceeded(state: Awaited<ReturnType<typeof calls>>, reply: FastifyReply, limit: string): void {
     if (state.isAllowed || !state.isExceeded) return;
