@@ -4,7 +4,10 @@ import { build } from 'esbuild';
 import manifest from '../../package.json' with { type: 'json' };
 import { DIST, ROOT } from './paths';
 
-/** Bundles the server with core and the catalog. The package's dependencies stay outside, to be installed with it. */
+/**
+ * Bundles the server with all that it imports but the package's `dependencies`, which are installed with it. Kysely and
+ * date-fns are `devDependencies` so as to be bundled: Node is slow to load their hundreds of small modules.
+ */
 export async function buildServer(): Promise<void> {
   await rm(join(DIST, 'server'), { recursive: true, force: true });
   await build({
