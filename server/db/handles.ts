@@ -4,7 +4,7 @@ import { bulkUpsert, combineWrites, isAmong, type PlainRow } from './bulk-sql';
 import { CompanyScope } from './company-scope';
 import { dialectOver } from './dialect';
 import type { SqlFlavor } from './compiler';
-import type { OpenTransaction, RunQuery } from './engine';
+import type { Engine, OpenTransaction, RunQuery } from './engine';
 import type { Tables } from './tables';
 
 const BATCH_ROWS = 500;
@@ -30,11 +30,13 @@ export class CompanyDb extends Kysely<Tables> {
 
 /** A company's handle inside a write unit. Lock rows with `.forUpdate()`, which works on both databases. */
 export class Tx extends CompanyDb {
+  readonly #engine: Engine;
   readonly #send: OpenTransaction['send'];
   readonly #commitHooks: (() => void)[];
 
-  constructor(flavor: SqlFlavor, companyId: string, transaction: OpenTransaction, commitHooks: (() => void)[]) {
-    super(flavor, transaction.run, companyId, transaction.directoryVersion);
+  constructor(engine: Engine, companyId: string, transaction: OpenTransaction, commitHooks: (() => void)[]) {
+    super(engine.flavor, transaction.run, companyId, transaction.directoryVersion);
+    this.#engine = engine;
     this.#send = transaction.send;
     this.#commitHooks = commitHooks;
   }
@@ -71,5 +73,10 @@ export class Tx extends CompanyDb {
   /** Runs `hook`, which must not throw, once this unit's changes are durable. */
   afterCommit(hook: () => void): void {
     this.#commitHooks.push(hook);
+  }
+
+  /** Sends a message to every server process, once this unit's changes are durable. */
+  broadcast(message: string): void {
+    this.afterCommit(() => this.#engine.broadcast.publish(message));
   }
 }

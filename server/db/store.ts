@@ -42,7 +42,7 @@ export class Store {
   ): Promise<Result> {
     const commitHooks: (() => void)[] = [];
     const result = await this.#transact({ companyId, exclusive }, (transaction) =>
-      unit(new Tx(this.flavor, companyId, transaction, commitHooks)),
+      unit(new Tx(this.#engine, companyId, transaction, commitHooks)),
     );
     for (const hook of commitHooks) hook();
     return result;
