@@ -9,6 +9,8 @@ const light = {
   fill: '#EDEDF2',
   scrim: 'rgba(0, 0, 0, 0.5)',
   rule: '#E5E5EA',
+  /** The part of a route that is still ahead. */
+  track: '#DADAE0',
   outline: '#8E8E93',
 
   text: '#11181C',
@@ -53,6 +55,7 @@ const dark: Palette = {
   fill: '#2A2A2C',
   scrim: 'rgba(0, 0, 0, 0.65)',
   rule: '#2A2A2C',
+  track: '#414145',
   outline: '#8E8E93',
 
   text: '#ECEDEE',

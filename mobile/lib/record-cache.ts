@@ -7,7 +7,7 @@ import { queryClient } from './query-client';
 
 const LISTS: EndpointName[] = ['GET /records', 'GET /records/counts', 'GET /records/waiting'];
 /** Keeps a storm of changes well inside the limit on calls. */
-const LIST_REFRESH_GAP_MS = 400;
+export const LIST_REFRESH_GAP_MS = 400;
 
 function isOlder(copy: FormRecord, than: FormRecord): boolean {
   return (copy.timeline.length - than.timeline.length || copy.revision - than.revision) < 0;
@@ -46,9 +46,13 @@ export const refreshRecordLists = coalesce(
   LIST_REFRESH_GAP_MS,
 );
 
+export function keepRecord(record: FormRecord): void {
+  queryClient.setQueryData(recordQuery(record.id).queryKey, record);
+}
+
 /** Takes the server's reply to a save or an action: Form Detail shows it at once, and the lists follow. */
 export function storeRecord(record: FormRecord): void {
-  queryClient.setQueryData(recordQuery(record.id).queryKey, record);
+  keepRecord(record);
   if (!record.actions.includes('approve')) dropFromTodo(record.id);
   refreshRecordLists();
 }

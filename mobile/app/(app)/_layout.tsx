@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { SendToSignIn } from '@/components/account/send-to-sign-in';
 import { useFreshProfile } from '@/hooks/use-fresh-profile';
 import { useOfflineKit } from '@/hooks/use-offline-kit';
+import { useLiveUpdates } from '@/hooks/use-live-updates';
 import { useSignedIn } from '@/stores/session';
 
 /** Every route in this folder needs a session. */
@@ -15,5 +16,6 @@ export default function SessionGate(): ReactElement {
 function SignedInApp(): ReactElement {
   useFreshProfile();
   useOfflineKit();
+  useLiveUpdates();
   return <Stack screenOptions={{ headerShown: false }} />;
 }

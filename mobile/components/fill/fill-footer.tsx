@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { ProgressBar } from '@/components/files/progress-bar';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
+import { ConnectHint } from '@/components/ui/connect-hint';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
@@ -35,13 +36,7 @@ export function FillFooter({ id, store, actions }: FillFooterProps): ReactElemen
         />
       )}
       <UploadStatus id={id} />
-      {online ? (
-        <ErrorNotice error={error} onRetry={retry} />
-      ) : (
-        <Text variant="small" color="muted" centered>
-          Connect to submit.
-        </Text>
-      )}
+      {online ? <ErrorNotice error={error} onRetry={retry} /> : <ConnectHint />}
       <ButtonRow>
         <Button size="large" variant="grey" label="Save Draft" loading={saving} disabled={submitting} onPress={save} />
         <Button

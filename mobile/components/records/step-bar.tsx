@@ -12,7 +12,7 @@ export function StepBar({ steps }: { steps: readonly StepState[] }): ReactElemen
   return (
     <View aria-hidden style={[styles.bar, steps.length > 8 && styles.crowded]}>
       {steps.map((state, index) => (
-        <View key={index} style={[styles.piece, { backgroundColor: colors[STEP_LOOKS[state].bar ?? 'rule'] }]} />
+        <View key={index} style={[styles.piece, { backgroundColor: colors[STEP_LOOKS[state].bar ?? 'track'] }]} />
       ))}
     </View>
   );

@@ -7,9 +7,13 @@ export interface Html {
 
 type Piece = Html | string | number | false | undefined | readonly Piece[];
 
+export function escapeHtml(text: string): string {
+  return text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
+}
+
 function toMarkup(piece: Piece): string {
   if (piece === false || piece === undefined) return '';
-  if (typeof piece !== 'object') return String(piece).replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
+  if (typeof piece !== 'object') return escapeHtml(String(piece));
   return MARKUP in piece ? piece[MARKUP] : piece.map(toMarkup).join('');
 }
 

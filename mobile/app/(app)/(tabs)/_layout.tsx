@@ -3,11 +3,18 @@ import type { ReactElement } from 'react';
 
 import { TabBar } from '@/components/shell/tab-bar';
 import { AboveTabBarContext } from '@/components/ui/screen';
+import { useRecordCounts } from '@/hooks/use-record-list';
 
 export default function TabsLayout(): ReactElement {
+  const counts = useRecordCounts();
+  const badges = { todo: counts?.todo, 'my-forms': counts?.returned };
   return (
     <AboveTabBarContext value>
-      <Tabs screenOptions={{ headerShown: false }} backBehavior="history" tabBar={(props) => <TabBar {...props} />} />
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        backBehavior="history"
+        tabBar={(props) => <TabBar {...props} badges={badges} />}
+      />
     </AboveTabBarContext>
   );
 }

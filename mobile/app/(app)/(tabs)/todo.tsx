@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import { ListActions } from '@/components/live/list-actions';
+import { RecordRow } from '@/components/records/record-row';
+import { EmptyState } from '@/components/ui/empty-state';
+import { PagedList } from '@/components/ui/paged-list';
+import { Screen } from '@/components/ui/screen';
+import { TabTitle } from '@/components/ui/tab-title';
+import { useRecordList } from '@/hooks/use-record-list';
+
+export default function TodoScreen(): ReactElement {
+  return (
+    <Screen scroll={false} header={<TabTitle title="To Do" actions={<ListActions />} />}>
+      <PagedList
+        query={useRecordList({ view: 'todo' })}
+        renderItem={(record) => <RecordRow record={record} view="todo" />}
+        empty={
+          <EmptyState
+            icon="task-alt"
+            message="Nothing waiting for you."
+            hint="Forms to approve appear here as they arrive."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { WaitingForm } from '@form-approval/core/api';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+
+import { MoveTaskDialog } from '@/components/records/move-task-dialog';
+import { WaitingCard, type WaitingTask } from '@/components/records/waiting-card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Header } from '@/components/ui/header';
+import { PagedList } from '@/components/ui/paged-list';
+import { Screen } from '@/components/ui/screen';
+import { showToast } from '@/components/ui/toast';
+import { api } from '@/lib/api';
+import { apiPages } from '@/lib/queries';
+import { refreshRecordLists } from '@/lib/record-cache';
+import { useMe } from '@/stores/session';
+
+interface Move {
+  form: WaitingForm;
+  task: WaitingTask | undefined;
+}
+
+async function reassign({ form, task }: Move, toId: string): Promise<void> {
+  const body = { approvalId: task?.approvalId, toId };
+  await api('POST /records/:id/reassign', { params: { id: form.id }, body }).finally(refreshRecordLists);
+  showToast('The form has been reassigned.');
+}
+
+export default function WaitingScreen(): ReactElement {
+  const { user } = useMe();
+  const waiting = useInfiniteQuery(apiPages('GET /records/waiting'));
+  const [move, setMove] = useState<Move>();
+  return (
+    <Screen scroll={false} header={<Header title="Waiting forms" subtitle="Longest wait first" />}>
+      <PagedList
+        query={waiting}
+        renderItem={(form) => <WaitingCard form={form} onReassign={(task) => setMove({ form, task })} />}
+        empty={<EmptyState icon="task-alt" message="No form is waiting." />}
+      />
+      {move && (
+        <MoveTaskDialog
+          title="Reassign this step"
+          message={`${move.form.title}, step ${move.form.currentStep}. The move shows on the form's timeline.`}
+          confirmLabel="Reassign"
+          excludeIds={[user.id, ...move.form.tasks.map(({ holder }) => holder.id)]}
+          move={(toId) => reassign(move, toId)}
+          onClose={() => setMove(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import type { Away } from '@form-approval/core';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { PersonSelect } from '@/components/people/person-select';
+import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
+import { ConnectHint } from '@/components/ui/connect-hint';
+import { DateInput } from '@/components/ui/date-input';
+import { ErrorNotice } from '@/components/ui/error-notice';
+import { Header } from '@/components/ui/header';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { showToast } from '@/components/ui/toast';
+import { useForm } from '@/hooks/use-form';
+import { useOnline } from '@/hooks/use-online';
+import { updateMe } from '@/lib/account';
+import { api } from '@/lib/api';
+import { goBack } from '@/lib/navigation';
+import { refreshRecordLists } from '@/lib/record-cache';
+import { useMe } from '@/stores/session';
+
+async function saveAway(away: Away | null): Promise<void> {
+  updateMe(await api('PATCH /me', { body: { away } }));
+  refreshRecordLists();
+  showToast(away ? 'Your away dates are saved.' : 'You are no longer away.');
+  goBack();
+}
+
+export default function AwayScreen(): ReactElement {
+  const { user, company } = useMe();
+  const online = useOnline();
+  const clearing = useMutation({ mutationFn: () => saveAway(null) });
+  // The keys are those of the server's field errors.
+  const form = useForm({
+    initial: { 'away.from': user.away?.from, 'away.to': user.away?.to, 'away.delegateId': user.away?.delegateId },
+    check: (values) => ({
+      'away.from': !values['away.from'] && 'Choose the first day.',
+      'away.to': !values['away.to'] && 'Choose the last day.',
+      'away.delegateId': !values['away.delegateId'] && 'Choose a colleague.',
+    }),
+    send: ({ 'away.from': from = '', 'away.to': to = '', 'away.delegateId': delegateId = '' }) =>
+      saveAway({ from, to, delegateId }),
+  });
+
+  const footer = (
+    <>
+      <ErrorNotice error={form.failure ?? clearing.error} />
+      <ConnectHint />
+      <ButtonRow>
+        {user.away && (
+          <Button
+            label="Turn off"
+            variant="grey"
+            size="large"
+            disabled={!online}
+            loading={clearing.isPending}
+            onPress={() => clearing.mutate()}
+          />
+        )}
+        <Button label="Save" size="large" disabled={!online} loading={form.sending} onPress={form.submit} />
+      </ButtonRow>
+    </>
+  );
+  return (
+    <Screen header={<Header title="Away dates" />} footer={footer}>
+      <Text variant="callout" color="secondary">
+        On these days a colleague decides on your behalf, also on the forms that already wait for you.
+      </Text>
+      <DateInput label="First day" required {...form.choice('away.from')} />
+      <DateInput
+        label="Last day"
+        required
+        help={`Both days count, in your company's time zone (${company.timeZone}).`}
+        min={form.values['away.from']}
+        {...form.choice('away.to')}
+      />
+      <PersonSelect label="Delegate" required excludeIds={[user.id]} {...form.choice('away.delegateId')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,125 @@
+import { checkComment } from '@form-approval/core';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { Entry } from '@/components/timeline/entry';
+import { ErrorNotice } from '@/components/ui/error-notice';
+import { IconButton } from '@/components/ui/icon-button';
+import { Notice } from '@/components/ui/notice';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { space } from '@/constants/theme';
+import { useKeyboardOpen } from '@/hooks/use-keyboard-open';
+import { useOnline } from '@/hooks/use-online';
+import { api } from '@/lib/api';
+import { nameOf, type Reading } from '@/lib/progress-words';
+import { fetchAgain, recordQuery } from '@/lib/record-cache';
+import { describeMoment } from '@/lib/time-words';
+import { useUnsentWords, type UnsentWords } from '@/stores/unsent-words';
+
+export function Comments({ reading, scrollToEnd }: { reading: Reading; scrollToEnd: () => void }): ReactElement {
+  const { id, comments, actions } = reading.record;
+  const canComment = actions.includes('comment');
+  return (
+    <Section title="Comments">
+      <View role="log" aria-label="Comments" style={styles.thread}>
+        {comments.map(({ id, authorId, body, createdAt }) => (
+          <Entry
+            key={id}
+            title={nameOf(reading, authorId)}
+            details={[describeMoment(createdAt, reading.now)]}
+            quote={body}
+          />
+        ))}
+        {comments.length === 0 && !canComment && (
+          <Text variant="small" color="muted">
+            No comments.
+          </Text>
+        )}
+      </View>
+      {canComment ? <Composer recordId={id} keepInSight={scrollToEnd} /> : <Stranded recordId={id} />}
+    </Section>
+  );
+}
+
+async function sendComment(recordId: string, { text, id, markSent }: UnsentWords): Promise<void> {
+  await api('POST /records/:id/comments', { params: { id: recordId }, body: { id, body: text } });
+  markSent();
+  await fetchAgain(recordQuery(recordId).queryKey);
+}
+
+function Composer({ recordId, keepInSight }: { recordId: string; keepInSight: () => void }): ReactElement {
+  const online = useOnline();
+  const words = useUnsentWords(recordId, 'comment');
+  const sending = useMutation({
+    mutationFn: (sent: UnsentWords) => sendComment(recordId, sent),
+    onSuccess: keepInSight,
+  });
+  const send = (): void => sending.mutate(words);
+  const problem = checkComment(words.text);
+  const [focused, setFocused] = useState(false);
+  const keyboardOpen = useKeyboardOpen();
+
+  // The page shrinks once the keyboard is up, which would leave the composer under it.
+  useEffect(() => {
+    if (focused && keyboardOpen) keepInSight();
+  }, [focused, keyboardOpen, keepInSight]);
+
+  return (
+    <>
+      <View style={styles.composer}>
+        <View style={styles.field}>
+          <TextField
+            label="Write a comment"
+            labelHidden
+            placeholder="Write a comment"
+            multiline
+            value={words.text}
+            error={words.text.trim() ? problem : undefined}
+            onChangeText={words.setText}
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
+            style={[styles.input, Platform.OS === 'web' && growing]}
+          />
+        </View>
+        <IconButton
+          icon="send"
+          label="Send comment"
+          filled
+          disabled={!online || !!problem || sending.isPending}
+          onPress={send}
+        />
+      </View>
+      <ErrorNotice error={words.text && sending.error} onRetry={send} />
+    </>
+  );
+}
+
+/** What the user was writing when the form closed. */
+function Stranded({ recordId }: { recordId: string }): ReactElement | null {
+  const { text, setText } = useUnsentWords(recordId, 'comment');
+  if (!text.trim()) return null;
+  return (
+    <Notice
+      tone="warning"
+      title="The form closed before your comment was sent"
+      action={{ label: 'Discard', onPress: () => setText('') }}
+    >
+      <Text variant="small" selectable>
+        {text}
+      </Text>
+    </Notice>
+  );
+}
+
+/** A phone's input grows with its text by itself. */
+const growing: object = { fieldSizing: 'content' };
+
+const styles = StyleSheet.create({
+  thread: { gap: space.lg, paddingVertical: space.xs },
+  composer: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+  field: { flex: 1 },
+  input: { minHeight: 46, maxHeight: 160 },
+});

@@ -1,0 +1,67 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
+import { ConnectHint } from '@/components/ui/connect-hint';
+import { ErrorNotice } from '@/components/ui/error-notice';
+import { showToast } from '@/components/ui/toast';
+import { useOnline } from '@/hooks/use-online';
+import { describeError, isUnreachable } from '@/lib/api-error';
+
+/** Longer than the gap in a double tap, and shorter than anyone takes to read a form. */
+const ARMING_MS = 400;
+
+interface DecisionBarProps {
+  approve: () => Promise<void>;
+  onAskReason: (decision: 'rejected' | 'returned') => void;
+}
+
+/** Approve is one tap, so it ignores a tap that was meant for whatever stood in its place a moment ago. */
+export function DecisionBar({ approve, onAskReason }: DecisionBarProps): ReactElement {
+  const online = useOnline();
+  const [armed, setArmed] = useState(false);
+  const approving = useMutation({
+    mutationFn: () => approve(),
+    // A refusal takes this bar away with it.
+    onError(error) {
+      if (!isUnreachable(error)) showToast(describeError(error), { tone: 'danger', title: 'Not approved' });
+    },
+  });
+  const isBusy = !online || approving.isPending;
+
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), ARMING_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <>
+      <ConnectHint />
+      {online && isUnreachable(approving.error) && (
+        <ErrorNotice error={approving.error} onRetry={() => approving.mutate()} />
+      )}
+      <ButtonRow>
+        <Button
+          label="Reject"
+          size="large"
+          variant="dangerTinted"
+          disabled={isBusy}
+          onPress={() => onAskReason('rejected')}
+        />
+        <Button label="Return" size="large" variant="grey" disabled={isBusy} onPress={() => onAskReason('returned')} />
+        <Button
+          label="Approve"
+          size="large"
+          disabled={!online || !armed}
+          loading={approving.isPending}
+          onPress={() => approving.mutate()}
+          style={online && styles.undimmed}
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ undimmed: { opacity: 1 } });

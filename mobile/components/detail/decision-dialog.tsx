@@ -1,0 +1,66 @@
+import { checkReason, type Decision } from '@form-approval/core';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { ErrorNotice } from '@/components/ui/error-notice';
+import { TextField } from '@/components/ui/text-field';
+import { useUnsentWords } from '@/stores/unsent-words';
+
+const WORDING: Record<Decision, Record<'title' | 'message' | 'confirmLabel', string>> = {
+  approved: { title: 'Approve with a comment', message: 'The comment shows on the timeline.', confirmLabel: 'Approve' },
+  rejected: {
+    title: 'Reject this form?',
+    message: 'It closes for good, and the applicant sees your reason.',
+    confirmLabel: 'Reject',
+  },
+  returned: {
+    title: 'Return for changes?',
+    message: 'The applicant can edit it and send it again from step 1.',
+    confirmLabel: 'Return',
+  },
+};
+
+interface DecisionDialogProps {
+  recordId: string;
+  decision: Decision;
+  send: (comment: string) => Promise<void>;
+  onClose: () => void;
+}
+
+/** Asks for the words that go with a decision. They are kept until they are sent, even if the dialog is closed. */
+export function DecisionDialog({ recordId, decision, send, onClose }: DecisionDialogProps): ReactElement {
+  const { text, setText, markSent } = useUnsentWords(recordId, 'reason');
+  const [tried, setTried] = useState(false);
+  const sending = useMutation({ mutationFn: (comment: string) => send(comment).then(markSent), onSuccess: onClose });
+  const needsReason = decision !== 'approved';
+  const problem = needsReason || text.trim() ? checkReason(text) : undefined;
+
+  function confirm(): void {
+    setTried(true);
+    if (!problem) sending.mutate(text);
+  }
+
+  return (
+    <ConfirmDialog
+      {...WORDING[decision]}
+      visible
+      holdsInput
+      destructive={decision === 'rejected'}
+      loading={sending.isPending}
+      onConfirm={confirm}
+      onClose={onClose}
+    >
+      <TextField
+        label={needsReason ? 'Reason' : 'Comment'}
+        required={needsReason}
+        multiline
+        autoFocus
+        value={text}
+        error={tried ? problem : undefined}
+        onChangeText={setText}
+      />
+      <ErrorNotice error={sending.error} />
+    </ConfirmDialog>
+  );
+}

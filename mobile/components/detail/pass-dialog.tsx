@@ -1,0 +1,41 @@
+import { liveApprovalsAt, type Approval } from '@form-approval/core';
+import type { FormRecord } from '@form-approval/core/api';
+import type { ReactElement } from 'react';
+
+import { MoveTaskDialog } from '@/components/records/move-task-dialog';
+import { TextField } from '@/components/ui/text-field';
+import { showToast } from '@/components/ui/toast';
+import { api } from '@/lib/api';
+import { applyAction } from '@/lib/record-actions';
+import { useUnsentWords } from '@/stores/unsent-words';
+
+interface PassDialogProps {
+  record: FormRecord;
+  task: Approval;
+  onClose: () => void;
+}
+
+export function PassDialog({ record, task, onClose }: PassDialogProps): ReactElement {
+  const { id, applicantId } = record;
+  const { text, setText, markSent } = useUnsentWords(id, 'reason');
+
+  async function pass(toId: string): Promise<void> {
+    const body = { approvalId: task.id, toId, comment: text };
+    await applyAction(id, api('POST /records/:id/pass', { params: { id }, body }));
+    markSent();
+    showToast('The form has been passed on.');
+  }
+
+  return (
+    <MoveTaskDialog
+      title="Pass to a colleague"
+      message="They decide this step in your place."
+      confirmLabel="Pass on"
+      excludeIds={[applicantId, ...liveApprovalsAt(record).map(({ approverId }) => approverId)]}
+      move={pass}
+      onClose={onClose}
+    >
+      <TextField label="Note" multiline value={text} onChangeText={setText} />
+    </MoveTaskDialog>
+  );
+}

@@ -1,0 +1,82 @@
+import { changedFields, keyValuesOf, lastEvent, type Values } from '@form-approval/core';
+import type { FormRecord } from '@form-approval/core/api';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { FormValues } from '@/components/fields/form-values';
+import { Entry } from '@/components/timeline/entry';
+import { Notice } from '@/components/ui/notice';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { radius, space } from '@/constants/theme';
+import { useKeyValues } from '@/hooks/use-key-values';
+import { themedStyles } from '@/hooks/use-theme';
+import { nameOf, type Reading } from '@/lib/progress-words';
+import { describeMoment } from '@/lib/time-words';
+
+/** On a form with this few values, everything is in sight already. */
+const SHORT_FORM = 2;
+
+function valuesOfRound({ earlierRounds }: FormRecord, round: number): Values | undefined {
+  return earlierRounds.find((earlier) => earlier.round === round)?.values;
+}
+
+/** The form as it was last submitted. For anyone but its applicant, who sent it and its key figures come first. */
+export function SubmittedValues({ reading }: { reading: Reading }): ReactElement {
+  const { record, userId, now } = reading;
+  const { fields } = record.template;
+  const styles = useStyles();
+  // The applicant of a returned form is sent their own edits, which are not submitted yet.
+  const values = valuesOfRound(record, record.round) ?? record.values;
+  const previous = valuesOfRound(record, record.round - 1);
+  const changed = previous && changedFields(fields, previous, values).map(({ label }) => label);
+  const keyValues = useKeyValues(keyValuesOf(fields, values));
+  const submittedAt = lastEvent(record, 'submitted')?.at;
+  const list = <FormValues record={record} values={values} previous={previous} />;
+  if (record.applicantId === userId) return <Section title="Details">{list}</Section>;
+
+  return (
+    <View style={styles.block}>
+      <Entry
+        title={nameOf(reading, record.applicantId)}
+        details={[submittedAt && `${previous ? 'Resubmitted' : 'Submitted'} ${describeMoment(submittedAt, now)}`]}
+      />
+      {Object.keys(values).length > SHORT_FORM && keyValues.length > 0 && (
+        <View style={styles.figures}>
+          {keyValues.map(({ label, text }, index) => (
+            <View key={index} style={styles.figure}>
+              <Text variant="caption" color="secondary">
+                {label}
+              </Text>
+              <Text variant="heading" numberOfLines={3}>
+                {text}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+      {changed && (
+        <Notice
+          tone="warning"
+          icon="edit"
+          title={changed.length > 0 ? 'Changed since it was returned' : 'Nothing changed since it was returned'}
+          message={changed.join(', ')}
+        />
+      )}
+      {list}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  block: { gap: space.lg },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radius.md,
+    backgroundColor: colors.accentTint,
+  },
+  figure: { flexGrow: 1, maxWidth: '100%', gap: 2 },
+}));

@@ -1,0 +1,80 @@
+import type { WaitingForm } from '@form-approval/core/api';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { StatusPill } from '@/components/ui/status-pill';
+import { Text } from '@/components/ui/text';
+import { templateLook } from '@/constants/categories';
+import { space } from '@/constants/theme';
+import { useNow } from '@/hooks/use-now';
+import { describeTimeSince } from '@/lib/time-words';
+
+export type WaitingTask = WaitingForm['tasks'][number];
+
+const TASKS_SHOWN = 3;
+
+interface WaitingCardProps {
+  form: WaitingForm;
+  /** With no task, the step has nobody. */
+  onReassign: (task: WaitingTask | undefined) => void;
+}
+
+export function WaitingCard({ form, onReassign }: WaitingCardProps): ReactElement {
+  const { id, title, serialNo, currentStep, stepName, waitingSince, canReassign } = form;
+  // A list reuses its cards, so this holds the form's id and not a flag.
+  const [unfoldedId, setUnfoldedId] = useState<string>();
+  const tasks = [...form.tasks].sort((a, b) => Number(b.deactivated) - Number(a.deactivated));
+  const shown = unfoldedId === id ? tasks : tasks.slice(0, TASKS_SHOWN);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.line}>
+        <IconTile {...templateLook(form)} />
+        <View style={styles.words}>
+          <Text variant="strong">{title}</Text>
+          <Text variant="small" color="muted">
+            {serialNo}
+          </Text>
+        </View>
+      </View>
+      <Text variant="small" color="secondary">
+        Step {currentStep}, {stepName} · waiting {describeTimeSince(waitingSince, useNow())}
+      </Text>
+      {(shown.length > 0 ? shown : [undefined]).map((task) => (
+        <View key={task?.approvalId ?? 'nobody'} style={styles.line}>
+          <View style={styles.words}>
+            {task && <Text>{task.holder.name}</Text>}
+            {(!task || task.deactivated) && <StatusPill label={task ? 'Deactivated' : 'No approver'} tone="danger" />}
+          </View>
+          {canReassign && (
+            <Button
+              label={task ? 'Reassign' : 'Assign'}
+              accessibilityLabel={
+                task ? `Reassign ${serialNo ?? title} from ${task.holder.name}` : `Assign ${serialNo ?? title}`
+              }
+              variant="tinted"
+              size="small"
+              onPress={() => onReassign(task)}
+            />
+          )}
+        </View>
+      ))}
+      {shown.length < tasks.length && (
+        <Button label={`Show all ${tasks.length}`} variant="ghost" size="small" onPress={() => setUnfoldedId(id)} />
+      )}
+      {!canReassign && (
+        <Text variant="small" color="muted">
+          This is your own form, so another administrator must move it.
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginTop: space.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1, gap: 2 },
+});

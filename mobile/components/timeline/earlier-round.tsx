@@ -1,0 +1,53 @@
+import type { FormRecord } from '@form-approval/core/api';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { FormValues } from '@/components/fields/form-values';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { radius, space } from '@/constants/theme';
+import { themedStyles } from '@/hooks/use-theme';
+import { describeEnding, endingOf, type Reading } from '@/lib/progress-words';
+import { describeMoment } from '@/lib/time-words';
+
+import { Timeline } from './timeline';
+
+type EarlierRoundProps = FormRecord['earlierRounds'][number] & { reading: Reading };
+
+/** A round that was returned, folded to a line. It opens to its own timeline and values. */
+export function EarlierRound({ reading, round, values }: EarlierRoundProps): ReactElement {
+  const styles = useStyles();
+  const [open, setOpen] = useState(false);
+  const ending = endingOf(reading.record, round);
+  return (
+    <View style={styles.fold}>
+      <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.summary}>
+        <Icon name="history" size={22} color="muted" />
+        <View style={styles.words}>
+          <Text variant="smallStrong">Round {round}</Text>
+          {ending && (
+            <Text variant="small" color="muted">
+              {describeEnding(reading, ending)} {describeMoment(ending.at, reading.now)}
+            </Text>
+          )}
+        </View>
+        <Icon name={open ? 'expand-less' : 'expand-more'} color="muted" />
+      </Touchable>
+      {open && (
+        <View style={styles.inside}>
+          <Timeline reading={reading} round={round} />
+          <Text variant="smallStrong">As submitted in round {round}</Text>
+          <FormValues record={reading.record} values={values} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  fold: { marginTop: space.xs, borderRadius: radius.md, borderWidth: 1, borderColor: colors.rule },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  words: { flex: 1 },
+  inside: { gap: space.lg, padding: space.md, paddingTop: 0 },
+}));

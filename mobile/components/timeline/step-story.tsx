@@ -1,0 +1,110 @@
+import { STATUS_LABELS, type Approval, type RecordEvent, type StepProgress } from '@form-approval/core';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { radius, space } from '@/constants/theme';
+import { themedStyles } from '@/hooks/use-theme';
+import { describeMove, describeOutlook, describeTally, isWaiting, nameOf, type Reading } from '@/lib/progress-words';
+import { describeMoment } from '@/lib/time-words';
+
+import { Entry } from './entry';
+
+const HOLDERS_SHOWN = 4;
+
+interface StoryProps {
+  reading: Reading;
+  step: StepProgress;
+}
+
+function onBehalf(reading: Reading, { onBehalfOfId }: Pick<Approval, 'onBehalfOfId'>): string | undefined {
+  return onBehalfOfId && `On behalf of ${nameOf(reading, onBehalfOfId)}`;
+}
+
+/** What has happened on a step, in order, and then who has it now. */
+export function StepStory({ reading, step }: StoryProps): ReactElement {
+  const styles = useStyles();
+  const note = describeTally(step) ?? describeOutlook(reading, step);
+  return (
+    <>
+      {!!note && (
+        <Text variant="small" color="muted" style={styles.note}>
+          {note}
+        </Text>
+      )}
+      {step.events.map((event) => (
+        <EventEntry key={event.seq} reading={reading} step={step} event={event} />
+      ))}
+      {step.state === 'current' && <Holders reading={reading} step={step} />}
+    </>
+  );
+}
+
+function EventEntry({ reading, step, event }: StoryProps & { event: RecordEvent }): ReactElement | null {
+  const { type, actorId, approvalId, comment } = event;
+  const moment = describeMoment(event.at, reading.now);
+  switch (type) {
+    case 'approved':
+    case 'rejected':
+    case 'returned':
+    case 'withdrawn': {
+      const viewedAt = step.approvals.find(({ id }) => id === approvalId)?.viewedAt;
+      const opened = viewedAt && describeMoment(viewedAt, reading.now);
+      const details = [
+        onBehalf(reading, event),
+        opened && opened !== moment && `Opened ${opened}`,
+        `${STATUS_LABELS[type]} ${moment}`,
+      ];
+      return <Entry title={nameOf(reading, actorId)} details={details} quote={comment} />;
+    }
+    case 'reassigned':
+      return <Entry icon="swap-horiz" title={describeMove(reading, event)} details={[moment]} quote={comment} />;
+    case 'reminded': {
+      // One may go out every hour, so only the latest is listed.
+      const reminders = step.events.filter((other) => other.type === 'reminded');
+      if (event !== reminders.at(-1)) return null;
+      const several = reminders.length > 1;
+      const title = `${nameOf(reading, actorId)} sent ${several ? `${reminders.length} reminders` : 'a reminder'}`;
+      return <Entry icon="notifications-none" title={title} details={[several ? `the last ${moment}` : moment]} />;
+    }
+    default:
+      return null;
+  }
+}
+
+function Holders({ reading, step }: StoryProps): ReactElement {
+  const styles = useStyles();
+  const [unfolded, setUnfolded] = useState(false);
+  const holders = step.approvals.filter(isWaiting);
+  const shown = unfolded ? holders : holders.slice(0, HOLDERS_SHOWN);
+  return (
+    <View style={styles.holders}>
+      {holders.length === 0 && <Text variant="small">Nobody holds this step. An administrator can assign it.</Text>}
+      {shown.map((task) => (
+        <Entry
+          key={`${task.id}/${task.viewedAt ?? ''}`}
+          title={nameOf(reading, task.approverId)}
+          details={[
+            onBehalf(reading, task),
+            task.viewedAt ? `Opened ${describeMoment(task.viewedAt, reading.now)}` : 'Not opened yet',
+          ]}
+        />
+      ))}
+      {shown.length < holders.length && (
+        <Button label={`Show all ${holders.length}`} variant="ghost" size="small" onPress={() => setUnfolded(true)} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  note: { marginTop: -6 },
+  holders: {
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1.5,
+    borderColor: colors.accentMark,
+  },
+}));

@@ -1,0 +1,66 @@
+import { describeRound, lastEvent } from '@form-approval/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { STEP_LOOKS, type StepLook } from '@/constants/progress';
+import { endingOf, nameOf, type Reading } from '@/lib/progress-words';
+import { describeMoment } from '@/lib/time-words';
+
+import { Entry } from './entry';
+import { StepStory } from './step-story';
+import { Stop } from './stop';
+
+const START: StepLook = { label: '', tone: 'success', icon: 'send' };
+const FINISH: StepLook = { label: '', tone: 'success', icon: 'flag' };
+const FINISH_AHEAD: StepLook = { label: '', tone: 'neutral', icon: 'outlined-flag' };
+
+/** One round, stop by stop, from its submit to its end. */
+export function Timeline({ reading, round }: { reading: Reading; round: number }): ReactElement {
+  const { record, now } = reading;
+  const steps = describeRound(record, record.template.route, round);
+  const submitted = lastEvent(record, 'submitted', round);
+  const ending = endingOf(record, round);
+  const approvedAt = ending?.status === 'approved' ? ending.at : undefined;
+  const canFinish = !ending || approvedAt !== undefined;
+  const reached = approvedAt ? Infinity : (steps.filter(({ openedAt }) => openedAt).at(-1)?.order ?? 0);
+  const start = round > 1 ? 'Resubmitted' : 'Submitted';
+  return (
+    <View role="list" aria-label={round === record.round ? 'Timeline' : `Round ${round}`}>
+      <Stop title={start} name={start} look={START} onward="travelled">
+        <Entry title={nameOf(reading, record.applicantId)} details={[submitted && describeMoment(submitted.at, now)]} />
+      </Stop>
+      {steps.map((step) => {
+        const { order, name, state } = step;
+        const isLast = order === steps.length && !canFinish;
+        return (
+          <Stop
+            key={order}
+            title={name}
+            name={`Step ${order}, ${name}`}
+            number={order}
+            look={STEP_LOOKS[state]}
+            isCurrent={state === 'current'}
+            onward={isLast ? undefined : order < reached ? 'travelled' : 'ahead'}
+          >
+            <StepStory reading={reading} step={step} />
+          </Stop>
+        );
+      })}
+      {canFinish && (
+        <Stop
+          key={approvedAt}
+          title="Complete"
+          name={approvedAt ? 'Complete' : 'Not complete yet'}
+          look={approvedAt ? FINISH : FINISH_AHEAD}
+        >
+          {!!approvedAt && (
+            <Text variant="small" color="muted">
+              Fully approved {describeMoment(approvedAt, now)}
+            </Text>
+          )}
+        </Stop>
+      )}
+    </View>
+  );
+}

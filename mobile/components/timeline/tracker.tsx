@@ -1,0 +1,67 @@
+import type { StepProgress } from '@form-approval/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { STEP_LOOKS } from '@/constants/progress';
+import { radius, space } from '@/constants/theme';
+import { themedStyles, usePalette } from '@/hooks/use-theme';
+import { isWaiting } from '@/lib/progress-words';
+
+import { Appear } from './appear';
+
+const MOST_NAMED_STEPS = 4;
+
+/** The current step is partly full for having been reached, and fills up as the people of an "all" step approve. */
+function shareOf({ state, rule, approvals }: StepProgress): number {
+  if (state !== 'current') return 1;
+  const decided = approvals.filter((approval) => !isWaiting(approval)).length;
+  return (decided + 0.5) / (rule === 'all' ? Math.max(approvals.length, 1) : 1);
+}
+
+/** The route as one bar. The timeline says the same to a screen reader. */
+export function Tracker({ steps }: { steps: readonly StepProgress[] }): ReactElement {
+  const styles = useStyles();
+  const colors = usePalette();
+  return (
+    <View aria-hidden style={styles.row}>
+      {steps.map((step) => {
+        const { order, name, state } = step;
+        const { bar } = STEP_LOOKS[state];
+        const isCurrent = state === 'current';
+        return (
+          <View key={order} style={styles.step}>
+            <View style={[styles.track, state === 'left_out' && styles.leftOut]}>
+              {bar && (
+                <Appear
+                  key={state}
+                  how="fillAcross"
+                  style={[styles.fill, { width: `${shareOf(step) * 100}%`, backgroundColor: colors[bar] }]}
+                />
+              )}
+            </View>
+            {steps.length <= MOST_NAMED_STEPS && (
+              <Text
+                variant={isCurrent ? 'captionStrong' : 'caption'}
+                color={isCurrent ? 'accent' : 'muted'}
+                numberOfLines={1}
+                style={state === 'left_out' && styles.struck}
+              >
+                {name}
+              </Text>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { flexDirection: 'row', gap: space.xs },
+  step: { flex: 1, gap: 6 },
+  track: { height: 8, borderRadius: radius.pill, backgroundColor: colors.track },
+  leftOut: { height: 2, marginVertical: 3 },
+  struck: { textDecorationLine: 'line-through' },
+  fill: { height: 8, borderRadius: radius.pill },
+}));

@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { startLiveUpdates } from '@/lib/live-updates';
+import { isOnScreen } from '@/lib/notifications/alerts';
+import { usePendingTap } from '@/lib/notifications/taps';
+import { useMe } from '@/stores/session';
+
+/** For as long as a session lasts: live lists, notifications, and opening the form of one that is tapped. */
+export function useLiveUpdates(): void {
+  const userId = useMe().user.id;
+  const { tap } = usePendingTap();
+
+  useEffect(() => startLiveUpdates(userId), [userId]);
+
+  useEffect(() => {
+    if (!tap) return;
+    usePendingTap.setState({ tap: undefined });
+    if (tap.userId === userId && !isOnScreen(tap.recordId)) router.push(`/records/${tap.recordId}`);
+  }, [tap, userId]);
+}

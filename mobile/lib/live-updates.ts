@@ -1,0 +1,53 @@
+import { useConnection } from '@/stores/connection';
+
+import { apiPath } from './api';
+import { coalesce } from './coalesce';
+import { followStream } from './event-stream';
+import { startAlerts } from './notifications/alerts';
+import { scheduleBackgroundCheck } from './notifications/background-check';
+import { pushGateway } from './notifications/push-gateway';
+import { systemNotifications } from './notifications/system';
+import { fetchAgain, LIST_REFRESH_GAP_MS, refreshRecordLists } from './record-cache';
+
+const refreshNotifications = coalesce(() => fetchAgain(['GET /notifications']), LIST_REFRESH_GAP_MS);
+
+/** Keeps one user's lists, badge and notifications up to date. Returns how to stop. */
+export function startLiveUpdates(userId: string): () => void {
+  let pushId: string | undefined;
+  const deliverMissed = coalesce(async () => {
+    pushId ??= await pushGateway.register(userId);
+    await pushGateway.catchUp();
+  });
+
+  /** The user's stream replays nothing, so whatever it may have missed is fetched. */
+  function catchUp(): void {
+    refreshRecordLists();
+    refreshNotifications();
+    deliverMissed();
+  }
+
+  startAlerts();
+  deliverMissed();
+  // The app works without either: the badge and the list need no permission.
+  void Promise.allSettled([scheduleBackgroundCheck(), systemNotifications.asksAtSignIn && systemNotifications.ask()]);
+
+  const stop = followStream({
+    path: apiPath('GET /events'),
+    onMessage({ type, notification }) {
+      if (type !== 'viewed') refreshRecordLists();
+      if (!notification) return;
+      refreshNotifications();
+      void pushGateway.deliver(notification);
+    },
+    onState(state) {
+      useConnection.setState(state, true);
+      if (state === 'live') catchUp();
+    },
+    poll: catchUp,
+  });
+
+  return () => {
+    stop();
+    useConnection.setState('connecting', true);
+  };
+}

@@ -1,0 +1,4 @@
+/** A closed page runs nothing. */
+export function scheduleBackgroundCheck(): Promise<void> {
+  return Promise.resolve();
+}

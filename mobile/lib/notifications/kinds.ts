@@ -1,0 +1,28 @@
+import type { NotificationType } from '@form-approval/core';
+import type { Notification, NotificationSettings } from '@form-approval/core/api';
+
+import type { IconName } from '@/components/ui/icon';
+import type { Tone } from '@/constants/theme';
+
+interface NotificationKind {
+  /** The switch in Me that silences it. */
+  setting: keyof NotificationSettings;
+  icon: IconName;
+  tone: Tone;
+  /** Follows the actor's name. */
+  deed: string;
+}
+
+export const NOTIFICATION_KINDS: Record<NotificationType, NotificationKind> = {
+  approval_requested: { setting: 'tasks', icon: 'inbox', tone: 'accent', deed: 'needs your approval' },
+  reminder: { setting: 'tasks', icon: 'notifications-active', tone: 'accent', deed: 'is still waiting for you' },
+  approved: { setting: 'results', icon: 'check', tone: 'success', deed: 'approved your form' },
+  rejected: { setting: 'results', icon: 'close', tone: 'danger', deed: 'rejected your form' },
+  returned: { setting: 'results', icon: 'undo', tone: 'warning', deed: 'returned your form for changes' },
+  commented: { setting: 'comments', icon: 'chat-bubble-outline', tone: 'info', deed: 'wrote a comment' },
+};
+
+/** It names no form values and quotes no comment, so it is fit for a lock screen. */
+export function describeNotification({ type, actorName }: Notification): string {
+  return `${actorName} ${NOTIFICATION_KINDS[type].deed}.`;
+}

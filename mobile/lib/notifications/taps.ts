@@ -1,0 +1,24 @@
+import { create } from 'zustand';
+
+import { deviceMemory } from '@/lib/device-memory';
+
+/** What a notification carries, so that a tap can be followed with no network. */
+export type Tap = Record<'notificationId' | 'recordId' | 'userId', string>;
+
+const REMEMBERED_TAPS = 20;
+const followed = deviceMemory<string[]>('followed-notifications', []);
+
+/** A tap waits here until the app is up and its user is signed in. */
+export const usePendingTap = create<{ tap?: Tap }>(() => ({}));
+
+/**
+ * A system reports one tap more than once: as an event, as the reason for the launch, and on Android again whenever it
+ * restores the same activity. Only the first report counts.
+ */
+export async function reportTap(tap: Tap): Promise<void> {
+  await followed.update((ids) => {
+    if (ids.includes(tap.notificationId)) return ids;
+    usePendingTap.setState({ tap });
+    return [tap.notificationId, ...ids].slice(0, REMEMBERED_TAPS);
+  });
+}

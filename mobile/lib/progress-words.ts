@@ -1,0 +1,101 @@
+import { STATUS_LABELS, type Approval, type RecordEvent, type StepProgress } from '@form-approval/core';
+import type { FormRecord } from '@form-approval/core/api';
+
+import { listNames } from './list-names';
+import { describeMoment, describeSpan } from './time-words';
+
+/** Who reads the words, and when. */
+export interface Reading {
+  record: FormRecord;
+  userId: string;
+  now: number;
+}
+
+export function nameOf({ record }: Pick<Reading, 'record'>, id: string | undefined): string {
+  return record.people[id ?? ''] ?? 'Someone';
+}
+
+/** A name within a sentence, where the reader is "you". */
+function mention(reading: Reading, id: string | undefined): string {
+  return id === reading.userId ? 'you' : nameOf(reading, id);
+}
+
+export function isWaiting({ decision }: Approval): boolean {
+  return decision === 'pending';
+}
+
+/** The decision or withdrawal that ended a round, if it has ended. */
+export function endingOf({ timeline }: FormRecord, round: number): RecordEvent | undefined {
+  return timeline
+    .filter((event) => event.round === round && event.type === event.status && event.status !== 'submitted')
+    .at(-1);
+}
+
+/** "Returned by Marco Manager". */
+export function describeEnding(reading: Reading, ending: RecordEvent): string {
+  const label = STATUS_LABELS[ending.status];
+  // The last approver did not approve it alone.
+  return ending.status === 'approved' ? label : `${label} by ${mention(reading, ending.actorId)}`;
+}
+
+/** Where the form stands, as one sentence in two parts: who has it, and since when. */
+export function headlineOf(reading: Reading, steps: readonly StepProgress[]): { lead: string; time: string } {
+  const { record, userId, now } = reading;
+  const current = steps.find(({ state }) => state === 'current');
+  if (!current?.openedAt) {
+    const ending = endingOf(record, record.round);
+    if (!ending) return { lead: STATUS_LABELS[record.status], time: '' };
+    return { lead: describeEnding(reading, ending), time: describeMoment(ending.at, now) };
+  }
+
+  const holders = current.approvals.filter(isWaiting);
+  holders.sort((a, b) => Number(b.approverId === userId) - Number(a.approverId === userId));
+  const names = listNames(
+    holders.map(({ approverId }) => mention(reading, approverId)),
+    current.rule === 'any' ? 'or' : 'and',
+  );
+  // A task that was passed on has not been with its holder since the step opened.
+  const [since = current.openedAt] = holders.map(({ assignedAt }) => assignedAt).sort();
+  return {
+    lead: `Step ${current.order} of ${steps.length}: ${names ? `with ${names}` : 'waiting for an approver to be named'}`,
+    time: `since ${describeMoment(since, now)}`,
+  };
+}
+
+/** How a step of several people is decided: "2 of 3 approved". */
+export function describeTally({ rule, state, approvals }: StepProgress): string | undefined {
+  if (approvals.length < 2) return undefined;
+  if (rule === 'any') return state === 'current' ? `Any one of ${approvals.length} may decide` : undefined;
+  // Once a round is cut short, those who had not decided are no longer listed.
+  if (state !== 'current' && state !== 'approved') return undefined;
+  return `${approvals.filter(({ decision }) => decision === 'approved').length} of ${approvals.length} approved`;
+}
+
+/** Who will be asked at a step, or why nobody is. */
+export function describeOutlook(reading: Reading, { order, state, rule }: StepProgress): string | undefined {
+  const ownForm = `${nameOf(reading, reading.record.applicantId)} is its only approver, and nobody approves their own form.`;
+  if (state === 'skipped') return ownForm;
+  if (state === 'left_out') return 'The answers on this form do not call for this step.';
+  const planned = state === 'upcoming' && reading.record.upcoming.find((step) => step.order === order);
+  if (!planned) return undefined;
+  if (planned.outcome === 'skipped') return `It will be skipped: ${ownForm}`;
+  if (planned.outcome === 'no_approver') return 'Nobody holds this step now, so a stand-in will be asked.';
+  return listNames(
+    planned.approvers.map(({ name }) => name),
+    rule === 'any' ? 'or' : 'and',
+  );
+}
+
+/** Why a task changed hands. */
+export function describeMove(reading: Reading, { reason, actorId, fromId, toId }: RecordEvent): string {
+  const [from, to, actor] = [nameOf(reading, fromId), mention(reading, toId), nameOf(reading, actorId)];
+  if (reason === 'passed') return `${from} passed it to ${to}`;
+  if (reason === 'delegated') return `${from} is away, so it went to ${to}`;
+  if (reason === 'deactivated') return `${from} has left, so it went to ${to}`;
+  return fromId ? `${actor} moved it from ${from} to ${to}` : `${actor} gave it to ${to}`;
+}
+
+/** The estimate rounds up, so that it stays true. */
+export function describeEstimate(withinMs: number): string {
+  return `4 in 5 of these finish within about ${describeSpan(Math.max(withinMs, 1), Math.ceil)}.`;
+}
