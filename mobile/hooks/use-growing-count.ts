@@ -1,9 +1,9 @@
 import { startTransition, useEffect, useState } from 'react';
 
-const SCREENFUL = 12;
-const BATCH = 4;
+const SCREENFUL = 8;
+const BATCH = 8;
 
-/** How many items of a long list to mount: a screenful at once, then a few at a time, between the user's keystrokes. */
+/** How many items of a long list to mount: a screenful at once, then a few at a time, without holding up the screen. */
 export function useGrowingCount(total: number): number {
   const [count, setCount] = useState(SCREENFUL);
   useEffect(() => {

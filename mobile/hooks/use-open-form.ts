@@ -7,13 +7,15 @@ import type { FormState, FormStore } from '@/stores/form';
 interface OpenForm {
   store: FormStore;
   scrollTo: (view: View) => void;
+  /** Calls back whenever another part of the form may have come into view. Gives how to stop. */
+  watchScrolling: (watcher: () => void) => () => void;
 }
 
 export const FormContext = createContext<OpenForm | undefined>(undefined);
 
-function useFormContext(): OpenForm {
+export function useFormContext(): OpenForm {
   const form = use(FormContext);
-  if (!form) throw new Error('A field is shown outside a FormBody');
+  if (!form) throw new Error('A field is shown outside a FormScreen');
   return form;
 }
 

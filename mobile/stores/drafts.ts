@@ -92,8 +92,13 @@ export async function loadDrafts(id = ''): Promise<void> {
   useDrafts.setState(({ drafts }) => {
     const loaded = { ...drafts };
     for (const [key, json] of stored) {
-      const isNewerInMemory = before.unwritten[key] !== undefined || drafts[key] !== before.drafts[key];
-      if (json && !isNewerInMemory && json !== JSON.stringify(drafts[key])) loaded[key] = JSON.parse(json) as Draft;
+      const held = drafts[key];
+      const isBeingWritten = before.unwritten[key] !== undefined || held !== before.drafts[key];
+      if (!json || isBeingWritten) continue;
+      const draft = JSON.parse(json) as Draft;
+      if (!held) loaded[key] = draft;
+      else if (held.state === 'untouched' || draft.updatedAt > held.updatedAt)
+        loaded[key] = { ...draft, edition: held.edition + 1 };
     }
     return { drafts: loaded };
   });

@@ -113,7 +113,13 @@ function firstProblem(columns: readonly Field[], typed: Values): string | undefi
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { borderRadius: radius.md, borderWidth: 1, borderColor: colors.rule, backgroundColor: colors.raised },
+  card: {
+    marginBottom: space.sm,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.raised,
+  },
   invalid: { borderColor: colors.danger },
   top: { minHeight: size.touch, flexDirection: 'row', alignItems: 'flex-start', gap: space.xs, padding: space.md },
   cells: { gap: space.lg, padding: space.md, borderTopWidth: 1, borderTopColor: colors.rule },

@@ -1,16 +1,17 @@
 import { countOf, LIMITS, type Field } from '@form-approval/core';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { Text } from '@/components/ui/text';
-import { space } from '@/constants/theme';
 import { useOpenForm, useFormStore, useScrollTarget } from '@/hooks/use-open-form';
-import { useGrowingCount } from '@/hooks/use-growing-count';
 
 import { errorAt } from './field-input';
+import { LongColumn } from './long-column';
 import { TableRow } from './table-row';
+
+const ROW_HEIGHT = 78;
 
 /** A card per row. One is open at a time and the rest are a line each, so a long table stays short and quick. */
 export const TableInput = memo(function TableInput({ field }: { field: Field }): ReactElement {
@@ -20,16 +21,20 @@ export const TableInput = memo(function TableInput({ field }: { field: Field }):
   const openId = useOpenForm((state) => state.openRows[key]);
   const error = useOpenForm((state) => errorAt(state, field, { key }));
   const view = useScrollTarget(key);
-  const mounted = Math.max(useGrowingCount(rowIds.length), rowIds.indexOf(openId ?? 0) + 1);
   const isFull = rowIds.length >= LIMITS.tableRows;
 
   return (
     <View ref={view} collapsable={false} role="group" aria-label={label}>
       <FieldFrame label={label} required={required} help={help} error={error}>
-        <View style={styles.rows}>
-          {rowIds.slice(0, mounted).map((id, index) => (
-            <TableRow key={id} table={field} id={id} index={index} open={id === openId} canCopy={!isFull} />
-          ))}
+        <View>
+          <LongColumn
+            items={rowIds}
+            itemHeight={ROW_HEIGHT}
+            keepIndex={rowIds.indexOf(openId ?? 0)}
+            draw={(id, index) => (
+              <TableRow key={id} table={field} id={id} index={index} open={id === openId} canCopy={!isFull} />
+            )}
+          />
           {isFull ? (
             <Text variant="small" color="muted">
               A table holds at most {countOf(LIMITS.tableRows, 'row')}.
@@ -48,5 +53,3 @@ export const TableInput = memo(function TableInput({ field }: { field: Field }):
     </View>
   );
 });
-
-const styles = StyleSheet.create({ rows: { gap: space.sm } });

@@ -1,10 +1,8 @@
 import type { Template } from '@form-approval/core';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { Screen } from '@/components/ui/screen';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { useDraftActions } from '@/hooks/use-draft-actions';
@@ -18,7 +16,7 @@ import { noteTemplateUse } from '@/stores/recent-templates';
 import { DraftNotices } from './draft-notices';
 import { FillFooter } from './fill-footer';
 import { FillHeader } from './fill-header';
-import { FormBody } from './form-body';
+import { FormScreen } from './form-screen';
 import { RoutePreview, useRoutePreview } from './route-preview';
 
 const UNAVAILABLE = 'This form is no longer available to you, so it cannot be submitted. Your draft is kept.';
@@ -37,7 +35,6 @@ function createDraftStore(id: string, template: Template): FormStore {
 
 export function DraftForm({ id, template }: { id: string; template: Template }): ReactElement {
   const [store] = useState(() => createDraftStore(id, template));
-  const scrollRef = useRef<ScrollView>(null);
   const isReturned = useDraft(id, (draft) => !!draft?.round);
   const urgent = useStore(store, ({ content }) => content.urgent);
   const actions = useDraftActions(id, store);
@@ -60,20 +57,20 @@ export function DraftForm({ id, template }: { id: string; template: Template }):
     </>
   );
   return (
-    <Screen
-      scrollRef={scrollRef}
+    <FormScreen
+      store={store}
+      locked={actions.submitting}
+      intro={intro}
       header={<FillHeader id={id} title={template.name} />}
       footer={<FillFooter id={id} store={store} actions={actions} />}
     >
-      <FormBody store={store} scrollRef={scrollRef} locked={actions.submitting} intro={intro}>
-        <SwitchRow
-          label="Urgent"
-          help="Puts this form at the top of your approvers’ lists."
-          value={urgent}
-          onChange={store.getState().setUrgent}
-        />
-        {!isUnavailable && <RoutePreview preview={preview} />}
-      </FormBody>
-    </Screen>
+      <SwitchRow
+        label="Urgent"
+        help="Puts this form at the top of your approvers’ lists."
+        value={urgent}
+        onChange={store.getState().setUrgent}
+      />
+      {!isUnavailable && <RoutePreview preview={preview} />}
+    </FormScreen>
   );
 }

@@ -1,14 +1,12 @@
 import type { TemplateDefinition } from '@form-approval/core';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import type { ScrollView } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
-import { Screen } from '@/components/ui/screen';
 import { showToast } from '@/components/ui/toast';
 import { createFormStore } from '@/stores/form';
 
-import { FormBody } from './form-body';
+import { FormScreen } from './form-screen';
 
 interface TrialFormProps {
   template: Pick<TemplateDefinition, 'name' | 'fields'>;
@@ -22,21 +20,19 @@ interface TrialFormProps {
 /** A whole screen on which a template can be tried as employees will fill it in. Nothing is saved or sent. */
 export function TrialForm({ template, onBack, intro, children }: TrialFormProps): ReactElement {
   const [store] = useState(() => createFormStore(template.fields));
-  const scrollRef = useRef<ScrollView>(null);
 
   function check(): void {
     if (store.getState().validate()) showToast('These answers could be submitted.');
   }
 
   return (
-    <Screen
-      scrollRef={scrollRef}
+    <FormScreen
+      store={store}
+      intro={intro}
       header={<Header title={template.name} subtitle="Preview: nothing is saved" onBack={onBack} />}
       footer={<Button size="large" label="Check answers" onPress={check} />}
     >
-      <FormBody store={store} scrollRef={scrollRef} intro={intro}>
-        {children}
-      </FormBody>
-    </Screen>
+      {children}
+    </FormScreen>
   );
 }

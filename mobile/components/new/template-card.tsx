@@ -11,7 +11,7 @@ import { startForm } from '@/lib/drafts/open-draft';
 
 export const TemplateCard = memo(function TemplateCard({ template }: { template: Template }): ReactElement {
   return (
-    <Card onPress={() => startForm(template.id)} style={styles.card}>
+    <Card onPress={() => startForm(template)} style={styles.card}>
       <IconTile {...templateLook(template)} size={52} />
       <View style={styles.words}>
         <Text variant="strong">{template.name}</Text>

@@ -1,4 +1,4 @@
-import { CATEGORIES, CATEGORY_LABELS, type Category, type Template } from '@form-approval/core';
+import { CATEGORIES, CATEGORY_LABELS, formatNumber, type Category, type Template } from '@form-approval/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
@@ -10,11 +10,14 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
 import { Text } from '@/components/ui/text';
 import { size, space } from '@/constants/theme';
+import { locale } from '@/lib/locale';
 import { templatesQuery } from '@/lib/templates';
 import { useRecentTemplateIds } from '@/stores/recent-templates';
 
 import { arrangeTemplates } from './arrange-templates';
 import { TemplateCard } from './template-card';
+
+const LIST_SETTLES_MS = 300;
 
 type Item = Template | string;
 
@@ -37,6 +40,12 @@ export function TemplateList({ search }: { search: string }): ReactElement {
   // The tab stays mounted, and an admin may have published since it was last in sight.
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
+
+  // Loading the locale's number data is a large part of opening the first form, so it happens while the user chooses.
+  useEffect(() => {
+    const timer = setTimeout(() => formatNumber(0, locale), LIST_SETTLES_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const chips = (
     <View style={styles.chips}>
@@ -70,6 +79,8 @@ export function TemplateList({ search }: { search: string }): ReactElement {
       {({ items }) => (
         <FlashList
           ref={list}
+          role="region"
+          aria-label={search ? `Forms matching ${search}` : 'Forms'}
           data={arrangeTemplates(items, { category, search, recentIds })}
           renderItem={renderItem}
           keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}

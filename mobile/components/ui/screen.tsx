@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, use, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { column, size, space } from '@/constants/theme';
@@ -19,13 +19,22 @@ interface ScreenProps {
   /** False when the children scroll by themselves, as a PagedList does. They then get no padding. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
+  onScroll?: ScrollViewProps['onScroll'];
   /** Centres a narrow column on the page, as on Sign-in. */
   centered?: boolean;
   children: ReactNode;
 }
 
 /** The frame of every screen: safe areas, the Offline banner, the keyboard, and a centred column on wide screens. */
-export function Screen({ header, footer, scroll = true, scrollRef, centered, children }: ScreenProps): ReactElement {
+export function Screen({
+  header,
+  footer,
+  scroll = true,
+  scrollRef,
+  onScroll,
+  centered,
+  children,
+}: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
@@ -50,6 +59,8 @@ export function Screen({ header, footer, scroll = true, scrollRef, centered, chi
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            onScroll={onScroll}
+            scrollEventThrottle={50}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, centered && styles.centered]}
           >

@@ -15,8 +15,11 @@ import { draftOf, mayBeOnServer, newDraft } from './draft';
 import { inTurn } from './in-turn';
 
 /** Opens Form Fill on a blank form. Nothing is stored until the user fills something in. */
-export function startForm(templateId: string): void {
-  router.push(`/fill/${newId()}?template=${templateId}`);
+export function startForm(template: Template): void {
+  const draft = newDraft(newId(), template);
+  putDraft(draft);
+  // With the template in it, the address survives a reload.
+  router.push(`/fill/${draft.id}?template=${template.id}`);
 }
 
 /** "Use as a new form": opens Form Fill on a new draft with the values of one of the user's own records. */

@@ -5,12 +5,11 @@ import { TemplateList } from '@/components/new/template-list';
 import { Screen } from '@/components/ui/screen';
 import { SearchBox } from '@/components/ui/search-box';
 import { TabTitle } from '@/components/ui/tab-title';
-
-const SEARCH_DELAY_MS = 120;
+import { SEARCH_PAUSE_MS } from '@/constants/search';
 
 export default function NewScreen(): ReactElement {
   const [typed, setTyped] = useState('');
-  const [search] = useDebounce(typed, SEARCH_DELAY_MS);
+  const [search] = useDebounce(typed, SEARCH_PAUSE_MS);
   return (
     <Screen
       scroll={false}

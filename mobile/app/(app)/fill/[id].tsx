@@ -50,7 +50,7 @@ export default function FormFillScreen(): ReactElement {
     }, [id, isGone]),
   );
 
-  if (opening.isSuccess && template) return <DraftForm key={`${id} ${String(edition)}`} id={id} template={template} />;
+  if (template) return <DraftForm key={`${id} ${String(edition)}`} id={id} template={template} />;
   return (
     <Screen header={<Header title="Form" />}>
       {opening.error ? <ErrorState error={opening.error} onRetry={() => void opening.refetch()} /> : <LoadingState />}
