@@ -68,13 +68,9 @@ export class Client {
 }
 
 /** A multipart body: the text parts, then the file. */
-export function upload(
-  fileName: string,
-  content: string | Uint8Array<ArrayBuffer>,
-  parts: Record<string, string> = {},
-): FormData {
+export function upload(fileName: string, content: string | Uint8Array, parts: Record<string, string> = {}): FormData {
   const form = new FormData();
   for (const [key, value] of Object.entries(parts)) form.append(key, value);
-  form.append('file', new Blob([content]), fileName);
+  form.append('file', new Blob([Buffer.from(content)]), fileName);
   return form;
 }

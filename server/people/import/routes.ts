@@ -28,16 +28,14 @@ export function importRoutes(app: App): void {
 }
 
 async function receiveFile(request: FastifyRequest): Promise<{ fileName: string; bytes: Buffer }> {
-  const missing = invalidField('file', 'Attach a whole .xlsx or .csv file, as the multipart field "file".');
-  try {
-    const part = await request.file({ limits: { fileSize: LIMITS.importBytes } });
-    if (part) return { fileName: part.filename, bytes: await part.toBuffer() };
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new Refusal('too_large', `A staff list may be at most ${LIMITS.importBytes / 1024 ** 2} MB.`);
-    }
+  const part = await request.file({ limits: { fileSize: LIMITS.importBytes } }).catch(ignore);
+  const bytes = await part?.toBuffer().catch(ignore);
+  // `toBuffer` misses a cut that falls between two chunks, and would hand over the shortened list.
+  if (part?.file.truncated) {
+    throw new Refusal('too_large', `A staff list may be at most ${LIMITS.importBytes / 1024 ** 2} MB.`);
   }
-  throw missing;
+  if (!part || !bytes) throw invalidField('file', 'Attach a whole .xlsx or .csv file, as the multipart field "file".');
+  return { fileName: part.filename, bytes };
 }
 
-function ignore(): void {}
+function ignore(): undefined {}
