@@ -43,8 +43,21 @@ export const fieldSchema = columnSchema.extend({
   columns: listUpTo(columnSchema, LIMITS.tableColumns, 'columns').optional(),
 });
 
-/** A draft may hold anything, so values are only known to fit their fields once `checkValues` has passed them. */
-export const valuesSchema = z.record(z.string(), z.unknown());
+// No field takes a longer list, and working out the totals of a huge one would hold up every other call.
+const draftValue = z
+  .unknown()
+  .refine(
+    (value) => !Array.isArray(value) || value.length <= LIMITS.optionsPerField,
+    `Use at most ${LIMITS.tableRows} rows or ${LIMITS.optionsPerField} choices.`,
+  );
+
+/** A draft may be invalid, so values are only known to fit their fields once `checkValues` has passed them. */
+export const valuesSchema = z
+  .record(z.string(), draftValue)
+  .refine(
+    (values) => Object.keys(values).length <= LIMITS.fieldsPerTemplate,
+    `A form has at most ${LIMITS.fieldsPerTemplate} fields.`,
+  );
 
 export type Condition = z.infer<typeof conditionSchema>;
 export type Computed = z.infer<typeof computedSchema>;
