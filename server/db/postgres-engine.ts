@@ -25,7 +25,8 @@ export class PostgresEngine implements Engine {
 
   constructor(url: string) {
     const config = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true, types };
-    this.#pool = new pg.Pool({ ...config, max: POOL_SIZE, pipeline: true });
+    // Idle connections stay, since they hold the prepared statements.
+    this.#pool = new pg.Pool({ ...config, max: POOL_SIZE, idleTimeoutMillis: 0, pipeline: true });
     // A lost connection fails its queries and leaves the pool. Unheard, the event would end the process too.
     this.#pool.on('error', ignore);
     this.#pool.on('connect', (client) => client.on('error', ignore));
