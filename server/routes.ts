@@ -1,7 +1,9 @@
 import { accountRoutes } from './accounts/routes';
+import { attachmentRoutes } from './attachments/routes';
 import { auditRoutes } from './audit/routes';
 import { companyRoutes } from './companies/routes';
 import type { App } from './http';
+import { liveRoutes } from './live/routes';
 import { importRoutes } from './people/import/routes';
 import { peopleRoutes } from './people/routes';
 import { recordRoutes } from './records/routes';
@@ -15,4 +17,6 @@ export const areaRoutes: ((app: App) => void | Promise<void>)[] = [
   auditRoutes,
   templateRoutes,
   recordRoutes,
+  attachmentRoutes,
+  liveRoutes,
 ];

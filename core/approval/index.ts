@@ -1,4 +1,4 @@
-export { allowedActions, requireAction } from './actions';
+export { allowedActions, requireAction, requireActor } from './actions';
 export { stepAt, type Routing } from './approvers';
 export * from './attention';
 export * from './comments';

@@ -9,6 +9,7 @@ import {
 } from '@form-approval/core';
 import type { Comment, FormRecord } from '@form-approval/core/api';
 import type { Caller } from '../accounts/authenticate';
+import { listAttachments } from '../attachments/record-attachments';
 import type { Services } from '../services';
 import { presentSteps } from '../templates/preview-route';
 import type { StoredRecord } from './stored-record';
@@ -38,7 +39,7 @@ export async function presentRecord(services: Services, caller: Caller, record: 
       round: index + 1,
       values: earlier,
     })),
-    attachments: [],
+    attachments: await listAttachments(caller.db, record, user.id),
     comments: commentsOf(flow),
     upcoming: presentSteps(template, upcoming),
     people: namesIn(record, values, directory),

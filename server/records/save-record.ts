@@ -13,6 +13,7 @@ import {
 } from '@form-approval/core';
 import type { Parsed } from '@form-approval/core/api';
 import type { Caller } from '../accounts/authenticate';
+import { settleSavedFiles } from '../attachments/record-attachments';
 import { companyDay } from '../companies/company-day';
 import type { Tx } from '../db';
 import type { RecordRow } from '../db/tables/forms';
@@ -124,7 +125,9 @@ async function replaceValues(save: Save, record: StoredRecord, template: Templat
     })
     .where('id', '=', input.id)
     .execute();
-  return { ...record, template, urgent, revision, edits: values };
+  const saved = { ...record, template, urgent, revision, edits: values };
+  await settleSavedFiles(save.services, tx, record, saved);
+  return saved;
 }
 
 export function requireRevision(record: StoredRecord, revision: number | undefined): void {

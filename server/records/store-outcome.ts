@@ -10,6 +10,7 @@ import {
 import type { Compilable } from 'kysely';
 import type { Tx } from '../db';
 import type { RecordRow } from '../db/tables/forms';
+import { announce } from '../live/announce';
 import { taskPosition, waitingPosition } from './positions';
 import type { StoredRecord } from './stored-record';
 
@@ -20,11 +21,12 @@ import type { StoredRecord } from './stored-record';
 export async function storeOutcome(
   tx: Tx,
   record: StoredRecord,
-  { flow }: Outcome,
+  outcome: Outcome,
   context: FlowContext,
   columns: Partial<RecordRow> = {},
 ): Promise<StoredRecord> {
   const before = record.flow;
+  const { flow } = outcome;
   await tx.applyAll([
     tx
       .updateTable('records')
@@ -38,6 +40,7 @@ export async function storeOutcome(
       })
       .where('id', '=', flow.id),
     ...taskWrites(tx, record, flow),
+    ...announce(tx, record, outcome, context),
   ]);
   return { ...record, flow };
 }

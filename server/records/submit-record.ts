@@ -15,6 +15,7 @@ import {
 import type { Parsed } from '@form-approval/core/api';
 import { sql } from 'kysely';
 import type { Caller } from '../accounts/authenticate';
+import { settleSubmittedFiles } from '../attachments/record-attachments';
 import type { Tx } from '../db';
 import type { Services } from '../services';
 import { findCurrent } from '../templates/find-templates';
@@ -44,6 +45,7 @@ export function submitRecord(
     if (outcome.events.length === 0) return record;
     const { values } = resolveForm(template.fields, typed);
     requireOwnPeople(context, values);
+    await settleSubmittedFiles(services, tx, record, values);
 
     // The counter is locked from here to the commit, so it is taken last.
     const serialNo = record.serialNo ?? (await nextSerialNumber(tx, serialSeries(template.category, context.today)));

@@ -1,0 +1,73 @@
+import {
+  checkFileCount,
+  findField,
+  invalidField,
+  Refusal,
+  requireAction,
+  requireActor,
+  rowsOf,
+} from '@form-approval/core';
+import type { Tx } from '../db';
+import type { AttachmentRow } from '../db/tables/attachments';
+import type { StoredRecord } from '../records/stored-record';
+import { fileReferences, loadAttachments } from './record-attachments';
+
+interface Arrival {
+  id: string;
+  fieldKey: string;
+  userId: string;
+  now: string;
+}
+
+/** Either this upload has been stored already, or there is a place for it. */
+export type Admission = { earlier: AttachmentRow } | { heldBy: AttachmentRow['heldBy'] };
+
+export function idInUse(): Refusal {
+  return new Refusal('conflict', 'Another file has this id. Upload it under a new one.');
+}
+
+export async function admitUpload(tx: Tx, record: StoredRecord, arrival: Arrival): Promise<Admission> {
+  const { id, fieldKey, userId, now } = arrival;
+  requireActor('edit', record.flow, userId);
+  const earlier = await tx.selectFrom('attachments').selectAll().where('id', '=', id).executeTakeFirst();
+  if (earlier?.recordId === record.flow.id && earlier.fieldKey === fieldKey) return { earlier };
+  if (earlier) throw idInUse();
+
+  requireAction('edit', record.flow, userId, now);
+  if (findField(record.template.fields, fieldKey)?.type !== 'attachment') {
+    throw invalidField('fieldKey', 'This form has no attachment field with that key.');
+  }
+  const stored = (await loadAttachments(tx, record)).filter((row) => row.fieldKey === fieldKey);
+  return { heldBy: findPlace(record, stored, arrival) };
+}
+
+/**
+ * A file that the saved values name is counted with the others in its field or cell. One that they do not name yet
+ * needs room somewhere in the field, or in the saved rows of the column. Files that only past rounds name take none.
+ */
+function findPlace(
+  { template, edits, rounds }: StoredRecord,
+  stored: readonly AttachmentRow[],
+  { id, fieldKey }: Arrival,
+): AttachmentRow['heldBy'] {
+  const values = edits ?? rounds.at(-1) ?? {};
+  const inField = fileReferences(template.fields, values).filter((reference) => reference.fieldKey === fieldKey);
+  const path = inField.find((reference) => reference.id === id)?.path;
+
+  if (path !== undefined) {
+    const neighbours = new Set(inField.filter((reference) => reference.path === path).map(({ id }) => id));
+    refuseCount(path, stored.filter((row) => neighbours.has(row.id)).length + 1);
+    return 'draft';
+  }
+  const named = new Set(inField.map((reference) => reference.id));
+  const count = stored.filter((row) => row.heldBy === 'nothing' || named.has(row.id)).length + 1;
+  const table = template.fields.find((field) => findField([field], fieldKey));
+  const rowCount = table ? rowsOf(table, values[table.key]).length : 0;
+  refuseCount(fieldKey, Math.ceil(count / Math.max(rowCount, 1)));
+  return 'nothing';
+}
+
+function refuseCount(path: string, count: number): void {
+  const problem = checkFileCount(count);
+  if (problem) throw invalidField(path, problem);
+}

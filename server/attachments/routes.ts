@@ -1,0 +1,20 @@
+import { route, runHourly, type App } from '../http';
+import { downloadAttachment } from './download-attachment';
+import { receiveUpload } from './receive-upload';
+import { presentAttachment } from './record-attachments';
+import { sweepAttachments } from './sweep';
+import { uploadAttachment } from './upload-attachment';
+
+export function attachmentRoutes(app: App): void {
+  const { services } = app;
+
+  route(app, 'POST /attachments', async ({ caller, request }) =>
+    presentAttachment(await receiveUpload(request, (upload) => uploadAttachment(services, caller, upload))),
+  );
+  route(app, 'GET /attachments/:id', async ({ caller, params, reply }) => {
+    const { headers, content } = await downloadAttachment(services, caller, params.id);
+    void reply.headers(headers);
+    return content;
+  });
+  runHourly(app, 'sweeping unused files', () => sweepAttachments(services));
+}

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { stat } from 'node:fs/promises';
+import type { Caller } from '../accounts/authenticate';
+import { isUniqueViolation, StoreUnavailableError, type Tx } from '../db';
+import type { AttachmentRow } from '../db/tables/attachments';
+import { withRecord } from '../records/act-on-record';
+import type { Services } from '../services';
+import { admitUpload, idInUse } from './admit-upload';
+import { pathOfFile, writeDurably } from './files';
+import { sniffType } from './media-types';
+import type { Upload } from './receive-upload';
+import { discardFiles, forgetStray, noteStray } from './stray-files';
+
+type Holder = AttachmentRow['heldBy'];
+
+/** Stores a file and then its row, so an attachment never lacks its file. A repeat gives the first result. */
+export async function uploadAttachment(services: Services, caller: Caller, upload: Upload): Promise<AttachmentRow> {
+  const { id = randomUUID(), fieldKey, fileName } = upload;
+  const recordId = upload.recordId.toLowerCase();
+  const storedAs = randomUUID();
+  const path = pathOfFile(services, caller.company.id, storedAs);
+
+  // Asked before the file is read, to refuse quickly, and after, since the form may have moved on meanwhile.
+  const ifAdmitted = <Result>(write: (tx: Tx, heldBy: Holder) => Promise<Result>): Promise<Result | AttachmentRow> =>
+    withRecord(services, caller, recordId, async (tx, record, { now }) => {
+      const admission = await admitUpload(tx, record, { id, fieldKey, userId: caller.user.id, now });
+      return 'earlier' in admission ? admission.earlier : write(tx, admission.heldBy);
+    });
+
+  const earlier = await ifAdmitted((tx) => tx.applyAll([noteStray(tx, [storedAs], services.clock())]));
+  if (earlier) return earlier;
+
+  let mayBeStored = false;
+  try {
+    await writeDurably(path, upload.content);
+    const [mime, { size: sizeBytes }] = await Promise.all([sniffType(path, upload.claimedType), stat(path)]);
+    const attachment = await ifAdmitted(async (tx, heldBy) => {
+      const createdAt = services.clock().toISOString();
+      const row = { id, recordId, fieldKey, fileName, mime, sizeBytes, storedAs, heldBy, createdAt };
+      await tx.applyAll([tx.insertInto('attachments').values(row), forgetStray(tx, storedAs)]);
+      return row;
+    });
+    mayBeStored = attachment.storedAs === storedAs;
+    return attachment;
+  } catch (error) {
+    // A commit may have gone through though its answer was lost. If it did not, the sweep removes the file.
+    mayBeStored = error instanceof StoreUnavailableError;
+    throw isUniqueViolation(error) ? idInUse() : error;
+  } finally {
+    if (!mayBeStored) await discardFiles(services, caller.company.id, [storedAs]);
+  }
+}

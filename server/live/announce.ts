@@ -1,0 +1,47 @@
+import { noticesFor, type FlowContext, type Outcome } from '@form-approval/core';
+import type { Compilable } from 'kysely';
+import type { Tx } from '../db';
+import { orderedId } from '../db/ordered-id';
+import type { NotificationRow } from '../db/tables/live';
+import type { StoredRecord } from '../records/stored-record';
+import { publishChange } from './changes';
+import { notificationFrom } from './notifications';
+
+/** Gives the write of an action's notifications, for its `applyAll`, and tells the streams once that has committed. */
+export function announce(
+  tx: Tx,
+  before: StoredRecord,
+  outcome: Outcome,
+  { now, directory }: FlowContext,
+): Compilable[] {
+  const { flow, events } = outcome;
+  const notices = noticesFor(before.flow, outcome);
+  // One action tells everyone the same thing.
+  const notification: Omit<NotificationRow, 'userId'> | undefined = notices[0] && {
+    id: orderedId(new Date(now)),
+    recordId: flow.id,
+    type: notices[0].type,
+    title: before.template.name,
+    serialNo: before.serialNo ?? '',
+    actorId: notices[0].actorId,
+    createdAt: now,
+    read: 0,
+  };
+
+  const audience = new Map([[flow.applicantId, false]]);
+  for (const { approverId } of flow.approvals) audience.set(approverId, false);
+  for (const { userId } of notices) audience.set(userId, true);
+
+  const [event] = events;
+  if (event) {
+    const { type, status, currentStep } = event;
+    publishChange(tx, {
+      companyId: tx.companyId,
+      message: { recordId: flow.id, seq: flow.timeline.length, type, status, currentStep },
+      notification: notification && notificationFrom(notification, directory),
+      audience: [...audience],
+    });
+  }
+  if (!notification) return [];
+  return [tx.insertInto('notifications').values(notices.map(({ userId }) => ({ userId, ...notification })))];
+}

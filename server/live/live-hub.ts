@@ -1,0 +1,99 @@
+import { LIMITS, Refusal } from '@form-approval/core';
+import type { FastifyBaseLogger, FastifyReply } from 'fastify';
+import { findEndedSessions, type Caller } from '../accounts/authenticate';
+import type { BroadcastListener } from '../db';
+import type { Services } from '../services';
+import { parseChange } from './changes';
+import { EventStream, frameOf, HEARTBEAT } from './event-stream';
+import { inTurns } from './in-turns';
+import { RecordFeeds } from './record-feeds';
+import { StreamGroups } from './stream-groups';
+
+export const HEARTBEAT_MS = 15_000;
+
+/** This process's open streams. It hears every process's changes and hands each to the streams that it concerns. */
+export class LiveHub implements BroadcastListener {
+  readonly #services: Services;
+  readonly #logFailure: (error: unknown) => void;
+  /** Both kinds of stream, by user. */
+  readonly #open = new StreamGroups<EventStream>();
+  readonly #userStreams = new StreamGroups<EventStream>();
+  readonly #records: RecordFeeds;
+  readonly #timer = setInterval(() => this.#beat(), HEARTBEAT_MS).unref();
+  #checking?: Promise<void>;
+  #isClosed = false;
+
+  constructor(services: Services, log: FastifyBaseLogger) {
+    this.#services = services;
+    this.#logFailure = (error) => log.error({ err: error }, 'updating streams failed');
+    this.#records = new RecordFeeds(services, this.#logFailure);
+  }
+
+  followUser(reply: FastifyReply, caller: Caller): void {
+    const stream = this.#openStream(reply, caller);
+    void stream.closed.then(this.#userStreams.add(stream.userId, stream));
+  }
+
+  /** Sends the events after `seenSeq`, and then each new one. The caller must be allowed to see the record. */
+  followRecord(reply: FastifyReply, caller: Caller, recordId: string, seenSeq: number): void {
+    this.#records.follow(this.#openStream(reply, caller), recordId, seenSeq);
+  }
+
+  onMessage(text: string): void {
+    if (this.#open.isEmpty) return;
+    const { companyId, message, notification, audience } = parseChange(text);
+    this.#records.noteChange(companyId, message.recordId);
+    for (const [userId, isNotified] of audience) {
+      for (const stream of this.#userStreams.of(userId)) {
+        stream.write(frameOf(isNotified ? { ...message, notification } : message));
+      }
+    }
+  }
+
+  /** A user's stream cannot replay. Ending it makes the app connect again and fetch its lists. */
+  onGap(): void {
+    inTurns(this.#userStreams.all(), endAll)
+      .then(() => this.#records.refreshAll())
+      .catch(this.#logFailure);
+  }
+
+  async close(): Promise<void> {
+    this.#isClosed = true;
+    clearInterval(this.#timer);
+    const streams = this.#open.all();
+    endAll(streams);
+    await Promise.all(streams.map(({ closed }) => closed));
+  }
+
+  #openStream(reply: FastifyReply, caller: Caller): EventStream {
+    if (this.#isClosed) throw new Refusal('unavailable', 'The server is stopping. Try again shortly.');
+    if (this.#open.of(caller.user.id).length >= LIMITS.streamsPerUser) {
+      throw new Refusal('rate_limited', `The limit is ${LIMITS.streamsPerUser} open streams. Close one first.`);
+    }
+    const stream = new EventStream(reply, caller);
+    void stream.closed.then(this.#open.add(stream.userId, stream));
+    return stream;
+  }
+
+  // Heartbeats do not wait for the checks, which a database in trouble can hold up.
+  #beat(): void {
+    void inTurns(this.#open.all(), (streams) => {
+      for (const stream of streams) stream.write(HEARTBEAT);
+    });
+    this.#checking ??= inTurns(this.#open.all(), (streams) => this.#endSignedOut(streams))
+      .then(() => this.#records.refreshAll())
+      .catch(this.#logFailure)
+      .finally(() => (this.#checking = undefined));
+  }
+
+  async #endSignedOut(streams: EventStream[]): Promise<void> {
+    if (this.#isClosed) return;
+    const sessions = streams.map(({ tokenHash }) => tokenHash);
+    const ended = await findEndedSessions(this.#services, sessions);
+    endAll(streams.filter(({ tokenHash }) => ended.has(tokenHash)));
+  }
+}
+
+function endAll(streams: readonly EventStream[]): void {
+  for (const stream of streams) stream.end();
+}
