@@ -37,7 +37,9 @@ type TextKey<Values> = { [Key in keyof Values]: Values[Key] extends string ? Key
 
 /** A small form of fixed fields: checked on the device first, with the server's field errors shown in place. */
 export function useForm<Values extends object>({ initial, check, send }: FormOptions<Values>): Form<Values> {
-  const [values, setValues] = useState(initial);
+  // Only edits are held, so untouched fields follow `initial` when a fresher copy of it arrives.
+  const [edits, setEdits] = useState<Partial<Values>>({});
+  const values = { ...initial, ...edits };
   const [tried, setTried] = useState(false);
   const sending = useMutation({ mutationFn: (sent: Values) => send(sent), onError: () => haptic('error') });
   const problems = Object.entries(check?.(values) ?? {}).filter(([, problem]) => problem);
@@ -52,7 +54,7 @@ export function useForm<Values extends object>({ initial, check, send }: FormOpt
 
   function set(key: string, value: unknown): void {
     if (sending.isError) sending.reset();
-    setValues((current) => ({ ...current, [key]: value }));
+    setEdits((current) => ({ ...current, [key]: value }));
   }
 
   return {

@@ -1,0 +1,125 @@
+import { roleLabel } from '@form-approval/core';
+import type { Setup } from '@form-approval/core/api';
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PersonRow } from '@/components/admin/person-row';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Header } from '@/components/ui/header';
+import { IconTile } from '@/components/ui/icon-tile';
+import { QueryView } from '@/components/ui/query-view';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { space } from '@/constants/theme';
+import { apiQuery } from '@/lib/queries';
+
+export default function SetupScreen(): ReactElement {
+  const setup = useQuery(apiQuery('GET /setup'));
+  return (
+    <Screen header={<Header title="Set-up" subtitle="What would block or misroute a form" />}>
+      <QueryView query={setup}>{(found) => <Checks {...found} />}</QueryView>
+    </Screen>
+  );
+}
+
+function Checks({ withoutManager, rolesWithoutHolder, rolesOnlyWithFirstAdmin, notJoined }: Setup): ReactElement {
+  const unlisted = withoutManager.count - withoutManager.people.length;
+  const assignRoles = (
+    <Button label="Give roles to people" variant="tinted" size="small" onPress={() => router.push('/admin/people')} />
+  );
+  return (
+    <>
+      <Check
+        count={withoutManager.count}
+        passed="Everyone has a manager or a department head"
+        failed="People with no manager or head"
+        consequence="They cannot submit a form that has a manager step."
+      >
+        <View>
+          {withoutManager.people.map((person) => (
+            <PersonRow key={person.id} person={person} />
+          ))}
+        </View>
+        {unlisted > 0 && (
+          <Text variant="small" color="muted">
+            And {unlisted} more.
+          </Text>
+        )}
+        <Button
+          label="Choose department heads"
+          variant="tinted"
+          size="small"
+          onPress={() => router.push('/admin/departments')}
+        />
+      </Check>
+      <Check
+        count={rolesWithoutHolder.length}
+        passed="Every role has a holder"
+        failed="Roles with no holder"
+        consequence="Forms that need one of them cannot be submitted."
+      >
+        <Text>{rolesWithoutHolder.map(roleLabel).join(', ')}</Text>
+        {assignRoles}
+      </Check>
+      <Check
+        count={rolesOnlyWithFirstAdmin.length}
+        passed="No role rests on the first admin alone"
+        failed="Roles held only by the first admin"
+        consequence="Every form that needs one of them goes to that admin."
+      >
+        <Text>{rolesOnlyWithFirstAdmin.map(roleLabel).join(', ')}</Text>
+        {assignRoles}
+      </Check>
+      <Check
+        count={notJoined}
+        passed="Everyone has joined"
+        failed="People who have not joined"
+        consequence="Forms sent to them wait until they do."
+      >
+        <Button
+          label="See invitations"
+          variant="tinted"
+          size="small"
+          onPress={() => router.push('/admin/invitations')}
+        />
+      </Check>
+    </>
+  );
+}
+
+interface CheckProps {
+  /** How many fail the check. */
+  count: number;
+  passed: string;
+  failed: string;
+  consequence: string;
+  children: ReactNode;
+}
+
+function Check({ count, passed, failed, consequence, children }: CheckProps): ReactElement {
+  const fails = count > 0;
+  return (
+    <Card>
+      <View style={styles.top}>
+        <IconTile round size={36} icon={fails ? 'priority-high' : 'check'} tone={fails ? 'warning' : 'success'} />
+        <View style={styles.words}>
+          <Text variant="strong">{fails ? `${failed} (${count})` : passed}</Text>
+          {fails && (
+            <Text variant="small" color="muted">
+              {consequence}
+            </Text>
+          )}
+        </View>
+      </View>
+      {fails && children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+});

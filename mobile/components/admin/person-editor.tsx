@@ -1,0 +1,69 @@
+import { checkEmail } from '@form-approval/core';
+import type { Invitation, ListedUser } from '@form-approval/core/api';
+import { useState, type ReactElement } from 'react';
+
+import { EmailField } from '@/components/account/credential-fields';
+import { PersonSelect } from '@/components/people/person-select';
+import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
+import { Header } from '@/components/ui/header';
+import { LeaveGuard } from '@/components/ui/leave-guard';
+import { Screen } from '@/components/ui/screen';
+import { TextField } from '@/components/ui/text-field';
+import { showToast } from '@/components/ui/toast';
+import { useForm } from '@/hooks/use-form';
+import { api } from '@/lib/api';
+import { goBack } from '@/lib/navigation';
+
+import { DepartmentSelect } from './department-select';
+import { InvitationSheet } from './invitation-sheet';
+import { refreshPeople } from './people-data';
+import { PersonAccess } from './person-access';
+import { RoleChips } from './role-chips';
+
+/** Edits a person, or without one adds and invites a new one. */
+export function PersonEditor({ person }: { person?: ListedUser }): ReactElement {
+  const [invitation, setInvitation] = useState<Invitation>();
+  const { name = '', email = '', phone = '', departmentId, managerId, roles = [] } = person ?? {};
+  const form = useForm({
+    initial: { name, email, phone, departmentId, managerId, roles },
+    check: (values) => ({ name: values.name.trim() === '' && 'Enter a name.', email: checkEmail(values.email) }),
+    async send(values) {
+      const body = { ...values, managerId: values.managerId ?? null };
+      if (person) {
+        await api('PATCH /users/:id', { params: { id: person.id }, body });
+        showToast('Saved.');
+        goBack();
+      } else {
+        const { user, ...code } = await api('POST /users', { body });
+        setInvitation({ userId: user.id, name: user.name, email: user.email, ...code });
+      }
+      refreshPeople();
+    },
+  });
+
+  const footer = (
+    <>
+      <ErrorNotice error={form.failure} />
+      <Button label={person ? 'Save' : 'Add and invite'} size="large" loading={form.sending} onPress={form.submit} />
+    </>
+  );
+  return (
+    <Screen header={<Header title={person?.name ?? 'Add person'} />} footer={footer}>
+      <TextField label="Name" required autoComplete="off" autoCapitalize="words" {...form.text('name')} />
+      <EmailField required autoComplete="off" {...form.text('email')} />
+      <TextField label="Phone" inputMode="tel" autoComplete="off" {...form.text('phone')} />
+      <DepartmentSelect label="Department" {...form.choice('departmentId')} />
+      <PersonSelect
+        label="Manager"
+        help="With no manager, the department's head signs in their place."
+        excludeIds={person && [person.id]}
+        {...form.choice('managerId')}
+      />
+      <RoleChips {...form.choice('roles')} />
+      {person && <PersonAccess person={person} />}
+      {invitation && <InvitationSheet invitation={invitation} onClose={goBack} />}
+      <LeaveGuard when={form.changed && !form.sending && !invitation} />
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import { serverUrl } from './http';
+
+export interface InvitationLink {
+  companyCode: string;
+  email: string;
+  invitationCode: string;
+}
+
+/** Everything follows the `#`, which a browser never sends, so no server or proxy can log it. */
+export function invitationUrl({ companyCode, email, invitationCode }: InvitationLink): string {
+  return serverUrl(`/join#${new URLSearchParams({ company: companyCode, email, code: invitationCode }).toString()}`);
+}
+
+export function readInvitationUrl(url: string): InvitationLink | undefined {
+  const parts = new URLSearchParams(url.split('#')[1]);
+  const [companyCode, email, invitationCode] = ['company', 'email', 'code'].map((key) => parts.get(key));
+  return companyCode && email && invitationCode ? { companyCode, email, invitationCode } : undefined;
+}
