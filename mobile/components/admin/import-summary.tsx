@@ -30,7 +30,7 @@ export function ImportSummary({ result }: { result: ImportResult }): ReactElemen
           <MenuRow
             key={row}
             label={name}
-            detail={isNew ? email : changed.join('\n')}
+            detail={isNew ? email : changed.join(', ')}
             value={<StatusPill label={isNew ? 'New' : 'Changed'} tone={isNew ? 'success' : 'info'} />}
           />
         ))}

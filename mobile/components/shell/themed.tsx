@@ -2,13 +2,13 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
+import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { palettes, type Scheme } from '@/constants/theme';
 import { SchemeContext } from '@/hooks/use-theme';
 
-function paperTheme(scheme: Scheme): MD3Theme {
+function paperTheme(scheme: Scheme): typeof MD3LightTheme {
   const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const { accentFill, onAccent, page, surface, text, outline, danger, scrim, fill } = palettes[scheme];
   const colors = {
