@@ -6,7 +6,7 @@ import { GestureRoot } from '@/components/shell/gesture-root';
 import { Themed } from '@/components/shell/themed';
 import { ToastHost } from '@/components/ui/toast';
 import { restoreSession } from '@/lib/account';
-import { loadFonts } from '@/lib/fonts';
+import { preparePlatform } from '@/lib/prepare-platform';
 import { queryClient, watchDevice } from '@/lib/query-client';
 import { serverOrigin } from '@/lib/server-address';
 import { useSession } from '@/stores/session';
@@ -16,7 +16,7 @@ export { CrashScreen as ErrorBoundary } from '@/components/shell/crash-screen';
 void SplashScreen.preventAutoHideAsync();
 void restoreSession();
 watchDevice();
-loadFonts();
+preparePlatform();
 
 export default function RootLayout(): ReactElement {
   const restored = useSession((state) => state.restored);

@@ -10,6 +10,8 @@
     <meta name="theme-color" content="#FFFFFF" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#040404" media="(prefers-color-scheme: dark)" />
     <title>Form Approval</title>
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icon.png" />
     <style>
       html,
       body,

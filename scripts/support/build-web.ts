@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -17,9 +18,22 @@ async function precompress(path: string): Promise<void> {
   await writeFile(`${path}.gz`, await promisify(gzip)(content, { level: constants.Z_BEST_COMPRESSION }));
 }
 
+/** Tells the service worker which files make up this build. */
+async function completeServiceWorker(): Promise<void> {
+  const worker = 'service-worker.js';
+  const names = await glob('**/*.{html,js,css,ttf}', { cwd: WEB, ignore: [worker] });
+  const files = names.sort().map((name) => encodeURI(`/${name}`));
+  // The page is the only one of them whose name holds no hash of its content.
+  const page = await readFile(join(WEB, 'index.html'));
+  const version = createHash('sha256').update(files.join()).update(page).digest('hex');
+  const script = await readFile(join(WEB, worker), 'utf8');
+  await writeFile(join(WEB, worker), `const BUILD = ${JSON.stringify({ version, files })};\n${script}`);
+}
+
 export async function buildWeb(): Promise<void> {
   await rm(WEB, { recursive: true, force: true });
   expoExport(['web'], WEB);
+  await completeServiceWorker();
   const compressible = await glob('**/*.{html,js,css,json,svg,ttf,ico}', { cwd: WEB, absolute: true });
   await Promise.all(compressible.map(precompress));
 }

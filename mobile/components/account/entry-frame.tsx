@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
+import appIcon from '@/assets/icon.png';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { radius, space } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-theme';
 
 interface EntryFrameProps {
   title: string;
@@ -15,13 +14,10 @@ interface EntryFrameProps {
 
 /** The centred column of the screens before sign-in. */
 export function EntryFrame({ title, subtitle, children }: EntryFrameProps): ReactElement {
-  const colors = usePalette();
   return (
     <Screen centered>
       <View style={styles.titles}>
-        <View style={[styles.mark, { backgroundColor: colors.accentFill }]}>
-          <Icon name="task" size={32} color="onAccent" />
-        </View>
+        <Image aria-hidden source={appIcon} style={styles.mark} />
         <Text role="heading" variant="display">
           {title}
         </Text>
@@ -37,8 +33,6 @@ const styles = StyleSheet.create({
   mark: {
     width: 56,
     height: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
     marginBottom: space.md,
     borderRadius: radius.lg,
   },

@@ -1,0 +1,23 @@
+/** Runs every test as each phone would, against the real server in memory. */
+function project(platform) {
+  const { watchPlugins: _forWatchMode, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    setupFiles: ['<rootDir>/testing/before-expo.js', ...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/testing/device.ts'],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^@/(.*)$': '<rootDir>/$1',
+      // Node's build, since there is no XMLHttpRequest here.
+      '^axios$': require.resolve('axios'),
+    },
+  };
+}
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/testing/start-stand-in.js',
+  globalTeardown: '<rootDir>/testing/stop-stand-in.js',
+  testTimeout: 120_000,
+  maxWorkers: 2,
+};

@@ -1,2 +1,0 @@
-/** Nothing to do on a phone, where `app.json` builds Inter into the app. */
-export function loadFonts(): void {}

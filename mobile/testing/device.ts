@@ -1,0 +1,62 @@
+// Stands in for the parts of a phone that every screen needs. A test mocks the others itself.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, cleanup, configure } from '@testing-library/react-native';
+
+import { queryClient } from '@/lib/query-client';
+import { useSession } from '@/stores/session';
+
+import { setOnline } from './network';
+
+Object.assign(globalThis, (globalThis as any).nodeGlobals);
+configure({ asyncUtilTimeout: 20_000 });
+
+jest.mock('@/lib/server-address', () => ({ serverOrigin: () => process.env.STAND_IN_URL }));
+jest.mock('expo/fetch', () => ({ fetch: (globalThis as any).nodeGlobals.fetch }));
+jest.mock('expo-network', () => require('./network'));
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-US' }] }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path: string) => `formapproval://${path}`,
+  useLinkingURL: jest.fn(),
+  openSettings: jest.fn(async () => undefined),
+}));
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map<string, string>();
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after first unlock, this device only',
+    getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),
+  };
+});
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(80),
+  };
+});
+
+// Replies come from a real server at times of their own, so React's warning about updates outside act() says nothing.
+const logError = console.error;
+console.error = (...parts) => String(parts[0]).includes('not wrapped in act') || logError(...parts);
+
+afterEach(async () => {
+  cleanup();
+  await act(async () =>
+    useSession.setState({ token: undefined, me: undefined, companyCode: undefined, ended: undefined }),
+  );
+  setOnline(true);
+  queryClient.clear();
+  await AsyncStorage.clear();
+});
