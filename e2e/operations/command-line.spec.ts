@@ -14,7 +14,7 @@ test('the provider creates, lists, suspends and reactivates companies on a runni
 }) => {
   const { code, employee } = company;
   const isActive = async () => (await server.api.call('POST /company/check', { body: { code } })).active;
-  expect(await server.cli('company', 'list')).toMatch(new RegExp(`${code} +active +4 +UTC +USD +Harbor Works`));
+  expect(await server.cli('company', 'list')).toMatch(new RegExp(`${code} +active +4 +0 +UTC +USD +Harbor Works`));
 
   expect(await server.cli('company', 'suspend', code.toLowerCase())).toContain('is suspended');
   expect(await isActive()).toBe(false);
