@@ -39,7 +39,7 @@ export function resolveForm(fields: readonly Field[], typed: Values): ResolvedFo
     if (isBlank(field.type, value)) return undefined;
 
     const rows = rowsOf(field, value);
-    if (rows.length > 0) return rows.map((row) => resolveForm(field.columns ?? [], row).values);
+    if (rows.length > 0) return rows.map((row) => resolveRow(field, row).values);
     const kind = kindOf(field.type);
     return kind.normalize && kind.accepts(value) ? kind.normalize(value) : value;
   }
@@ -51,6 +51,17 @@ export function resolveForm(fields: readonly Field[], typed: Values): ResolvedFo
     if (value !== undefined) values[key] = value;
   }
   return { shown, values };
+}
+
+const resolvedRows = new WeakMap<Values, { table: Field; row: ResolvedForm }>();
+
+/** An edit replaces its row and leaves the others as they are, so a keystroke in a long table resolves one row. */
+export function resolveRow(table: Field, typed: Values): ResolvedForm {
+  const known = resolvedRows.get(typed);
+  if (known?.table === table) return known.row;
+  const row = resolveForm(table.columns ?? [], typed);
+  resolvedRows.set(typed, { table, row });
+  return row;
 }
 
 export interface Section {

@@ -93,7 +93,8 @@ export async function loseNextReply(page: Page, url: string): Promise<void> {
   await page.route(
     url,
     async (route) => {
-      await route.fetch();
+      const request = route.request();
+      await fetch(request.url(), { method: request.method(), headers: request.headers(), body: request.postData() });
       await route.abort('connectionreset');
     },
     { times: 1 },

@@ -7,8 +7,8 @@ import { themedStyles } from '@/hooks/use-theme';
 
 interface RowHeadingProps {
   index: number;
-  title: string | undefined;
-  amount: string | undefined;
+  title?: string;
+  amount?: string;
   /** Cuts a long title to one line. */
   brief?: boolean;
   /** Shown under the title. */

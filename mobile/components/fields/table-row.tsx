@@ -1,14 +1,15 @@
 import {
-  checkValues,
+  checkValue,
   copyValues,
   displayValue,
   isBlank,
-  resolveForm,
+  resolveRow,
   type Field,
   type Values,
 } from '@form-approval/core';
 import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
@@ -20,7 +21,7 @@ import { radius, size, space } from '@/constants/theme';
 import { useDisplayContext } from '@/hooks/use-display-context';
 import { useOpenForm, useFormStore, useScrollTarget } from '@/hooks/use-open-form';
 import { themedStyles } from '@/hooks/use-theme';
-import { nameOf } from '@/stores/form';
+import { nameOf, type FormState } from '@/stores/form';
 
 import { FieldInput } from './field-input';
 import { RowHeading } from './row-heading';
@@ -32,84 +33,109 @@ interface TableRowProps {
   table: Field;
   id: number;
   index: number;
-  open: boolean;
   canCopy: boolean;
 }
 
-export const TableRow = memo(function TableRow({ table, id, index, open, canCopy }: TableRowProps): ReactElement {
+function cellsAt({ content }: FormState, table: Field, index: number): Values {
+  return (content.values[table.key] as Values[] | undefined)?.[index] ?? NO_CELLS;
+}
+
+/** A row's card. Its top and its cells listen to the form separately, so that typing renders little. */
+export const TableRow = memo(function TableRow({ open, ...row }: TableRowProps & { open: boolean }): ReactElement {
   const styles = useStyles();
-  const { key, columns = [] } = table;
-  const { openRow, insertRow, removeRow } = useFormStore().getState();
-  const row = { table: key, id };
-  const rowName = nameOf({ key: '', row });
-  const typed = useOpenForm(({ content }) => (content.values[key] as Values[] | undefined)?.[index]) ?? NO_CELLS;
-  const refusal = useOpenForm(({ refused }) => Object.entries(refused).find(([name]) => name.startsWith(rowName))?.[1]);
-  const display = useDisplayContext(useOpenForm(({ content }) => content.people));
-  const view = useScrollTarget(rowName);
-  const [asking, setAsking] = useState(false);
-
-  const { shown, values } = resolveForm(columns, typed);
-  const { title, amount, rest } = summarizeRow(shown, values);
-  const textOf = (column: Field | undefined): string | undefined =>
-    column && displayValue(column.type, values[column.key], display);
-  const details = rest.map((column) => describeCell(column, values[column.key], display)).filter(Boolean);
-  const problem = open ? undefined : (refusal ?? firstProblem(columns, typed));
-  const isEmpty = columns.every((column) => isBlank(column.type, typed[column.key]));
-
+  const view = useScrollTarget(nameOf({ key: '', row: { table: row.table.key, id: row.id } }));
   return (
-    <View ref={view} collapsable={false} style={[styles.card, !!problem && styles.invalid]}>
-      <Touchable aria-expanded={open} onPress={() => openRow(key, open ? undefined : id)} style={styles.top}>
-        <RowHeading brief index={index} title={textOf(title)} amount={textOf(amount)}>
-          {!open && (!!problem || details.length > 0) && (
-            <Text variant="small" color={problem ? 'danger' : 'muted'} numberOfLines={2}>
-              {problem ?? details.join(' · ')}
-            </Text>
-          )}
-        </RowHeading>
-        <Icon name={open ? 'expand-less' : 'expand-more'} size={22} color="muted" />
-      </Touchable>
-      {open && (
-        <View role="group" aria-label={`Row ${index + 1}`} style={styles.cells}>
-          {shown.map((column) => (
-            <FieldInput key={column.key} field={column} row={row} />
-          ))}
-          <ButtonRow>
-            <Button
-              size="small"
-              variant="grey"
-              icon="content-copy"
-              label="Duplicate"
-              disabled={!canCopy}
-              onPress={() => insertRow(key, index + 1, copyValues(columns, typed))}
-            />
-            <Button
-              size="small"
-              variant="dangerTinted"
-              icon="delete-outline"
-              label="Remove"
-              onPress={() => (isEmpty ? removeRow(key, id) : setAsking(true))}
-            />
-          </ButtonRow>
-          <ConfirmDialog
-            destructive
-            visible={asking}
-            title={`Remove row ${index + 1}?`}
-            message="What you entered in it will be lost."
-            confirmLabel="Remove"
-            onConfirm={() => removeRow(key, id)}
-            onClose={() => setAsking(false)}
-          />
-        </View>
-      )}
+    <View ref={view} collapsable={false} style={styles.card}>
+      <RowTop {...row} open={open} />
+      {open && <RowCells {...row} />}
     </View>
   );
 });
 
+function RowTop({ table, id, index, open }: TableRowProps & { open: boolean }): ReactElement {
+  const styles = useStyles();
+  const { openRow } = useFormStore().getState();
+  return (
+    <Touchable aria-expanded={open} onPress={() => openRow(table.key, open ? undefined : id)} style={styles.top}>
+      {open ? <RowHeading index={index} /> : <RowDigest table={table} id={id} index={index} />}
+      <Icon name={open ? 'expand-less' : 'expand-more'} size={22} color="muted" />
+    </Touchable>
+  );
+}
+
+/** A closed row in two lines. */
+function RowDigest({ table, id, index }: Omit<TableRowProps, 'canCopy'>): ReactElement {
+  const rowName = nameOf({ key: '', row: { table: table.key, id } });
+  const typed = useOpenForm((state) => cellsAt(state, table, index));
+  const refusal = useOpenForm(({ refused }) => Object.entries(refused).find(([name]) => name.startsWith(rowName))?.[1]);
+  const display = useDisplayContext(useOpenForm(({ content }) => content.people));
+
+  const { shown, values } = resolveRow(table, typed);
+  const { title, amount, rest } = summarizeRow(shown, values);
+  const textOf = (column: Field | undefined): string | undefined =>
+    column && displayValue(column.type, values[column.key], display);
+  const details = rest.map((column) => describeCell(column, values[column.key], display)).filter(Boolean);
+  const problem = refusal ?? firstProblem(shown, values);
+  return (
+    <RowHeading brief index={index} title={textOf(title)} amount={textOf(amount)}>
+      {(!!problem || details.length > 0) && (
+        <Text variant="small" color={problem ? 'danger' : 'muted'} numberOfLines={2}>
+          {problem ?? details.join(' · ')}
+        </Text>
+      )}
+    </RowHeading>
+  );
+}
+
+function RowCells({ table, id, index, canCopy }: TableRowProps): ReactElement {
+  const styles = useStyles();
+  const store = useFormStore();
+  const { key, columns = [] } = table;
+  const shown = useOpenForm(useShallow((state) => resolveRow(table, cellsAt(state, table, index)).shown));
+  const [asking, setAsking] = useState(false);
+  const { insertRow, removeRow } = store.getState();
+  const typed = (): Values => cellsAt(store.getState(), table, index);
+
+  function remove(): void {
+    if (columns.every((column) => isBlank(column.type, typed()[column.key]))) removeRow(key, id);
+    else setAsking(true);
+  }
+
+  return (
+    <View role="group" aria-label={`Row ${index + 1}`} style={styles.cells}>
+      {shown.map((column) => (
+        <FieldInput key={column.key} field={column} row={{ table: key, id }} />
+      ))}
+      <ButtonRow>
+        <Button
+          size="small"
+          variant="grey"
+          icon="content-copy"
+          label="Duplicate"
+          disabled={!canCopy}
+          onPress={() => insertRow(key, index + 1, copyValues(columns, typed()))}
+        />
+        <Button size="small" variant="dangerTinted" icon="delete-outline" label="Remove" onPress={remove} />
+      </ButtonRow>
+      <ConfirmDialog
+        destructive
+        visible={asking}
+        title={`Remove row ${index + 1}?`}
+        message="What you entered in it will be lost."
+        confirmLabel="Remove"
+        onConfirm={() => removeRow(key, id)}
+        onClose={() => setAsking(false)}
+      />
+    </View>
+  );
+}
+
 /** Closing a row is leaving its cells, so what is wrong inside shows on the outside. */
-function firstProblem(columns: readonly Field[], typed: Values): string | undefined {
-  const errors = checkValues(columns, typed);
-  const column = columns.find(({ key }) => key in errors);
-  return column && `${column.label}: ${errors[column.key] ?? ''}`;
+function firstProblem(shown: readonly Field[], values: Values): string | undefined {
+  return shown.flatMap((column) => {
+    const problem = checkValue(column, values[column.key]);
+    return problem ? `${column.label}: ${problem}` : [];
+  })[0];
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -120,7 +146,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.rule,
     backgroundColor: colors.raised,
   },
-  invalid: { borderColor: colors.danger },
   top: { minHeight: size.touch, flexDirection: 'row', alignItems: 'flex-start', gap: space.xs, padding: space.md },
   cells: { gap: space.lg, padding: space.md, borderTopWidth: 1, borderTopColor: colors.rule },
 }));

@@ -1,4 +1,4 @@
-import { CameraView, PermissionStatus, useCameraPermissions } from 'expo-camera';
+import { CameraView, useCameraPermissions } from 'expo-camera';
 import { format } from 'date-fns/format';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -65,7 +65,7 @@ export function CameraStage({ onTake, onClose }: CameraStageProps): ReactElement
       {state === 'broken' && (
         <EmptyState icon="no-photography" message="The camera could not be started." hint="Attach a file instead." />
       )}
-      {permission?.status === PermissionStatus.DENIED && (
+      {permission?.granted === false && (
         <EmptyState
           icon="no-photography"
           message="Camera access is off"

@@ -16,6 +16,7 @@ import { useKeyValues } from '@/hooks/use-key-values';
 import { useNow } from '@/hooks/use-now';
 import { useOnline } from '@/hooks/use-online';
 import { themedStyles } from '@/hooks/use-theme';
+import { prefetchRecord } from '@/lib/record-cache';
 import { describeMoment } from '@/lib/time-words';
 
 import { DeleteDraftDialog } from './delete-draft-dialog';
@@ -52,7 +53,11 @@ function Row({ row, onDelete }: { row: DraftRow; onDelete: () => void }): ReactE
   const edited = describeMoment(row.updatedAt, useNow());
   return (
     <View style={styles.row}>
-      <Touchable onPress={() => router.push(`/fill/${row.id}`)} style={styles.opener}>
+      <Touchable
+        onPressIn={() => row.onDeviceOnly || prefetchRecord(row.id)}
+        onPress={() => router.push(`/fill/${row.id}`)}
+        style={styles.opener}
+      >
         <IconTile {...templateLook(row)} />
         <View style={styles.words}>
           <Text variant="strong" numberOfLines={2}>

@@ -1,9 +1,9 @@
 import { findLeftOutSteps, withUntickedBoxes, type Template, type Values } from '@form-approval/core';
 import type { PreviewStep, RoutePreview as Preview } from '@form-approval/core/api';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
+import { useDebouncedCallback } from 'use-debounce';
 
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
@@ -15,11 +15,15 @@ import { listNames } from '@/lib/list-names';
 import type { FormState, FormStore } from '@/stores/form';
 
 const FRESH_FOR_MS = 5000;
+const TYPING_PAUSE_MS = 250;
 
 /** Who would be asked. The server is asked again only when the values bring a step in or leave one out. */
 export function useRoutePreview(store: FormStore, template: Template, recordId?: string): UseQueryResult<Preview> {
   const valuesOf = ({ content }: FormState): Values => withUntickedBoxes(template.fields, content.values);
-  const leftOut = useStore(store, (state) => findLeftOutSteps(template, valuesOf(state)).join());
+  const findLeftOut = (): string => findLeftOutSteps(template, valuesOf(store.getState())).join();
+  const [leftOut, setLeftOut] = useState(findLeftOut);
+  const follow = useDebouncedCallback(() => setLeftOut(findLeftOut()), TYPING_PAUSE_MS);
+  useEffect(() => store.subscribe(follow), [store, follow]);
   return useQuery({
     queryKey: ['route preview', template.id, template.version, recordId, leftOut],
     queryFn: ({ signal }) =>

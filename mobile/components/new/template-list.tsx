@@ -75,28 +75,33 @@ export function TemplateList({ search }: { search: string }): ReactElement {
     />
   );
   return (
-    <QueryView query={templates}>
-      {({ items }) => (
-        <FlashList
-          ref={list}
-          role="region"
-          aria-label={search ? `Forms matching ${search}` : 'Forms'}
-          data={arrangeTemplates(items, { category, search, recentIds })}
-          renderItem={renderItem}
-          keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
-          getItemType={(item) => typeof item}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-          ListHeaderComponent={chips}
-          ListEmptyComponent={empty}
-        />
-      )}
-    </QueryView>
+    <View style={styles.page}>
+      <QueryView query={templates}>
+        {({ items }) => (
+          <FlashList
+            ref={list}
+            role="region"
+            aria-label={search ? `Forms matching ${search}` : 'Forms'}
+            data={arrangeTemplates(items, { category, search, recentIds })}
+            renderItem={renderItem}
+            keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+            getItemType={(item) => typeof item}
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+            style={styles.list}
+            contentContainerStyle={styles.content}
+            ListHeaderComponent={chips}
+            ListEmptyComponent={empty}
+          />
+        )}
+      </QueryView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  page: { flex: 1, paddingHorizontal: size.gutter },
+  list: { marginHorizontal: -size.gutter },
   content: { paddingHorizontal: size.gutter, paddingBottom: space.lg },
   chips: { paddingBottom: space.sm },
   heading: { paddingTop: space.sm, paddingBottom: space.sm },

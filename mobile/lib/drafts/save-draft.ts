@@ -5,7 +5,7 @@ import { api } from '@/lib/api';
 import { ApiError, hasCode } from '@/lib/api-error';
 import { refresh } from '@/lib/queries';
 import { storeRecord } from '@/lib/record-cache';
-import { discardDraft, findDraft, updateDraft } from '@/stores/drafts';
+import { findDraft, updateDraft } from '@/stores/drafts';
 
 import { inTurn } from './in-turn';
 import { moveToTemplate } from './open-draft';
@@ -67,8 +67,9 @@ export function submitDraft(id: string): Promise<void> {
     const { round, revision, templateId } = saved.record;
     refuseAbsentFiles(saved.record, saved.absent);
     try {
-      storeRecord(await api('POST /records/:id/submit', { params: { id }, body: { round: round + 1, revision } }));
-      discardDraft(id);
+      const record = await api('POST /records/:id/submit', { params: { id }, body: { round: round + 1, revision } });
+      storeRecord(record);
+      await reconcile(id, record);
     } catch (error) {
       if (hasCode(error, 'template_changed', 'template_unavailable')) refresh('GET /templates');
       if (hasCode(error, 'template_changed'))
