@@ -50,7 +50,7 @@ export type ColorName = keyof Palette;
 const dark: Palette = {
   page: '#040404',
   surface: '#1A1A1A',
-  raised: '#242424',
+  raised: '#1C1C1E',
   sunken: '#0F0F0F',
   fill: '#2A2A2C',
   scrim: 'rgba(0, 0, 0, 0.65)',

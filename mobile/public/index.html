@@ -27,7 +27,7 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid #e25b21;
         outline-offset: -2px;
       }

@@ -18,7 +18,7 @@ export function Profile(): ReactElement {
         <View style={styles.names}>
           <Text variant="title">{user.name}</Text>
           <Text variant="callout" color="muted">
-            {company.name} · {company.code}
+            {company.name}
           </Text>
         </View>
       </View>
@@ -27,6 +27,7 @@ export function Profile(): ReactElement {
       <MenuRow icon="apartment" label="Department" value={departmentName} />
       {!!managerName && <MenuRow icon="supervisor-account" label="Manager" value={managerName} />}
       {roles.length > 0 && <MenuRow icon="badge" label="Roles" value={roles.join(', ')} />}
+      <MenuRow icon="tag" label="Company code" value={company.code} />
     </View>
   );
 }
