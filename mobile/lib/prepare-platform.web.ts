@@ -2,6 +2,7 @@ import regular from '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf';
 import medium from '@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf';
 import semiBold from '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf';
 import bold from '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf';
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { Asset } from 'expo-asset';
 
 /** Late enough not to compete with the first screen. */
@@ -12,6 +13,8 @@ function loadFonts(): void {
   for (const [weight, file] of Object.entries({ 400: regular, 500: medium, 600: semiBold, 700: bold })) {
     document.fonts.add(new FontFace('Inter', `url("${Asset.fromModule(file).uri}")`, { weight, display: 'swap' }));
   }
+  // Left to the first icon, a failed load would be an uncaught error.
+  MaterialIcons.loadFont().catch(() => undefined);
 }
 
 function keepAppForOffline(): void {
