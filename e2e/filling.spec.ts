@@ -1,4 +1,4 @@
-import { decide, expect, expectAccessible, publishTemplate, PURCHASE, submitForm, test } from './support';
+import { decide, expect, expectAccessible, publishTemplate, PURCHASE, saveDraft, submitForm, test } from './support';
 import { button, drawSignature, input, landedRecordId, openSegment, shown, startForm } from './support/filling';
 
 const REQUIRED = 'This field is required.';
@@ -211,4 +211,35 @@ test('a returned form opens with its reason, and the approver then sees what cha
 
   const approver = await openApp(company.manager, { path: `/records/${record.id}` });
   await expect(approver.getByRole('group', { name: 'Amount, changed' })).toHaveText(/Before\$420\.00Now\$310\.00/);
+});
+
+test('in a very long form, Submit reaches an error that is far out of sight, in a row or in a field', async ({
+  company,
+  openApp,
+}) => {
+  const notes = Array.from({ length: 120 }, (_, at) => ({
+    key: `note${at}`,
+    label: `Note ${at}`,
+    type: 'text',
+    required: at === 100,
+  }));
+  const columns = [{ key: 'cost', label: 'Cost', type: 'money', required: true, order: 1 }];
+  const fields = [{ key: 'lines', label: 'Lines', type: 'table', columns }, ...notes];
+  const lines = Array.from({ length: 200 }, (_, at) => (at === 149 ? {} : { cost: '1.00' }));
+  const draft = await saveDraft(company.employee, await publishTemplate(company.admin, { fields }), { lines });
+  const page = await openApp(company.employee, { path: `/fill/${draft.id}` });
+
+  await button(page, 'Submit').tap();
+  const cost = input(page.getByRole('group', { name: 'Row 150' }), 'Cost');
+  await expect(cost).toBeInViewport();
+  await cost.fill('7');
+  await button(page, 'Submit').tap();
+  await expect(input(page, 'Note 100')).toBeInViewport();
+  await input(page, 'Note 100').fill('Found');
+  await button(page, 'Submit').tap();
+
+  const { values } = await company.employee.api.call('GET /records/:id', {
+    params: { id: await landedRecordId(page) },
+  });
+  expect(values).toEqual({ lines: lines.with(149, { cost: '7.00' }), note100: 'Found' });
 });

@@ -12,7 +12,7 @@ async function sweepFiles(): Promise<void> {
   const kept = await deviceFiles.keptIds();
   await loadDrafts();
   const named = new Set(listDrafts().flatMap(({ content }) => Object.keys(content.files)));
-  await deviceFiles.remove(kept.filter((id) => !named.has(id)));
+  await deviceFiles.release(kept.filter((id) => !named.has(id)));
 }
 
 /** For the length of a session, keeps on the device what it takes to fill in a form with no network. */

@@ -81,7 +81,7 @@ export function discardDraft(id: string): void {
   const fileIds = Object.keys(findDraft(id)?.content.files ?? {});
   set(keyOf(id), undefined);
   // Any that stay behind are swept at the next start.
-  deviceFiles.remove(fileIds).catch(() => undefined);
+  deviceFiles.release(fileIds).catch(() => undefined);
 }
 
 /** Reads the user's drafts, or one of them, from the storage, where another browser tab may have changed them. */

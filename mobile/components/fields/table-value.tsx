@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { LabelValue } from '@/components/ui/label-value';
+import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 import { useGrowingCount } from '@/hooks/use-growing-count';
 
@@ -38,7 +39,16 @@ const RowCard = memo(function RowCard({ table, index, cells, context }: RowCardP
     column && displayValue(column.type, cells[column.key], context);
   return (
     <Card style={styles.card}>
-      <RowHeading index={index} title={textOf(title)} amount={textOf(amount)} />
+      <RowHeading index={index} title={textOf(title)} amount={textOf(amount)}>
+        <View style={styles.captions}>
+          <Text variant="caption" color="muted" style={styles.caption}>
+            {title?.label}
+          </Text>
+          <Text variant="caption" color="muted" style={styles.caption}>
+            {amount?.label}
+          </Text>
+        </View>
+      </RowHeading>
       {rest.length > 0 && (
         <View style={styles.cells}>
           {rest.map((column) => (
@@ -61,6 +71,8 @@ function needsFullWidth({ type, multiline }: Field): boolean {
 const styles = StyleSheet.create({
   rows: { gap: space.sm },
   card: { padding: space.md },
+  captions: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
+  caption: { flexShrink: 1 },
   cells: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   cell: { minWidth: '45%', maxWidth: '100%' },
   wide: { width: '100%' },

@@ -66,7 +66,7 @@ export function DraftForm({ id, template }: { id: string; template: Template }):
     >
       <SwitchRow
         label="Urgent"
-        help="Puts this form at the top of your approvers’ lists."
+        help="Goes to the top of the approvers’ lists."
         value={urgent}
         onChange={store.getState().setUrgent}
       />

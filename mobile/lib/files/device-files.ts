@@ -28,7 +28,7 @@ export const deviceFiles = {
     return new File(uri).size;
   },
 
-  /** Keeps a copy until it is removed. */
+  /** Keeps a copy until it is released. */
   async keep(id: string, uri: string): Promise<void> {
     await new File(uri).copy(place(keptFolder(), id));
   },
@@ -60,8 +60,10 @@ export const deviceFiles = {
     return folder.exists ? folder.list().map(({ name }) => name) : [];
   },
 
-  async remove(ids: readonly string[]): Promise<void> {
-    for (const file of ids.map((id) => new File(keptFolder(), id))) if (file.exists) file.delete();
+  /** The files become mere downloads, so a form that was just submitted need not fetch its own photos. */
+  async release(ids: readonly string[]): Promise<void> {
+    const kept = ids.map((id) => new File(keptFolder(), id)).filter((file) => file.exists);
+    await Promise.all(kept.map((file) => file.move(place(downloadsFolder(), file.name), { overwrite: true })));
   },
 
   forgetDownloads(): void {

@@ -36,7 +36,7 @@ export const deviceFiles: typeof onPhone = {
 
   async uriOf(id) {
     const blob = await find(id);
-    return blob && addressFor(id, blob);
+    return blob ? addressFor(id, blob) : uris.get(id);
   },
 
   read: async (uri) => (await blobAt(uri)).arrayBuffer(),
@@ -48,11 +48,7 @@ export const deviceFiles: typeof onPhone = {
     return (await keys<string>()).filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
   },
 
-  async remove(ids) {
-    for (const id of ids) {
-      URL.revokeObjectURL(uris.get(id) ?? '');
-      uris.delete(id);
-    }
+  async release(ids) {
     await delMany(ids.map(keyOf));
   },
 
