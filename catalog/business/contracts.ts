@@ -1,0 +1,45 @@
+import * as f from '../builders';
+
+const contractApproval: f.Form = {
+  name: 'Contract approval',
+  description: 'Legal and financial review of a contract before it is signed.',
+  icon: 'gavel',
+  owner: 'legal',
+  fields: [
+    f.text('counterparty', 'Other party', { help: 'Their full legal name.' }),
+    f.select('contractType', 'Type of contract', [
+      'Sales',
+      'Purchase',
+      'Services',
+      'Lease',
+      'License',
+      'Distribution or agency',
+      'Other',
+    ]),
+    f.paragraph('summary', 'What it covers'),
+    f.section('Terms', [
+      f.money('value', 'Contract value', { help: 'Over the whole term. Above 50,000, an executive also approves.' }),
+      f.date('startDate', 'Starts on'),
+      f.date('endDate', 'Ends on', { optional: true, help: 'Leave empty if it has no fixed end.' }),
+      f.text('paymentTerms', 'Payment terms'),
+      f.checkbox('autoRenews', 'It renews automatically'),
+      f.count('noticeDays', 'Days of notice to stop the renewal', { max: 730, showIf: f.ticked('autoRenews') }),
+    ]),
+    f.section('Legal review', [
+      f.select('paper', 'Wording', ['Our template, unchanged', 'Our template, with changes', 'Their template']),
+      f.paragraph('departures', 'Terms that differ from ours', {
+        showIf: f.isNot('paper', 'Our template, unchanged'),
+        help: 'Point out liability, penalties, exclusivity and personal data.',
+      }),
+      f.files('draft', 'Final draft'),
+    ]),
+  ],
+  route: [
+    f.manager(),
+    f.role('legal', 'Legal review'),
+    f.role('finance', 'Finance review', f.above('value', 0)),
+    f.executive(f.above('value', 50_000)),
+  ],
+};
+
+export const contracts: f.Form[] = [contractApproval];

@@ -1,0 +1,48 @@
+import * as f from '../builders';
+
+const businessTrip: f.Form = {
+  name: 'Business trip',
+  description: 'Approval to travel, with the dates and the expected cost.',
+  icon: 'flight-takeoff',
+  owner: 'office',
+  fields: [
+    f.text('destination', 'Destination'),
+    f.dateRange('dates', 'Dates'),
+    f.days('days', 'Days away', 'dates'),
+    f.paragraph('purpose', 'Purpose', { help: 'Whom you will meet, and what the trip should achieve.' }),
+    f.checkbox('international', 'This trip is abroad'),
+    f.select('visa', 'Visa', ['Not needed', 'Already held', 'I need help to apply'], {
+      showIf: f.ticked('international'),
+    }),
+    f.section('Cost', [
+      f.table('costs', 'Expected costs', [
+        f.select('category', 'Category', [
+          'Flights',
+          'Rail or bus',
+          'Car or taxi',
+          'Lodging',
+          'Meals or daily allowance',
+          'Event fees',
+          'Other',
+        ]),
+        f.money('amount', 'Amount'),
+        f.text('details', 'Details', { optional: true }),
+      ]),
+      f.total('total', 'Estimated total', 'costs', 'amount'),
+      f.costCenter(),
+    ]),
+    f.section('Arrangements', [
+      f.checkbox('needsBooking', 'The office should book tickets and lodging'),
+      f.paragraph('bookingWishes', 'Departure times and where to stay', { showIf: f.ticked('needsBooking') }),
+      f.person('cover', 'Covered by', { optional: true }),
+    ]),
+  ],
+  route: [
+    f.manager(),
+    f.role('finance', 'Budget check', f.above('total', 3000)),
+    f.executive(f.ticked('international')),
+    f.role('office', 'Travel booking', f.ticked('needsBooking')),
+  ],
+};
+
+export const travel: f.Form[] = [businessTrip];

@@ -1,0 +1,44 @@
+import * as f from '../builders';
+
+const leaveRequest: f.Form = {
+  name: 'Leave request',
+  description: 'Annual, sick, parental or any other time off.',
+  icon: 'beach-access',
+  owner: 'hr',
+  fields: [
+    f.select('leaveType', 'Type of leave', [
+      'Annual leave',
+      'Sick leave',
+      'Personal leave',
+      'Time off in lieu',
+      'Maternity leave',
+      'Paternity leave',
+      'Family care leave',
+      'Marriage leave',
+      'Bereavement leave',
+      'Jury or public duty',
+      'Unpaid leave',
+    ]),
+    f.dateRange('dates', 'Dates', { help: 'Your first and last day away.' }),
+    f.days('days', 'Calendar days', 'dates'),
+    f.number('workingDays', 'Working days', {
+      min: 0.5,
+      max: 260,
+      help: 'Leave out rest days and public holidays. A half day is 0.5.',
+    }),
+    f.select('halfDay', 'Which half of the day', ['Morning', 'Afternoon'], { showIf: f.below('workingDays', 1) }),
+    f.paragraph('reason', 'Reason', { optional: true, help: 'Medical details are not needed.' }),
+    f.files('certificate', 'Certificate', {
+      optional: true,
+      showIf: f.is('leaveType', 'Sick leave', 'Maternity leave', 'Paternity leave', 'Jury or public duty'),
+      help: 'A doctor’s note or official notice. You can also hand it to HR on your return.',
+    }),
+    f.section('While you are away', [
+      f.person('cover', 'Covered by', { optional: true }),
+      f.paragraph('handover', 'Handover notes', { optional: true }),
+    ]),
+  ],
+  route: [f.manager(), f.role('hr', 'HR balance check'), f.executive(f.above('workingDays', 15))],
+};
+
+export const timeOff: f.Form[] = [leaveRequest];
