@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { upload } from '../../server/testing/client';
 import type { TestCompany } from './company';
-import { openStream } from './event-stream';
+import { openStream } from '../../server/testing/event-stream';
 import { publishTemplate, PURCHASE, saveDraft, submitForm } from './forms';
 import type { ServerOptions } from './server';
 

@@ -14,7 +14,9 @@ const SLOW_CALL_MS = 1000;
 /** A line names the route's pattern. Addresses, headers and bodies stay out, as they hold secrets and form values. */
 class CallLog extends LogController {
   override requestCompleted(_error: Error | null | undefined, request: FastifyRequest, reply: FastifyReply): void {
-    const level = reply.statusCode >= 400 || reply.elapsedTime > SLOW_CALL_MS ? 'info' : 'debug';
+    // A stream lasts as long as its reader stays, which does not make it slow.
+    const isSlow = reply.elapsedTime > SLOW_CALL_MS && !request.routeOptions.url?.endsWith('/events');
+    const level = reply.statusCode >= 400 || isSlow ? 'info' : 'debug';
     if (level === 'debug' && request.log.level !== 'debug') return;
     request.log[level](
       {

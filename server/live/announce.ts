@@ -1,11 +1,13 @@
 import { noticesFor, type FlowContext, type Outcome } from '@form-approval/core';
-import type { Compilable } from 'kysely';
+import { sql, type Compilable } from 'kysely';
 import type { Tx } from '../db';
 import { orderedId } from '../db/ordered-id';
 import type { NotificationRow } from '../db/tables/live';
 import type { StoredRecord } from '../records/stored-record';
 import { publishChange } from './changes';
 import { notificationFrom } from './notifications';
+
+type SharedColumns = Omit<NotificationRow, 'userId'>;
 
 /** Gives the write of an action's notifications, for its `applyAll`, and tells the streams once that has committed. */
 export function announce(
@@ -17,7 +19,7 @@ export function announce(
   const { flow, events } = outcome;
   const notices = noticesFor(before.flow, outcome);
   // One action tells everyone the same thing.
-  const notification: Omit<NotificationRow, 'userId'> | undefined = notices[0] && {
+  const notification: SharedColumns | undefined = notices[0] && {
     id: orderedId(new Date(now)),
     recordId: flow.id,
     type: notices[0].type,
@@ -42,6 +44,20 @@ export function announce(
       audience: [...audience],
     });
   }
-  if (!notification) return [];
-  return [tx.insertInto('notifications').values(notices.map(({ userId }) => ({ userId, ...notification })))];
+  const userIds = notices.map(({ userId }) => userId);
+  return notification ? [insertFor(tx, userIds, notification)] : [];
+}
+
+/** One statement with the same few parameters, whether it is for one approver or for a role of thousands. */
+function insertFor(tx: Tx, userIds: string[], notification: SharedColumns): Compilable {
+  const shared = Object.entries(notification).map(([column, value]) => sql.val(value).as(column));
+  return tx
+    .insertInto('notifications')
+    .columns(['userId', ...(Object.keys(notification) as (keyof SharedColumns)[])])
+    .expression(
+      tx
+        .selectFrom('users')
+        .select(['users.id as userId', ...shared])
+        .where(tx.isAmong('users.id', userIds)),
+    );
 }

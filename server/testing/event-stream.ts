@@ -1,10 +1,11 @@
 import type { StreamMessage } from '@form-approval/core/api';
 import { createParser } from 'eventsource-parser';
-import type { Client } from '../../server/testing/client';
+import type { Client } from './client';
 
 export interface EventStream {
   /** Grows as messages arrive. */
   messages: StreamMessage[];
+  heartbeats: string[];
   /** Settles when the stream ends: `clean` if the server finished it, `cut` if the connection broke. */
   ended: Promise<'clean' | 'cut'>;
   close: () => void;
@@ -18,11 +19,15 @@ export async function openStream(api: Client, path: string, lastEventId?: number
   if (!reply.ok || !reply.body) throw new Error(`${path} answered ${reply.status}: ${await reply.text()}`);
 
   const messages: StreamMessage[] = [];
-  const parser = createParser({ onEvent: ({ data }) => messages.push(JSON.parse(data) as StreamMessage) });
+  const heartbeats: string[] = [];
+  const parser = createParser({
+    onEvent: ({ data }) => messages.push(JSON.parse(data) as StreamMessage),
+    onComment: (comment) => heartbeats.push(comment),
+  });
   const decoder = new TextDecoder();
   const read = async (body: AsyncIterable<Uint8Array>): Promise<'clean'> => {
     for await (const chunk of body) parser.feed(decoder.decode(chunk, { stream: true }));
     return 'clean';
   };
-  return { messages, ended: read(reply.body).catch(() => 'cut'), close: () => abort.abort() };
+  return { messages, heartbeats, ended: read(reply.body).catch(() => 'cut'), close: () => abort.abort() };
 }
