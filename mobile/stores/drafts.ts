@@ -42,6 +42,8 @@ async function writeUntilCurrent(key: string): Promise<void> {
   const current = (): Draft | undefined => useDrafts.getState().drafts[key];
   // A warning stays up until a write has succeeded.
   if (!useDrafts.getState().unwritten[key]) markUnwritten(key, 'writing');
+  // Lets the keystroke be painted first.
+  await new Promise((resolve) => setTimeout(resolve));
   let written: Draft | undefined;
   try {
     do {

@@ -1,5 +1,5 @@
 import { displayValue } from '@form-approval/core';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FieldFrame } from '@/components/ui/field-frame';
@@ -13,7 +13,8 @@ import type { EditorProps } from './parts';
 /** A total, a product or a count of days. It follows the other fields and cannot be typed in. */
 export function ComputedField({ field, value, frame }: EditorProps): ReactElement {
   const styles = useStyles();
-  const shown = displayValue(field.type, value, useDisplayContext());
+  // The key that was pressed is painted first, and the total a moment later.
+  const shown = displayValue(field.type, useDeferredValue(value), useDisplayContext());
   return (
     <FieldFrame {...frame} labelHidden>
       <View

@@ -1,14 +1,15 @@
 import { countOf, LIMITS, type Field } from '@form-approval/core';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { Text } from '@/components/ui/text';
+import { space } from '@/constants/theme';
 import { useOpenForm, useFormStore, useScrollTarget } from '@/hooks/use-open-form';
 
 import { errorAt } from './field-input';
-import { LongColumn } from './long-column';
+import { blockFlow, LongColumn } from './long-column';
 import { TableRow } from './table-row';
 
 const ROW_HEIGHT = 78;
@@ -24,32 +25,33 @@ export const TableInput = memo(function TableInput({ field }: { field: Field }):
   const isFull = rowIds.length >= LIMITS.tableRows;
 
   return (
-    <View ref={view} collapsable={false} role="group" aria-label={label}>
-      <FieldFrame label={label} required={required} help={help} error={error}>
-        <View>
-          <LongColumn
-            items={rowIds}
-            itemHeight={ROW_HEIGHT}
-            keepIndex={rowIds.indexOf(openId ?? 0)}
-            draw={(id, index) => (
-              <TableRow key={id} table={field} id={id} index={index} open={id === openId} canCopy={!isFull} />
-            )}
-          />
-          {isFull ? (
-            <Text variant="small" color="muted">
-              A table holds at most {countOf(LIMITS.tableRows, 'row')}.
-            </Text>
-          ) : (
-            <Button
-              variant="tinted"
-              icon="add"
-              label="Add row"
-              accessibilityLabel={`Add row to ${label}`}
-              onPress={() => insertRow(key, rowIds.length, {})}
-            />
-          )}
-        </View>
-      </FieldFrame>
+    <View ref={view} collapsable={false} role="group" aria-label={label} style={blockFlow}>
+      <View style={styles.top}>
+        <FieldFrame label={label} required={required} help={help} error={error} />
+      </View>
+      <LongColumn
+        items={rowIds}
+        itemHeight={ROW_HEIGHT}
+        keepIndex={rowIds.indexOf(openId ?? 0)}
+        draw={(id, index) => (
+          <TableRow key={id} table={field} id={id} index={index} open={id === openId} canCopy={!isFull} />
+        )}
+      />
+      {isFull ? (
+        <Text variant="small" color="muted">
+          A table holds at most {countOf(LIMITS.tableRows, 'row')}.
+        </Text>
+      ) : (
+        <Button
+          variant="tinted"
+          icon="add"
+          label="Add row"
+          accessibilityLabel={`Add row to ${label}`}
+          onPress={() => insertRow(key, rowIds.length, {})}
+        />
+      )}
     </View>
   );
 });
+
+const styles = StyleSheet.create({ top: { paddingBottom: space.sm } });

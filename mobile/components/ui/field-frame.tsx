@@ -16,7 +16,7 @@ export interface FieldProps {
 }
 
 /** The label above a control, and its help and error below. */
-export function FieldFrame(props: FieldProps & { children: ReactNode }): ReactElement {
+export function FieldFrame(props: FieldProps & { children?: ReactNode }): ReactElement {
   const { label, labelHidden, required, help, error, children } = props;
   return (
     <View style={styles.frame}>
