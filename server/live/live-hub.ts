@@ -20,7 +20,7 @@ export class LiveHub implements BroadcastListener {
   readonly #userStreams = new StreamGroups<EventStream>();
   readonly #records: RecordFeeds;
   readonly #timer = setInterval(() => this.#beat(), HEARTBEAT_MS).unref();
-  #checking?: Promise<void>;
+  #isChecking = false;
   #isClosed = false;
 
   constructor(services: Services, log: FastifyBaseLogger) {
@@ -80,10 +80,12 @@ export class LiveHub implements BroadcastListener {
     void inTurns(this.#open.all(), (streams) => {
       for (const stream of streams) stream.write(HEARTBEAT);
     });
-    this.#checking ??= inTurns(this.#open.all(), (streams) => this.#endSignedOut(streams))
+    if (this.#isChecking) return;
+    this.#isChecking = true;
+    inTurns(this.#open.all(), (streams) => this.#endSignedOut(streams))
       .then(() => this.#records.refreshAll())
       .catch(this.#logFailure)
-      .finally(() => (this.#checking = undefined));
+      .finally(() => (this.#isChecking = false));
   }
 
   async #endSignedOut(streams: EventStream[]): Promise<void> {
