@@ -7,6 +7,7 @@ import { parseInput } from '../http';
 import { newUser } from '../people/add-user';
 import { changePeople } from '../people/change-people';
 import type { Services } from '../services';
+import { installCatalog } from '../templates/install-catalog';
 import { nameFromAddress, newCompanySchema, type NewCompany } from './new-company';
 
 export interface CreatedCompany {
@@ -41,6 +42,7 @@ export async function createCompany(services: Services, input: NewCompany): Prom
       };
       const admin = newUser(directory.withChanges([], [root]), profile, now);
       await save({ people: [admin], departments: [{ ...root, headId: admin.id }] });
+      await installCatalog(tx, now);
       await audit('company_created', `The service provider registered ${company.name} and invited ${adminEmail}.`);
       return { company, admin, invitationCode: (await issueInvitation(tx, admin, now)).invitationCode };
     });
