@@ -1,2 +1,2 @@
-/** Nothing to do on a phone, where the fonts and the code are built into the app. */
-export function preparePlatform(): void {}
+// Nothing to do on a phone, where the fonts and the code are built into the app.
+export {};

@@ -23,7 +23,7 @@ function keepAppForOffline(): void {
   navigator.serviceWorker.register('/service-worker.js').catch(() => undefined);
 }
 
-export function preparePlatform(): void {
-  loadFonts();
-  setTimeout(keepAppForOffline, OFFLINE_COPY_DELAY_MS);
-}
+// Before the router reads the address, which saves rendering the app once only to redirect.
+if (location.pathname === '/') history.replaceState(null, '', '/todo');
+loadFonts();
+setTimeout(keepAppForOffline, OFFLINE_COPY_DELAY_MS);
