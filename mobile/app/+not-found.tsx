@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
+import { startAfreshAt } from '@/lib/navigation';
 
 export default function NotFoundScreen(): ReactElement {
   return (
@@ -10,7 +10,7 @@ export default function NotFoundScreen(): ReactElement {
       <EmptyState
         icon="link-off"
         message="This link leads nowhere."
-        action={{ label: 'Go to the start', onPress: () => router.replace('/') }}
+        action={{ label: 'Go to the start', onPress: () => startAfreshAt('/todo') }}
       />
     </Screen>
   );

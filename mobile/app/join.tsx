@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLinkingURL } from 'expo-linking';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { EntryFrame } from '@/components/account/entry-frame';
@@ -11,6 +10,7 @@ import { LoadingState } from '@/components/ui/loading-state';
 import { Notice } from '@/components/ui/notice';
 import { requireActiveCompany } from '@/lib/company-check';
 import { readInvitationUrl, type InvitationLink } from '@/lib/invitation-link';
+import { startAfreshAt } from '@/lib/navigation';
 
 export default function JoinScreen(): ReactElement {
   const invitation = readInvitationUrl(useLinkingURL() ?? '');
@@ -25,7 +25,7 @@ export default function JoinScreen(): ReactElement {
             title="This invitation link is incomplete."
             message="Open the whole link, or type in the codes from your invitation."
           />
-          <Button label="Type in the codes" onPress={() => router.replace('/register')} />
+          <Button label="Type in the codes" onPress={() => startAfreshAt('/register')} />
         </>
       )}
     </EntryFrame>

@@ -25,12 +25,15 @@ export interface Form<Values> {
     key: Key,
   ) => { value: Values[Key]; onChange: (value: Values[Key]) => void; error?: string };
   /** Props for a TextField. */
-  text: (key: TextKey<Values>) => {
-    value: string;
-    onChangeText: (text: string) => void;
-    onSubmitEditing: () => void;
-    error?: string;
-  };
+  text: (key: TextKey<Values>) => TextProps;
+  /** Props for the field whose return key submits the form. */
+  lastText: (key: TextKey<Values>) => TextProps & { enterKeyHint: 'go'; onSubmitEditing: () => void };
+}
+
+interface TextProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  error?: string;
 }
 
 type TextKey<Values> = { [Key in keyof Values]: Values[Key] extends string ? Key : never }[keyof Values] & string;
@@ -57,6 +60,10 @@ export function useForm<Values extends object>({ initial, check, send }: FormOpt
     setEdits((current) => ({ ...current, [key]: value }));
   }
 
+  function text(key: TextKey<Values>): TextProps {
+    return { value: values[key] as string, onChangeText: (typed) => set(key, typed), error: errors[key] };
+  }
+
   return {
     values,
     changed: JSON.stringify(values) !== JSON.stringify(initial),
@@ -64,11 +71,7 @@ export function useForm<Values extends object>({ initial, check, send }: FormOpt
     failure: Object.keys(refused).some((key) => key in values) ? null : sending.error,
     submit,
     choice: (key) => ({ value: values[key], onChange: (value) => set(key, value), error: errors[key] }),
-    text: (key) => ({
-      value: values[key] as string,
-      onChangeText: (text) => set(key, text),
-      onSubmitEditing: submit,
-      error: errors[key],
-    }),
+    text,
+    lastText: (key) => ({ ...text(key), enterKeyHint: 'go', onSubmitEditing: submit }),
   };
 }

@@ -36,9 +36,9 @@ async function readDevice(): Promise<void> {
   const [token, json] = await Promise.all([tokenVault.read(), AsyncStorage.getItem(ACCOUNT_KEY)]);
   const { companyCode, me } = JSON.parse(json ?? '{}') as StoredAccount;
   // The iOS keychain outlives an uninstall, so a token alone is no session.
-  if (!token || !me) return useSession.setState({ companyCode });
-  await ignoreFailure(openQueryStorage(ownerKey(me)));
-  useSession.setState({ companyCode, token, me });
+  const session = token && me ? { token, me } : undefined;
+  if (session) await ignoreFailure(openQueryStorage(ownerKey(session.me)));
+  useSession.setState({ companyCode, ...session });
 }
 
 /** Brings back the company, the session and the cached lists, with no network. Safe to call again. */
@@ -68,10 +68,8 @@ export function beforeSignOut(task: () => Promise<unknown>): () => void {
 
 /** Signs out of this device even if the server cannot be told. */
 export async function signOut(): Promise<void> {
-  await new Promise((resolve) => {
-    const timer = setTimeout(resolve, PATIENCE_AT_SIGN_OUT_MS);
-    void Promise.allSettled([...signOutTasks].map((task) => task())).then(() => resolve(clearTimeout(timer)));
-  });
+  const patience = new Promise((resolve) => setTimeout(resolve, PATIENCE_AT_SIGN_OUT_MS));
+  await Promise.race([Promise.allSettled([...signOutTasks].map((task) => task())), patience]);
   void ignoreFailure(api('POST /auth/logout'));
   endSession('signed_out');
 }

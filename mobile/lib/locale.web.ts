@@ -1,1 +1,1 @@
-export const locale: string = navigator.language;
+export const locale = navigator.language;

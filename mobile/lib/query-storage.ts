@@ -10,6 +10,8 @@ const LARGEST_ENTRY = 600_000;
 /** Without these a new form cannot be started offline, so they are the last to go. */
 const ESSENTIAL = ['GET /templates', 'GET /users'];
 
+for (const name of ESSENTIAL) queryClient.setQueryDefaults([name], { gcTime: Infinity });
+
 interface Entry {
   queryKey: QueryKey;
   data: unknown;

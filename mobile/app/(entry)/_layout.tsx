@@ -1,4 +1,4 @@
-import { Stack, router } from 'expo-router';
+import { Stack, router, useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
 import { takePlace } from '@/lib/return-place';
@@ -9,9 +9,11 @@ export default function EntryGate(): ReactElement {
   const userId = useSession((state) => (state.token ? state.me?.user.id : undefined));
   const companyPassed = useSession((state) => state.companyCode !== undefined);
 
+  const focused = useIsFocused();
+
   useEffect(() => {
-    if (userId) router.replace(takePlace(userId));
-  }, [userId]);
+    if (userId && focused) router.replace(takePlace(userId));
+  }, [userId, focused]);
 
   return (
     <Stack screenOptions={{ headerShown: false }}>

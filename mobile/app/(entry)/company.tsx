@@ -37,7 +37,7 @@ export default function CompanyCheckScreen(): ReactElement {
           message="Its service is suspended, so you are signed out. Your forms and drafts are kept. Contact your administrator."
         />
       )}
-      <CodeField label="Company code" enterKeyHint="go" {...form.text('code')} />
+      <CodeField label="Company code" {...form.lastText('code')} />
       {online ? (
         <ErrorNotice error={form.failure} onRetry={form.submit} />
       ) : (

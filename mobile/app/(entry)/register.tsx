@@ -39,7 +39,7 @@ export default function RegisterScreen(): ReactElement {
         autoComplete="name"
         {...form.text('name')}
       />
-      <PasswordField isNew {...form.text('password')} enterKeyHint="go" />
+      <PasswordField isNew {...form.lastText('password')} />
       <ErrorNotice error={form.failure} onRetry={form.submit} />
       <Button label="Register" loading={form.sending} onPress={form.submit} />
       <Button label="Back to sign in" variant="grey" onPress={() => router.dismissTo('/sign-in')} />

@@ -37,7 +37,7 @@ export default function SignInScreen(): ReactElement {
         submitBehavior="submit"
         onSubmitEditing={() => passwordInput.current?.focus()}
       />
-      <PasswordField {...form.text('password')} ref={passwordInput} enterKeyHint="go" />
+      <PasswordField {...form.lastText('password')} ref={passwordInput} />
       <ErrorNotice error={form.failure} onRetry={form.submit} />
       <Button label="Sign in" loading={form.sending} onPress={form.submit} />
       <Button label="Register with an invitation" variant="grey" onPress={() => router.push('/register')} />

@@ -34,7 +34,7 @@ export function ChangePasswordDialog({ onClose }: { onClose: () => void }): Reac
       onClose={onClose}
     >
       <PasswordField label="Current password" {...form.text('currentPassword')} />
-      <PasswordField label="New password" isNew {...form.text('newPassword')} />
+      <PasswordField label="New password" isNew {...form.lastText('newPassword')} />
       <ErrorNotice error={form.failure} />
     </ConfirmDialog>
   );

@@ -1,5 +1,4 @@
 import { checkPassword } from '@form-approval/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -10,6 +9,7 @@ import { beginSession, signOut } from '@/lib/account';
 import { api } from '@/lib/api';
 import { setCompany } from '@/lib/company-check';
 import type { InvitationLink } from '@/lib/invitation-link';
+import { startAfreshAt } from '@/lib/navigation';
 import { useSession } from '@/stores/session';
 
 import { EmailField, PasswordField } from './credential-fields';
@@ -21,13 +21,13 @@ export function JoinForm({ invitation }: { invitation: InvitationLink }): ReactE
     check: ({ password }) => ({ password: checkPassword(password) }),
     async send({ password }) {
       await beginSession(await api('POST /auth/register', { body: { ...invitation, password } }));
-      router.replace('/');
+      startAfreshAt('/todo');
     },
   });
 
   function goToSignIn(): void {
     setCompany(invitation.companyCode);
-    router.replace('/sign-in');
+    startAfreshAt('/sign-in');
   }
 
   if (signedInAs && !form.sending) {
@@ -38,14 +38,14 @@ export function JoinForm({ invitation }: { invitation: InvitationLink }): ReactE
           message={`Sign out to use the invitation for ${invitation.email}.`}
         />
         <Button label="Sign out and continue" onPress={() => void signOut()} />
-        <Button label="Stay signed in" variant="grey" onPress={() => router.replace('/')} />
+        <Button label="Stay signed in" variant="grey" onPress={() => startAfreshAt('/todo')} />
       </>
     );
   }
   return (
     <>
       <EmailField readOnly value={invitation.email} help={`Company code ${invitation.companyCode}`} />
-      <PasswordField isNew {...form.text('password')} enterKeyHint="go" />
+      <PasswordField isNew {...form.lastText('password')} />
       <ErrorNotice error={form.failure} onRetry={form.submit} />
       <Button label="Join" loading={form.sending} onPress={form.submit} />
       <Button label="I already have a password" variant="grey" onPress={goToSignIn} />

@@ -36,7 +36,10 @@ export function DateInput({ value, onChange, onBlur, min, ...field }: DateInputP
   function open(): void {
     const today = toDay(new Date());
     const start = parseISO(value ?? (min && min > today ? min : today));
-    if (Platform.OS === 'ios') return setMarked(start);
+    if (Platform.OS === 'ios') {
+      setMarked(start);
+      return;
+    }
     DateTimePickerAndroid.open({
       mode: 'date',
       value: start,

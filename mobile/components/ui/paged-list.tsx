@@ -8,6 +8,7 @@ import { useOnline } from '@/hooks/use-online';
 
 import { ErrorNotice } from './error-notice';
 import { ErrorState } from './error-state';
+import { keyboardScroll } from './keyboard-scroll';
 import { LoadingState } from './loading-state';
 import { PullToRefresh } from './pull-to-refresh';
 
@@ -46,6 +47,7 @@ export function PagedList<Item extends { id: string | number }>(props: PagedList
   );
   return (
     <FlashList
+      {...keyboardScroll}
       data={items}
       keyExtractor={(item) => String(item.id)}
       renderItem={({ item }) => renderItem(item)}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, size, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 
+import { keyboardScroll } from './keyboard-scroll';
 import { OfflineBanner } from './offline-banner';
 
 /** True above the tab bar, which keeps clear of the home bar by itself. */
@@ -58,6 +59,7 @@ export function Screen({
         {header}
         {scroll ? (
           <ScrollView
+            {...keyboardScroll}
             ref={scrollRef}
             onScroll={onScroll}
             scrollEventThrottle={50}

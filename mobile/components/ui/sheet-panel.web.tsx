@@ -16,7 +16,9 @@ export function SheetPanel({ tall, onClose, top, bottom, children }: SheetPanelP
       <View style={[sheet.panel, styles.panel, tall && styles.tall]}>
         <View style={sheet.handle} />
         {top}
-        <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+          {children}
+        </ScrollView>
         {bottom}
       </View>
     </>
