@@ -1,5 +1,6 @@
 export * from './categories';
 export * from './check-people';
 export * from './check-template';
+export * from './edit-fields';
 export * from './ordering';
 export type * from './schema';

@@ -19,3 +19,9 @@ export function putInOrder(definition: TemplateDefinition): TemplateDefinition {
     route: sortByOrder(definition.route),
   };
 }
+
+export function moveItem<T extends { order: number }>(items: readonly T[], from: number, to: number): T[] {
+  const moved = [...items];
+  moved.splice(to, 0, ...moved.splice(from, 1));
+  return renumber(moved);
+}

@@ -1,4 +1,4 @@
-import { CATEGORY_LABELS, foldForSearch, type Template } from '@form-approval/core';
+import { CATEGORY_LABELS, foldForSearch, type Template, type TemplateDefinition } from '@form-approval/core';
 
 import { apiQuery } from './queries';
 import { queryClient } from './query-client';
@@ -16,7 +16,7 @@ export async function findTemplate(id: string): Promise<Template> {
 }
 
 /** The templates that hold every word. Those with all of them in the name come first; otherwise the order is kept. */
-export function searchTemplates(templates: readonly Template[], search: string): Template[] {
+export function searchTemplates<T extends TemplateDefinition>(templates: readonly T[], search: string): T[] {
   const words = foldForSearch(search).split(/\s+/);
   function holdsAll(text: string): boolean {
     const folded = foldForSearch(text);

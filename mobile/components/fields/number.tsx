@@ -13,7 +13,7 @@ const SIGNED_PAD: TextInputProps = {
   keyboardType: Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' } as const),
 };
 
-export function NumberEditor(props: EditorProps & { currency?: string }): ReactElement {
+export function NumberEditor(props: Omit<EditorProps, 'address'> & { currency?: string }): ReactElement {
   const { field, value, frame, currency, onChange, onDone } = props;
   const type = field.type === 'money' ? 'money' : 'number';
   // The text stays as typed until the user leaves. Then it shows the number that it was read as.

@@ -1,0 +1,78 @@
+import { inputsOf, type Field, type FieldType } from '../forms';
+import { renumber } from './ordering';
+import type { RouteStep, TemplateDefinition } from './schema';
+
+/** Names a field, or with `table`, one of that table's columns. */
+export interface FieldPlace {
+  key: string;
+  table?: string;
+}
+
+const KEY_STEM_LENGTH = 40;
+
+/** A key made from the label's Latin letters and digits, numbered if it is taken. */
+export function keyFromLabel(label: string, taken: readonly string[]): string {
+  const words = label
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .match(/[a-z][a-z\d]*/g);
+  const stem = words?.join('_').slice(0, KEY_STEM_LENGTH) ?? 'field';
+  let key = stem;
+  for (let count = 2; taken.includes(key) || key in {}; count++) key = `${stem}_${count}`;
+  return key;
+}
+
+/** The field as another type, without the settings that no longer apply. */
+export function withType(field: Field, type: FieldType): Field {
+  const { options = [], columns = [], min, max, computed, multiline, ...common } = field;
+  if (type === 'select' || type === 'multiselect') return { ...common, type, options };
+  if (type === 'number' || type === 'money') return { ...common, type, min, max, computed };
+  if (type === 'table') return { ...common, type, columns };
+  return type === 'text' ? { ...common, type, multiline } : { ...common, type };
+}
+
+/** The form's fields, or one table's columns. */
+export function fieldsIn({ fields }: Pick<TemplateDefinition, 'fields'>, table?: string): Field[] {
+  return table === undefined ? fields : (fields.find(({ key }) => key === table)?.columns ?? []);
+}
+
+export function withFields(definition: TemplateDefinition, list: readonly Field[], table?: string): TemplateDefinition {
+  const numbered = renumber(list);
+  if (table === undefined) return { ...definition, fields: numbered };
+  const fields = definition.fields.map((field) => (field.key === table ? { ...field, columns: numbered } : field));
+  return { ...definition, fields };
+}
+
+/** What reads a field: the conditions and calculations beside it, a column's totals, and a field's steps. */
+export function dependentsOf(
+  definition: TemplateDefinition,
+  { key, table }: FieldPlace,
+): { conditional: Field[]; calculated: Field[]; steps: RouteStep[] } {
+  const siblings = fieldsIn(definition, table);
+  const totals = definition.fields.filter(
+    ({ computed }) => computed?.op === 'sum' && computed.field === table && computed.column === key,
+  );
+  return {
+    conditional: siblings.filter(({ showIf }) => showIf?.field === key),
+    calculated: [...siblings.filter(({ computed }) => computed && inputsOf(computed).includes(key)), ...totals],
+    steps: definition.route.filter(({ when }) => table === undefined && when?.field === key),
+  };
+}
+
+/** Its dependents stay: a field is then always shown or typed in, and a step is always asked. */
+export function withoutField(definition: TemplateDefinition, place: FieldPlace): TemplateDefinition {
+  const { conditional, calculated, steps } = dependentsOf(definition, place);
+  const release = (field: Field): Field => ({
+    ...field,
+    ...(conditional.includes(field) && { showIf: undefined }),
+    ...(calculated.includes(field) && { computed: undefined }),
+  });
+  const released = {
+    ...definition,
+    fields: definition.fields.map(release),
+    route: definition.route.map((step) => (steps.includes(step) ? { ...step, when: undefined } : step)),
+  };
+  const kept = fieldsIn(definition, place.table).filter(({ key }) => key !== place.key);
+  return withFields(released, kept.map(release), place.table);
+}

@@ -1,0 +1,113 @@
+import { LIMITS } from '@form-approval/core';
+import type { RecordFilter } from '@form-approval/core/api';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useDebounce } from 'use-debounce';
+
+import { FilterChips } from '@/components/browse/filter-chips';
+import { FilterSheet } from '@/components/browse/filter-sheet';
+import { RecordRow } from '@/components/records/record-row';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ErrorNotice } from '@/components/ui/error-notice';
+import { IconButton } from '@/components/ui/icon-button';
+import { Notice } from '@/components/ui/notice';
+import { PagedList } from '@/components/ui/paged-list';
+import { Screen } from '@/components/ui/screen';
+import { SearchBox } from '@/components/ui/search-box';
+import { TabTitle } from '@/components/ui/tab-title';
+import { useOnline } from '@/hooks/use-online';
+import { SEARCH_DELAY_MS } from '@/hooks/use-people';
+import { useRecordList } from '@/hooks/use-record-list';
+import { download } from '@/lib/api';
+import { apiQuery } from '@/lib/queries';
+import { shareFile } from '@/lib/share-file';
+
+export default function BrowseScreen(): ReactElement {
+  const [filter, setFilter] = useState<RecordFilter>({});
+  const [search, setSearch] = useState('');
+  const [sheet, setSheet] = useState<'filter' | 'export'>();
+  const [q] = useDebounce(search.trim().slice(0, LIMITS.nameLength) || undefined, SEARCH_DELAY_MS);
+  const online = useOnline();
+  const records = useRecordList({ view: 'browse', ...filter, q });
+  const browsable = useQuery(apiQuery('GET /templates/browsable'));
+  const templates = browsable.data?.items ?? [];
+  const nameOf = (templateId?: string): string | undefined => templates.find(({ id }) => id === templateId)?.name;
+
+  const exporting = useMutation({
+    async mutationFn({ templateId = '', ...rest }: RecordFilter) {
+      const content = await download('GET /records/export', { query: { ...rest, templateId, q } });
+      await shareFile({ name: `${nameOf(templateId) ?? 'Records'}.csv`, mime: 'text/csv', content });
+    },
+  });
+
+  function open(purpose: typeof sheet): void {
+    setSheet(purpose);
+    void browsable.refetch();
+  }
+
+  function apply(chosen: RecordFilter): void {
+    setFilter(chosen);
+    setSheet(undefined);
+    if (sheet === 'export') exporting.mutate(chosen);
+  }
+
+  function clear(): void {
+    setFilter({});
+    setSearch('');
+  }
+
+  function emptyState(): ReactElement {
+    if (q || Object.values(filter).some(Boolean)) {
+      return (
+        <EmptyState
+          icon="search-off"
+          message="No record matches."
+          action={{ label: 'Clear search and filters', onPress: clear }}
+        />
+      );
+    }
+    const hint =
+      browsable.data?.items.length === 0
+        ? 'An administrator chooses who may browse each form’s records.'
+        : 'Forms that you may browse appear here once they are submitted.';
+    return <EmptyState icon="manage-search" message="No records to browse." hint={hint} />;
+  }
+
+  const actions = (
+    <>
+      <IconButton
+        icon="file-download"
+        label="Export"
+        disabled={!online || exporting.isPending || templates.length === 0}
+        onPress={() => open('export')}
+      />
+      <IconButton icon="tune" label="Filters" onPress={() => open('filter')} />
+    </>
+  );
+  const header = (
+    <TabTitle title="Browse" actions={actions}>
+      <SearchBox label="Serial number or applicant" value={search} onChange={setSearch} />
+      <FilterChips filter={filter} templateName={nameOf(filter.templateId)} onChange={setFilter} />
+      {exporting.isPending && <Notice icon="file-download" message="Preparing the file…" />}
+      <ErrorNotice error={exporting.error} onRetry={() => open('export')} />
+    </TabTitle>
+  );
+  return (
+    <Screen scroll={false} header={header}>
+      <PagedList
+        query={records}
+        renderItem={(record) => <RecordRow record={record} view="browse" />}
+        empty={emptyState()}
+      />
+      {sheet && (
+        <FilterSheet
+          purpose={sheet}
+          initial={filter}
+          templates={templates}
+          onApply={apply}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

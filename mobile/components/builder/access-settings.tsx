@@ -1,0 +1,124 @@
+import { EMPLOYEE_ROLE, NOBODY, type Scope } from '@form-approval/core';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+
+import { asTree } from '@/components/admin/people-data';
+import { PersonPicker } from '@/components/people/person-picker';
+import { Chip, ChipGroup } from '@/components/ui/chip';
+import { ErrorNotice } from '@/components/ui/error-notice';
+import { FieldFrame } from '@/components/ui/field-frame';
+import { MultiSelect } from '@/components/ui/multi-select';
+import { Notice } from '@/components/ui/notice';
+import { Section } from '@/components/ui/section';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { Text } from '@/components/ui/text';
+import { usePersonName } from '@/hooks/use-people';
+import { problemAt } from '@/lib/builder/words';
+import { apiQuery } from '@/lib/queries';
+
+import type { EditingProps } from './open-template';
+import { useRoleOptions } from './use-role-options';
+
+export function AccessSettings({ editing: { definition, problems, change } }: EditingProps): ReactElement {
+  return (
+    <>
+      <ScopeEditor
+        title="Who may use it"
+        help="They find the form in New."
+        value={definition.useScope}
+        error={problemAt(problems, 'useScope')}
+        onChange={(useScope) => change({ useScope })}
+      />
+      <SwitchRow
+        label="Confidential"
+        help="Nobody may browse its records, and they are never passed to the applicant’s manager."
+        value={definition.confidential}
+        onChange={(confidential) => change({ confidential, ...(confidential && { browseScope: NOBODY }) })}
+      />
+      {!definition.confidential && (
+        <ScopeEditor
+          title="Who may browse it"
+          help="They can read and export every submitted record. Applicants and approvers always see their own."
+          value={definition.browseScope}
+          error={problemAt(problems, 'browseScope')}
+          onChange={(browseScope) => change({ browseScope })}
+        />
+      )}
+    </>
+  );
+}
+
+interface ScopeEditorProps {
+  title: string;
+  help: string;
+  value: Scope;
+  error: string | undefined;
+  onChange: (scope: Scope) => void;
+}
+
+function ScopeEditor({ title, help, value, error, onChange }: ScopeEditorProps): ReactElement {
+  const [picking, setPicking] = useState(false);
+  const departments = useQuery(apiQuery('GET /departments'));
+  const options = asTree(departments.data?.items ?? []).map(({ id, name }) => ({ value: id, label: name }));
+  const set = (changes: Partial<Scope>): void => onChange({ ...value, ...changes });
+  const { userIds } = value;
+  return (
+    <Section title={title}>
+      <Text variant="small" color="muted">
+        {help}
+      </Text>
+      {!!error && <Notice tone="danger" message={error} />}
+      <ErrorNotice
+        error={departments.isLoadingError ? departments.error : undefined}
+        onRetry={() => void departments.refetch()}
+      />
+      <MultiSelect
+        label="Roles"
+        placeholder="None"
+        options={useRoleOptions([EMPLOYEE_ROLE, ...value.roles])}
+        values={value.roles}
+        onChange={(roles) => set({ roles })}
+      />
+      <MultiSelect
+        label="Departments"
+        placeholder="None"
+        help="Each includes those below it."
+        options={options}
+        values={value.departmentIds}
+        onChange={(departmentIds) => set({ departmentIds })}
+      />
+      <FieldFrame label="People">
+        <ChipGroup label="People">
+          {userIds.map((id) => (
+            <PersonChip key={id} id={id} onRemove={() => set({ userIds: userIds.filter((kept) => kept !== id) })} />
+          ))}
+          <Chip label="Add person" icon="add" onPress={() => setPicking(true)} />
+        </ChipGroup>
+      </FieldFrame>
+      <MultiSelect
+        label="Except departments"
+        placeholder="None"
+        help="Left out, whatever is chosen above."
+        options={options}
+        values={value.excludeDepartmentIds ?? []}
+        onChange={(excludeDepartmentIds) => set({ excludeDepartmentIds })}
+      />
+      {picking && (
+        <PersonPicker
+          title={title}
+          excludeIds={userIds}
+          onClose={() => setPicking(false)}
+          onPick={({ id }) => {
+            set({ userIds: [...userIds, id] });
+            setPicking(false);
+          }}
+        />
+      )}
+    </Section>
+  );
+}
+
+function PersonChip({ id, onRemove }: { id: string; onRemove: () => void }): ReactElement {
+  const name = usePersonName(id) ?? '…';
+  return <Chip label={name} accessibilityLabel={`Remove ${name}`} trailingIcon="close" onPress={onRemove} />;
+}

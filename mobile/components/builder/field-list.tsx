@@ -1,0 +1,140 @@
+import {
+  FIELD_TYPES,
+  fieldsIn,
+  keyFromLabel,
+  LIMITS,
+  moveItem,
+  withFields,
+  withType,
+  type FieldType,
+} from '@form-approval/core';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { Notice } from '@/components/ui/notice';
+import { ShortSelect } from '@/components/ui/short-select';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { useDisplayContext } from '@/hooks/use-display-context';
+import { describeCondition, describeField, nameOfField, problemAt, TYPE_LABELS } from '@/lib/builder/words';
+
+import { ItemSummary } from './item-summary';
+import type { Editing, EditingProps } from './open-template';
+import { Reorderable } from './reorderable';
+
+const NEED_SETTINGS: readonly FieldType[] = ['select', 'multiselect', 'table'];
+
+/** Where the problems of the form's fields, or of one table's columns, are found. */
+export function listPath({ definition }: Editing, table: string | undefined): string {
+  return table === undefined ? 'fields' : `fields.${definition.fields.findIndex(({ key }) => key === table)}.columns`;
+}
+
+interface TypeSelectProps {
+  value: FieldType;
+  inTable: boolean;
+  onChange: (type: FieldType) => void;
+}
+
+export function TypeSelect({ value, inTable, onChange }: TypeSelectProps): ReactElement {
+  const options = FIELD_TYPES.filter((type) => !inTable || type !== 'table').map((type) => ({
+    value: type,
+    label: TYPE_LABELS[type],
+  }));
+  return <ShortSelect label="Type" options={options} value={value} onChange={(type) => onChange(type ?? value)} />;
+}
+
+/** The form's fields, or with `table`, that table's columns. */
+export function FieldList({ editing, table }: EditingProps & { table?: string }): ReactElement {
+  const { id, definition, saved, problems, change } = editing;
+  const context = useDisplayContext();
+  const [adding, setAdding] = useState(false);
+  const fields = fieldsIn(definition, table);
+  const path = listPath(editing, table);
+  const [noun, limit] = table ? ['column', LIMITS.tableColumns] : ['field', LIMITS.fieldsPerTemplate];
+  const open = (field: string): void =>
+    router.push({ pathname: '/admin/templates/[id]/field', params: { id, field, ...(table && { table }) } });
+
+  function add(label: string, type: FieldType): void {
+    // The key of a field that was just removed is not used again, or drafts would hand its values to the new one.
+    const taken = [...fields, ...(saved ? fieldsIn(saved, table) : [])].map(({ key }) => key);
+    const field = withType(
+      { key: keyFromLabel(label, taken), label, type, required: type !== 'checkbox', order: 0 },
+      type,
+    );
+    change(withFields(definition, [...fields, field], table));
+    setAdding(false);
+    if (NEED_SETTINGS.includes(type)) open(field.key);
+  }
+
+  const rows = fields.map((field, index) => {
+    const problem = problemAt(problems, `${path}.${index}`);
+    const name = nameOfField(field);
+    const condition = describeCondition(field.showIf, fields, context);
+    const content = (
+      <ItemSummary
+        heading={field.section}
+        title={name}
+        detail={describeField(field)}
+        condition={condition}
+        problem={problem}
+        onPress={() => open(field.key)}
+      />
+    );
+    return { key: field.key, name, invalid: !!problem, content };
+  });
+
+  return (
+    <>
+      {!!problems[path] && <Notice tone="danger" message={problems[path]} />}
+      {fields.length === 0 ? (
+        <Text color="muted">
+          {table ? 'Add a column for each thing that a row holds.' : 'Add a field for each thing that the form asks.'}
+        </Text>
+      ) : (
+        <Reorderable
+          rows={rows}
+          onMove={(from, to) => change(withFields(definition, moveItem(fields, from, to), table))}
+        />
+      )}
+      <Button
+        variant="outline"
+        icon="add"
+        label={fields.length < limit ? `Add ${noun}` : `At most ${limit} ${noun}s`}
+        disabled={fields.length >= limit}
+        onPress={() => setAdding(true)}
+      />
+      {adding && (
+        <NewFieldDialog title={`New ${noun}`} inTable={!!table} onAdd={add} onClose={() => setAdding(false)} />
+      )}
+    </>
+  );
+}
+
+interface NewFieldDialogProps {
+  title: string;
+  inTable: boolean;
+  onAdd: (label: string, type: FieldType) => void;
+  onClose: () => void;
+}
+
+function NewFieldDialog({ title, inTable, onAdd, onClose }: NewFieldDialogProps): ReactElement {
+  const [label, setLabel] = useState('');
+  const [type, setType] = useState<FieldType>('text');
+  const [tried, setTried] = useState(false);
+  const confirm = (): void => (label.trim() ? onAdd(label.trim(), type) : setTried(true));
+  return (
+    <ConfirmDialog visible holdsInput title={title} confirmLabel="Add" onConfirm={confirm} onClose={onClose}>
+      <TextField
+        label="Label"
+        autoFocus
+        maxLength={LIMITS.nameLength}
+        value={label}
+        onChangeText={setLabel}
+        error={tried && !label.trim() ? 'Enter a label.' : undefined}
+      />
+      <TypeSelect value={type} inTable={inTable} onChange={setType} />
+    </ConfirmDialog>
+  );
+}

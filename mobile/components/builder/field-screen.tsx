@@ -1,0 +1,165 @@
+import {
+  dependentsOf,
+  fieldsIn,
+  LIMITS,
+  stepAt,
+  withFields,
+  withoutField,
+  withType,
+  type Field,
+  type FieldPlace,
+  type TemplateDefinition,
+} from '@form-approval/core';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { Section } from '@/components/ui/section';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { TextField } from '@/components/ui/text-field';
+import { nameOfField, nameOfTemplate, problemAt } from '@/lib/builder/words';
+
+import { CalculationEditor } from './calculation-editor';
+import { ConditionEditor } from './condition-editor';
+import { FieldList, listPath, TypeSelect } from './field-list';
+import { ItemScreen, MissingItem } from './item-screen';
+import { NumberSetting } from './number-setting';
+import type { EditingProps } from './open-template';
+
+function describeRemoval(definition: TemplateDefinition, place: FieldPlace): string {
+  const { conditional, calculated, steps } = dependentsOf(definition, place);
+  return [
+    ...conditional.map((field) => `“${nameOfField(field)}” will always be shown.`),
+    ...calculated.map((field) => `“${nameOfField(field)}” will be typed in, not calculated.`),
+    ...steps.map(({ order }) => `The step “${stepAt(definition.route, order).name}” will always be asked.`),
+    'Forms already submitted keep it.',
+  ].join(' ');
+}
+
+export function FieldScreen({ editing }: EditingProps): ReactElement {
+  const { field: key, table } = useLocalSearchParams<{ field: string; table?: string }>();
+  const { definition, problems, change } = editing;
+  const siblings = fieldsIn(definition, table);
+  const field = siblings.find((one) => one.key === key);
+  if (!field) return <MissingItem title="This field was removed" />;
+
+  const others = siblings.filter((one) => one !== field);
+  const errorOf = (setting: keyof Field): string | undefined =>
+    problemAt(problems, `${listPath(editing, table)}.${siblings.indexOf(field)}.${setting}`);
+  const replace = (next: Field): void =>
+    change(
+      withFields(
+        definition,
+        siblings.map((one) => (one === field ? next : one)),
+        table,
+      ),
+    );
+  const set = (changes: Partial<Field>): void => replace({ ...field, ...changes });
+  const { type } = field;
+
+  return (
+    <ItemScreen
+      title={nameOfField(field)}
+      subtitle={`${table ? 'Column' : 'Field'} in ${nameOfTemplate(definition)}`}
+      consequence={describeRemoval(definition, { key, table })}
+      onRemove={() => change(withoutField(definition, { key, table }))}
+    >
+      <TextField
+        label="Label"
+        maxLength={LIMITS.nameLength}
+        value={field.label}
+        error={errorOf('label')}
+        onChangeText={(label) => set({ label })}
+      />
+      <TypeSelect value={type} inTable={!!table} onChange={(next) => replace(withType(field, next))} />
+      {!field.computed && (
+        <SwitchRow
+          label="Required"
+          help={type === 'checkbox' ? 'It must be ticked, as a declaration is.' : undefined}
+          value={field.required}
+          onChange={(required) => set({ required })}
+        />
+      )}
+      {type === 'text' && (
+        <SwitchRow label="Several lines" value={!!field.multiline} onChange={(multiline) => set({ multiline })} />
+      )}
+      {(type === 'select' || type === 'multiselect') && (
+        <Options initial={field.options ?? []} error={errorOf('options')} onChange={(options) => set({ options })} />
+      )}
+      {(type === 'number' || type === 'money') && (
+        <>
+          <NumberSetting label="Minimum" initial={field.min} error={errorOf('min')} onChange={(min) => set({ min })} />
+          <NumberSetting label="Maximum" initial={field.max} error={errorOf('max')} onChange={(max) => set({ max })} />
+          <CalculationEditor
+            fields={others}
+            value={field.computed}
+            error={errorOf('computed')}
+            onChange={(computed) => set({ computed, required: field.required && !computed })}
+          />
+        </>
+      )}
+      {type === 'table' && (
+        <Section title="Columns">
+          <FieldList editing={editing} table={key} />
+        </Section>
+      )}
+      <TextField
+        label="Help text"
+        help="Shown under the field."
+        multiline
+        maxLength={LIMITS.textLength}
+        value={field.help ?? ''}
+        error={errorOf('help')}
+        onChangeText={(help) => set({ help: help || undefined })}
+      />
+      {!table && (
+        <TextField
+          label="Section heading"
+          help="Starts a new section at this field."
+          maxLength={LIMITS.nameLength}
+          value={field.section ?? ''}
+          error={errorOf('section')}
+          onChangeText={(section) => set({ section: section || undefined })}
+        />
+      )}
+      <ConditionEditor
+        label="Show only if…"
+        help="A hidden field is neither required nor submitted."
+        fields={others}
+        value={field.showIf}
+        error={errorOf('showIf')}
+        onChange={(showIf) => set({ showIf })}
+      />
+    </ItemScreen>
+  );
+}
+
+interface OptionsProps {
+  initial: string[];
+  error: string | undefined;
+  onChange: (options: string[]) => void;
+}
+
+function Options({ initial, error, onChange }: OptionsProps): ReactElement {
+  const [text, setText] = useState(initial.join('\n'));
+
+  function edit(typed: string): void {
+    setText(typed);
+    onChange(
+      typed
+        .split('\n')
+        .map((line) => line.trim())
+        .filter(Boolean),
+    );
+  }
+
+  return (
+    <TextField
+      label="Options"
+      help="One on each line. You can paste a list."
+      multiline
+      value={text}
+      error={error}
+      onChangeText={edit}
+    />
+  );
+}

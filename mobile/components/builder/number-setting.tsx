@@ -1,0 +1,29 @@
+import { checkValue, type Field } from '@form-approval/core';
+import { useState, type ReactElement } from 'react';
+
+import { NumberEditor } from '@/components/fields/number';
+import type { FieldProps } from '@/components/ui/field-frame';
+
+const ANY_NUMBER: Field = { key: 'setting', label: '', type: 'number', required: false, order: 1 };
+
+interface NumberSettingProps extends FieldProps {
+  initial: number | undefined;
+  onChange: (value: number | undefined) => void;
+}
+
+/** A bound or a threshold, read by the device's locale as a form's numbers are. */
+export function NumberSetting({ initial, onChange, error, ...frame }: NumberSettingProps): ReactElement {
+  const [typed, setTyped] = useState<unknown>(initial);
+  return (
+    <NumberEditor
+      field={ANY_NUMBER}
+      value={typed}
+      frame={{ ...frame, error: checkValue(ANY_NUMBER, typed) ?? error }}
+      onChange={(value) => {
+        setTyped(value);
+        onChange(typeof value === 'number' ? value : undefined);
+      }}
+      onDone={() => undefined}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { DragList as Reorderable } from './drag-list';

@@ -1,0 +1,30 @@
+import { CATEGORY_LABELS, type TemplateDefinition, type WorkingCopy } from '@form-approval/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { IconTile } from '@/components/ui/icon-tile';
+import { MenuRow } from '@/components/ui/menu-row';
+import { StatusPill } from '@/components/ui/status-pill';
+import { templateLook } from '@/constants/categories';
+import { nameOfTemplate, statusOf } from '@/lib/builder/words';
+
+export interface ListedTemplate extends TemplateDefinition {
+  id: string;
+  saved?: WorkingCopy;
+  isChanged: boolean;
+}
+
+export function TemplateRow({ template }: { template: ListedTemplate }): ReactElement {
+  const { id, category, saved, isChanged } = template;
+  const isAhead = saved?.hasUnpublishedChanges && saved.version > 0;
+  const note = isChanged ? 'Not saved' : isAhead && 'Changes not published';
+  return (
+    <MenuRow
+      leading={<IconTile {...templateLook(template)} />}
+      label={nameOfTemplate(template)}
+      detail={[CATEGORY_LABELS[category], note].filter(Boolean).join(' · ')}
+      value={<StatusPill {...statusOf(saved)} />}
+      onPress={() => router.push(`/admin/templates/${id}`)}
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import {
+  countOf,
+  displayValue,
+  EMPLOYEE_ROLE,
+  roleLabel,
+  type Condition,
+  type ConditionOp,
+  type DisplayContext,
+  type Field,
+  type FieldErrors,
+  type FieldType,
+  type WorkingCopy,
+} from '@form-approval/core';
+
+import type { Tone } from '@/constants/theme';
+
+export const TYPE_LABELS: Record<FieldType, string> = {
+  text: 'Text',
+  number: 'Number',
+  money: 'Money',
+  date: 'Date',
+  daterange: 'Date range',
+  select: 'One choice',
+  multiselect: 'Several choices',
+  user: 'Person',
+  attachment: 'Photos or files',
+  location: 'Location',
+  signature: 'Signature',
+  checkbox: 'Checkbox',
+  table: 'Table',
+};
+
+const OP_WORDS: Record<ConditionOp, string> = {
+  eq: 'is',
+  ne: 'is not',
+  gt: 'is above',
+  gte: 'is at least',
+  lt: 'is below',
+  lte: 'is at most',
+  in: 'is one of',
+};
+
+const DATE_OP_WORDS = { ...OP_WORDS, gt: 'is after', gte: 'is on or after', lt: 'is before', lte: 'is on or before' };
+
+export function opWords(op: ConditionOp, type: FieldType): string {
+  return (type === 'date' ? DATE_OP_WORDS : OP_WORDS)[op];
+}
+
+export function nameOfField({ label }: Field): string {
+  return label.trim() || 'Untitled field';
+}
+
+export function nameOfTemplate({ name }: { name: string }): string {
+  return name.trim() || 'Untitled template';
+}
+
+/** A role as a scope or a step names it. */
+export function nameOfRole(role: string): string {
+  return role === EMPLOYEE_ROLE ? 'Everyone' : roleLabel(role);
+}
+
+/** "Only if Total is above 5,000" */
+export function describeCondition(
+  condition: Condition | undefined,
+  fields: readonly Field[],
+  context: DisplayContext,
+): string | undefined {
+  const field = fields.find(({ key }) => key === condition?.field);
+  if (!condition || !field) return undefined;
+  const spell = (value: unknown): string => {
+    if (typeof value === 'boolean') return value ? 'ticked' : 'not ticked';
+    if (field.type === 'user') return 'a chosen person';
+    return displayValue(typeof value === 'number' ? 'number' : field.type === 'date' ? 'date' : 'text', value, context);
+  };
+  const values = [condition.value].flat().map(spell).join(', ');
+  return `Only if ${nameOfField(field)} ${opWords(condition.op, field.type)} ${values || '…'}`;
+}
+
+export function describeField({ type, required, computed, options, columns }: Field): string {
+  return [
+    TYPE_LABELS[type],
+    options && countOf(options.length, 'option'),
+    columns && countOf(columns.length, 'column'),
+    computed ? 'Calculated' : required ? 'Required' : 'Optional',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function statusOf(saved: Pick<WorkingCopy, 'status' | 'version'> | undefined): { label: string; tone: Tone } {
+  if (!saved || saved.status === 'draft') return { label: 'Draft', tone: 'neutral' };
+  if (saved.status === 'retired') return { label: 'Retired', tone: 'danger' };
+  return { label: `Version ${saved.version}`, tone: 'success' };
+}
+
+/** The first problem at a path or anywhere below it. */
+export function problemAt(problems: FieldErrors, path: string): string | undefined {
+  return Object.entries(problems).find(([key]) => key === path || key.startsWith(`${path}.`))?.[1];
+}
