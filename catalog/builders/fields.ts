@@ -1,7 +1,7 @@
 import { renumber, type Computed, type Field, type FieldType } from '@form-approval/core';
 
 /** A field is required unless it says `optional`. */
-type Extras = Pick<Field, 'help' | 'min' | 'max' | 'showIf'> & { optional?: boolean };
+export type Extras = Pick<Field, 'help' | 'min' | 'max' | 'showIf'> & { optional?: boolean };
 type Builder<Details extends unknown[] = []> = (key: string, label: string, ...rest: [...Details, Extras?]) => Field;
 
 function field(type: FieldType, key: string, label: string, { optional, ...extras }: Extras = {}): Field {

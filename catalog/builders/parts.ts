@@ -1,7 +1,23 @@
 import type { Field } from '@form-approval/core';
-import { count, files, money, paragraph, product, table, text, total } from './fields';
+import {
+  count,
+  date,
+  files,
+  money,
+  paragraph,
+  person,
+  product,
+  section,
+  signature,
+  table,
+  text,
+  total,
+  type Extras,
+} from './fields';
 
 export const SHIFTS = ['Morning', 'Day', 'Evening', 'Night'];
+export const PAYMENT_TERMS = ['In advance', 'On delivery', '14 days', '30 days', '60 days', '90 days'];
+export const RATINGS = ['Above expectations', 'Meets expectations', 'Below expectations'];
 
 export function costCenter(): Field {
   return text('costCenter', 'Cost center or project', {
@@ -29,4 +45,27 @@ export function pricedItems(label: string, totalLabel = 'Total', itemLabel = 'It
     ]),
     total('total', totalLabel, 'items', 'amount'),
   ];
+}
+
+export function time(key: string, label: string, extras?: Extras): Field {
+  return text(key, label, { help: 'For example 14:30.', ...extras });
+}
+
+export function customer(): Field {
+  return text('customer', 'Customer');
+}
+
+export function part(): Field {
+  return text('part', 'Part number and name');
+}
+
+export function followUps(extras?: Extras): Field {
+  return table('actions', 'Actions', [text('action', 'Action'), person('owner', 'Owner'), date('due', 'Due')], extras);
+}
+
+export function customerSignOff(): Field[] {
+  return section('Customer’s sign-off', [
+    text('signedBy', 'Name and position'),
+    signature('signature', 'Customer’s signature', { help: 'Hand them your phone.' }),
+  ]);
 }

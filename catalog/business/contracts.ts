@@ -42,4 +42,45 @@ const contractApproval: f.Form = {
   ],
 };
 
-export const contracts: f.Form[] = [contractApproval];
+const nda: f.Form = {
+  name: 'Non-disclosure agreement',
+  description: 'Have Legal prepare or check an NDA before you share anything.',
+  icon: 'lock',
+  owner: 'legal',
+  fields: [
+    f.text('counterparty', 'Other party'),
+    f.text('signatory', 'Their signatory and e-mail'),
+    f.select('direction', 'Who discloses', ['Both sides', 'Only we do', 'Only they do']),
+    f.paragraph('purpose', 'Purpose, and what will be shared'),
+    f.count('years', 'Term in years', { max: 10 }),
+    f.date('neededBy', 'Needed by'),
+    f.checkbox('theirWording', 'They want to use their own wording'),
+    f.files('draft', 'Their draft', { showIf: f.ticked('theirWording') }),
+  ],
+  route: [f.role('legal', 'Legal review')],
+};
+
+const contractEnding: f.Form = {
+  name: 'Contract termination',
+  description: 'End a contract early, or give notice that it will not renew.',
+  icon: 'event-busy',
+  owner: 'legal',
+  fields: [
+    f.text('counterparty', 'Other party'),
+    f.files('contract', 'Signed contract'),
+    f.select('ground', 'Ground', ['Not renewing', 'Their breach', 'Mutual agreement', 'No longer needed']),
+    f.paragraph('reason', 'Background'),
+    f.date('noticeBy', 'Last day to give notice'),
+    f.date('endsOn', 'Ends on'),
+    f.money('exitCost', 'Fees and penalties', { help: 'Enter 0 if there are none.' }),
+    f.paragraph('transition', 'Data, property and work to hand back', { optional: true }),
+  ],
+  route: [
+    f.manager(),
+    f.role('legal', 'Legal review'),
+    f.role('finance', 'Finance review', f.above('exitCost', 0)),
+    f.executive(f.above('exitCost', 10_000)),
+  ],
+};
+
+export const contracts: f.Form[] = [contractApproval, nda, contractEnding];

@@ -45,4 +45,22 @@ const businessTrip: f.Form = {
   ],
 };
 
-export const travel: f.Form[] = [businessTrip];
+const tripReport: f.Form = {
+  name: 'Trip report',
+  description: 'What a business trip achieved, and what happens next.',
+  icon: 'flight-land',
+  owner: 'office',
+  fields: [
+    f.text('destination', 'Destination'),
+    f.dateRange('dates', 'Actual dates'),
+    f.text('tripNo', 'Business trip serial number'),
+    f.paragraph('meetings', 'Whom you met'),
+    f.paragraph('results', 'Results'),
+    f.select('outcome', 'The trip’s goal was', ['Met', 'Partly met', 'Not met']),
+    f.followUps({ optional: true }),
+    f.documents(),
+  ],
+  route: [f.manager('Manager review')],
+};
+
+export const travel: f.Form[] = [businessTrip, tripReport];

@@ -64,4 +64,49 @@ const paymentRequest: f.Form = {
   route: [f.manager(), f.role('finance', 'Invoice check'), f.executive(f.above('amount', 20_000))],
 };
 
-export const purchasing: f.Form[] = [purchaseRequest, paymentRequest];
+const newSupplier: f.Form = {
+  name: 'New supplier',
+  description: 'Check a supplier and set them up before the first order.',
+  icon: 'add-business',
+  owner: 'procurement',
+  fields: [
+    f.text('supplier', 'Legal name'),
+    f.text('taxId', 'Tax or registration number'),
+    f.paragraph('contact', 'Address and contact'),
+    f.select('supplies', 'Supplies', ['Production materials', 'Equipment', 'Services', 'Software', 'Office goods']),
+    f.money('yearlySpend', 'Expected yearly spend'),
+    f.paragraph('reason', 'Why this supplier'),
+    f.select('terms', 'Payment terms', f.PAYMENT_TERMS),
+    f.files('proof', 'Registration and bank letter'),
+    f.checkbox('related', 'I or a relative have an interest in this supplier'),
+  ],
+  route: [
+    f.role('procurement', 'Supplier check'),
+    f.role('quality', 'Quality approval', f.is('supplies', 'Production materials')),
+    f.role('legal', 'Conflict review', f.ticked('related')),
+    f.role('finance', 'Bank details check'),
+  ],
+};
+
+const goodsReceipt: f.Form = {
+  name: 'Goods or service receipt',
+  description: 'Confirm what arrived, so that the invoice can be paid.',
+  icon: 'inventory',
+  owner: 'procurement',
+  fields: [
+    f.text('supplier', 'Supplier'),
+    f.text('orderNo', 'Order number'),
+    f.date('receivedOn', 'Received on'),
+    f.table('lines', 'Received', [
+      f.text('item', 'Item or service'),
+      f.number('ordered', 'Ordered'),
+      f.number('received', 'Received'),
+    ]),
+    f.select('condition', 'Result', ['Complete and in order', 'Part delivery', 'Damaged or wrong']),
+    f.paragraph('shortfall', 'What is missing or wrong', { showIf: f.isNot('condition', 'Complete and in order') }),
+    f.files('deliveryNote', 'Delivery note or work report'),
+  ],
+  route: [f.role('procurement', 'Order match'), f.role('finance', 'Accounts payable')],
+};
+
+export const purchasing: f.Form[] = [purchaseRequest, paymentRequest, newSupplier, goodsReceipt];

@@ -41,4 +41,46 @@ const leaveRequest: f.Form = {
   route: [f.manager(), f.role('hr', 'HR balance check'), f.executive(f.above('workingDays', 15))],
 };
 
-export const timeOff: f.Form[] = [leaveRequest];
+const leaveCancellation: f.Form = {
+  name: 'Leave cancellation',
+  description: 'Cancel or shorten approved leave, and get the days back.',
+  icon: 'event-repeat',
+  owner: 'hr',
+  fields: [
+    f.select('change', 'Change', ['Cancel all of it', 'Start later', 'Come back early']),
+    f.text('leaveNo', 'Leave request serial number'),
+    f.dateRange('dates', 'Days no longer taken'),
+    f.number('workingDays', 'Working days to give back', { min: 0.5, max: 260 }),
+    f.select('cause', 'Cause', ['My plans changed', 'I was asked to work', 'I fell ill']),
+    f.notes(),
+  ],
+  route: [f.manager(), f.role('hr', 'HR balance update')],
+};
+
+const returnToWork: f.Form = {
+  name: 'Return to work',
+  description: 'Agree how you come back after a long absence.',
+  icon: 'waving-hand',
+  owner: 'hr',
+  fields: [
+    f.select('absence', 'Returning from', ['Sick leave', 'Work injury', 'Parental leave', 'Unpaid leave']),
+    f.date('awaySince', 'Away since'),
+    f.date('backOn', 'First day back'),
+    f.select('pattern', 'Coming back to', [
+      'My usual hours and duties',
+      'Shorter hours at first',
+      'Lighter duties at first',
+    ]),
+    f.paragraph('adjustments', 'Adjustments, and for how long', {
+      showIf: f.isNot('pattern', 'My usual hours and duties'),
+      help: 'Say what you can do. A diagnosis is not needed.',
+    }),
+    f.files('fitNote', 'Fitness for work note', {
+      optional: true,
+      showIf: f.is('absence', 'Sick leave', 'Work injury'),
+    }),
+  ],
+  route: [f.manager(), f.role('hr', 'HR review')],
+};
+
+export const timeOff: f.Form[] = [leaveRequest, leaveCancellation, returnToWork];

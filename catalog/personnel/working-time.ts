@@ -10,7 +10,7 @@ const overtime: f.Form = {
       help: 'This sets the rate. Use a separate form for each day.',
     }),
     f.date('date', 'Date'),
-    f.text('startTime', 'Start time', { help: 'For example 18:00.' }),
+    f.time('startTime', 'Start time'),
     f.number('hours', 'Hours', { min: 0.5, max: 12, help: 'Without breaks. Half an hour is 0.5.' }),
     f.paragraph('work', 'Work to be done', { help: 'Say why it cannot wait for normal hours.' }),
     f.select('compensation', 'Compensation', ['Overtime pay', 'Time off in lieu']),
@@ -49,4 +49,67 @@ const shiftChange: f.Form = {
   route: [f.manager('Supervisor approval'), f.role('hr', 'HR roster update', f.is('changeType', 'Permanent change'))],
 };
 
-export const workingTime: f.Form[] = [overtime, shiftChange];
+const attendanceCorrection: f.Form = {
+  name: 'Attendance correction',
+  description: 'Fix a missed or wrong clock-in or clock-out.',
+  icon: 'punch-clock',
+  owner: 'hr',
+  fields: [
+    f.select('entry', 'Entry to correct', ['Clock-in', 'Clock-out', 'Both']),
+    f.date('date', 'Date'),
+    f.time('arrived', 'Actual start', { showIf: f.is('entry', 'Clock-in', 'Both') }),
+    f.time('left', 'Actual finish', { showIf: f.is('entry', 'Clock-out', 'Both') }),
+    f.select('cause', 'Cause', [
+      'I forgot',
+      'I had no card with me',
+      'The clock was not working',
+      'I was working off site',
+    ]),
+    f.person('witness', 'Colleague who can confirm', { optional: true }),
+    f.notes(),
+  ],
+  route: [f.manager(), f.role('hr', 'Attendance update')],
+};
+
+const remoteWork: f.Form = {
+  name: 'Remote work',
+  description: 'Work from home or elsewhere, once or regularly.',
+  icon: 'home-work',
+  owner: 'hr',
+  fields: [
+    f.select('pattern', 'Pattern', ['Every day in the period', 'Set days each week']),
+    f.dateRange('dates', 'Period'),
+    f.multiselect('weekdays', 'Days', ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'], {
+      showIf: f.is('pattern', 'Set days each week'),
+    }),
+    f.text('place', 'Where you will work'),
+    f.checkbox('abroad', 'That is in another country'),
+    f.text('phone', 'Phone during working hours'),
+    f.paragraph('plan', 'Reason, and how your duties are covered'),
+    f.declaration('suitable', 'I have a safe workplace where company data stays private'),
+  ],
+  route: [f.manager(), f.role('hr', 'Tax and permit check', f.ticked('abroad'))],
+};
+
+const timesheet: f.Form = {
+  name: 'Timesheet',
+  description: 'Your hours for the week, by day and project.',
+  icon: 'schedule',
+  owner: 'hr',
+  fields: [
+    f.dateRange('week', 'Week'),
+    f.select('basis', 'Employed as', ['Hourly', 'Salaried', 'Contractor']),
+    f.table('entries', 'Hours worked', [
+      f.date('date', 'Date'),
+      f.text('project', 'Project or task'),
+      f.number('hours', 'Hours', { min: 0.25, max: 24 }),
+      f.checkbox('billable', 'Billable'),
+    ]),
+    f.tally('hours', 'Total hours', 'entries', 'hours'),
+    f.notes(),
+    f.declaration('accurate', 'These are the hours that I worked'),
+  ],
+  route: [f.manager(), f.role('hr', 'Long hours check', f.above('hours', 48))],
+};
+
+export const workingTime: f.Form[] = [overtime, shiftChange, attendanceCorrection, remoteWork, timesheet];
