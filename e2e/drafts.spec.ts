@@ -28,13 +28,15 @@ async function killAndRestart(page) {
 
 test('Acceptance check 10: Offline behavior', async ({ company, openApp }) => {
   const { serialNo } = await submitForm(company.employee, await publishTemplate(company.admin));
-  const page = await openApp(company.employee, { path: '/new' });
-  await expect(page.getByRole('checkbox', { name: 'Finance' })).toBeVisible();
+  const page = await openApp(company.employee, { serviceWorkers: 'allow' });
   await openSegment(page, 'In Progress');
   await expect(shown(page, serialNo)).toBeVisible();
-  await page.getByRole('tab', { name: 'To Do' }).tap();
+  // New has not been opened, yet its templates reach the device.
+  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('"GET /templates"')));
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
 
   await page.context().setOffline(true);
+  await page.goto('/');
   await openSegment(page, 'In Progress');
   await expect(shown(page, /^Offline$/)).toBeVisible();
   await expect(shown(page, serialNo)).toBeVisible();

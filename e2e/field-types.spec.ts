@@ -25,7 +25,7 @@ test('every field type is filled in Taipei, then read and printed in Los Angeles
   });
   const previews = [];
   page.on('request', (request) => request.url().endsWith('/route-preview') && previews.push(request));
-  await startForm(page, 'Site visit');
+  await startForm(page, EVERY_TYPE.name);
   const route = page.getByRole('list', { name: 'Who will be asked' }).getByRole('listitem');
 
   await test.step('words, dates and choices', async () => {

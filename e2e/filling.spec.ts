@@ -188,7 +188,7 @@ test('a missing approver shows before anything is filled in, and an untouched fo
   const page = await openApp(company.employee, { path: '/new' });
 
   await page.getByRole('searchbox', { name: 'Search forms' }).fill('GADGETS furniture');
-  await shown(page, 'Team purchase').tap();
+  await shown(page.getByRole('region', { name: 'Forms matching' }), 'Team purchase').tap();
   await expect(page.getByRole('alert')).toHaveText(/No approver for step 1; contact your administrator\./);
 
   await button(page, 'Back').tap();

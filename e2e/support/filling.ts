@@ -21,7 +21,11 @@ export const shown = (page: Page | Locator, text: string | RegExp): Locator =>
 export async function startForm(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name: 'New' }).tap();
   await page.getByRole('searchbox', { name: 'Search forms' }).fill(name);
-  await page.getByRole('button').getByText(name, { exact: true }).filter({ visible: true }).tap();
+  await page
+    .getByRole('region', { name: `Forms matching ${name}` })
+    .getByText(name, { exact: true })
+    .filter({ visible: true })
+    .tap();
   await expect(button(page, 'Save Draft')).toBeVisible();
 }
 

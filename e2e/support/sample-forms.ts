@@ -24,7 +24,7 @@ export const CLAIM = {
 } satisfies TemplateSketch;
 
 export const EVERY_TYPE = {
-  name: 'Site visit',
+  name: 'Site visit with costs',
   category: 'production',
   description: 'Report a visit to a customer’s site, with its costs.',
   fields: [
