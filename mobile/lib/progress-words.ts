@@ -33,9 +33,10 @@ export function endingOf({ timeline }: FormRecord, round: number): RecordEvent |
 
 /** "Returned by Marco Manager". */
 export function describeEnding(reading: Reading, ending: RecordEvent): string {
-  const label = STATUS_LABELS[ending.status];
   // The last approver did not approve it alone.
-  return ending.status === 'approved' ? label : `${label} by ${mention(reading, ending.actorId)}`;
+  return ending.status === 'approved'
+    ? 'Fully approved'
+    : `${STATUS_LABELS[ending.status]} by ${mention(reading, ending.actorId)}`;
 }
 
 /** Where the form stands, as one sentence in two parts: who has it, and since when. */

@@ -76,7 +76,7 @@ const useStyles = themedStyles((colors) => ({
     gap: space.md,
     padding: space.md,
     borderRadius: radius.md,
-    backgroundColor: colors.accentTint,
+    backgroundColor: colors.fill,
   },
   figure: { flexGrow: 1, maxWidth: '100%', gap: 2 },
 }));

@@ -42,6 +42,7 @@ export function RecordRow({ record, view }: RecordRowProps): ReactElement {
   const styles = useStyles();
   const now = useNow();
   const keyValues = useKeyValues(record.keyValues);
+  const urgent = record.urgent && !isClosed(record) && <UrgentPill />;
   const toFill = view === 'mine' && status === 'returned';
   return (
     <Touchable
@@ -55,8 +56,7 @@ export function RecordRow({ record, view }: RecordRowProps): ReactElement {
           <Text variant="strong" numberOfLines={2} style={styles.title}>
             {record.title}
           </Text>
-          {record.urgent && !isClosed(record) && <UrgentPill />}
-          {view !== 'todo' && <RecordStatusPill status={status} />}
+          {view === 'todo' ? urgent : <RecordStatusPill status={status} />}
         </View>
         {keyValues.length > 0 && (
           <Text variant="callout" numberOfLines={1}>
@@ -68,9 +68,10 @@ export function RecordRow({ record, view }: RecordRowProps): ReactElement {
         </Text>
         <View style={styles.footLine}>
           <StepBar steps={record.steps} />
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" style={styles.serial}>
             {record.serialNo}
           </Text>
+          {view !== 'todo' && urgent}
         </View>
       </View>
     </Touchable>
@@ -88,5 +89,6 @@ const useStyles = themedStyles((colors) => ({
   words: { flex: 1, gap: 1 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  serial: { flexGrow: 1 },
   footLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, marginTop: 3 },
 }));

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { describeMove, describeOutlook, describeTally, isWaiting, nameOf, type Reading } from '@/lib/progress-words';
-import { describeMoment } from '@/lib/time-words';
+import { describeMoment, describeTimeSince } from '@/lib/time-words';
 
 import { Entry } from './entry';
 
@@ -25,7 +25,8 @@ function onBehalf(reading: Reading, { onBehalfOfId }: Pick<Approval, 'onBehalfOf
 /** What has happened on a step, in order, and then who has it now. */
 export function StepStory({ reading, step }: StoryProps): ReactElement {
   const styles = useStyles();
-  const note = describeTally(step) ?? describeOutlook(reading, step);
+  const wait = step.state === 'current' && step.openedAt && `Waiting ${describeTimeSince(step.openedAt, reading.now)}`;
+  const note = [wait, describeTally(step), describeOutlook(reading, step)].filter(Boolean).join(' · ');
   return (
     <>
       {!!note && (

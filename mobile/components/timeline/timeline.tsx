@@ -28,7 +28,10 @@ export function Timeline({ reading, round }: { reading: Reading; round: number }
   return (
     <View role="list" aria-label={round === record.round ? 'Timeline' : `Round ${round}`}>
       <Stop title={start} name={start} look={START} onward="travelled">
-        <Entry title={nameOf(reading, record.applicantId)} details={[submitted && describeMoment(submitted.at, now)]} />
+        <Entry
+          title={nameOf(reading, record.applicantId)}
+          details={[submitted && `Sent ${describeMoment(submitted.at, now)}`]}
+        />
       </Stop>
       {steps.map((step) => {
         const { order, name, state } = step;
@@ -56,7 +59,7 @@ export function Timeline({ reading, round }: { reading: Reading; round: number }
         >
           {!!approvedAt && (
             <Text variant="small" color="muted">
-              Fully approved {describeMoment(approvedAt, now)}
+              Closed {describeMoment(approvedAt, now)}
             </Text>
           )}
         </Stop>
