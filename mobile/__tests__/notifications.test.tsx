@@ -64,8 +64,9 @@ test('a tap that launches the app opens its form after sign-in, and not again at
   // Android gives the same answer for as long as it restores the same activity.
   native.getInitialNotification.mockResolvedValue({ notification: { data } });
 
-  useSession.setState({ companyCode: code });
-  await openApp(null, '/sign-in');
+  await openApp(null);
+  await type('Company code', code);
+  await tap('Continue');
   await type('Work e-mail', manager.email);
   await type('Password', manager.password);
   await tap('Sign in');

@@ -54,6 +54,7 @@ function ToastCard({ message, tone = 'success', title, onPress }: ToastOptions &
   if (!onPress) return card;
   return (
     <Touchable
+      aria-label={title ? `${title}. ${message}` : message}
       onPress={() => {
         hideToasts();
         onPress();
