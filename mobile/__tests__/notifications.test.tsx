@@ -120,6 +120,7 @@ test('in the background the system notifies with no form values, and a tap opens
 
   await tap('Back');
   await tap('Me', 'tab');
+  native.cancelAllNotifications.mockClear();
   await tap('Sign out');
   await waitFor(() => expect(native.cancelAllNotifications).toHaveBeenCalled());
   expect(await devices()).toEqual([]);
