@@ -55,6 +55,6 @@ test('an older copy of a record never replaces a newer one', async () => {
   const submitted = await employee.api.call('POST /records/:id/submit', { params: { id } });
   const approved = await decide(manager, submitted);
   keepRecord(approved);
-  await queryClient.fetchQuery({ ...recordQuery(id), queryFn: () => submitted });
+  await queryClient.query({ ...recordQuery(id), queryFn: () => submitted });
   expect(cachedRecord(id)).toEqual(approved);
 });

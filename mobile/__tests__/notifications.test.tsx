@@ -101,7 +101,7 @@ test('in the background the system notifies with no form values, and a tap opens
   expect(native.requestPermission).toHaveBeenCalled();
   AppState.currentState = 'background';
 
-  const record = await submitForm(employee, template);
+  await submitForm(employee, template);
   await waitFor(() => expect(displayed()).toHaveLength(1));
   const [notification] = displayed();
   expect(notification).toMatchObject({

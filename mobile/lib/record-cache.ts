@@ -28,7 +28,8 @@ export function cachedRecord(id: string): FormRecord | undefined {
 }
 
 export function prefetchRecord(id: string): void {
-  void queryClient.prefetchQuery(recordQuery(id));
+  // The screen that needs the record reports a failure.
+  queryClient.query(recordQuery(id)).catch(() => undefined);
 }
 
 /** Fetches what is on screen again. Unlike `refresh`, it also follows up a first load that began before the change. */
