@@ -1,5 +1,6 @@
 import { decide, expect, expectAccessible, publishTemplate, submitForm, test, type Person } from './support';
-import { button, decideWithReason, headline, shown, stop, untilLive } from './support/form-detail';
+import { button, shown } from './support/filling';
+import { decideWithReason, headline, stop, untilLive } from './support/form-detail';
 
 const FINANCE_ONLY = [{ name: 'Finance', approverType: 'role', approverRef: 'finance', rule: 'any' } as const];
 

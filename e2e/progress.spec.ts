@@ -1,5 +1,6 @@
 import { decide, expect, expectAccessible, publishTemplate, submitForm, test, type Page } from './support';
-import { button, headline, shown, stop, untilLive } from './support/form-detail';
+import { button, shown } from './support/filling';
+import { headline, stop, untilLive } from './support/form-detail';
 
 const DAY_MS = 86_400_000;
 
@@ -45,7 +46,7 @@ test('the poll takes over from a stream that is cut or silent, and hands back', 
 
   const resumed = page.waitForResponse(`**/records/${record.id}/events`);
   await page.unroute('**/events');
-  await after(30_000, () => expect(shown(page, 'Live')).toBeVisible(soon));
+  await after(30_000, () => expect(shown(page, /^Live$/)).toBeVisible(soon));
   expect((await resumed).request().headers()['last-event-id']).toBe('4');
   await comment('Sent by the stream');
   await expect(page.getByRole('log')).toContainText('Sent by the stream');
@@ -58,7 +59,7 @@ test('the poll takes over from a stream that is cut or silent, and hands back', 
   await expect(page.getByRole('log')).toContainText('Found by the poll');
 
   await page.evaluate('window.muted = false');
-  await after(30_000, () => expect(shown(page, 'Live')).toBeVisible(soon));
+  await after(30_000, () => expect(shown(page, /^Live$/)).toBeVisible(soon));
 });
 
 test('My Forms follows a form through an "all" step, and the estimate says when it is late', async ({
