@@ -1,0 +1,57 @@
+import { readFile } from 'node:fs/promises';
+import { decide, expect, expectAccessible, publishTemplate, submitForm, test } from './support';
+import { button, input, shown } from './support/filling';
+
+test('Browse is filtered, searched and exported', async ({ company, openApp }) => {
+  const { admin, employee, manager, finance } = company;
+  const purchase = await publishTemplate(admin);
+  const rejected = await submitForm(employee, purchase, { item: '=1+1', amount: '7.00' });
+  await decide(manager, rejected, 'rejected', 'No');
+  await submitForm(manager, purchase, { item: '辦公桌', amount: '420.00' });
+  await submitForm(employee, await publishTemplate(admin, { name: 'Team lunch' }));
+
+  const page = await openApp(finance, { path: '/browse' });
+  const rows = button(page, /FIN-\d{8}-\d{4}/);
+  const search = page.getByRole('searchbox', { name: 'Serial number or applicant' });
+  await expect(rows).toHaveCount(3);
+  await expectAccessible(page);
+  await search.fill('marco');
+  await expect(rows).toHaveText([/辦公桌/]);
+  await search.fill(rejected.serialNo!);
+  await expect(rows).toHaveText([/=1\+1/]);
+  await search.clear();
+
+  await button(page, 'Filters').tap();
+  await input(page, 'Status').selectOption({ label: 'In review' });
+  await input(page, 'Submitted from').fill('2020-01-02');
+  await input(page, 'Submitted to').fill('2020-01-01');
+  await expect(button(page, 'Show records')).toBeDisabled();
+  await input(page, 'Submitted to').fill('2020-01-31');
+  await button(page, 'Show records').tap();
+  await expect(shown(page, 'No record matches.')).toBeVisible();
+  await button(page, 'Remove filter: To 31 Jan 2020').tap();
+  await expect(rows).toHaveCount(2);
+  await button(page, 'Remove filter: In review').tap();
+
+  await button(page, 'Export').tap();
+  await button(page, /^Template:/).tap();
+  await page.getByRole('searchbox', { name: 'Search options' }).fill('Team purchase');
+  await page.getByRole('radio', { name: 'Team purchase' }).tap();
+  const downloading = page.waitForEvent('download');
+  await button(page, 'Export CSV').tap();
+  const file = await downloading;
+  const csv = await readFile(await file.path(), 'utf8');
+  expect(file.suggestedFilename()).toBe('Team purchase.csv');
+  expect(csv.trim().split('\n')).toHaveLength(3);
+  expect(csv).toMatch(/^\uFEFF/);
+  expect(csv).toContain('辦公桌');
+  expect(csv).toContain("'=1+1");
+  await expect(rows).toHaveCount(2);
+
+  await rows.first().tap();
+  await expect(shown(page, '辦公桌').first()).toBeVisible();
+  await expect(button(page, 'Approve')).toHaveCount(0);
+
+  const outsider = await openApp(employee, { path: '/browse' });
+  await expect(shown(outsider, 'No records to browse.')).toBeVisible();
+});

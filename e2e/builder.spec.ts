@@ -1,0 +1,185 @@
+import { decide, expect, expectAccessible, publishTemplate, PURCHASE, submitForm, test } from './support';
+import { button, input, landedRecordId, shown, startForm } from './support/filling';
+
+const openPart = (page, name) => page.getByRole('tab', { name, exact: true }).tap();
+const rows = (page) => page.getByRole('listitem').filter({ visible: true });
+const choose = (page, label, option) => input(page, label).selectOption({ label: option });
+
+async function addField(page, label, type = 'Text', noun = 'field') {
+  await button(page, `Add ${noun}`).tap();
+  const dialog = page.getByRole('dialog');
+  await input(dialog, 'Label').fill(label);
+  await choose(dialog, 'Type', type);
+  await button(dialog, 'Add').tap();
+}
+
+async function publish(page, version) {
+  await button(page, 'Publish').tap();
+  await expect(shown(page, `Version ${version} is published.`)).toBeVisible();
+}
+
+/** With a finger, as on a phone. */
+async function drag(page, from, to) {
+  const handles = page.getByTestId('drag-handle').filter({ visible: true });
+  const [start, end] = await Promise.all([from, to].map((index) => handles.nth(index).boundingBox()));
+  const [x, top, bottom] = [start.x + start.width / 2, start.y + start.height / 2, end.y + end.height / 2];
+  const screen = await page.context().newCDPSession(page);
+  const touch = (type, y?) => screen.send('Input.dispatchTouchEvent', { type, touchPoints: y ? [{ x, y }] : [] });
+  await touch('touchStart', top);
+  for (let step = 1; step <= 12; step++) await touch('touchMove', top + ((bottom - top) * step) / 12);
+  await touch('touchEnd');
+}
+
+test('Acceptance check 8: Template edit does not touch old records', async ({ company, openApp }) => {
+  const template = await publishTemplate(company.admin);
+  const record = await submitForm(company.employee, template);
+
+  const admin = await openApp(company.admin, { path: '/admin/templates' });
+  await admin.getByRole('searchbox').fill(PURCHASE.name);
+  await expectAccessible(admin);
+  await button(admin, /Team purchase.*Version 1/).tap();
+  await addField(admin, 'Supplier');
+  await publish(admin, 2);
+
+  const employee = await openApp(company.employee, { path: `/records/${record.id}` });
+  await expect(shown(employee, 'Standing desk').first()).toBeVisible();
+  await expect(shown(employee, 'Supplier')).toHaveCount(0);
+  const old = await company.employee.api.call('GET /records/:id', { params: { id: record.id } });
+  expect(old.template).toMatchObject({ version: 1, fields: PURCHASE.fields });
+  await employee.goto('/new');
+  await startForm(employee, PURCHASE.name);
+  await expect(input(employee, 'Supplier')).toBeVisible();
+});
+
+test('Acceptance check 9: Use permission limits the New tab', async ({ company, openApp }) => {
+  const sales = await company.admin.api.call('POST /departments', { body: { name: 'Sales' } });
+  const seller = await company.addPerson({ name: 'Sam Seller', departmentId: sales.id });
+  const { id } = await publishTemplate(company.admin);
+
+  const admin = await openApp(company.admin, { path: `/admin/templates/${id}` });
+  await openPart(admin, 'Access');
+  await button(admin, /^Except departments/)
+    .first()
+    .tap();
+  await admin.getByRole('checkbox', { name: 'Sales' }).tap();
+  await button(admin, 'Done').tap();
+  await publish(admin, 2);
+  await expectAccessible(admin);
+
+  for (const [person, count] of [
+    [company.employee, 1],
+    [seller, 0],
+  ] as const) {
+    const page = await openApp(person, { path: '/new' });
+    await page.getByRole('searchbox', { name: 'Search forms' }).fill('purchase');
+    await expect(shown(page, 'Purchase request')).toBeVisible();
+    await expect(shown(page, PURCHASE.name)).toHaveCount(count);
+  }
+});
+
+test('a template is built from nothing, dragged into order, filled in and approved', async ({ company, openApp }) => {
+  const page = await openApp(company.admin, { path: '/admin/templates' });
+  await button(page, 'Start blank').tap();
+  await button(page, 'Publish').tap();
+  await expect(shown(page, 'Enter a name.')).toBeVisible();
+  await expect(shown(page, 'To publish, fix what is marked in Details, Fields, Route.')).toBeVisible();
+  await input(page, 'Name').fill('Book order');
+
+  await openPart(page, 'Fields');
+  await addField(page, 'Price', 'Money');
+  await addField(page, 'Format', 'One choice');
+  await expect(shown(page, 'Add at least one option.')).toBeVisible();
+  await input(page, 'Options').fill('Paper\n E-book \n');
+  await expectAccessible(page);
+  await button(page, 'Done').tap();
+  await addField(page, '書名');
+  await expect(rows(page)).toHaveCount(3);
+  await drag(page, 2, 0);
+  await expect(rows(page)).toHaveText([/書名/, /Price/, /Format.*2 options/]);
+  await expectAccessible(page);
+
+  await openPart(page, 'Route');
+  await button(page, 'Add step').tap();
+  await button(page, 'Done').tap();
+  await button(page, 'Add step').tap();
+  await choose(page, 'Role', 'Finance');
+  await page.getByRole('switch', { name: 'Ask only if…' }).tap();
+  await choose(page, 'Field', 'Price');
+  await input(page, 'Value').fill('1,000');
+  await button(page, 'Done').tap();
+  await expect(rows(page)).toHaveCount(2);
+  await drag(page, 0, 1);
+  await expect(rows(page)).toHaveText([/1\. Finance.*Only if Price is above 1,000/, /2\. Manager/]);
+
+  await button(page, 'Preview').tap();
+  await button(page, 'Check answers').tap();
+  await expect(shown(page, 'This field is required.')).toHaveCount(3);
+  await button(page, 'Back').tap();
+  await publish(page, 1);
+
+  const employee = await openApp(company.employee, { path: '/new' });
+  await startForm(employee, 'Book order');
+  await input(employee, '書名').fill('紅樓夢');
+  await input(employee, 'Price').fill('1200');
+  await choose(employee, 'Format', 'E-book');
+  await button(employee, 'Submit').tap();
+  const record = { id: await landedRecordId(employee) };
+  await decide(company.finance, record);
+  expect(await decide(company.manager, record)).toMatchObject({
+    status: 'approved',
+    values: { field: '紅樓夢', price: '1200.00', format: 'E-book' },
+  });
+});
+
+test('the second of two admins is told, and keeps their work', async ({ company, openApp }) => {
+  const other = await company.addPerson({ name: 'Olga Office', roles: ['admin'] });
+  const { id } = await publishTemplate(company.admin);
+  const path = `/admin/templates/${id}`;
+  const [first, second] = await Promise.all([company.admin, other].map((admin) => openApp(admin, { path })));
+  const published = async () =>
+    (await other.api.call('GET /templates/:id', { params: { id } })).fields.map(({ label }) => label);
+
+  await addField(second, 'Second’s field');
+  await addField(first, 'First’s field');
+  await publish(first, 2);
+  await button(second, 'Publish').tap();
+  await expect(shown(second, 'Someone else changed this template')).toBeVisible();
+  expect(await published()).toEqual(['Item', 'Amount', 'First’s field']);
+
+  await second.reload();
+  await expect(rows(second)).toHaveText([/Item/, /Amount/, /Second’s field/]);
+  await button(second, 'Keep mine in place of theirs').tap();
+  await publish(second, 3);
+  expect(await published()).toEqual(['Item', 'Amount', 'Second’s field']);
+});
+
+test('a copy loses a column that a total needs, and is published, retired and brought back', async ({
+  company,
+  openApp,
+}) => {
+  const page = await openApp(company.admin, { path: '/admin/templates' });
+  await button(page, 'From a copy').tap();
+  await page.getByRole('searchbox', { name: 'Search options' }).fill('Expense claim');
+  await page.getByRole('radio', { name: 'Expense claim' }).tap();
+  await button(page, /^Expenses/).tap();
+  await button(page, /^Amount/).tap();
+  await button(page, 'Remove Amount').tap();
+  await expect(shown(page, '“Total” will be typed in, not calculated.')).toBeVisible();
+  await button(page, 'Remove').tap();
+  await expect(rows(page)).toHaveText([/Date/, /Category/, /Description/, /Receipt/]);
+  await button(page, 'Done').tap();
+  await publish(page, 1);
+
+  const usable = async () =>
+    (await company.employee.api.call('GET /templates', { query: {} })).items
+      .filter(({ name }) => name.startsWith('Expense claim'))
+      .map(({ name }) => name)
+      .sort();
+  expect(await usable()).toEqual(['Expense claim', 'Expense claim (copy)']);
+  await button(page, 'More').tap();
+  await button(page, 'Retire').tap();
+  await button(page.getByRole('dialog', { name: 'Retire this template?' }), 'Retire').tap();
+  await expect.poll(usable).toEqual(['Expense claim']);
+  await button(page, 'Publish').tap();
+  await expect.poll(usable).toHaveLength(2);
+});
