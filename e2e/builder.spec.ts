@@ -27,6 +27,9 @@ async function drag(page, from, to) {
   const touch = (type, y?) => screen.send('Input.dispatchTouchEvent', { type, touchPoints: y ? [{ x, y }] : [] });
   await touch('touchStart', top);
   for (let step = 1; step <= 12; step++) await touch('touchMove', top + ((bottom - top) * step) / 12);
+  // A finger lifted in motion starts a fling, and Chromium spends the next tap on stopping it.
+  await page.waitForTimeout(200);
+  await touch('touchMove', bottom);
   await touch('touchEnd');
 }
 
