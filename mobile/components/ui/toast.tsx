@@ -79,7 +79,9 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.rule,
     backgroundColor: colors.raised,
-    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.16)',
+    // The stack clips whatever falls outside the margins.
+    marginBottom: space.md,
+    boxShadow: '0 4px 8px rgba(0, 0, 0, 0.16)',
   },
   words: { flexShrink: 1 },
 }));
