@@ -66,9 +66,10 @@ export function BuilderScreen({ editing }: EditingProps): ReactElement {
 
   function publish(): void {
     const [firstFaulty] = partsWith(checkTemplate(definition));
-    if (!firstFaulty) return sending.mutate('publish');
-    showProblems(id, definition);
-    show(firstFaulty);
+    if (firstFaulty) {
+      showProblems(id, definition);
+      show(firstFaulty);
+    } else sending.mutate('publish');
   }
 
   const overtaken = isOvertaken(editing);
