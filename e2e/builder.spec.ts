@@ -112,7 +112,7 @@ test('a template is built from nothing, dragged into order, filled in and approv
   await button(page, 'Done').tap();
   await expect(rows(page)).toHaveCount(2);
   await drag(page, 0, 1);
-  await expect(rows(page)).toHaveText([/1\. Finance.*Only if Price is above 1,000/, /2\. Manager/]);
+  await expect(rows(page)).toHaveText([/1\. Finance.*Only if “Price” is above 1,000/, /2\. Manager/]);
 
   await button(page, 'Preview').tap();
   await button(page, 'Check answers').tap();

@@ -59,7 +59,7 @@ export function nameOfRole(role: string): string {
   return role === EMPLOYEE_ROLE ? 'Everyone' : roleLabel(role);
 }
 
-/** "Only if Total is above 5,000" */
+/** Only if “Total” is above 5,000 */
 export function describeCondition(
   condition: Condition | undefined,
   fields: readonly Field[],
@@ -73,7 +73,7 @@ export function describeCondition(
     return displayValue(typeof value === 'number' ? 'number' : field.type === 'date' ? 'date' : 'text', value, context);
   };
   const values = [condition.value].flat().map(spell).join(', ');
-  return `Only if ${nameOfField(field)} ${opWords(condition.op, field.type)} ${values || '…'}`;
+  return `Only if “${nameOfField(field)}” ${opWords(condition.op, field.type)} ${values || '…'}`;
 }
 
 export function describeField({ type, required, computed, options, columns }: Field): string {
