@@ -30,15 +30,18 @@ export function showProblems(id: string, definition: TemplateDefinition, serverE
   useFailedTries.setState({ [id]: { definition, serverErrors } });
 }
 
-function accept(saved: WorkingCopy): WorkingCopy {
-  queryClient.setQueryData(workingCopyQuery(saved.id).queryKey, saved);
+async function accept(saved: WorkingCopy): Promise<WorkingCopy> {
+  const { queryKey } = workingCopyQuery(saved.id);
+  // A read that set out before this write would put the older copy back.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, saved);
   refresh('GET /templates', 'GET /templates/:id', 'GET /templates/browsable');
   return saved;
 }
 
 async function send(id: string, definition: TemplateDefinition, call: Promise<WorkingCopy>): Promise<WorkingCopy> {
   try {
-    return accept(await call);
+    return await accept(await call);
   } catch (error) {
     if (hasCode(error, 'invalid')) showProblems(id, definition, fieldErrors(error));
     if (hasCode(error, 'stale_revision')) await queryClient.query({ ...workingCopyQuery(id), staleTime: 0 });
