@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { eventSchema } from '../approval/schema';
+import type { eventSchema } from '../approval/schema';
 import { NOTIFICATION_TYPES } from '../approval/vocabulary';
 import { id, instant } from '../schema-parts';
 import { pageOf, pageQuery, type Endpoint } from './endpoint';

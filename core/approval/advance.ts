@@ -6,7 +6,10 @@ import type { Transition } from './transition';
 /** Opens the first of these steps that has anyone to ask. With none left, the form is approved. */
 export function advance(transition: Transition, remaining: readonly PlannedStep[]): void {
   for (const step of remaining) {
-    if (step.outcome !== 'skipped') return open(transition, step);
+    if (step.outcome !== 'skipped') {
+      open(transition, step);
+      return;
+    }
     transition.log({ type: 'step_skipped', step: step.order });
   }
   transition.endRound('approved');

@@ -63,10 +63,12 @@ async function* matchingRecords(
   template: Template,
   search: Search,
 ): AsyncGenerator<StoredRecord> {
-  for (let ceiling: string | undefined = search.ceiling; ceiling !== undefined; await nextTurn()) {
+  let ceiling: string | undefined = search.ceiling;
+  while (ceiling !== undefined) {
     const positions = await browsePositions(db, [template], { ...search, ceiling }, BATCH_RECORDS);
     for (const row of await rowsAt(db, positions, ['id', ...RECORD_COLUMNS])) yield await recordFrom(services, db, row);
     ceiling = positions[BATCH_RECORDS - 1];
+    await nextTurn();
   }
 }
 
