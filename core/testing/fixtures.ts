@@ -1,0 +1,25 @@
+import { Directory, renumber, type Department, type Field, type User } from '..';
+
+export const fieldsOf = (...fields: (Partial<Field> & Pick<Field, 'key' | 'type'>)[]): Field[] =>
+  renumber(fields.map((field) => ({ label: field.key, required: false, order: 0, ...field })));
+
+/** Accounts are as old as their place in `people`. Everyone is in the department "root" unless they say otherwise. */
+export function directoryOf(
+  people: Record<string, Partial<User>>,
+  departments: Record<string, Partial<Department>> = {},
+) {
+  return new Directory(
+    Object.entries(people).map(([id, { roles = [], ...rest }], index) => ({
+      id,
+      companyId: 'acme',
+      name: id,
+      email: `${id}@example.com`,
+      departmentId: 'root',
+      roles: ['employee', ...roles],
+      status: 'active',
+      createdAt: new Date(index).toISOString(),
+      ...rest,
+    })),
+    Object.entries({ root: {}, ...departments }).map(([id, rest]) => ({ id, companyId: 'acme', name: id, ...rest })),
+  );
+}
