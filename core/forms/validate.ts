@@ -6,6 +6,9 @@ import { isUnreadableNumber, UNREADABLE_MESSAGES } from './typed-numbers';
 
 export const REQUIRED_MESSAGE = 'This field is required.';
 
+/** More than a whole table can have. Listing those of 200 empty tables would hold the server up for seconds. */
+const ENOUGH_ERRORS = 5000;
+
 /** Names one cell of a table in `FieldErrors`. Rows count from 0. */
 export function cellPath(tableKey: string, rowIndex: number, columnKey: string): string {
   return `${tableKey}.${rowIndex}.${columnKey}`;
@@ -23,9 +26,13 @@ export function checkValue(field: Field, value: unknown): string | undefined {
 export function checkValues(fields: readonly Field[], typed: Values): FieldErrors {
   const { shown, values } = resolveForm(fields, typed);
   const errors: FieldErrors = {};
+  let errorCount = 0;
   for (const field of shown) {
+    if (errorCount > ENOUGH_ERRORS) break;
     const problem = checkValue(field, values[field.key]);
-    Object.assign(errors, problem ? { [field.key]: problem } : checkRows(field, rowsOf(field, typed[field.key])));
+    const found = problem ? { [field.key]: problem } : checkRows(field, rowsOf(field, typed[field.key]));
+    Object.assign(errors, found);
+    errorCount += Object.keys(found).length;
   }
 
   const known = new Set(fields.map(({ key }) => key));

@@ -55,7 +55,7 @@ describe('notifications', () => {
 
   test('reach a role of thousands', async () => {
     const { company, boss, ann } = await team();
-    const staff = Array.from({ length: 7000 }, (_, index) => `Crew,crew${index}@example.com`);
+    const staff = Array.from({ length: 9000 }, (_, index) => `Crew,crew${index}@example.com`);
     await company.admin.call('POST /users/import', { body: upload('staff.csv', ['name,email', ...staff].join('\n')) });
     const record = await submitForm(ann, await publishForm(company.admin, { route: [roleStep('employee')] }));
     expect(await listOf(boss)).toMatchObject([{ recordId: record.id }]);

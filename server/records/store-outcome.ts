@@ -7,7 +7,7 @@ import {
   type FlowContext,
   type Outcome,
 } from '@form-approval/core';
-import type { Compilable } from 'kysely';
+import { sql, type Compilable } from 'kysely';
 import type { Tx } from '../db';
 import type { RecordRow } from '../db/tables/forms';
 import { announce } from '../live/announce';
@@ -61,18 +61,30 @@ function taskWrites(tx: Tx, { flow: before, urgent }: StoredRecord, after: Flow)
   const ended = [...was].filter(([key]) => !is.has(key)).map(([, task]) => task);
   const begun = [...is].filter(([key]) => !was.has(key)).map(([, task]) => task);
 
-  const holdersByPosition = new Map<string, string[]>();
-  for (const task of ended) {
-    const position = taskPosition(task, urgent);
-    holdersByPosition.set(position, [...(holdersByPosition.get(position) ?? []), task.approverId]);
-  }
-  const deletes = Array.from(holdersByPosition, ([position, holderIds]) =>
-    tx.deleteFrom('tasks').where(tx.isAmong('approverId', holderIds)).where('position', '=', position),
-  );
-  const rows = begun.map((task) => ({
-    approverId: task.approverId,
-    position: taskPosition(task, urgent),
-    recordId: task.recordId,
-  }));
-  return rows.length > 0 ? [...deletes, tx.insertInto('tasks').values(rows)] : deletes;
+  // Holders go in as one list, so that a role of thousands stays within the databases' limits on parameters.
+  const holdersByPosition = (tasks: Approval[]): [string, string[]][] => {
+    const groups = new Map<string, string[]>();
+    for (const task of tasks) {
+      const position = taskPosition(task, urgent);
+      if (!groups.has(position)) groups.set(position, []);
+      groups.get(position)?.push(task.approverId);
+    }
+    return [...groups];
+  };
+  return [
+    ...holdersByPosition(ended).map(([position, holderIds]) =>
+      tx.deleteFrom('tasks').where(tx.isAmong('approverId', holderIds)).where('position', '=', position),
+    ),
+    ...holdersByPosition(begun).map(([position, holderIds]) =>
+      tx
+        .insertInto('tasks')
+        .columns(['approverId', 'position', 'recordId'])
+        .expression(
+          tx
+            .selectFrom('users')
+            .select(['users.id', sql.val(position).as('position'), sql.val(after.id).as('recordId')])
+            .where(tx.isAmong('users.id', holderIds)),
+        ),
+    ),
+  ];
 }
