@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ListCell } from '@/components/ui/list-cell';
 import { QueryView } from '@/components/ui/query-view';
 import { Text } from '@/components/ui/text';
 import { size, space } from '@/constants/theme';
@@ -79,6 +80,7 @@ export function TemplateList({ search }: { search: string }): ReactElement {
       <QueryView query={templates}>
         {({ items }) => (
           <FlashList
+            CellRendererComponent={ListCell}
             ref={list}
             role="region"
             aria-label={search ? `Forms matching ${search}` : 'Forms'}

@@ -9,6 +9,7 @@ import { useOnline } from '@/hooks/use-online';
 import { ErrorNotice } from './error-notice';
 import { ErrorState } from './error-state';
 import { keyboardScroll } from './keyboard-scroll';
+import { ListCell } from './list-cell';
 import { LoadingState } from './loading-state';
 import { PullToRefresh } from './pull-to-refresh';
 
@@ -47,6 +48,7 @@ export function PagedList<Item extends { id: string | number }>(props: PagedList
   );
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       {...keyboardScroll}
       data={items}
       keyExtractor={(item) => String(item.id)}
