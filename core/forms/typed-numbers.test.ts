@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { isUnreadableNumber, readTypedNumber, writeTypedNumber } from '.';
+import { continueTypedNumber, isUnreadableNumber, readTypedNumber, writeTypedNumber } from '.';
 
 const LOCALES = ['en', 'de', 'fr', 'es', 'de-CH', 'en-IN', 'pt-BR', 'sv', 'zh-TW', 'ar-EG', 'fa', 'bn', 'my', 'he'];
 const locale = fc.constantFrom(...LOCALES);
@@ -66,4 +66,12 @@ describe('reading a typed amount', () => {
       seeded,
     );
   });
+});
+
+test.each([
+  ['1,234', '1,23', 'en', 123],
+  ['1.234', '1.2345', 'de', 12345],
+  ['1,234', '12,50', 'en', 12.5],
+])('editing %s into %s in %s never turns a thousands separator into a decimal mark', (written, edited, tag, meant) => {
+  expect(readTypedNumber(continueTypedNumber(written, edited, tag), 'number', tag)).toBe(meant);
 });
