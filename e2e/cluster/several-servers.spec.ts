@@ -81,6 +81,16 @@ test('events reach the streams of every server, and pass through nginx unbuffere
   for (const { messages } of streams) await expect.poll(() => messages.map(({ seq }) => seq)).toEqual([3, 4, 5]);
 });
 
+test('users’ streams end when another server dies, so that their apps fetch what it never sent', async ({
+  cluster,
+  company,
+}) => {
+  const [first, second] = cluster.servers;
+  const inbox = await openStream(on(second, company.manager).api, '/api/events');
+  await first.stop('SIGKILL');
+  expect(await inbox.ended).toBe('clean');
+});
+
 test('a forwarded address that the client made up does not dodge the limit on failures', async ({
   cluster,
   company,
