@@ -19,9 +19,10 @@ const inReview = ({ status }: Flow): boolean => status === 'in_review';
 const decidedThisRound = ({ approvals, round }: Flow): boolean =>
   approvals.some((approval) => approval.round === round && approval.decidedAt !== undefined);
 
-function remindedLately(flow: Flow, now: string): boolean {
+/** From when on the applicant may send a reminder, in milliseconds since 1970. */
+export function nextReminderAt(flow: Flow): number {
   const reminder = lastEvent(flow, 'reminded');
-  return reminder !== undefined && Date.parse(now) - Date.parse(reminder.at) < REMINDER_GAP_MS;
+  return reminder ? Date.parse(reminder.at) + REMINDER_GAP_MS : 0;
 }
 
 const POLICIES: Record<RecordAction, Policy> = {
@@ -36,7 +37,7 @@ const POLICIES: Record<RecordAction, Policy> = {
   },
   remind: {
     who: applicant,
-    when: (flow, now) => inReview(flow) && !remindedLately(flow, now),
+    when: (flow, now) => inReview(flow) && Date.parse(now) >= nextReminderAt(flow),
     otherwise: 'A reminder went out less than an hour ago.',
   },
   copy: { who: applicant, when: () => true },

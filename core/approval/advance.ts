@@ -1,6 +1,6 @@
 import { fallbackReviewerOf } from './approvers';
-import { rerouteIn } from './move-task';
 import type { PlannedStep } from './plan-route';
+import { rerouteIn } from './reroute';
 import type { Transition } from './transition';
 
 /** Opens the first of these steps that has anyone to ask. With none left, the form is approved. */

@@ -1,14 +1,15 @@
-export { allowedActions, requireAction, requireActor } from './actions';
+export { allowedActions, nextReminderAt, requireAction, requireActor } from './actions';
 export { stepAt, type Routing } from './approvers';
 export * from './attention';
 export * from './comments';
 export * from './decide';
 export * from './estimate';
 export * from './flow';
-export { passTask, reassignTask, rerouteTasks } from './move-task';
+export { passTask, reassignTask } from './move-task';
 export * from './notices';
 export * from './plan-route';
 export * from './progress';
+export { rerouteTasks } from './reroute';
 export type * from './schema';
 export * from './serial';
 export * from './submit';

@@ -38,7 +38,7 @@ const step = fc
   .map(([who, rule, when]) => ({ ...who, rule, when }));
 
 const KINDS =
-  'submit submit approve approve approve approve approve stale rejected returned withdraw comment view pass reassign leave away';
+  'submit submit approve approve approve approve approve stale rejected returned withdraw comment view pass reassign leave away away back';
 const move = fc.record({ kind: fc.constantFrom(...KINDS.split(' ')), pick: fc.nat(), a: someone, b: someone });
 const world = fc.record({
   people: fc.record(Object.fromEntries(IDS.map((id) => [id, person]))),
@@ -53,6 +53,7 @@ function play(flow, { kind, pick, a, b }, people, contextNow) {
   const { id: approvalId = 'none', approverId: actorId = a } = tasks[pick % tasks.length] ?? {};
   if (kind === 'leave' && a !== 'ann') people[a].status = 'deactivated';
   if (kind === 'away') people[a].away = { from: '2027-01-01', to: '2027-01-31', delegateId: b };
+  if (kind === 'back') for (const id of IDS) delete people[id].away;
   const context = contextNow();
   const deciding = (decision) => () => decide(flow, { actorId, approvalId, decision, comment: 'why' }, context);
   const moves = {
@@ -69,6 +70,7 @@ function play(flow, { kind, pick, a, b }, people, contextNow) {
       reassignTask(flow, { actorId: a, approvalId: tasks.length ? approvalId : undefined, toId: b }, context),
     leave: () => rerouteTasks(flow, context),
     away: () => rerouteTasks(flow, context),
+    back: () => rerouteTasks(flow, context),
   };
   try {
     return moves[kind]().flow;
@@ -150,6 +152,7 @@ test('random routes and random actions hold the invariants', () => {
     'step_skipped',
     'passed',
     'delegated',
+    'back',
     'deactivated',
     'admin',
   ];

@@ -1,12 +1,12 @@
 import { isAway } from '../people';
 import { invalidField, notFound, Refusal } from '../refusal';
 import { movedOn } from './actions';
-import { fallbackReviewerOf, isKeptFrom, stepAt } from './approvers';
+import { isKeptFrom } from './approvers';
 import { liveApprovalsAt, pendingApprovalOf, pendingApprovals } from './flow';
 import type { Approval, Flow, RecordEvent } from './schema';
 import { Transition, unchanged, type FlowContext, type Outcome } from './transition';
 
-type Move = Pick<RecordEvent, 'reason' | 'actorId' | 'comment'> & { toId: string };
+type Move = Pick<RecordEvent, 'reason' | 'actorId' | 'onBehalfOfId' | 'comment'> & { toId: string };
 
 export function requireOpenTask(flow: Flow, approval: Approval): void {
   if (approval.decision === 'pending') return;
@@ -15,13 +15,13 @@ export function requireOpenTask(flow: Flow, approval: Approval): void {
 }
 
 /** In person or through a delegate, one person counts once on a step. */
-function isOnStep(flow: Flow, personId: string, moving: Approval | undefined): boolean {
+export function isOnStep(flow: Flow, personId: string, moving: Approval | undefined): boolean {
   return liveApprovalsAt(flow).some(
     (approval) => approval.approverId === personId || (approval !== moving && approval.onBehalfOfId === personId),
   );
 }
 
-function whyNotTo(toId: string, task: Approval | undefined, { flow, context }: Transition): string | undefined {
+export function whyNotTo(toId: string, task: Approval | undefined, { flow, context }: Transition): string | undefined {
   const person = context.directory.present(toId);
   if (!person) return 'Choose someone who works at your company.';
   if (toId === flow.applicantId) return 'Nobody may approve their own form.';
@@ -31,7 +31,7 @@ function whyNotTo(toId: string, task: Approval | undefined, { flow, context }: T
 }
 
 /** The old approval is cancelled, not rewritten, so its holder can still see the record. */
-function move(transition: Transition, task: Approval | undefined, details: Move): void {
+export function move(transition: Transition, task: Approval | undefined, details: Move): void {
   const { flow } = transition;
   const owner = details.reason === 'delegated' ? (task?.onBehalfOfId ?? task?.approverId) : undefined;
   if (task) task.decision = 'cancelled';
@@ -83,38 +83,4 @@ export function reassignTask(before: Flow, command: MoveTask, context: FlowConte
   if (command.actorId === before.applicantId) throw new Refusal('forbidden', 'You cannot reassign your own form.');
   if (command.actorId === command.toId) throw new Refusal('forbidden', 'You cannot reassign a form to yourself.');
   return moveByHand(before, command, 'admin', context);
-}
-
-function moveFromLeavers(transition: Transition): void {
-  const { flow, context } = transition;
-  const anyoneWillDo = stepAt(context.template.route, flow.currentStep).rule === 'any';
-  for (const task of pendingApprovals(flow)) {
-    const holder = context.directory.people.get(task.approverId);
-    const reviewer = holder?.status === 'deactivated' && fallbackReviewerOf(holder, context);
-    // Merging two tasks of an "all" step would let it close because someone left, so that task waits for an admin.
-    if (reviewer && (anyoneWillDo || !isOnStep(flow, reviewer.id, task))) {
-      move(transition, task, { reason: 'deactivated', toId: reviewer.id });
-    }
-  }
-}
-
-function moveToDelegates(transition: Transition): void {
-  const { flow, context } = transition;
-  for (const task of pendingApprovals(flow)) {
-    const holder = context.directory.present(task.approverId);
-    const toId = holder && isAway(holder, context.today) && holder.away?.delegateId;
-    if (toId && !whyNotTo(toId, task, transition)) move(transition, task, { reason: 'delegated', toId });
-  }
-}
-
-export function rerouteIn(transition: Transition): void {
-  moveFromLeavers(transition);
-  moveToDelegates(transition);
-}
-
-/** Moves the tasks of people who have left or are away, where someone may take them. */
-export function rerouteTasks(before: Flow, context: FlowContext): Outcome {
-  const transition = new Transition(before, context);
-  rerouteIn(transition);
-  return transition.finish();
 }

@@ -122,11 +122,13 @@ describe('moving a task', () => {
     ).toEqual(['cat']);
   });
 
-  test('a delegate takes waiting tasks and acts on behalf of the holder, who can be given them back', () => {
+  test('a delegate takes waiting tasks and acts on behalf of the holder, until the holder is back', () => {
     const form = submitted([user('bob')], board).change('bob', awayTo('dan'));
     expect(form.notices).toEqual([{ userId: 'dan', type: 'approval_requested', actorId: 'ann' }]);
     expect(pendingApprovals(form.flow)).toMatchObject([{ approverId: 'dan', onBehalfOfId: 'bob' }]);
-    expect(form.change('bob', { away: undefined }).pass('dan', 'bob').holders()).toEqual(['bob']);
+    expect(form.change('eve', {}).change('bob', awayTo('eve')).holders()).toEqual(['eve']);
+    expect(form.change('bob', { away: undefined }).notices).toMatchObject([{ userId: 'bob' }]);
+    expect(pendingApprovals(form.flow).map(({ onBehalfOfId }) => onBehalfOfId)).toEqual([undefined]);
   });
 
   test.each([

@@ -37,7 +37,8 @@ export const eventSchema = z.object({
   /** On `reassigned`. There is no `fromId` when the step had nobody. */
   fromId: id.optional(),
   toId: id.optional(),
-  reason: z.enum(['passed', 'delegated', 'deactivated', 'admin']).optional(),
+  /** `back`: a delegated task went back to its owner. */
+  reason: z.enum(['passed', 'delegated', 'back', 'deactivated', 'admin']).optional(),
 });
 
 /** A record's way through its route: all that the state machine reads and writes. */

@@ -88,10 +88,11 @@ export function describeOutlook(reading: Reading, { order, state, rule }: StepPr
 }
 
 /** Why a task changed hands. */
-export function describeMove(reading: Reading, { reason, actorId, fromId, toId }: RecordEvent): string {
+export function describeMove(reading: Reading, { reason, actorId, fromId, toId, onBehalfOfId }: RecordEvent): string {
   const [from, to, actor] = [nameOf(reading, fromId), mention(reading, toId), nameOf(reading, actorId)];
   if (reason === 'passed') return `${from} passed it to ${to}`;
-  if (reason === 'delegated') return `${from} is away, so it went to ${to}`;
+  if (reason === 'delegated') return `${nameOf(reading, onBehalfOfId ?? fromId)} is away, so it went to ${to}`;
+  if (reason === 'back') return `${from} no longer stands in, so it went back to ${to}`;
   if (reason === 'deactivated') return `${from} has left, so it went to ${to}`;
   return fromId ? `${actor} moved it from ${from} to ${to}` : `${actor} gave it to ${to}`;
 }

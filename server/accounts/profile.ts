@@ -46,14 +46,15 @@ export async function updateMe(
 
 function setAway(services: Services, caller: Caller, away?: Away): Promise<Directory> {
   return changePeople(services, caller, async ({ tx, directory, save, audit }) => {
-    const user = { ...requirePerson(directory, caller.user.id), away };
+    const before = requirePerson(directory, caller.user.id);
+    const user = { ...before, away };
     refuseIfInvalid(checkAway(directory, user), 'These away dates cannot be saved.');
     const state = away
       ? `is away from ${away.from} to ${away.to}, and ${directory.refTo(away.delegateId).name} stands in`
       : 'is no longer away';
     await audit('away_changed', `${user.name} ${state}.`);
     const saved = await save({ people: [user] });
-    await rerouteTasksOf(services, tx, user.id);
+    await rerouteTasksOf(services, tx, user.id, before.away);
     return saved;
   });
 }

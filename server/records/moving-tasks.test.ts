@@ -11,7 +11,7 @@ import {
   submitForm,
   userStep,
 } from '../testing';
-import { delegateWaitingTasks } from './reroute-tasks';
+import { watchAwayDays } from './away-days';
 
 const server = await startServer();
 server.clock.set('2027-03-01T09:00:00Z');
@@ -84,20 +84,41 @@ test('a passed task leaves its holder, who can still read the form but no longer
   expect((await boss.refusal('POST /records/:id/decision', stale)).status).toBe(409);
 });
 
-test('away dates set in advance hand waiting tasks over when they begin', async () => {
+test('away dates set in advance hand waiting tasks over when they begin, and back when they end', async () => {
   const { admin, director, boss, ann } = await office();
   const template = await publishForm(admin, { route: [userStep(boss)] });
-  const record = await submitForm(ann, template);
+  const [record, undecided] = [await submitForm(ann, template), await submitForm(ann, template)];
+  const checkDay = watchAwayDays(server.services);
   await boss.call('PATCH /me', { body: { away: { from: '2027-03-02', to: '2027-03-03', delegateId: director.id } } });
+  await checkDay();
   expect(holdersOf(await reread(ann, record))).toEqual([boss.id]);
 
   server.clock.advance({ days: 1 });
-  await delegateWaitingTasks(server.services);
+  await checkDay();
   const approved = await decideOn(await reread(director, record), director);
   expect(approved.timeline.at(-1)).toMatchObject({ type: 'approved', actorId: director.id, onBehalfOfId: boss.id });
 
   server.clock.advance({ days: 2 });
   expect(holdersOf(await submitForm(ann, template))).toEqual([boss.id]);
+  await checkDay();
+  expect((await reread(ann, undecided)).timeline.at(-1)).toMatchObject({ reason: 'back', toId: boss.id });
+  expect(await listedIds(director, { view: 'todo' })).toEqual([]);
+  expect((await boss.call('GET /me')).user.away).toBeUndefined();
+});
+
+test('a task follows its owner through a delegate who goes away too, and through an early return', async () => {
+  const { admin, director, boss, ann, template } = await office();
+  const record = await submitForm(ann, template);
+  async function holdersAfter(person, delegate) {
+    const away = delegate ? { from: '2027-01-01', to: '2027-12-31', delegateId: delegate.id } : null;
+    await person.call('PATCH /me', { body: { away } });
+    return holdersOf(await reread(ann, record));
+  }
+  await holdersAfter(director, admin);
+  expect(await holdersAfter(boss, director)).toEqual([boss.id]);
+  expect(await holdersAfter(director, null)).toEqual([director.id]);
+  expect(await holdersAfter(director, admin)).toEqual([admin.id]);
+  expect(await holdersAfter(boss, null)).toEqual([boss.id]);
 });
 
 test('the first opening by an approver is noted once, and the estimate appears from ten approved rounds on', async () => {

@@ -1,5 +1,4 @@
-import { isAway, rerouteTasks, type Away } from '@form-approval/core';
-import { companyDay } from '../companies/company-day';
+import { rerouteTasks, type Away, type Directory } from '@form-approval/core';
 import type { Tx } from '../db';
 import type { Services } from '../services';
 import { applyAction, contextFor } from './act-on-record';
@@ -7,14 +6,15 @@ import { waitingPosition } from './positions';
 import { findRecord } from './stored-record';
 
 /** Call it in the unit that changes a person's status or away dates, after the change is saved. */
-export async function rerouteTasksOf(services: Services, tx: Tx, userId: string): Promise<void> {
-  const tasks = await tx.selectFrom('tasks').select('recordId').where('approverId', '=', userId).execute();
-  if (tasks.length === 0) return;
+export async function rerouteTasksOf(services: Services, tx: Tx, userId: string, formerAway?: Away): Promise<void> {
   const directory = await services.directories.of(tx);
+  const holderIds = holdersAffectedBy(directory, userId, formerAway);
+  const tasks = await tx.selectFrom('tasks').select('recordId').where(tx.isAmong('approverId', holderIds)).execute();
+  if (tasks.length === 0) return;
   const company = await tx.selectFrom('companies').select('timeZone').executeTakeFirstOrThrow();
 
   // One order of locking, so that two of these cannot deadlock.
-  for (const id of tasks.map(({ recordId }) => recordId).sort()) {
+  for (const id of [...new Set(tasks.map(({ recordId }) => recordId))].sort()) {
     const record = await findRecord(services, tx, id);
     if (!record) continue;
     const after = await applyAction(tx, record, contextFor(services, company, directory, record), rerouteTasks);
@@ -25,19 +25,11 @@ export async function rerouteTasksOf(services: Services, tx: Tx, userId: string)
   }
 }
 
-/** Hands waiting tasks to delegates once away dates, set in advance, have begun. */
-export async function delegateWaitingTasks(services: Services): Promise<void> {
-  const people = await services.store.unscoped
-    .selectFrom('users')
-    .innerJoin('companies', 'companies.companyId', 'users.companyId')
-    .select(['users.companyId', 'users.id', 'away', 'timeZone'])
-    .where('away', 'is not', null)
-    .where('companies.status', '=', 'active')
-    .execute();
-
-  for (const person of people) {
-    const away = JSON.parse(person.away ?? 'null') as Away;
-    if (!isAway({ away }, companyDay(person, services.clock()))) continue;
-    await services.store.write(person.companyId, (tx) => rerouteTasksOf(services, tx, person.id));
-  }
+/** The person, those who name them as delegate, and the delegates of all these, who may have delegated in turn. */
+function holdersAffectedBy({ people }: Directory, userId: string, formerAway: Away | undefined): string[] {
+  const ids = new Set([userId, formerAway?.delegateId ?? userId]);
+  for (const { id, away } of people.values()) if (away?.delegateId === userId) ids.add(id);
+  // A set's iterator also visits what is added on the way.
+  for (const id of ids) ids.add(people.get(id)?.away?.delegateId ?? id);
+  return [...ids];
 }

@@ -4,8 +4,9 @@ import type { FormRecord } from '@form-approval/core/api';
 import contentDisposition from 'content-disposition';
 import type { Caller } from '../accounts/authenticate';
 import { route, type App } from '../http';
-import { runHourly } from '../http/background';
+import { runEvery } from '../http/background';
 import { actOnRecord, type Action } from './act-on-record';
+import { watchAwayDays } from './away-days';
 import { deleteDraft } from './delete-draft';
 import { estimateFor } from './estimate';
 import { exportRecords } from './export/export-records';
@@ -13,7 +14,6 @@ import { countRecords, listRecords } from './lists/list-records';
 import { listWaiting } from './lists/list-waiting';
 import { commentsOf, presentRecord } from './present-record';
 import { reassignRecord } from './reassign-record';
-import { delegateWaitingTasks } from './reroute-tasks';
 import { saveRecord } from './save-record';
 import { loadVisibleRecord } from './stored-record';
 import { submitRecord } from './submit-record';
@@ -22,7 +22,7 @@ export function recordRoutes(app: App): void {
   listRoutes(app);
   applicantRoutes(app);
   actionRoutes(app);
-  runHourly(app, 'Delegating tasks', () => delegateWaitingTasks(app.services));
+  runEvery({ minutes: 1 }, app, 'following away dates', watchAwayDays(app.services));
 }
 
 function listRoutes(app: App): void {
