@@ -74,7 +74,7 @@ export default defineConfig(
   },
 
   typedSource('tsconfig.json', ['{core,catalog,server}/**/*.ts']),
-  typedSource('tsconfig.tools.json', ['{scripts,bench,e2e/support}/**/*.ts', 'playwright.config.ts']),
+  typedSource('tsconfig.tools.json', ['{scripts,bench,e2e/support,e2e/tour}/**/*.ts', 'playwright.config.ts']),
   typedSource('mobile/tsconfig.json', ['mobile/**/*.{ts,tsx}']),
   {
     files: ['**/*.{ts,tsx}'],

@@ -12,6 +12,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   use: { actionTimeout: 20_000, screenshot: 'only-on-failure' },
   projects: [
+    { name: 'tour', testDir: 'e2e/tour' },
     { name: 'app', testDir: 'e2e', testMatch: /e2e[\\/][^\\/]+\.spec\.ts$/ },
     { name: 'operations', testDir: 'e2e/operations' },
     { name: 'cluster', testDir: 'e2e/cluster' },

@@ -1,68 +1,98 @@
-// Takes light and dark pictures of the built app with the sample company.
+// Takes pictures of the tour's stops, lays them out on contact sheets, and lists the faults that the checks find.
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { Command } from 'commander';
-import { launchBrowser, openAppIn } from '../e2e/support/browser';
-import { watchForFaults } from '../e2e/support/page-faults';
-import { sampleSignIn } from '../e2e/support/sample-company';
-import { startServer } from '../e2e/support/server';
+import { Command, Option } from 'commander';
+import { launchBrowser } from '../e2e/support/browser';
+import { TOUR } from '../e2e/tour';
+import type { Stop } from '../e2e/tour/harness';
+import { VIEWS, type ViewName } from '../e2e/tour/harness/views';
+import { walk } from '../e2e/tour/harness/walk';
+import { DARK_IN_README, readmeStops } from '../e2e/tour/readme';
 import { buildProduct } from './support/build-product';
+import { writeContactSheets, type Picture } from './support/contact-sheets';
+import { ROOT } from './support/paths';
 
 interface Options {
-  out: string;
-  size: string;
-  scale: string;
+  views: (ViewName | 'all' | 'none')[];
+  height?: string;
+  readme?: boolean;
 }
 
-const SETTLE_MS = 800;
+const FOLDER = join(ROOT, 'screenshots');
 const EXAMPLES = `
-A shot is PERSON:PATH, then any number of >TEXT, each of which taps the first thing with that text or label.
-PERSON is employee, manager, finance, admin, or nobody for a fresh install.
-
-  npm run screenshot -- nobody:/ employee:/new 'manager:/>Expense claim>Reject'`;
+  npm run screenshot -- forms/
+  npm run screenshot -- 'to do' offline --views all
+  npm run screenshot -- 'forms/a blank' --views 390 large-text --height 2000`;
 
 const program = new Command('npm run screenshot --')
-  .argument('<shots...>')
-  .option('--out <dir>', 'where the pictures go', 'screenshots')
-  .option('--size <WxH>', 'of the screen, in points', '390x844')
-  .option('--scale <n>', 'pixels to a point', '1')
+  .argument('[stops...]', 'any part of AREA/NAME, as in e2e/tour (default: every stop)')
+  .addOption(
+    new Option('--views <names...>', 'the sizes and colour schemes to picture')
+      .choices([...Object.keys(VIEWS), 'all', 'none'])
+      .default(['320', '390', '390-dark', 'large-text']),
+  )
+  .option('--height <points>', 'a taller screen, to see what is below the fold')
+  .option('--readme', "write the README's pictures into docs/pictures")
   .addHelpText('after', EXAMPLES)
   .showHelpAfterError()
   .parse();
-const { out, size, scale } = program.opts<Options>();
-const [width = 390, height = 844] = size.split('x').map(Number);
+const { views, height, readme } = program.opts<Options>();
+const viewNames = (Object.keys(VIEWS) as ViewName[]).filter((name) => views.includes(name) || views.includes('all'));
 
-await buildProduct();
-const [server, browser] = await Promise.all([startServer({ args: ['--demo', '--memory'] }), launchBrowser()]);
-
-async function take(shot: string, colorScheme: 'light' | 'dark'): Promise<void> {
-  const [start = '', ...taps] = shot.split('>');
-  const [who = '', path = '/'] = start.split(':');
-  const page = await openAppIn(browser, server.url, who === 'nobody' ? null : sampleSignIn(server, who), {
-    path,
-    colorScheme,
-    viewport: { width, height },
-    deviceScaleFactor: Number(scale),
-    prepare: (blank) => watchForFaults(blank.context(), (fault) => console.error(`${shot}: ${fault}`)),
-  });
-  const settle = async (): Promise<void> => {
-    await page.locator('#root').getByText(/\w/).filter({ visible: true }).first().waitFor();
-    await page.waitForTimeout(SETTLE_MS);
-    await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
-  };
-  await settle();
-  for (const text of taps) {
-    await page.getByText(text).or(page.getByLabel(text)).filter({ visible: true }).first().tap();
-    await settle();
-  }
-  const name = `${shot} ${colorScheme}`.toLowerCase().replace(/[^\p{L}\d]+/gu, '-');
-  const file = join(out, `${name}.png`);
-  await page.screenshot({ path: file });
-  await page.context().close();
-  console.log(file);
+function isAskedFor(title: string): boolean {
+  return program.args.length === 0 || program.args.some((part) => title.toLowerCase().includes(part.toLowerCase()));
 }
 
+function report(title: string, fault: string): void {
+  console.error(`${title}: ${fault}`);
+  process.exitCode = 1;
+}
+
+async function pictureTour(): Promise<void> {
+  await rm(FOLDER, { recursive: true, force: true });
+  const pictures: Picture[] = [];
+  for (const [area, stops] of Object.entries(TOUR)) {
+    const titleOf = ({ name }: Stop): string => `${area}/${name}`;
+    await walk({
+      browser,
+      stops,
+      isChosen: (stop) => isAskedFor(titleOf(stop)),
+      onFault: (stop, fault) => report(titleOf(stop), fault),
+      async onArrival(stop, visit) {
+        for (const fault of await visit.faults()) report(titleOf(stop), fault);
+        for (const name of viewNames) {
+          const view = VIEWS[name];
+          await visit.show(height === undefined ? view : { ...view, height: Number(height) });
+          const caption = `${titleOf(stop)} · ${name}`;
+          const path = join(FOLDER, `${caption.toLowerCase().replace(/[^\p{L}\d]+/gu, '-')}.png`);
+          pictures.push({ caption, width: view.width, png: await visit.page.screenshot({ path }) });
+        }
+      },
+    });
+  }
+  for (const path of await writeContactSheets(browser, pictures, FOLDER)) console.log(path);
+}
+
+function pictureReadme(): Promise<void> {
+  return walk({
+    browser,
+    stops: readmeStops,
+    scale: 2,
+    onFault: ({ name }, fault) => report(name, fault),
+    async onArrival({ name }, visit) {
+      await visit.show(VIEWS[DARK_IN_README.includes(name) ? '390-dark' : '390']);
+      await visit.page.screenshot({ path: join(ROOT, 'docs/pictures', `${name}.png`) });
+    },
+  });
+}
+
+if (!Object.entries(TOUR).some(([area, stops]) => stops.some(({ name }) => isAskedFor(`${area}/${name}`)))) {
+  program.error('No stop has such a name.');
+}
+await buildProduct();
+const browser = await launchBrowser();
 try {
-  for (const shot of program.args) await Promise.all([take(shot, 'light'), take(shot, 'dark')]);
+  await (readme ? pictureReadme() : pictureTour());
 } finally {
-  await Promise.all([browser.close(), server.stop()]);
+  await browser.close();
 }

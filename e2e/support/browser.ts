@@ -1,10 +1,9 @@
 import { chromium, type Browser, type BrowserContextOptions, type LaunchOptions, type Page } from '@playwright/test';
 import { requireProgram } from '../../scripts/support/programs';
-import { Client } from '../../server/testing/client';
 import { testCertificate } from './certificate';
-import type { Person } from './company';
+import { signIn, type Credentials } from './company';
 
-export type Credentials = Pick<Person, 'companyCode' | 'email' | 'password'>;
+export type { Credentials };
 
 export interface AppOptions extends BrowserContextOptions {
   /** Where the app opens: `/` by default. */
@@ -58,10 +57,8 @@ export async function openAppIn(
 
 /** Signs in, and gives what the app keeps on the device once it has. */
 async function storedSession(origin: string, person: Credentials): Promise<{ name: string; value: string }[]> {
-  const { companyCode, email, password } = person;
-  const { token, ...me } = await new Client(origin).call('POST /auth/login', {
-    body: { companyCode, email, password },
-  });
+  const { companyCode } = person;
+  const { token, ...me } = (await signIn(origin, person)).session;
   return [
     { name: 'session-token', value: token },
     { name: 'account', value: JSON.stringify({ companyCode, me }) },

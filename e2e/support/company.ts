@@ -17,6 +17,8 @@ export interface Person {
   session: SignedIn;
 }
 
+export type Credentials = Pick<Person, 'companyCode' | 'email' | 'password'>;
+
 export type NewPerson = Omit<Sent<'POST /users', 'body'>, 'email'> & { email?: string };
 
 export interface TestCompany {
@@ -43,6 +45,11 @@ export interface CompanyOptions {
 /** The same session, on another server. */
 export function on(server: { url: string }, person: Person): Person {
   return personOf(server.url, person.session, person.password);
+}
+
+export async function signIn(origin: string, { companyCode, email, password }: Credentials): Promise<Person> {
+  const session = await new Client(origin).call('POST /auth/login', { body: { companyCode, email, password } });
+  return personOf(origin, session, password);
 }
 
 function personOf(origin: string, session: SignedIn, password: string): Person {

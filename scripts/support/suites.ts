@@ -53,6 +53,7 @@ export const SUITES: Suite[] = [
     tally: tallyJest,
   },
   playwright('The app in a browser', 'app', ['Chromium']),
+  playwright('Every screen and state', 'tour', ['Chromium']),
   playwright('The command line, backups and faults', 'operations', []),
   playwright('Several servers on PostgreSQL behind nginx', 'cluster', ['PostgreSQL', 'nginx']),
 ];

@@ -1,0 +1,2 @@
+export { pathOfForm, type Stage } from './stage';
+export type { Stop } from './stop';

@@ -1,0 +1,89 @@
+import { join } from 'node:path';
+import type { CDPSession, Page, Request } from '@playwright/test';
+import { buildSync } from 'esbuild';
+import type * as Inspector from './inspector';
+import { VIEWS, type View, type ViewName } from './views';
+
+declare const inspector: typeof Inspector;
+
+export type Check = Exclude<keyof typeof Inspector, 'stillness'>;
+
+/** Each view costs a new layout of the whole app, so the narrow one doubles as the dark one. */
+const CHECKS: [ViewName, Check[]][] = [
+  ['390', ['wcag', 'targets', 'cutOff']],
+  ['320-dark', ['contrast', 'targets', 'cutOff']],
+  ['large-text', ['cutOff']],
+];
+const USUAL_TEXT_SIZE = 16;
+const REQUEST_PATIENCE_MS = 3000;
+const SECOND_LOOK_MS = 1000;
+
+const [INSPECTOR] = buildSync({
+  entryPoints: [join(import.meta.dirname, 'inspector.ts')],
+  globalName: 'inspector',
+  // Playwright runs it inside a function.
+  footer: { js: 'globalThis.inspector = inspector;' },
+  bundle: true,
+  minify: true,
+  write: false,
+}).outputFiles;
+
+/** A page on the tour. It is resized and recoloured in place, so that it keeps its state. */
+export class Visit {
+  readonly #requests = new Set<Request>();
+  #view: View = VIEWS[390];
+
+  private constructor(
+    readonly page: Page,
+    private readonly devTools: CDPSession,
+  ) {
+    page.on('request', (request) => this.#requests.add(request));
+    // A stream's response comes at once, and never finishes.
+    page.on('response', (response) => this.#requests.delete(response.request()));
+    page.on('requestfailed', (request) => this.#requests.delete(request));
+  }
+
+  /** Call it before the page loads. */
+  static async prepare(page: Page): Promise<Visit> {
+    await page.addInitScript(String(INSPECTOR?.text));
+    return new Visit(page, await page.context().newCDPSession(page));
+  }
+
+  async settle({ isLoading = false } = {}): Promise<void> {
+    const { page } = this;
+    await page.locator('#root [dir], [role=progressbar]').filter({ visible: true }).first().waitFor();
+    const deadline = Date.now() + REQUEST_PATIENCE_MS;
+    do {
+      if (!isLoading) await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
+      await page.evaluate(() => inspector.stillness());
+    } while (!isLoading && this.#requests.size > 0 && Date.now() < deadline);
+    this.#requests.clear();
+  }
+
+  async show(view: View): Promise<void> {
+    if (view === this.#view) return;
+    const { width, height, colorScheme, textScale } = view;
+    await Promise.all([
+      this.devTools.send('Page.setFontSizes', { fontSizes: { standard: USUAL_TEXT_SIZE * textScale } }),
+      this.page.emulateMedia({ colorScheme }),
+      this.page.setViewportSize({ width, height }),
+    ]);
+    this.#view = view;
+    await this.page.evaluate(() => inspector.stillness());
+  }
+
+  /** One line for each fault. One that is gone on a second look was a passing frame, and does not count. */
+  async faults(wanted: (check: Check) => boolean = () => true): Promise<string[]> {
+    const lines: string[] = [];
+    for (const [view, checks] of CHECKS) {
+      await this.show(VIEWS[view]);
+      for (const check of checks.filter(wanted)) {
+        const run = (): Promise<string[]> => this.page.evaluate((name) => inspector[name](), check);
+        if ((await run()).length === 0) continue;
+        await this.page.waitForTimeout(SECOND_LOOK_MS);
+        lines.push(...[...new Set(await run())].map((fault) => `${check} at ${view}: ${fault}`));
+      }
+    }
+    return lines;
+  }
+}

@@ -1,0 +1,7 @@
+import { builderStops } from './builder';
+import { formsStops } from './forms';
+import { progressStops } from './progress';
+import { shellStops } from './shell';
+
+/** Every screen and state of the app, by area. */
+export const TOUR = { forms: formsStops, progress: progressStops, builder: builderStops, shell: shellStops };
