@@ -38,6 +38,9 @@ const importResultSchema = z.object({
   updated: z.int(),
   unchanged: z.int(),
   newDepartments: z.array(z.string()),
+  newRoles: z.array(z.string()),
+  /** The names of the people whom the file makes admins. */
+  newAdmins: z.array(z.string()),
   /** Headings in the file that name nothing that is imported. */
   ignoredColumns: z.array(z.string()),
   /** The first of the people who are added or changed. */

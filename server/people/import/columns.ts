@@ -3,9 +3,22 @@ import { foldForSearch } from '@form-approval/core';
 /** The headings that each column goes by, without letter case, spaces or punctuation. */
 const HEADINGS = {
   name: ['name', 'fullname', 'employeename', 'displayname', '姓名'],
-  email: ['email', 'emailaddress', 'workemail', 'mail', '邮箱', '电子邮件', '電子郵件'],
+  firstName: ['firstname', 'givenname', 'forename'],
+  lastName: ['lastname', 'surname', 'familyname'],
+  email: [
+    'email',
+    'emailaddress',
+    'workemail',
+    'workemailaddress',
+    'companyemail',
+    'mail',
+    '邮箱',
+    '电子邮件',
+    '電子郵件',
+  ],
   department: ['department', 'departmentname', 'dept', '部门', '部門'],
-  manager: ['manager', 'manageremail', 'managersemail', 'reportsto', '主管'],
+  manager: ['manager', 'managername', 'linemanager', 'supervisor', 'reportsto', '主管'],
+  managerEmail: ['manageremail', 'managersemail', 'linemanageremail', 'supervisoremail'],
   roles: ['roles', 'role', '角色'],
   phone: ['phone', 'phonenumber', 'telephone', 'workphone', '电话', '電話'],
 };
@@ -23,6 +36,6 @@ export function columnHeaded(heading: string): Column | undefined {
 }
 
 export function isHeaderRow(cells: string[]): boolean {
-  const columns = cells.map(columnHeaded);
-  return columns.includes('name') && columns.includes('email');
+  const columns = new Set(cells.map(columnHeaded));
+  return columns.has('email') && (columns.has('name') || (columns.has('firstName') && columns.has('lastName')));
 }

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { countOf, describeChanges, type Directory } from '@form-approval/core';
+import { countOf, describeChanges, isAdmin, listRoles, type Directory } from '@form-approval/core';
 import type { ImportResult } from '@form-approval/core/api';
 import type { Caller } from '../../accounts/authenticate';
 import { prepareInvitations, type PreparedInvitations } from '../../accounts/invitations';
@@ -12,7 +12,7 @@ import type { StaffList } from './read-staff-list';
 const CHANGES_SHOWN = 100;
 
 export function previewImport({ clock }: Services, { directory }: Caller, list: StaffList): ImportResult {
-  return summarize(list, planImport(directory, list.rows, clock()));
+  return summarize(directory, list, planImport(directory, list.rows, clock()));
 }
 
 /** All or nothing. Only new people are invited, so running it again spoils no code that was handed out. */
@@ -21,7 +21,7 @@ export async function importPeople(services: Services, caller: Caller, list: Sta
   const early = await prepare(caller.directory, list, services.clock());
   const apply = async ({ tx, now, directory, save, audit }: PeopleChange): Promise<ImportResult> => {
     const { plan, invited } = directory === caller.directory ? early : await prepare(directory, list, now);
-    const result = summarize(list, plan);
+    const result = summarize(directory, list, plan);
     if (plan.people.length === 0) return result;
 
     await save({ people: plan.people.map(({ person }) => person), departments: plan.newDepartments });
@@ -58,13 +58,24 @@ function auditEventsOf({ person, isNew, changes }: PlannedPerson, actorId: strin
   return person.roles.length > 1 ? [{ type: 'user_added', summary, actorId }] : [];
 }
 
-function summarize({ rows, ignoredColumns }: StaffList, { people, newDepartments }: ImportPlan): ImportResult {
+function summarize(
+  directory: Directory,
+  { rows, ignoredColumns }: StaffList,
+  { people, newDepartments }: ImportPlan,
+): ImportResult {
   const created = people.filter(({ isNew }) => isNew).length;
+  const knownRoles = new Set(listRoles(directory).map(({ name }) => name));
+  const newRoles = new Set(people.flatMap(({ person }) => person.roles.filter((role) => !knownRoles.has(role))));
+  const newAdmins = people.filter(
+    ({ person }) => isAdmin(person) && !isAdmin(directory.people.get(person.id) ?? { roles: [] }),
+  );
   return {
     created,
     updated: people.length - created,
     unchanged: rows.length - people.length,
     newDepartments: newDepartments.map(({ name }) => name),
+    newRoles: [...newRoles],
+    newAdmins: newAdmins.map(({ person }) => person.name),
     ignoredColumns,
     changes: people.slice(0, CHANGES_SHOWN).map(({ row, person: { name, email }, isNew, changes }) => ({
       row,

@@ -80,6 +80,13 @@ test('the same file sent to two servers at once adds its people once', async () 
   expect(await staffOf(company)).toEqual(IMPORTED);
 });
 
+test('a preview names the roles that a file would add, and the people that it would make admins', async () => {
+  const file =
+    'name,email,role\nAna,ana@example.com,Admin\nBo,bo@example.com,Welder\nCy,cy@example.com,HR\nAdmin,admin@example.com,it';
+  const { body } = await send(await server.addCompany(), file, 'staff.csv', 'true');
+  expect(body).toMatchObject({ newRoles: ['welder'], newAdmins: ['Ana'] });
+});
+
 test('the sample file imports', async () => {
   const company = await server.addCompany();
   const sample = await company.admin.attempt('GET /users/import/sample');
@@ -105,6 +112,21 @@ describe('a file as people save it gives the same people', async () => {
         ', ',
       ).normalize('NFD'),
     ],
+    [
+      'first and last names apart, and a manager by name',
+      csv(
+        [
+          ['Surname', 'First name', 'Work email', 'Department', 'Line manager', 'Roles', 'Phone'],
+          ['王', '小明', 'ming@example.com', '生产部', 'MULLER, Zoe', 'N/A', '0912 345'],
+          ['Müller', 'Zoë', 'zoe@example.com', 'Finance', 'Zoë Müller', 'finance', '-'],
+        ],
+        ';',
+      ),
+    ],
+    [
+      'a manager by both name and address',
+      csv([[...TABLE[0], 'Manager email'], [...TABLE[1].with(3, 'Z. Müller'), 'zoe@example.com'], TABLE[2]]),
+    ],
     ['a repeated header', csv([TABLE[0], TABLE[1], TABLE[0], TABLE[2]])],
     ['a workbook with a cover sheet', await xlsx([['Read me']], titled), 'Staff.XLSX'],
   ])('%s', async (_form, content, fileName = 'staff.csv') => {
@@ -128,13 +150,22 @@ test('each faulty row is named with its cause, and nothing is imported', async (
       'Orphan,orphan@example.com,Some Name',
       'Hen,hen@example.com,egg@example.com',
       'Egg,egg@example.com,hen@example.com',
+      'Li Wei,li1@example.com,Bad',
+      'Wei Li,li2@example.com',
+      'Unsure,unsure@example.com,Li Wei',
     ].join('\n'),
   );
   expect(status).toBe(422);
   expect(body.rows.map(({ row, message }: any) => `${row} ${message}`)).toEqual(
-    [/^4 .*name/, /^5 .*e-mail/, /^6 .*row 2/, /^7 .*Some Name/, /^8 .*own manager/, /^9 .*own manager/].map(
-      (pattern) => expect.stringMatching(pattern),
-    ),
+    [
+      /^4 .*name/,
+      /^5 .*not-an-address.*e-mail/,
+      /^6 .*row 2/,
+      /^7 .*Some Name/,
+      /^8 .*own manager/,
+      /^9 .*own manager/,
+      /^12 Several people/,
+    ].map((pattern) => expect.stringMatching(pattern)),
   );
   expect(await staffOf(company)).toEqual([]);
   expect((await company.admin.call('GET /departments')).items).toHaveLength(1);

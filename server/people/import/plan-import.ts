@@ -6,7 +6,6 @@ import {
   findLoops,
   isAdmin,
   managerLoopMessage,
-  normalizeEmail,
   withEmployeeRole,
   type Department,
   type Directory,
@@ -15,9 +14,11 @@ import {
 } from '@form-approval/core';
 import { endpoints } from '@form-approval/core/api';
 import { newUser } from '../add-user';
-import { COLUMNS } from './columns';
+import { peopleByKey, personKey } from './person-key';
 import { rowsRefusal, type RowProblem } from './problems';
 import type { StaffRow } from './read-staff-list';
+
+const CELL_QUOTED = 60;
 
 const rowSchema = endpoints['POST /users'].body.extend({
   department: endpoints['POST /departments'].body.shape.name.optional(),
@@ -54,7 +55,8 @@ class Planner {
   readonly #departmentsByName = new Map<string, Department[]>();
   readonly #newDepartments: Department[] = [];
   readonly #listed = new Map<string, { row: StaffRow; person: User }>();
-  readonly #faultyAddresses = new Set<string>();
+  /** The names and addresses on rows with a problem, which need no second report where they are a manager. */
+  readonly #faultyKeys = new Set<string>();
   readonly #problems: RowProblem[] = [];
 
   constructor(directory: Directory, now: Date) {
@@ -69,7 +71,7 @@ class Planner {
   place(row: StaffRow): void {
     const input = this.#read(row);
     if (!input) {
-      this.#faultyAddresses.add(normalizeEmail(row.email));
+      this.#faultyKeys.add(personKey(row.email)).add(personKey(row.name));
       return;
     }
     const earlier = this.#listed.get(input.email);
@@ -90,18 +92,20 @@ class Planner {
 
   /** After every row is placed, since a manager may be listed below their people. */
   linkManagers(): void {
-    for (const { row, person } of this.#listed.values()) {
-      const email = normalizeEmail(row.manager);
-      if (!email || this.#faultyAddresses.has(email)) continue;
-      const manager = this.#listed.get(email)?.person ?? this.#directory.withEmail(email);
-      if (!manager)
-        this.#report(
-          row,
-          `The manager "${row.manager}" is not the e-mail address of anyone in the file or the company.`,
-        );
+    const listed = [...this.#listed.values()];
+    const unlisted = [...this.#directory.people.values()].filter(({ email }) => !this.#listed.has(email));
+    const known = peopleByKey([...listed.map(({ person }) => person), ...unlisted]);
+    for (const { row, person } of listed) {
+      const key = personKey(row.manager);
+      if (!key || this.#faultyKeys.has(key)) continue;
+      const [manager, namesake] = known.get(key) ?? [];
+      if (!manager) this.#report(row, `The manager "${row.manager}" is neither in the file nor in the company.`);
+      else if (namesake)
+        this.#report(row, `Several people are named "${row.manager}". Give the manager's e-mail address.`);
       else if (manager.status === 'deactivated' && manager.id !== person.managerId)
-        this.#report(row, `The manager ${email} is deactivated.`);
-      else person.managerId = manager.id;
+        this.#report(row, `The manager "${row.manager}" is deactivated.`);
+      // Personnel systems list the head of the company as their own manager.
+      else if (manager !== person) person.managerId = manager.id;
     }
   }
 
@@ -126,13 +130,17 @@ class Planner {
   }
 
   #read(row: StaffRow): ReturnType<typeof rowSchema.parse> | undefined {
-    if (COLUMNS.some((column) => row[column].includes('\ufffd'))) {
+    if (Object.values(row).some((cell) => String(cell).includes('\ufffd'))) {
       this.#report(row, 'This row has characters that are not UTF-8. Save the file as CSV UTF-8 or as .xlsx.');
       return undefined;
     }
     const roles = row.roles.split(/[,;|，；、]/).filter((role) => role.trim());
     const { data, error } = rowSchema.safeParse({ ...row, roles, department: row.department || undefined });
-    for (const { path, message } of error?.issues ?? []) this.#report(row, `Column "${String(path[0])}": ${message}`);
+    for (const { path, message } of error?.issues ?? []) {
+      const column = path[0] as keyof StaffRow;
+      const cell = String(row[column]).slice(0, CELL_QUOTED);
+      this.#report(row, `Column "${column}" ${cell ? `holds "${cell}"` : 'is empty'}. ${message}`);
+    }
     return data;
   }
 

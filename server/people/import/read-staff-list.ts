@@ -9,10 +9,15 @@ import { readXlsx } from './read-xlsx';
 /** A spreadsheet has no more. */
 const MAX_SHEET_ROWS = 1024 ** 2;
 const UNREAD_FORMATS = ['.xls', '.ods', '.numbers', '.pdf'];
+/** What people write in a cell to say that it is empty. */
+const NOTHING = /^(?:[-–—]+|n\/a|none)$/i;
+const FAMILY_NAME_FIRST = /^[\p{Script=Han}\p{Script=Hangul}]+$/u;
 
 /** A blank cell and a missing column are both empty text. */
-export interface StaffRow extends Record<Column, string> {
+export interface StaffRow extends Record<'name' | 'email' | 'department' | 'roles' | 'phone', string> {
   row: number;
+  /** An address or a name. */
+  manager: string;
 }
 
 export interface StaffList {
@@ -42,7 +47,7 @@ export async function readStaffList(fileName: string, bytes: Buffer): Promise<St
 
   if (!header) {
     throw fileRefusal(
-      'No header row was found. The file must be .xlsx or CSV UTF-8, with the columns "name" and "email".',
+      'No header row was found. The file must be .xlsx or CSV UTF-8, with the columns "email" and "name", or "email", "first name" and "last name".',
     );
   }
   if (rows.length === 0) throw fileRefusal('The file lists nobody below its header row.', row);
@@ -57,7 +62,10 @@ interface Header {
 function readHeader(cells: string[], row: number): Header {
   const columns = cells.map(columnHeaded);
   const repeated = COLUMNS.find((column) => columns.indexOf(column) !== columns.lastIndexOf(column));
-  if (repeated) throw fileRefusal(`Two columns could be "${repeated}". Rename or remove one of them.`, row);
+  if (repeated) {
+    const [first, second] = cells.filter((_heading, index) => columns[index] === repeated).map(tidy);
+    throw fileRefusal(`Two columns, "${first}" and "${second}", hold the same thing. Rename or remove one.`, row);
+  }
   return {
     positions: COLUMNS.map((column) => [column, columns.indexOf(column)]),
     ignored: cells
@@ -68,11 +76,21 @@ function readHeader(cells: string[], row: number): Header {
 }
 
 function addRow(rows: StaffRow[], { positions }: Header, cells: string[], row: number): void {
-  const values = positions.map(([column, position]) => [column, tidy(cells[position] ?? '')] as const);
+  const values = positions.map(([column, position]) => [column, tidy(cells[position] ?? '').replace(NOTHING, '')]);
   if (values.every(([, value]) => value === '')) return;
-  const staffRow = { row, ...Object.fromEntries(values) } as StaffRow;
+  const { firstName, lastName, managerEmail, ...listed } = Object.fromEntries(values) as Record<Column, string>;
   // Lists made for printing repeat their header on each page.
-  if (staffRow.email.includes('@') || !isHeaderRow(cells)) rows.push(staffRow);
+  if (!listed.email.includes('@') && isHeaderRow(cells)) return;
+  rows.push({
+    ...listed,
+    row,
+    name: listed.name || fullName(firstName, lastName),
+    manager: managerEmail || listed.manager,
+  });
+}
+
+function fullName(first: string, last: string): string {
+  return FAMILY_NAME_FIRST.test(last + first) ? last + first : `${first} ${last}`.trim();
 }
 
 function tidy(cell: string): string {
