@@ -55,6 +55,7 @@ export const templateEndpoints = {
     body: templateDefinitionSchema.extend({ revision: z.int().optional() }),
     reply: workingCopySchema,
   },
+  'DELETE /templates/:id': { summary: 'Delete a template that was never published', access: 'admin', params: byId },
   'POST /templates/:id/publish': {
     summary: 'Publish the working copy. A stale `revision` is a 409',
     access: 'admin',

@@ -1,6 +1,16 @@
 import { expect, test } from 'vitest';
 import { catalog } from '../../catalog';
-import { checkTemplate, dependentsOf, keyFromLabel, moveItem, withoutField, withType } from './index';
+import {
+  checkTemplate,
+  dependentsOf,
+  fieldsIn,
+  followOption,
+  keyFromLabel,
+  moveItem,
+  withField,
+  withoutField,
+  withType,
+} from './index';
 import { fieldSchema } from '../forms/schema';
 
 const named = (wanted) => catalog.find(({ name }) => name === wanted)!;
@@ -46,6 +56,22 @@ test('any field or column can be removed from any ready-made form, and it can st
     ]);
     for (const place of places) expect(checkTemplate(withoutField(form, place)), form.name).toEqual({});
   }
+});
+
+test('any option of any ready-made form can be reworded, and its conditions follow', () => {
+  let neededFollowing = 0;
+  for (const form of catalog) {
+    for (const table of [undefined, ...form.fields.map(({ key }) => key)]) {
+      for (const field of fieldsIn(form, table)) {
+        for (const [index, option] of (field.options ?? []).entries()) {
+          const reworded = withField(form, { ...field, options: field.options!.with(index, 'Reworded') }, table);
+          neededFollowing += Object.keys(checkTemplate(reworded)).length;
+          expect(checkTemplate(followOption(reworded, { key: field.key, table }, option, 'Reworded'))).toEqual({});
+        }
+      }
+    }
+  }
+  expect(neededFollowing).toBeGreaterThan(0);
 });
 
 test('a moved item takes its new number', () => {

@@ -1,4 +1,4 @@
-import { inputsOf, type Field, type FieldType } from '../forms';
+import { inputsOf, type Condition, type Field, type FieldType } from '../forms';
 import { renumber } from './ordering';
 import type { RouteStep, TemplateDefinition } from './schema';
 
@@ -44,6 +44,11 @@ export function withFields(definition: TemplateDefinition, list: readonly Field[
   return { ...definition, fields };
 }
 
+export function withField(definition: TemplateDefinition, field: Field, table?: string): TemplateDefinition {
+  const list = fieldsIn(definition, table).map((one) => (one.key === field.key ? field : one));
+  return withFields(definition, list, table);
+}
+
 /** What reads a field: the conditions and calculations beside it, a column's totals, and a field's steps. */
 export function dependentsOf(
   definition: TemplateDefinition,
@@ -75,4 +80,25 @@ export function withoutField(definition: TemplateDefinition, place: FieldPlace):
   };
   const kept = fieldsIn(definition, place.table).filter(({ key }) => key !== place.key);
   return withFields(released, kept.map(release), place.table);
+}
+
+/** Makes the conditions that compare a field with one of its options compare it with the option's new wording. */
+export function followOption(
+  definition: TemplateDefinition,
+  place: FieldPlace,
+  from: string,
+  to: string,
+): TemplateDefinition {
+  const { conditional, steps } = dependentsOf(definition, place);
+  const reword = <Value>(value: Value): Value | string => (value === from ? to : value);
+  const follow = (condition: Condition | undefined): Condition | undefined =>
+    condition && {
+      ...condition,
+      value: Array.isArray(condition.value) ? condition.value.map(reword) : reword(condition.value),
+    };
+  const list = fieldsIn(definition, place.table).map((field) =>
+    conditional.includes(field) ? { ...field, showIf: follow(field.showIf) } : field,
+  );
+  const route = definition.route.map((step) => (steps.includes(step) ? { ...step, when: follow(step.when) } : step));
+  return withFields({ ...definition, route }, list, place.table);
 }

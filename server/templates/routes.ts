@@ -1,6 +1,7 @@
 import { isAdmin, Refusal } from '@form-approval/core';
 import type { Page } from '@form-approval/core/api';
 import { route, type App } from '../http';
+import { deleteTemplate } from './delete-template';
 import { getTemplate, listBrowsable, listUsable, sortByName } from './find-templates';
 import { previewRoute } from './preview-route';
 import { publishTemplate, retireTemplate } from './publish-template';
@@ -28,6 +29,7 @@ export function templateRoutes(app: App): void {
     loadWorkingCopy(services, caller.db, params.id),
   );
   route(app, 'PUT /templates/:id', ({ caller, params, body }) => saveTemplate(services, caller, params.id, body));
+  route(app, 'DELETE /templates/:id', ({ caller, params }) => deleteTemplate(services, caller, params.id));
   route(app, 'POST /templates/:id/publish', ({ caller, params, body }) =>
     publishTemplate(services, caller, params.id, body?.revision),
   );

@@ -40,6 +40,18 @@ test('an unfinished template is saved but not published, and one that names stra
   expect((await admin.refusal('PUT /templates/:id', { params, body })).fields).toHaveProperty(['route.0.approverRef']);
 });
 
+test('a template can be deleted only until it is first published', async () => {
+  const params = { id: randomUUID() };
+  await admin.call('PUT /templates/:id', { params, body: templateWith() });
+  await admin.call('DELETE /templates/:id', { params });
+  expect((await admin.refusal('GET /templates/:id/working-copy', { params })).status).toBe(404);
+
+  const published = await publishForm(admin);
+  expect((await admin.refusal('DELETE /templates/:id', { params: published })).status).toBe(409);
+  await admin.call('POST /templates/:id/retire', { params: published });
+  expect((await admin.refusal('DELETE /templates/:id', { params: published })).status).toBe(409);
+});
+
 test('of two admins who edit at once, the second is told', async () => {
   const { id, revision } = await publishForm(admin);
   const save = (name) =>

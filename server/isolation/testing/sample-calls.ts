@@ -22,6 +22,10 @@ export async function furnishCompany(server: TestServer, mark: string) {
     ],
     browseScope: { departmentIds: [], userIds: [admin.id], roles: [] },
   });
+  const unpublished = await admin.call('PUT /templates/:id', {
+    params: { id: randomUUID() },
+    body: templateWith({ name: mark }),
+  });
   const draft = await saveDraft(employee, template, { note: mark });
   const attachment = await employee.call('POST /attachments', {
     body: upload(`${mark}.txt`, mark, { recordId: draft.id, fieldKey: 'file' }),
@@ -35,6 +39,7 @@ export async function furnishCompany(server: TestServer, mark: string) {
     user: invited.user.id,
     department: department.id,
     template: template.id,
+    unpublished: unpublished.id,
     draft: draft.id,
     attachment: attachment.id,
     record: record.id,
@@ -106,6 +111,7 @@ export function sampleCalls(ids: Furnished['ids']): Record<SignedInEndpoint, Sam
       body: templateWith({ route: [userStep({ id: ids.user })], useScope: scope, browseScope: scope }),
       mayBeForeign: ['template'],
     },
+    'DELETE /templates/:id': { by, params: { id: ids.unpublished } },
     'POST /templates/:id/publish': { by, ...template },
     'POST /templates/:id/retire': { by, ...template },
     'POST /templates/:id/route-preview': {
