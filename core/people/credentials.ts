@@ -2,6 +2,9 @@ import { countCodePoints } from '../text';
 
 export const PASSWORD_LENGTH = { min: 12, max: 128 } as const;
 
+/** Said of an unknown and of a suspended company alike. */
+export const NOT_REGISTERED = 'Your company is not registered for this service.';
+
 /** Company and invitation codes ignore letter case, spaces and dashes. */
 export function normalizeCode(typed: string): string {
   return typed

@@ -56,6 +56,7 @@ company
   .description("add a company, and print its code and its first admin's invitation")
   .addOption(option('--name <name>', "the company's name").makeOptionMandatory())
   .addOption(option('--admin-email <address>', "the first admin's work address").makeOptionMandatory())
+  .addOption(option('--admin-name <name>', "the first admin's name (default: the start of their address)"))
   .addOption(option('--code <code>', 'what its people type to find it (default: random)'))
   .addOption(option('--time-zone <zone>', 'decides the day in serial numbers and filters').default('UTC'))
   .addOption(option('--currency <code>', 'of its money fields').default('USD'))

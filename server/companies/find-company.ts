@@ -1,4 +1,4 @@
-import { normalizeCode, Refusal, type Company } from '@form-approval/core';
+import { normalizeCode, NOT_REGISTERED, Refusal, type Company } from '@form-approval/core';
 import type { CompanyRow } from '../db/tables/accounts';
 import type { Services } from '../services';
 
@@ -37,7 +37,6 @@ export async function requireCompany(services: Services, typedCode: string): Pro
 /** For the public, who cannot tell an unknown company from a suspended one. */
 export async function requireActiveCompany(services: Services, typedCode: string): Promise<Company> {
   const company = await findCompany(services, typedCode);
-  if (company?.status !== 'active')
-    throw new Refusal('company_suspended', 'Your company is not registered for this service.');
+  if (company?.status !== 'active') throw new Refusal('company_suspended', NOT_REGISTERED);
   return company;
 }

@@ -83,6 +83,8 @@ test('the last active admin stays, even when two step down at once', async () =>
       /last active administrator/,
     );
   }
+  const leaving = await admin.refusal('PATCH /users/:id', { params: admin, body: { status: 'deactivated' } });
+  expect(leaving.message).toMatch(/last active administrator/);
 
   const second = (await company.addPerson('Second', { roles: ['Admin'] })).on(await startServer({ sharing: server }));
   const race = await Promise.all(

@@ -1,4 +1,5 @@
 import { listRoles, reviewSetup } from '@form-approval/core';
+import type { ListedUser } from '@form-approval/core/api';
 import { route, type App } from '../http';
 import { addUser } from './add-user';
 import { requirePerson } from './change-people';
@@ -6,7 +7,6 @@ import { inviteAgain, inviteAllWaiting, revokeInvitation } from './invite';
 import { asListed, listDepartments, listUsers } from './list-people';
 import { addDepartment, updateDepartment } from './save-department';
 import { updateUser } from './update-user';
-import type { ListedUser } from '@form-approval/core/api';
 
 export function peopleRoutes(app: App): void {
   const { services } = app;

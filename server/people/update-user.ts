@@ -29,7 +29,8 @@ export function updateUser(services: Services, actor: Actor, userId: string, pat
       roles: withEmployeeRole(patch.roles ?? before.roles),
       status: patch.status === 'active' ? await statusWhenPresent(tx, userId) : (patch.status ?? before.status),
     };
-    refuseIfInvalid(checkPerson(directory, user), 'This change cannot be made.');
+    const problems = checkPerson(directory, user);
+    refuseIfInvalid(problems, problems.status ?? 'This change cannot be made.');
     const changes = changesBetween(directory, before, user);
     if (changes.length === 0) return before;
 
