@@ -1,6 +1,5 @@
-import { sql, type Compilable, type CompiledQuery, type Kysely, type RawBuilder } from 'kysely';
+import { sql, type Compilable, type Kysely, type RawBuilder } from 'kysely';
 import type { SqlFlavor } from './compiler';
-import type { Tables } from './tables';
 
 export type PlainRow = Record<string, string | number | null>;
 
@@ -9,15 +8,8 @@ export function isAmong(flavor: SqlFlavor, column: string, values: readonly stri
   const reference = sql.ref(column);
   if (values.length === 1) return sql`${reference} = ${values[0]}`;
   return flavor === 'sqlite'
-    ? sql`${reference} in (select value from json_each(${JSON.stringify(values)}))`
+    ? sql`${reference} in (select value from json_each(${sql.val(values)}))`
     : sql`${reference} = any(${sql.val(values)})`;
-}
-
-/** PostgreSQL takes independent writes as one statement. SQLite cannot, and has no round trips to save. */
-export function combineWrites(db: Kysely<Tables>, flavor: SqlFlavor, writes: readonly Compilable[]): CompiledQuery[] {
-  if (flavor === 'sqlite' || writes.length < 2) return writes.map((write) => write.compile());
-  const parts = writes.map((write, index) => sql`${sql.raw(`write${index}`)} as (${write})`);
-  return [sql`with ${sql.join(parts)} select`.compile(db)];
 }
 
 /** The rows travel as one JSON parameter, which is several times quicker than a parameter for each value. */

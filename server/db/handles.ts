@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Kysely, type Compilable, type Insertable, type RawBuilder } from 'kysely';
-import { bulkUpsert, combineWrites, isAmong, type PlainRow } from './bulk-sql';
+import { bulkUpsert, isAmong, type PlainRow } from './bulk-sql';
 import { CompanyScope } from './company-scope';
 import { dialectOver } from './dialect';
 import type { SqlFlavor } from './compiler';
@@ -14,13 +14,15 @@ export class CompanyDb extends Kysely<Tables> {
   readonly companyId: string;
   /** The version of the company's people when this handle was made, where that is known. */
   readonly directoryVersion?: number;
-  protected readonly flavor: SqlFlavor;
+  readonly flavor: SqlFlavor;
+  readonly run: RunQuery;
 
   constructor(flavor: SqlFlavor, run: RunQuery, companyId: string, directoryVersion?: number) {
     super({ dialect: dialectOver(run, flavor, new CompanyScope(companyId)) });
     this.companyId = companyId;
     this.directoryVersion = directoryVersion;
     this.flavor = flavor;
+    this.run = run;
   }
 
   isAmong(column: string, values: readonly string[]): RawBuilder<boolean> {
@@ -46,7 +48,7 @@ export class Tx extends CompanyDb {
    * depend on another's effect, or touch the same row. If one fails, so does the unit.
    */
   applyAll(writes: readonly Compilable[]): Promise<void> {
-    for (const query of combineWrites(this, this.flavor, writes)) this.#send(query);
+    for (const write of writes) this.#send(write.compile());
     return Promise.resolve();
   }
 

@@ -6,3 +6,4 @@ export { MIGRATIONS_TABLE, NewerDatabaseError } from './migrate';
 export { openStore, type StoreLocation } from './open-store';
 export type { Store, UnscopedDb } from './store';
 export type { Tables } from './tables';
+export { prepared } from './prepared';

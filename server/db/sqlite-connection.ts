@@ -31,8 +31,10 @@ export class SqliteConnection {
   run({ sql, parameters }: Pick<CompiledQuery, 'sql' | 'parameters'>): QueryResult<unknown> {
     try {
       const statement = this.#prepare(sql);
-      if (statement.reader) return { rows: statement.all(parameters) };
-      return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+      // SQLite has no arrays. A list is bound as JSON, for `json_each`.
+      const values = parameters.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value));
+      if (statement.reader) return { rows: statement.all(values) };
+      return { rows: [], numAffectedRows: BigInt(statement.run(values).changes) };
     } catch (error) {
       const isOutage = error instanceof Database.SqliteError && OUTAGE_CODES.test(error.code);
       throw isOutage ? new StoreUnavailableError(error) : error;

@@ -2,7 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { describe, expect, test, vi } from 'vitest';
 import { afterThisFile, onPostgres, testLocation } from '../testing/test-location';
-import { isUniqueViolation, NewerDatabaseError, openStore, type CompanyDb, type StoreLocation, type Tx } from '.';
+import {
+  isUniqueViolation,
+  NewerDatabaseError,
+  openStore,
+  prepared,
+  type CompanyDb,
+  type StoreLocation,
+  type Tx,
+} from '.';
 
 async function open(location: StoreLocation) {
   const store = await openStore(location);
@@ -73,6 +81,22 @@ describe.each(locations)('the $kind store', async (location) => {
       ]);
     });
     expect(await names(store.read(company))).toEqual(['Z', 'a', 'b']);
+  });
+
+  test('a prepared query serves each company its own rows, and sets only the columns that it is given', async () => {
+    const change = prepared((db, { ids, ...columns }: { ids: string[]; name?: string; parentId?: string }) =>
+      db.updateTable('departments').set(columns).where(db.isAmong('id', ids)).returning(['name', 'parentId']),
+    );
+    const [ours, theirs] = [randomUUID(), randomUUID()];
+    for (const company of [ours, theirs]) await store.write(company, (tx) => add(tx, 'a', 'b', 'c').execute());
+
+    await store.write(ours, (tx) => tx.applyAll([change(tx, { ids: ['a', 'b'], name: '$1 ?' })]));
+    await store.write(theirs, (tx) => change(tx, { ids: ['c'], name: 'C' }).execute());
+    const moved = await store.write(ours, (tx) => change(tx, { ids: ['c'], name: undefined, parentId: 'a' }).execute());
+
+    expect(moved).toEqual([{ name: 'c', parentId: 'a' }]);
+    expect(await names(store.read(ours))).toEqual(['$1 ?', '$1 ?', 'c']);
+    expect(await names(store.read(theirs))).toEqual(['C', 'a', 'b']);
   });
 
   test('a failed unit leaves nothing, runs no hook and spares the units beside it', async () => {

@@ -1,6 +1,6 @@
 import { noticesFor, type FlowContext, type Outcome } from '@form-approval/core';
 import { sql, type Compilable } from 'kysely';
-import type { Tx } from '../db';
+import { prepared, type Tx } from '../db';
 import { orderedId } from '../db/ordered-id';
 import type { NotificationRow } from '../db/tables/live';
 import type { StoredRecord } from '../records/stored-record';
@@ -8,6 +8,19 @@ import { publishChange } from './changes';
 import { notificationFrom } from './notifications';
 
 type SharedColumns = Omit<NotificationRow, 'userId'>;
+
+/** One statement with the same few parameters, whether it is for one approver or for a role of thousands. */
+const insertNotifications = prepared((db, { userIds, ...shared }: SharedColumns & { userIds: string[] }) =>
+  db
+    .insertInto('notifications')
+    .columns(['userId', ...(Object.keys(shared) as (keyof SharedColumns)[])])
+    .expression(
+      db
+        .selectFrom('users')
+        .select(['users.id as userId', ...Object.entries(shared).map(([column, value]) => sql.val(value).as(column))])
+        .where(db.isAmong('users.id', userIds)),
+    ),
+);
 
 /** Gives the write of an action's notifications, for its `applyAll`, and tells the streams once that has committed. */
 export function announce(
@@ -45,19 +58,5 @@ export function announce(
     });
   }
   const userIds = notices.map(({ userId }) => userId);
-  return notification ? [insertFor(tx, userIds, notification)] : [];
-}
-
-/** One statement with the same few parameters, whether it is for one approver or for a role of thousands. */
-function insertFor(tx: Tx, userIds: string[], notification: SharedColumns): Compilable {
-  const shared = Object.entries(notification).map(([column, value]) => sql.val(value).as(column));
-  return tx
-    .insertInto('notifications')
-    .columns(['userId', ...(Object.keys(notification) as (keyof SharedColumns)[])])
-    .expression(
-      tx
-        .selectFrom('users')
-        .select(['users.id as userId', ...shared])
-        .where(tx.isAmong('users.id', userIds)),
-    );
+  return notification ? [insertNotifications(tx, { ...notification, userIds })] : [];
 }

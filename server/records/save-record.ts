@@ -12,10 +12,11 @@ import {
   type Template,
 } from '@form-approval/core';
 import type { Parsed } from '@form-approval/core/api';
+import type { Insertable } from 'kysely';
 import type { Caller } from '../accounts/authenticate';
 import { settleSavedFiles } from '../attachments/record-attachments';
 import { companyDay } from '../companies/company-day';
-import type { Tx } from '../db';
+import { prepared, type Tx } from '../db';
 import type { RecordRow } from '../db/tables/forms';
 import type { Services } from '../services';
 import { findCurrent, mayUse } from '../templates/find-templates';
@@ -67,34 +68,36 @@ function draftColumns({ caller, input, now }: Save, template: Template): Pick<Re
   };
 }
 
+const insertUnlessTaken = prepared((db, row: Insertable<RecordRow>) =>
+  db
+    .insertInto('records')
+    .values(row)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id'),
+);
+
 async function createDraft(save: Save, template: Template): Promise<StoredRecord | undefined> {
   const { id, values, urgent = false } = save.input;
   const flow = newFlow(id, save.caller.user.id);
   const createdAt = save.now.toISOString();
-  const { numInsertedOrUpdatedRows } = await save.tx
-    .insertInto('records')
-    .values({
-      ...draftColumns(save, template),
-      id,
-      templateId: template.id,
-      templateVersion: template.version,
-      applicantId: flow.applicantId,
-      urgent: urgent ? 1 : 0,
-      revision: 1,
-      createdAt,
-      updatedAt: createdAt,
-      browsable: 0,
-      status: 'draft',
-      segment: 'draft',
-      flow: JSON.stringify(flow),
-      edits: JSON.stringify(values),
-      rounds: '[]',
-    })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .executeTakeFirst();
-  return numInsertedOrUpdatedRows
-    ? { flow, template, urgent, revision: 1, createdAt, edits: values, rounds: [] }
-    : undefined;
+  const [inserted] = await insertUnlessTaken(save.tx, {
+    ...draftColumns(save, template),
+    id,
+    templateId: template.id,
+    templateVersion: template.version,
+    applicantId: flow.applicantId,
+    urgent: urgent ? 1 : 0,
+    revision: 1,
+    createdAt,
+    updatedAt: createdAt,
+    browsable: 0,
+    status: 'draft',
+    segment: 'draft',
+    flow: JSON.stringify(flow),
+    edits: JSON.stringify(values),
+    rounds: '[]',
+  }).execute();
+  return inserted && { flow, template, urgent, revision: 1, createdAt, edits: values, rounds: [] };
 }
 
 /** Whether the record holds this save already, as when its reply, or that of the submit after it, was lost. */

@@ -8,7 +8,7 @@ import {
   type User,
   type Values,
 } from '@form-approval/core';
-import { Tx, type CompanyDb } from '../db';
+import { prepared, Tx, type CompanyDb } from '../db';
 import type { RecordRow } from '../db/tables/forms';
 import type { Services } from '../services';
 import { findCurrent, mayBrowse } from '../templates/find-templates';
@@ -61,10 +61,16 @@ export async function recordFrom(
   };
 }
 
+const selectRecord = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('records').select(RECORD_COLUMNS).where('id', '=', id),
+);
+const lockRecord = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('records').select(RECORD_COLUMNS).where('id', '=', id).forUpdate(),
+);
+
 /** Inside a write unit this locks the record, so whatever is checked afterwards still holds at the commit. */
 export async function findRecord(services: Services, db: CompanyDb, id: string): Promise<StoredRecord | undefined> {
-  const query = db.selectFrom('records').select(RECORD_COLUMNS).where('id', '=', id);
-  const row = await (db instanceof Tx ? query.forUpdate() : query).executeTakeFirst();
+  const [row] = await (db instanceof Tx ? lockRecord : selectRecord)(db, { id }).execute();
   return row && recordFrom(services, db, row);
 }
 

@@ -6,14 +6,12 @@ import {
   Refusal,
   refuseIfInvalid,
   resolveForm,
-  serialNumber,
   serialSeries,
   submit,
   type FlowContext,
   type Values,
 } from '@form-approval/core';
 import type { Parsed } from '@form-approval/core/api';
-import { sql } from 'kysely';
 import type { Caller } from '../accounts/authenticate';
 import { settleSubmittedFiles } from '../attachments/record-attachments';
 import type { Tx } from '../db';
@@ -23,6 +21,7 @@ import { requireUsable } from '../templates/require-usable';
 import { withRecord } from './act-on-record';
 import { listPosition } from './positions';
 import { requireRevision } from './save-record';
+import { nextSerialNumber } from './serial-counter';
 import { storeOutcome } from './store-outcome';
 import type { StoredRecord } from './stored-record';
 
@@ -76,14 +75,4 @@ function requireOwnPeople({ template, directory }: FlowContext, values: Values):
   const strangers = referencesIn(template.fields, values, 'user').filter(({ id }) => !directory.people.has(id));
   const errors = strangers.map(({ path }) => [path, 'Choose someone who works at your company.'] as const);
   refuseIfInvalid(Object.fromEntries(errors), 'Some fields need your attention.');
-}
-
-async function nextSerialNumber(tx: Tx, series: string): Promise<string> {
-  const { count } = await tx
-    .insertInto('serialCounters')
-    .values({ series, count: 1 })
-    .onConflict((conflict) => conflict.column('series').doUpdateSet({ count: sql`"serialCounters".count + 1` }))
-    .returning('count')
-    .executeTakeFirstOrThrow();
-  return serialNumber(series, count);
 }

@@ -1,6 +1,6 @@
 import { isAdmin, isInScope, notFound, type Directory, type Template, type User } from '@form-approval/core';
 import type { Caller } from '../accounts/authenticate';
-import type { CompanyDb } from '../db';
+import { prepared, type CompanyDb } from '../db';
 import type { TemplateRow } from '../db/tables/forms';
 import type { Services } from '../services';
 import { loadWorkingCopy } from './working-copy';
@@ -12,10 +12,14 @@ async function latestVersion({ templates }: Services, db: CompanyDb, { id, statu
   return status === template.status ? template : { ...template, status };
 }
 
+const selectHead = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('templates').select(['id', 'status', 'version']).where('id', '=', id),
+);
+
 /** The latest published version, which may be retired. Its scopes are the ones in force. */
 export async function findCurrent(services: Services, db: CompanyDb, id: string): Promise<Template | undefined> {
-  const head = await db.selectFrom('templates').select(['status', 'version']).where('id', '=', id).executeTakeFirst();
-  return head?.version ? latestVersion(services, db, { ...head, id }) : undefined;
+  const [head] = await selectHead(db, { id }).execute();
+  return head?.version ? latestVersion(services, db, head) : undefined;
 }
 
 async function listCurrent(services: Services, db: CompanyDb): Promise<Template[]> {
