@@ -1,4 +1,4 @@
-import { decide, expect, expectAccessible, publishTemplate, submitForm, test, type Person } from './support';
+import { decide, expect, expectAccessible, publishTemplate, PURCHASE, submitForm, test, type Person } from './support';
 import { button, shown } from './support/filling';
 import { decideWithReason, headline, stop, untilLive } from './support/form-detail';
 
@@ -187,4 +187,43 @@ test('an approver works through To Do, urgent first, and decides each step separ
   await expect(stop(page, 'Step 2, Finance: Not reached')).toBeVisible();
   await expect(page.getByText('Nothing else is waiting for you.')).toBeVisible();
   expect(await company.finance.api.call('GET /records/counts')).toMatchObject({ todo: 0 });
+});
+
+test('in a run each decision opens the next form, and a skipped one stays in To Do', async ({ company, openApp }) => {
+  const { admin, employee, manager } = company;
+  const board = { name: 'Board', approverType: 'user', approverRef: admin.id, rule: 'any' } as const;
+  const route = [PURCHASE.route[0], { ...board, when: { field: 'amount', op: 'gt', value: 5000 } as const }];
+  const template = await publishTemplate(admin, { route });
+  const records = [];
+  for (const item of ['Desk', 'Chair', 'Lamp', 'Shelf', 'Rug', 'Clock']) {
+    records.push(await submitForm(employee, template, { item, amount: '20' }));
+  }
+  const [, chair, , , rug] = records;
+  const page = await openApp(manager);
+  const showing = (item: string) => expect(shown(page, new RegExp(`^${item}$`))).toBeVisible();
+
+  await button(page, /Desk/).click();
+  await expect(headline(page)).toContainText('Step 1 of 1: with you');
+  await button(page, 'Approve').click();
+  await button(page, 'Review the other 5').click();
+  await showing('Chair');
+  await button(page, 'Skip').click();
+  await showing('Lamp');
+  await button(page, 'Approve').click();
+  await showing('Shelf');
+  await expect(button(page, /^You approved Team purchase from Emma/)).toContainText('2 more to go');
+  await decideWithReason(page, 'Return', 'Which size?');
+  await showing('Rug');
+
+  await employee.api.call('POST /records/:id/withdraw', { params: rug });
+  await expect(page.getByText('This form no longer waits for you.')).toBeVisible();
+  await button(page, 'Next form').click();
+  await button(page, 'Approve').click();
+  await expect(page.getByText('You left 1 form for later.')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, /Team purchase/)).toHaveText([/Chair/]);
+
+  await employee.api.call('POST /records/:id/comments', { params: chair, body: { body: 'It is for the lobby' } });
+  await button(page, /Emma Employee wrote a comment/).click();
+  await expect(shown(page, 'It is for the lobby')).toBeInViewport();
 });

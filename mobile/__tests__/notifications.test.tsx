@@ -109,7 +109,12 @@ test('in the background the system notifies with no form values, and a tap opens
     body: 'Emma Employee needs your approval.',
   });
   expect(JSON.stringify(notification)).not.toMatch(/420\.00|Standing desk/);
-  if (Platform.OS === 'android') expect(native.createChannel.mock.lastCall![0].id).toBe(notification.android.channelId);
+  if (Platform.OS === 'android') {
+    expect(native.createChannel.mock.lastCall![0]).toMatchObject({
+      id: notification.android.channelId,
+      sound: 'default',
+    });
+  }
 
   AppState.currentState = 'active';
   await act(() => pressInBackground(notification));

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { startLiveUpdates } from '@/lib/live-updates';
 import { isOnScreen } from '@/lib/notifications/alerts';
-import { usePendingTap } from '@/lib/notifications/taps';
+import { paramsOf, usePendingTap } from '@/lib/notifications/taps';
 import { useMe } from '@/stores/session';
 
 /** For as long as a session lasts: live lists, notifications, and opening the form of one that is tapped. */
@@ -16,6 +16,8 @@ export function useLiveUpdates(): void {
   useEffect(() => {
     if (!tap) return;
     usePendingTap.setState({ tap: undefined });
-    if (tap.userId === userId && !isOnScreen(tap.recordId)) router.push(`/records/${tap.recordId}`);
+    if (tap.userId !== userId) return;
+    if (isOnScreen(tap.recordId)) router.setParams(paramsOf(tap));
+    else router.push({ pathname: '/records/[id]', params: paramsOf(tap) });
   }, [tap, userId]);
 }

@@ -1,6 +1,8 @@
 import { STATUS_LABELS, type Approval, type RecordEvent, type StepProgress } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 
+import type { TaskEnd } from '@/hooks/use-task';
+
 import { listNames } from './list-names';
 import { describeMoment, describeSpan } from './time-words';
 
@@ -16,7 +18,7 @@ export function nameOf({ record }: Pick<Reading, 'record'>, id: string | undefin
 }
 
 /** A name within a sentence, where the reader is "you". */
-function mention(reading: Reading, id: string | undefined): string {
+export function mention(reading: Reading, id: string | undefined): string {
   return id === reading.userId ? 'you' : nameOf(reading, id);
 }
 
@@ -39,7 +41,19 @@ export function describeEnding(reading: Reading, ending: RecordEvent): string {
     : `${STATUS_LABELS[ending.status]} by ${mention(reading, ending.actorId)}`;
 }
 
-/** Where the form stands, as one sentence in two parts: who has it, and since when. */
+/** "You approved this form." */
+export function describeTaskEnd(end: TaskEnd, form?: string): string {
+  if (end === 'gone') return `${form ?? 'This form'} no longer waits for you.`;
+  return `You ${end === 'passed' ? 'passed on' : end} ${form ?? 'this form'}.`;
+}
+
+/** "Step 2 of 3". Steps keep their numbers, so with a gap among them no total would match the bar. */
+function describePlace({ order }: StepProgress, neededSteps: readonly StepProgress[]): string {
+  const total = neededSteps.length;
+  return neededSteps.at(-1)?.order === total ? `Step ${order} of ${total}` : `Step ${order}`;
+}
+
+/** Where the form stands, as one sentence in two parts: who has it, and since when. Give it no step that is left out. */
 export function headlineOf(reading: Reading, steps: readonly StepProgress[]): { lead: string; time: string } {
   const { record, userId, now } = reading;
   const current = steps.find(({ state }) => state === 'current');
@@ -57,9 +71,10 @@ export function headlineOf(reading: Reading, steps: readonly StepProgress[]): { 
   );
   // A task that was passed on has not been with its holder since the step opened.
   const [since = current.openedAt] = holders.map(({ assignedAt }) => assignedAt).sort();
+  const ownerId = holders.length === 1 ? holders[0]?.onBehalfOfId : undefined;
   return {
-    lead: `Step ${current.order} of ${steps.length}: ${names ? `with ${names}` : 'waiting for an approver to be named'}`,
-    time: `since ${describeMoment(since, now)}`,
+    lead: `${describePlace(current, steps)}: ${names ? `with ${names}` : 'waiting for an approver to be named'}`,
+    time: `${ownerId ? `on behalf of ${mention(reading, ownerId)} ` : ''}since ${describeMoment(since, now)}`,
   };
 }
 

@@ -1,5 +1,7 @@
+import type { Approval, Decision } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 
+import { api } from './api';
 import { hasCode } from './api-error';
 import { haptic } from './haptics';
 import { fetchAgain, recordQuery, refreshRecordLists, storeRecord } from './record-cache';
@@ -16,4 +18,15 @@ export async function applyAction(id: string, reply: Promise<FormRecord>): Promi
     }
     throw error;
   }
+}
+
+export function decideTask(
+  { id: approvalId, recordId: id }: Approval,
+  decision: Decision,
+  comment?: string,
+): Promise<void> {
+  return applyAction(
+    id,
+    api('POST /records/:id/decision', { params: { id }, body: { approvalId, decision, comment } }),
+  );
 }

@@ -5,13 +5,13 @@ import { format } from 'date-fns/format';
 export const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
+const NEAR_DAYS: Record<number, string> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 /** "today at 14:30", "yesterday at 09:10", "5 Jan at 14:30", and with the year once it is not this one. */
-export function describeMoment(instant: string, now: number): string {
+export function describeMoment(instant: string | number, now: number): string {
   const date = new Date(instant);
   const sameYear = date.getFullYear() === new Date(now).getFullYear();
-  const day =
-    ['today', 'yesterday'][differenceInCalendarDays(now, date)] ?? format(date, sameYear ? 'd MMM' : 'd MMM yyyy');
+  const day = NEAR_DAYS[differenceInCalendarDays(date, now)] ?? format(date, sameYear ? 'd MMM' : 'd MMM yyyy');
   return `${day} at ${format(date, 'HH:mm')}`;
 }
 

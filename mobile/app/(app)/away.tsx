@@ -1,4 +1,3 @@
-import type { Away } from '@form-approval/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
@@ -10,27 +9,24 @@ import { DateInput } from '@/components/ui/date-input';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { showToast } from '@/components/ui/toast';
 import { useForm } from '@/hooks/use-form';
 import { useOnline } from '@/hooks/use-online';
-import { updateMe } from '@/lib/account';
-import { api } from '@/lib/api';
+import { saveAway } from '@/lib/away';
 import { goBack } from '@/lib/navigation';
-import { refreshRecordLists } from '@/lib/record-cache';
 import { useMe } from '@/stores/session';
 
-async function saveAway(away: Away | null): Promise<void> {
-  updateMe(await api('PATCH /me', { body: { away } }));
-  refreshRecordLists();
-  showToast(away ? 'Your away dates are saved.' : 'You are no longer away.');
-  goBack();
-}
+const WHAT_HAPPENS = [
+  'From the first day, your delegate decides on your behalf, also on the forms that already wait for you.',
+  'After the last day, or when you turn this off, whatever they have not decided comes back to you.',
+  'A form stays with you if your delegate sent it, is already on its step, or is away too.',
+];
 
 export default function AwayScreen(): ReactElement {
   const { user, company } = useMe();
   const online = useOnline();
-  const clearing = useMutation({ mutationFn: () => saveAway(null) });
+  const clearing = useMutation({ mutationFn: () => saveAway(null).then(goBack) });
   // The keys are those of the server's field errors.
   const form = useForm({
     initial: { 'away.from': user.away?.from, 'away.to': user.away?.to, 'away.delegateId': user.away?.delegateId },
@@ -40,7 +36,7 @@ export default function AwayScreen(): ReactElement {
       'away.delegateId': !values['away.delegateId'] && 'Choose a colleague.',
     }),
     send: ({ 'away.from': from = '', 'away.to': to = '', 'away.delegateId': delegateId = '' }) =>
-      saveAway({ from, to, delegateId }),
+      saveAway({ from, to, delegateId }).then(goBack),
   });
 
   const footer = (
@@ -64,9 +60,6 @@ export default function AwayScreen(): ReactElement {
   );
   return (
     <Screen header={<Header title="Away dates" />} footer={footer}>
-      <Text variant="callout" color="secondary">
-        On these days a colleague decides on your behalf, also on the forms that already wait for you.
-      </Text>
       <DateInput label="First day" required {...form.choice('away.from')} />
       <DateInput
         label="Last day"
@@ -76,6 +69,13 @@ export default function AwayScreen(): ReactElement {
         {...form.choice('away.to')}
       />
       <PersonSelect label="Delegate" required excludeIds={[user.id]} {...form.choice('away.delegateId')} />
+      <Section title="What happens">
+        {WHAT_HAPPENS.map((sentence) => (
+          <Text key={sentence} variant="callout" color="secondary">
+            {sentence}
+          </Text>
+        ))}
+      </Section>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { RecordAction } from '@form-approval/core';
+import { isClosed, nextReminderAt } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -7,45 +7,64 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { ConnectHint } from '@/components/ui/connect-hint';
+import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
+import { useNow } from '@/hooks/use-now';
 import { useOnline } from '@/hooks/use-online';
 import { api } from '@/lib/api';
 import { describeError } from '@/lib/api-error';
+import { startFromRecord } from '@/lib/drafts/open-draft';
 import { applyAction } from '@/lib/record-actions';
+import { describeMoment } from '@/lib/time-words';
 
-export const APPLICANT_BAR_ACTIONS: readonly RecordAction[] = ['resubmit', 'withdraw', 'remind'];
+interface ApplicantBarProps {
+  record: FormRecord;
+  onWithdraw: () => void;
+}
 
-export function ApplicantBar({ record, onWithdraw }: { record: FormRecord; onWithdraw: () => void }): ReactElement {
+export function ApplicantBar({ record, onWithdraw }: ApplicantBarProps): ReactElement {
+  if (record.actions.includes('resubmit')) {
+    // Back to Form Fill if that is where the user came from, and otherwise in place of this screen.
+    const edit = (): void => router.dismissTo(`/fill/${record.id}`);
+    return <Button label="Edit and resubmit" size="large" icon="edit" onPress={edit} />;
+  }
+  if (isClosed(record)) {
+    return <Button label="Start again from a copy" variant="tinted" onPress={() => startFromRecord(record)} />;
+  }
+  return <WhileInReview record={record} onWithdraw={onWithdraw} />;
+}
+
+function WhileInReview({ record, onWithdraw }: ApplicantBarProps): ReactElement {
   const { id, actions } = record;
   const online = useOnline();
+  const now = useNow();
   const reminding = useMutation({
     mutationFn: () => applyAction(id, api('POST /records/:id/remind', { params: { id } })),
-    onSuccess: () => showToast('Reminder sent. You can send another in an hour.'),
-    onError: (error) => showToast(describeError(error), { tone: 'danger' }),
+    onSuccess: () => showToast('Reminder sent.'),
+    onError: (error) => showToast(describeError(error), { tone: 'danger', title: 'No reminder sent' }),
   });
-  if (actions.includes('resubmit')) {
-    // Back to Form Fill if that is where the user came from, and otherwise in place of this screen.
-    return (
-      <Button label="Edit and resubmit" size="large" icon="edit" onPress={() => router.dismissTo(`/fill/${id}`)} />
-    );
-  }
+  // The hour runs out with no event, so the server's list of actions can be behind.
+  const canRemind = actions.includes('remind') || now >= nextReminderAt(record);
   return (
     <>
       <ConnectHint />
+      {online && !canRemind && (
+        <Text variant="small" color="muted" centered>
+          You can remind again {describeMoment(nextReminderAt(record), now)}.
+        </Text>
+      )}
       <ButtonRow>
         {actions.includes('withdraw') && (
           <Button label="Withdraw" variant="grey" disabled={!online} onPress={onWithdraw} />
         )}
-        {actions.includes('remind') && (
-          <Button
-            label="Remind"
-            variant="tinted"
-            icon="notifications-none"
-            disabled={!online}
-            loading={reminding.isPending}
-            onPress={() => reminding.mutate()}
-          />
-        )}
+        <Button
+          label="Remind"
+          variant="tinted"
+          icon="notifications-none"
+          disabled={!online || !canRemind}
+          loading={reminding.isPending}
+          onPress={() => reminding.mutate()}
+        />
       </ButtonRow>
     </>
   );

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { Entry } from '@/components/timeline/entry';
+import { ConnectHint } from '@/components/ui/connect-hint';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
@@ -80,6 +81,7 @@ function Composer({ recordId, keepInSight }: { recordId: string; keepInSight: ()
             error={words.text.trim() ? problem : undefined}
             onChangeText={words.setText}
             onFocus={() => setFocused(true)}
+            onContentSizeChange={() => focused && keyboardOpen && keepInSight()}
             onBlur={() => setFocused(false)}
             style={[styles.input, Platform.OS === 'web' && growing]}
           />
@@ -92,6 +94,7 @@ function Composer({ recordId, keepInSight }: { recordId: string; keepInSight: ()
           onPress={send}
         />
       </View>
+      {!!words.text && <ConnectHint />}
       <ErrorNotice error={words.text && sending.error} onRetry={send} />
     </>
   );

@@ -1,3 +1,4 @@
+import type { Approval } from '@form-approval/core';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,21 +10,22 @@ import { ErrorNotice } from '@/components/ui/error-notice';
 import { showToast } from '@/components/ui/toast';
 import { useOnline } from '@/hooks/use-online';
 import { describeError, isUnreachable } from '@/lib/api-error';
+import { decideTask } from '@/lib/record-actions';
 
 /** Longer than the gap in a double tap, and shorter than anyone takes to read a form. */
 const ARMING_MS = 400;
 
 interface DecisionBarProps {
-  approve: () => Promise<void>;
+  task: Approval;
   onAskReason: (decision: 'rejected' | 'returned') => void;
 }
 
 /** Approve is one tap, so it ignores a tap that was meant for whatever stood in its place a moment ago. */
-export function DecisionBar({ approve, onAskReason }: DecisionBarProps): ReactElement {
+export function DecisionBar({ task, onAskReason }: DecisionBarProps): ReactElement {
   const online = useOnline();
   const [armed, setArmed] = useState(false);
   const approving = useMutation({
-    mutationFn: () => approve(),
+    mutationFn: () => decideTask(task, 'approved'),
     // A refusal takes this bar away with it.
     onError(error) {
       if (!isUnreachable(error)) showToast(describeError(error), { tone: 'danger', title: 'Not approved' });

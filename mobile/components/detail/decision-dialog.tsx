@@ -1,10 +1,11 @@
-import { checkReason, type Decision } from '@form-approval/core';
+import { checkReason, type Approval, type Decision } from '@form-approval/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { TextField } from '@/components/ui/text-field';
+import { decideTask } from '@/lib/record-actions';
 import { useUnsentWords } from '@/stores/unsent-words';
 
 const WORDING: Record<Decision, Record<'title' | 'message' | 'confirmLabel', string>> = {
@@ -22,17 +23,19 @@ const WORDING: Record<Decision, Record<'title' | 'message' | 'confirmLabel', str
 };
 
 interface DecisionDialogProps {
-  recordId: string;
+  task: Approval;
   decision: Decision;
-  send: (comment: string) => Promise<void>;
   onClose: () => void;
 }
 
 /** Asks for the words that go with a decision. They are kept until they are sent, even if the dialog is closed. */
-export function DecisionDialog({ recordId, decision, send, onClose }: DecisionDialogProps): ReactElement {
-  const { text, setText, markSent } = useUnsentWords(recordId, 'reason');
+export function DecisionDialog({ task, decision, onClose }: DecisionDialogProps): ReactElement {
+  const { text, setText, markSent } = useUnsentWords(task.recordId, 'reason');
   const [tried, setTried] = useState(false);
-  const sending = useMutation({ mutationFn: (comment: string) => send(comment).then(markSent), onSuccess: onClose });
+  const sending = useMutation({
+    mutationFn: (comment: string) => decideTask(task, decision, comment).then(markSent),
+    onSuccess: onClose,
+  });
   const needsReason = decision !== 'approved';
   const problem = needsReason || text.trim() ? checkReason(text) : undefined;
 

@@ -1,41 +1,42 @@
-import type { Decision } from '@form-approval/core';
+import { countOf } from '@form-approval/core';
 import { router } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { STATUS_TONES } from '@/constants/progress';
 import { space } from '@/constants/theme';
-import { useRecordList } from '@/hooks/use-record-list';
-import { prefetchRecord } from '@/lib/record-cache';
+import type { Queue } from '@/hooks/use-queue';
+import type { TaskEnd } from '@/hooks/use-task';
+import { describeTaskEnd } from '@/lib/progress-words';
 
-/** After a decision: what was done, and the way on to the next form in To Do. */
-export function NextForm({ recordId, decided }: { recordId: string; decided: Decision }): ReactElement {
-  const waiting = useRecordList({ view: 'todo' }).data?.pages.flatMap(({ items }) => items);
-  const next = waiting?.find(({ id }) => id !== recordId);
-  const nextId = next?.id;
+function describeRest({ next, skipped }: NonNullable<Queue['rest']>): string {
+  if (next) return `Next: ${next.title} from ${next.applicant.name}`;
+  return skipped > 0 ? `You left ${countOf(skipped, 'form')} for later.` : 'Nothing else is waiting for you.';
+}
 
-  useEffect(() => {
-    if (nextId) prefetchRecord(nextId);
-  }, [nextId]);
-
+/** Once the user's task has ended: how it did, and the way on through To Do. */
+export function NextForm({ end, queue: { rest, goOn } }: { end: TaskEnd; queue: Queue }): ReactElement {
   return (
     <>
       <View role="status" style={styles.result}>
-        <Icon name="check-circle" size={22} color={STATUS_TONES[decided]} />
+        <Icon
+          name={end === 'gone' ? 'info-outline' : 'check-circle'}
+          size={22}
+          color={end === 'gone' ? 'info' : 'success'}
+        />
         <View style={styles.words}>
-          <Text variant="smallStrong">You {decided} this form.</Text>
-          {waiting && (
+          <Text variant="smallStrong">{describeTaskEnd(end)}</Text>
+          {rest && (
             <Text variant="small" color="muted" numberOfLines={1}>
-              {next ? `Next: ${next.title} from ${next.applicant.name}` : 'Nothing else is waiting for you.'}
+              {describeRest(rest)}
             </Text>
           )}
         </View>
       </View>
-      {next ? (
-        <Button label="Next form" size="large" onPress={() => router.replace(`/records/${next.id}`)} />
+      {rest?.next ? (
+        <Button label={rest.count > 1 ? `Review the other ${rest.count}` : 'Next form'} size="large" onPress={goOn} />
       ) : (
         <Button label="Back to To Do" size="large" variant="grey" onPress={() => router.dismissTo('/todo')} />
       )}

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 
 import { MoveTaskDialog } from '@/components/records/move-task-dialog';
 import { TextField } from '@/components/ui/text-field';
-import { showToast } from '@/components/ui/toast';
 import { api } from '@/lib/api';
 import { applyAction } from '@/lib/record-actions';
 import { useUnsentWords } from '@/stores/unsent-words';
@@ -23,7 +22,6 @@ export function PassDialog({ record, task, onClose }: PassDialogProps): ReactEle
     const body = { approvalId: task.id, toId, comment: text };
     await applyAction(id, api('POST /records/:id/pass', { params: { id }, body }));
     markSent();
-    showToast('The form has been passed on.');
   }
 
   return (

@@ -10,18 +10,21 @@ import { radius, space } from '@/constants/theme';
 import { useNow } from '@/hooks/use-now';
 import { themedStyles } from '@/hooks/use-theme';
 import { describeNotification, NOTIFICATION_KINDS } from '@/lib/notifications/kinds';
+import { paramsOf, tapOf } from '@/lib/notifications/taps';
 import { describeAge } from '@/lib/time-words';
+import { useMe } from '@/stores/session';
 
 export function NotificationRow({ notification }: { notification: Notification }): ReactElement {
-  const { recordId, type, title, serialNo, createdAt, read } = notification;
+  const { type, title, serialNo, createdAt, read } = notification;
   const styles = useStyles();
   const { icon, tone } = NOTIFICATION_KINDS[type];
   const message = describeNotification(notification);
   const detail = `${serialNo} · ${describeAge(createdAt, useNow())}`;
+  const params = paramsOf(tapOf(notification, useMe().user.id));
   return (
     <Touchable
       aria-label={`${read ? '' : 'Unread. '}${title}. ${message} ${detail}`}
-      onPress={() => router.push(`/records/${recordId}`)}
+      onPress={() => router.push({ pathname: '/records/[id]', params })}
       style={[styles.row, !read && styles.unread]}
     >
       <View style={styles.ring}>

@@ -8,8 +8,9 @@ const DURATION_MS = 380;
 /** Whether the screen has been drawn once. What mounts after that is a change, and animates in. */
 const DrawnContext = createContext({ current: false });
 
-export function ChangesAppear({ children }: { children: ReactNode }): ReactElement {
-  const [drawn] = useState(() => ({ current: false }));
+/** `fromStart` is for a form that takes another's place on the same screen, which is a change in itself. */
+export function ChangesAppear({ fromStart, children }: { fromStart: boolean; children: ReactNode }): ReactElement {
+  const [drawn] = useState(() => ({ current: fromStart }));
   useEffect(() => void Object.assign(drawn, { current: true }), [drawn]);
   return <DrawnContext value={drawn}>{children}</DrawnContext>;
 }

@@ -1,14 +1,16 @@
-import { describeRound, isClosed } from '@form-approval/core';
+import { countOf, describeRound, isClosed } from '@form-approval/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LiveMark } from '@/components/live/live-mark';
 import { RecordStatusPill, UrgentPill } from '@/components/records/record-pills';
 import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { radius, space } from '@/constants/theme';
+import { Touchable } from '@/components/ui/touchable';
+import { radius, size, space } from '@/constants/theme';
 import type { StreamState } from '@/lib/event-stream';
-import { describeTally, headlineOf, type Reading } from '@/lib/progress-words';
+import { describeTally, endingOf, headlineOf, mention, type Reading } from '@/lib/progress-words';
 
 import { Announced } from './announced';
 import { Appear } from './appear';
@@ -18,16 +20,20 @@ import { Tracker } from './tracker';
 interface ProgressCardProps {
   reading: Reading;
   stream: StreamState | undefined;
+  onShowComments: () => void;
 }
 
 /** The answer to "where is my form?". */
-export function ProgressCard({ reading, stream }: ProgressCardProps): ReactElement {
+export function ProgressCard({ reading, stream, onShowComments }: ProgressCardProps): ReactElement {
   const { record } = reading;
-  const steps = describeRound(record, record.template.route);
+  const steps = describeRound(record, record.template.route).filter(({ state }) => state !== 'left_out');
   const { lead, time } = headlineOf(reading, steps);
   const current = steps.find(({ state }) => state === 'current');
   const tally = current?.rule === 'all' ? describeTally(current) : undefined;
   const detail = tally ? `${time} · ${tally}` : time;
+  const ending = endingOf(record, record.round);
+  const reason = ending?.status !== 'approved' && ending?.comment;
+  const lastComment = record.comments.at(-1);
   return (
     <Card style={styles.card}>
       <View style={styles.top}>
@@ -45,8 +51,23 @@ export function ProgressCard({ reading, stream }: ProgressCardProps): ReactEleme
           </Text>
         </Appear>
       </Announced>
+      {!!reason && (
+        <Text variant="callout" numberOfLines={4}>
+          “{reason}”
+        </Text>
+      )}
       <Tracker steps={steps} />
       <Pace reading={reading} />
+      {lastComment && (
+        <Touchable onPress={onShowComments} style={styles.comments}>
+          <Icon name="chat-bubble-outline" size={18} color="accent" />
+          <Text variant="smallStrong" color="accent" style={styles.commentWords}>
+            {countOf(record.comments.length, 'comment')}
+            {record.comments.length > 1 ? ', the last from ' : ' from '}
+            {mention(reading, lastComment.authorId)}
+          </Text>
+        </Touchable>
+      )}
     </Card>
   );
 }
@@ -56,4 +77,12 @@ const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   pills: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   sentence: { gap: 2 },
+  comments: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginVertical: -space.md,
+  },
+  commentWords: { flex: 1, paddingVertical: space.md },
 });

@@ -31,7 +31,7 @@ export function Tracker({ steps }: { steps: readonly StepProgress[] }): ReactEle
         const isCurrent = state === 'current';
         return (
           <View key={order} style={styles.step}>
-            <View style={[styles.track, state === 'left_out' && styles.leftOut]}>
+            <View style={styles.track}>
               {bar && (
                 <Appear
                   key={state}
@@ -45,7 +45,6 @@ export function Tracker({ steps }: { steps: readonly StepProgress[] }): ReactEle
                 variant={isCurrent ? 'captionStrong' : 'caption'}
                 color={isCurrent ? 'accent' : 'muted'}
                 numberOfLines={1}
-                style={state === 'left_out' && styles.struck}
               >
                 {name}
               </Text>
@@ -61,7 +60,5 @@ const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', gap: space.xs },
   step: { flex: 1, gap: 6 },
   track: { height: 8, borderRadius: radius.pill, backgroundColor: colors.track },
-  leftOut: { height: 2, marginVertical: 3 },
-  struck: { textDecorationLine: 'line-through' },
   fill: { height: 8, borderRadius: radius.pill },
 }));

@@ -8,7 +8,7 @@ import { onSessionEnd, useSession } from '@/stores/session';
 import { describeNotification, NOTIFICATION_KINDS } from './kinds';
 import { pushGateway } from './push-gateway';
 import { systemNotifications } from './system';
-import { reportTap } from './taps';
+import { reportTap, tapOf } from './taps';
 
 let recordOnScreen: string | undefined;
 
@@ -26,12 +26,12 @@ export function isOnScreen(recordId: string): boolean {
 
 /** A banner while the app is in front, and otherwise a system notification. */
 async function alertUser(notification: Notification): Promise<void> {
-  const { id, recordId, type, title } = notification;
+  const { recordId, type, title } = notification;
   const { token, me } = useSession.getState();
   if (!token || !me?.notificationSettings[NOTIFICATION_KINDS[type].setting]) return;
 
   const body = describeNotification(notification);
-  const tap = { notificationId: id, recordId, userId: me.user.id };
+  const tap = tapOf(notification, me.user.id);
   if (AppState.currentState !== 'active') return systemNotifications.show(title, body, tap);
   // A comment lands at the foot of the screen, which may be out of sight.
   if (isOnScreen(recordId) && type !== 'commented') return;

@@ -13,7 +13,8 @@ import { escapeHtml } from '@/lib/print/html';
 import type { SystemNotifications } from './system-types';
 import { reportTap, type Tap } from './taps';
 
-const CHANNEL = { id: 'forms', name: 'Approvals and results', importance: AndroidImportance.HIGH };
+/** A channel that names no sound is silent, and cannot be given one later. */
+const CHANNEL = { id: 'forms', name: 'Approvals and results', importance: AndroidImportance.HIGH, sound: 'default' };
 
 /** Android reads a notification's words as HTML. */
 function asPlainText(text: string): string {
@@ -57,7 +58,12 @@ export const systemNotifications: SystemNotifications = {
       title: asPlainText(title),
       body: asPlainText(body),
       data: tap,
-      android: { channelId: CHANNEL.id, pressAction: { id: 'default' }, visibility: AndroidVisibility.PRIVATE },
+      android: {
+        channelId: CHANNEL.id,
+        pressAction: { id: 'default' },
+        visibility: AndroidVisibility.PRIVATE,
+        showTimestamp: true,
+      },
       ios: { sound: 'default' },
     });
   },

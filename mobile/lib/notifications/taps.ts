@@ -1,9 +1,19 @@
+import type { Notification } from '@form-approval/core/api';
 import { create } from 'zustand';
 
 import { deviceMemory } from '@/lib/device-memory';
 
 /** What a notification carries, so that a tap can be followed with no network. */
-export type Tap = Record<'notificationId' | 'recordId' | 'userId', string>;
+export type Tap = Record<'notificationId' | 'recordId' | 'userId' | 'type', string>;
+
+export function tapOf({ id, recordId, type }: Notification, userId: string): Tap {
+  return { notificationId: id, recordId, userId, type };
+}
+
+/** Form Detail's parameters for a notification. A comment's opens the form at its thread. */
+export function paramsOf({ notificationId, recordId, type }: Tap): { id: string; comment?: string } {
+  return { id: recordId, ...(type === 'commented' && { comment: notificationId }) };
+}
 
 const REMEMBERED_TAPS = 20;
 const followed = deviceMemory<string[]>('followed-notifications', []);

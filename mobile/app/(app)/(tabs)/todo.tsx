@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ListActions } from '@/components/live/list-actions';
+import { AwayNotice } from '@/components/records/away-notice';
 import { RecordRow } from '@/components/records/record-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
@@ -13,6 +14,7 @@ export default function TodoScreen(): ReactElement {
     <Screen scroll={false} header={<TabTitle title="To Do" actions={<ListActions />} />}>
       <PagedList
         query={useRecordList({ view: 'todo' })}
+        header={<AwayNotice />}
         renderItem={(record) => <RecordRow record={record} view="todo" />}
         empty={
           <EmptyState

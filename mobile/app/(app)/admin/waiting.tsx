@@ -10,9 +10,13 @@ import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { showToast } from '@/components/ui/toast';
 import { api } from '@/lib/api';
+import { POLL_MS } from '@/lib/event-stream';
 import { apiPages } from '@/lib/queries';
 import { refreshRecordLists } from '@/lib/record-cache';
 import { useMe } from '@/stores/session';
+
+/** Every action in the company can change this list, so asking is cheaper than being told of each. */
+const REFRESH_MS = 3000;
 
 interface Move {
   form: WaitingForm;
@@ -27,10 +31,13 @@ async function reassign({ form, task }: Move, toId: string): Promise<void> {
 
 export default function WaitingScreen(): ReactElement {
   const { user } = useMe();
-  const waiting = useInfiniteQuery(apiPages('GET /records/waiting'));
+  const waiting = useInfiniteQuery({
+    ...apiPages('GET /records/waiting'),
+    refetchInterval: ({ state }) => (state.error ? POLL_MS : REFRESH_MS),
+  });
   const [move, setMove] = useState<Move>();
   return (
-    <Screen scroll={false} header={<Header title="Waiting forms" subtitle="Longest wait first" />}>
+    <Screen scroll={false} header={<Header title="Waiting forms" subtitle="Stuck first, then the longest wait" />}>
       <PagedList
         query={waiting}
         renderItem={(form) => <WaitingCard form={form} onReassign={(task) => setMove({ form, task })} />}

@@ -1,5 +1,5 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 
 import { FormDetail } from '@/components/detail/form-detail';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -9,19 +9,38 @@ import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { useLiveRecord } from '@/hooks/use-live-record';
 import { useOnline } from '@/hooks/use-online';
+import type { Run } from '@/hooks/use-queue';
 import { hasCode } from '@/lib/api-error';
 
 export default function RecordScreen(): ReactElement {
-  const id = useLocalSearchParams<{ id: string }>().id.toLowerCase();
+  const params = useLocalSearchParams<{ id: string; comment?: string }>();
+  const id = params.id.toLowerCase();
+  const [run, setRun] = useState<Run>();
   const { query, stream } = useLiveRecord(id);
   const online = useOnline();
   // A cached copy is not shown to someone who has lost the right to it.
   const isGone = hasCode(query.error, 'not_found', 'invalid');
   const record = isGone ? undefined : query.data;
 
+  // The screen stays, so that Back leads to where the run began.
+  function goOn(nextId: string, continued: Run): void {
+    setRun(continued);
+    router.setParams({ id: nextId, comment: undefined });
+  }
+
   if (record && record.status !== 'draft') {
     const notice = online && <ErrorNotice error={query.error} onRetry={() => void query.refetch()} />;
-    return <FormDetail key={id} record={record} stream={stream} notice={notice} />;
+    return (
+      <FormDetail
+        key={id}
+        record={record}
+        stream={stream}
+        notice={notice}
+        commentNews={params.comment}
+        run={run}
+        onGoOn={goOn}
+      />
+    );
   }
   return (
     <Screen header={<Header title="Form" />}>

@@ -1,0 +1,43 @@
+import type { FormRecord } from '@form-approval/core/api';
+import type { ReactElement } from 'react';
+
+import type { Queue, Run } from '@/hooks/use-queue';
+import type { Task } from '@/hooks/use-task';
+
+import { ApplicantBar } from './applicant-bar';
+import { DecisionBar } from './decision-bar';
+import type { Popup } from './detail-popup';
+import { LookAgain } from './look-again';
+import { NextForm } from './next-form';
+import { RunStrip } from './run-strip';
+
+interface DetailFooterProps {
+  record: FormRecord;
+  task: Task;
+  run: Run | undefined;
+  queue: Queue;
+  open: (popup: Popup) => void;
+  showTop: () => void;
+}
+
+/** The main actions of an approver, or else of the applicant. */
+export function DetailFooter({ record, task, run, queue, open, showTop }: DetailFooterProps): ReactElement {
+  const { offered, replacement, acceptReplacement, end } = task;
+
+  function lookAgain(): void {
+    acceptReplacement();
+    showTop();
+  }
+
+  if (replacement) return <LookAgain {...replacement} onAccept={lookAgain} />;
+  if (offered) {
+    return (
+      <>
+        {run && <RunStrip run={run} queue={queue} />}
+        <DecisionBar key={offered.id} task={offered} onAskReason={(kind) => open({ kind, task: offered })} />
+      </>
+    );
+  }
+  if (end ?? run) return <NextForm end={end ?? 'gone'} queue={queue} />;
+  return <ApplicantBar record={record} onWithdraw={() => open({ kind: 'withdraw' })} />;
+}

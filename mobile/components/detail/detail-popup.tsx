@@ -1,0 +1,47 @@
+import type { Approval, Decision } from '@form-approval/core';
+import type { FormRecord } from '@form-approval/core/api';
+import type { ReactElement } from 'react';
+
+import { ActionDialog } from '@/components/ui/action-dialog';
+import { api } from '@/lib/api';
+import { applyAction } from '@/lib/record-actions';
+
+import { DecisionDialog } from './decision-dialog';
+import { MoreSheet } from './more-sheet';
+import { PassDialog } from './pass-dialog';
+
+/** A dialog keeps the task that it was opened for, so it can never decide a later one. */
+export type Popup = { kind: 'more' } | { kind: 'withdraw' } | { kind: Decision | 'pass'; task: Approval };
+
+interface DetailPopupProps {
+  record: FormRecord;
+  offered: Approval | undefined;
+  popup: Popup;
+  onChange: (popup: Popup | undefined) => void;
+}
+
+export function DetailPopup({ record, offered, popup, onChange }: DetailPopupProps): ReactElement {
+  const { id } = record;
+  const close = (): void => onChange(undefined);
+  switch (popup.kind) {
+    case 'more':
+      return (
+        <MoreSheet record={record} onTask={offered && ((kind) => onChange({ kind, task: offered }))} onClose={close} />
+      );
+    case 'withdraw':
+      return (
+        <ActionDialog
+          title="Withdraw this form?"
+          message="It leaves the approvers' To Do and cannot be sent again. You can still use it as a new form."
+          confirmLabel="Withdraw"
+          destructive
+          action={() => applyAction(id, api('POST /records/:id/withdraw', { params: { id } }))}
+          onClose={close}
+        />
+      );
+    case 'pass':
+      return <PassDialog record={record} task={popup.task} onClose={close} />;
+    default:
+      return <DecisionDialog task={popup.task} decision={popup.kind} onClose={close} />;
+  }
+}
