@@ -4,7 +4,7 @@ import { AccessibilityInfo, Animated, DeviceEventEmitter } from 'react-native';
 import { useMotion } from '@/hooks/use-motion';
 import { cachedRecord, keepRecord, recordQuery } from '@/lib/record-cache';
 import { queryClient } from '@/lib/query-client';
-import { createCompany, decide, openApp, publishTemplate, saveDraft, submitForm } from '@/testing';
+import { createCompany, decide, goTo, openApp, publishTemplate, saveDraft, submitForm, tap, type } from '@/testing';
 
 test('a change is announced, and animates in only if the user allows motion', async () => {
   const { admin, employee, manager, finance } = await createCompany();
@@ -41,6 +41,20 @@ test('the decision buttons make way for the keyboard', async () => {
   act(() => void DeviceEventEmitter.emit('keyboardDidHide', keyboard));
   expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
   await screen.findByRole('button', { name: 'Approve', disabled: false });
+});
+
+test('a link that is opened after a sign-out leads to its form once the next person has signed in', async () => {
+  const { admin, employee, manager } = await createCompany();
+  const record = await submitForm(employee, await publishTemplate(admin));
+  await openApp(employee, '/me');
+  await tap('Sign out');
+  await screen.findByLabelText('Password');
+
+  await goTo(`/records/${record.id}`);
+  await type('Work e-mail', manager.email);
+  await type('Password', manager.password);
+  await tap('Sign in');
+  expect(await screen.findByText(/^Step 1 of 2: with you/)).toBeVisible();
 });
 
 test('an older copy of a record never replaces a newer one', async () => {

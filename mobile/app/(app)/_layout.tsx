@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { SendToSignIn } from '@/components/account/send-to-sign-in';
 import { useFreshProfile } from '@/hooks/use-fresh-profile';
@@ -9,7 +9,9 @@ import { useSignedIn } from '@/stores/session';
 
 /** Every route in this folder needs a session. */
 export default function SessionGate(): ReactElement {
-  return useSignedIn() ? <SignedInApp /> : <SendToSignIn />;
+  const signedIn = useSignedIn();
+  const [enteredSignedIn] = useState(signedIn);
+  return signedIn ? <SignedInApp /> : <SendToSignIn byLink={!enteredSignedIn} />;
 }
 
 /** Mounted for exactly as long as a session lasts. */

@@ -5,14 +5,16 @@ import { rememberPlace } from '@/lib/return-place';
 import { useSession } from '@/stores/session';
 
 /** Leaves for the company check or Sign-in, noting the place so that signing in leads back to it. */
-export function SendToSignIn(): ReactElement {
+export function SendToSignIn({ byLink }: { byLink: boolean }): ReactElement {
   const [href] = useState(useUnstableGlobalHref());
   const companyCode = useSession((state) => state.companyCode);
 
   useEffect(() => {
     const { ended, me } = useSession.getState();
-    if (ended !== 'signed_out') rememberPlace(href, me?.user.id);
-  }, [href]);
+    // A link is for whoever signs in next, and the screen on which a session ran out for its user alone.
+    if (byLink) rememberPlace(href);
+    else if (ended !== 'signed_out') rememberPlace(href, me?.user.id);
+  }, [href, byLink]);
 
   return <Redirect href={companyCode ? '/sign-in' : '/company'} />;
 }
