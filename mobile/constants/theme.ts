@@ -102,8 +102,15 @@ export const column = { width: '100%', maxWidth: size.column, alignSelf: 'center
 
 export const fontFamily = Platform.select({ web: 'Inter, system-ui, sans-serif', default: 'Inter' });
 
+export const POINTS_PER_REM = 16;
+
+/** A font size or line height that follows the user's text size. Phones scale these by themselves; the web needs rem. */
+export function textSize(points: number): number {
+  return Platform.OS === 'web' ? (`${points / POINTS_PER_REM}rem` as unknown as number) : points;
+}
+
 function typeStyle(fontSize: number, lineHeight: number, fontWeight: TextStyle['fontWeight']): TextStyle {
-  return { fontFamily, fontSize, lineHeight, fontWeight };
+  return { fontFamily, fontSize: textSize(fontSize), lineHeight: textSize(lineHeight), fontWeight };
 }
 
 export const typography = {

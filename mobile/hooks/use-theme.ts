@@ -13,10 +13,11 @@ export function usePalette(): Palette {
   return palettes[useScheme()];
 }
 
-/** Builds a style sheet once per colour scheme: `const useStyles = themedStyles((colors) => ({ … }))`. */
+/** Builds a style sheet at its first use in each colour scheme: `const useStyles = themedStyles((colors) => ({ … }))`. */
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors: Palette) => T): () => T {
-  const sheets = { light: StyleSheet.create(build(palettes.light)), dark: StyleSheet.create(build(palettes.dark)) };
+  const sheets: Partial<Record<Scheme, T>> = {};
+  const sheetFor = (scheme: Scheme): T => (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
   return function useStyles(): T {
-    return sheets[use(SchemeContext)];
+    return sheetFor(use(SchemeContext));
   };
 }

@@ -6,6 +6,7 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
+    <meta name="text-scale" content="scale" />
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#FFFFFF" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#040404" media="(prefers-color-scheme: dark)" />
@@ -18,6 +19,12 @@
       #root {
         height: 100%;
       }
+      /* Text is sized in rem. On iOS this makes the rem follow the system's text size, as text-scale does on Android. */
+      @supports (-webkit-touch-callout: none) {
+        html {
+          font: -apple-system-body;
+        }
+      }
       body {
         overflow: hidden;
         overscroll-behavior: none;
@@ -28,7 +35,7 @@
         display: flex;
       }
       :where(:focus-visible) {
-        outline: 2px solid #e25b21;
+        outline: 2px solid light-dark(#11181c, #ecedee);
         outline-offset: -2px;
       }
       nav :focus-visible {

@@ -21,7 +21,7 @@ async function precompress(path: string): Promise<void> {
 /** Tells the service worker which files make up this build. */
 async function completeServiceWorker(): Promise<void> {
   const worker = 'service-worker.js';
-  const names = await glob('**/*.{html,js,css,ttf}', { cwd: WEB, ignore: [worker] });
+  const names = await glob('**/*.{html,js,css,ttf,woff2}', { cwd: WEB, ignore: [worker] });
   const files = names.sort().map((name) => encodeURI(`/${name}`));
   // The page is the only one of them whose name holds no hash of its content.
   const page = await readFile(join(WEB, 'index.html'));

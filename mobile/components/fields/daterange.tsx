@@ -1,11 +1,12 @@
 import { countDays, countOf, valueAs, type DateRange } from '@form-approval/core';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DateInput } from '@/components/ui/date-input';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
+import { useFontScale } from '@/hooks/use-font-scale';
 
 import { typedDay } from './date';
 import type { EditorProps, FieldParts } from './parts';
@@ -49,7 +50,7 @@ function RangeEditor({ field, value, frame, onChange, onDone }: EditorProps): Re
 }
 
 function End({ caption, children }: { caption: string; children: ReactNode }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View style={[styles.end, { flexBasis: NARROWEST_DATE * fontScale }]}>
       <Text variant="caption" color="muted">

@@ -1,13 +1,14 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
+import { useFontScale } from '@/hooks/use-font-scale';
 
 const NARROWEST_BUTTON = 104;
 
 /** Buttons side by side at equal widths. They stack when large text leaves no room. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View style={styles.row}>
       {Children.toArray(children)

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 
-import { radius, size, space, typography, type ColorName } from '@/constants/theme';
+import { radius, size, space, type ColorName } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-theme';
 import { haptic } from '@/lib/haptics';
 
 import { Icon, type IconName } from './icon';
+import { Text } from './text';
 
 const variants = {
   filled: { ground: 'accentFill', ink: 'onAccent' },
@@ -26,6 +27,8 @@ interface Look {
 }
 
 const heights = { small: size.touch, regular: size.control, large: size.footerButton };
+/** Ends a hex colour. */
+const RIPPLE_ALPHA = '29';
 
 export interface ButtonProps {
   label: string;
@@ -41,45 +44,60 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Paper's ripple around a label that wraps. Paper's own Button cuts its label to one line. */
 export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, variant = 'filled', size = 'regular', icon, loading, disabled } = props;
   const colors = usePalette();
   const { ink, ground, border }: Look = variants[variant];
+  const paint = {
+    minHeight: heights[size],
+    backgroundColor: ground && colors[ground],
+    ...(border && { borderWidth: 1.5, borderColor: colors[border] }),
+  };
   return (
-    <PaperButton
-      mode="contained-tonal"
-      icon={icon && (() => <Icon name={icon} size={20} color={ink} />)}
-      loading={loading}
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={props.accessibilityLabel}
+      aria-busy={loading}
       disabled={disabled || loading}
-      accessibilityLabel={props.accessibilityLabel}
-      maxFontSizeMultiplier={1.5}
+      rippleColor={colors[ink] + RIPPLE_ALPHA}
       onPress={() => {
         haptic('tap');
         onPress();
       }}
-      style={[
-        styles.button,
-        { backgroundColor: ground ? colors[ground] : 'transparent' },
-        border && { borderWidth: 1.5, borderColor: colors[border] },
-        disabled && styles.disabled,
-        props.style,
-      ]}
-      contentStyle={{ minHeight: heights[size] - (border ? 3 : 0) }}
-      labelStyle={[
-        size === 'small' ? typography.smallStrong : typography.strong,
-        styles.label,
-        (icon || loading) && styles.labelAfterIcon,
-        { color: colors[ink] },
-      ]}
+      style={[styles.button, paint, disabled && styles.disabled, props.style]}
     >
-      {label}
-    </PaperButton>
+      <View style={styles.content}>
+        {loading ? (
+          <ActivityIndicator aria-hidden color={colors[ink]} />
+        ) : (
+          icon && <Icon name={icon} size={20} color={ink} />
+        )}
+        <Text
+          variant={size === 'small' ? 'smallStrong' : 'strong'}
+          color={ink}
+          selectable={false}
+          centered
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </View>
+    </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radius.sm },
+  button: { minWidth: 64, justifyContent: 'center', borderRadius: radius.sm },
   disabled: { opacity: 0.45 },
-  label: { marginHorizontal: space.md, letterSpacing: 0, flexShrink: 1 },
-  labelAfterIcon: { marginLeft: space.xxl },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
+  label: { flexShrink: 1 },
 });

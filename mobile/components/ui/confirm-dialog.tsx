@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { EnterContext } from './bare-input';
 import { Button } from './button';
 import { ButtonRow } from './button-row';
 import { Dialog, type DialogProps } from './dialog';
@@ -17,7 +18,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
   const { confirmLabel, cancelLabel = 'Cancel', destructive, loading, onConfirm, children, ...dialog } = props;
   return (
     <Dialog {...dialog}>
-      {children}
+      <EnterContext value={loading ? undefined : onConfirm}>{children}</EnterContext>
       <ButtonRow>
         <Button label={cancelLabel} variant="grey" onPress={dialog.onClose} />
         <Button

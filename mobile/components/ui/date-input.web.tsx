@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { fontFamily, radius, size, space } from '@/constants/theme';
+import { fontFamily, radius, size, space, textSize } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-theme';
 
 import type { DateInputProps } from './date-input';
@@ -39,5 +39,5 @@ const layout = {
   borderRadius: radius.sm,
   background: 'none',
   fontFamily,
-  fontSize: 16,
+  fontSize: textSize(16),
 };

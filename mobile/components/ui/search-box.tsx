@@ -35,6 +35,8 @@ export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactElem
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        // Enter ends a search, and must not confirm a dialog around it.
+        onSubmitEditing={() => undefined}
         style={styles.input}
       />
       {value !== '' && <IconButton icon="close" label="Clear search" color="muted" onPress={() => onChange('')} />}

@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 
-import { fontFamily, radius, size, space } from '@/constants/theme';
+import { fontFamily, radius, size, space, textSize } from '@/constants/theme';
 import { themedStyles, usePalette } from '@/hooks/use-theme';
 
 import { Button } from './button';
@@ -88,7 +88,7 @@ const useStyles = themedStyles((colors) => ({
         borderRadius: radius.sm,
         backgroundColor: colors.surface,
         fontFamily,
-        fontSize: 16,
+        fontSize: textSize(16),
       },
     }),
   },

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { countSetupIssues } from '@/components/admin/setup-issues';
 import { Card } from '@/components/ui/card';
@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/screen';
 import { StatusPill } from '@/components/ui/status-pill';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { apiQuery } from '@/lib/queries';
 import { useMe } from '@/stores/session';
 
@@ -27,7 +28,7 @@ const NARROWEST_TILE = 136;
 
 export default function AdminScreen(): ReactElement {
   const { company } = useMe();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const setup = useQuery(apiQuery('GET /setup')).data;
   const issues = setup ? countSetupIssues(setup) : 0;
   const notJoined = setup?.notJoined ?? 0;
