@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { useFontScale } from '@/hooks/use-font-scale';
 
-const NARROWEST_BUTTON = 104;
+/** Room for a word such as "Approve" at the usual text size. */
+const NARROWEST_LABEL = 68;
 
 /** Buttons side by side at equal widths. They stack when large text leaves no room. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
@@ -14,7 +15,7 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
       {Children.toArray(children)
         .filter(isValidElement)
         .map((button) => (
-          <View key={button.key} style={{ flexGrow: 1, flexBasis: NARROWEST_BUTTON * fontScale }}>
+          <View key={button.key} style={{ flexGrow: 1, flexBasis: NARROWEST_LABEL * fontScale + space.section }}>
             {button}
           </View>
         ))}

@@ -27,7 +27,7 @@ export function Header({ title, subtitle, onBack = goBack, actions }: HeaderProp
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="caption" color="muted" numberOfLines={1}>
+            <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
               {subtitle}
             </Text>
           )}
