@@ -74,6 +74,7 @@ test('the phone’s own pickers, keypads and touches fill in dates, choices, num
     pad.props.onResponderGrant({ nativeEvent: { pageX: 70, pageY: 375, locationX: 30, locationY: 75 } });
     pad.props.onResponderMove({ nativeEvent: { pageX: 190, pageY: 330, locationX: 150, locationY: 30 } });
     pad.props.onResponderMove({ nativeEvent: { pageX: 380, pageY: 420, locationX: 5, locationY: 5 } });
+    pad.props.onResponderRelease();
   });
   await tap('Done');
 

@@ -75,12 +75,16 @@ export function useDraftActions(id: string, store: FormStore): DraftActions {
     else haptic('error');
   }
 
+  // A submit that was begun before this screen opened counts too.
+  const isSubmitting = useIsMutating({ mutationKey: ['submit', id] }) > 0;
+  useEffect(() => store.setState({ locked: isSubmitting }), [store, isSubmitting]);
+
   const error = submitting.error ?? saving.error ?? undefined;
   return {
     save,
     submit,
     saving: useIsMutating({ mutationKey: ['save', id] }) > 0,
-    submitting: useIsMutating({ mutationKey: ['submit', id] }) > 0,
+    submitting: isSubmitting,
     error: Object.keys(fieldErrors(error)).length > 0 ? undefined : error,
     retry: submitting.error ? submit : save,
   };

@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useRef, type RefObject } from 'react';
+import { createContext, use } from 'react';
 import type { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -7,7 +7,7 @@ import type { FormState, FormStore } from '@/stores/form';
 interface OpenForm {
   store: FormStore;
   scrollTo: (view: View) => void;
-  /** Calls back whenever another part of the form may have come into view. Gives how to stop. */
+  /** Calls back now, and whenever another part of the form may have come into view. Gives how to stop. */
   watchScrolling: (watcher: () => void) => () => void;
 }
 
@@ -26,15 +26,4 @@ export function useFormStore(): FormStore {
 /** Renders again only when the selected part changes. */
 export function useOpenForm<Part>(select: (state: FormState) => Part): Part {
   return useStore(useFormStore(), select);
-}
-
-/** A ref for the view that the form scrolls to when it asks for this name. */
-export function useScrollTarget(name: string): RefObject<View | null> {
-  const { store, scrollTo } = useFormContext();
-  const view = useRef<View>(null);
-  const request = useStore(store, ({ target }) => (target?.name === name ? target : undefined));
-  useEffect(() => {
-    if (request && view.current) scrollTo(view.current);
-  }, [request, scrollTo]);
-  return view;
 }

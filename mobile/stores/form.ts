@@ -1,4 +1,5 @@
 import {
+  checkValue,
   checkValues,
   resolveForm,
   valueAs,
@@ -45,6 +46,8 @@ export interface FormState {
   target?: { name: string };
   /** How many batches of files are still being attached. Submit waits for them. */
   arrivals: number;
+  /** While the form is being submitted it takes no changes, so that what is sent is what shows. */
+  locked: boolean;
 
   change: (address: Address, next: (current: unknown) => unknown, named?: Partial<FormContent>) => void;
   visit: (address: Address) => void;
@@ -65,7 +68,12 @@ export function nameOf({ key, row }: Address): string {
   return row ? `${row.table}.${row.id}.${key}` : key;
 }
 
-export function rowsAt(values: Values, table: string): Values[] {
+/** The names of the row's cells all begin with this. */
+export function nameOfRow(table: string, id: number): string {
+  return nameOf({ key: '', row: { table, id } });
+}
+
+function rowsAt(values: Values, table: string): Values[] {
   return valueAs('table', values[table]) ?? [];
 }
 
@@ -73,6 +81,14 @@ export function rowsAt(values: Values, table: string): Values[] {
 export function valueAt({ rowIds }: FormState, values: Values, { key, row }: Address): unknown {
   if (!row) return values[key];
   return (values[row.table] as Values[] | undefined)?.[rowIds[row.table]?.indexOf(row.id) ?? -1]?.[key];
+}
+
+/** An error waits until the user has left the field. A computed field is never entered, so it waits for a value. */
+export function errorAt(state: FormState, field: Field, address: Address): string | undefined {
+  const name = nameOf(address);
+  const value = valueAt(state, state.resolved.values, address);
+  const isDue = state.submitTried || name in state.visited || (!!field.computed && Number(value) > 0);
+  return state.refused[name] ?? (isDue ? checkValue(field, value) : undefined);
 }
 
 /** A table that needs a row starts with one, which saves a tap. */
@@ -89,7 +105,8 @@ export function createFormStore(fields: readonly Field[], start: FormContent = E
 
   return createStore<FormState>((set, get) => {
     function setValue(key: string, value: unknown, also: Partial<FormState>, named?: Partial<FormContent>): void {
-      const { content } = get();
+      const { content, locked } = get();
+      if (locked) return;
       const { [key]: _old, ...others } = content.values;
       const values = value === undefined ? others : { ...content.values, [key]: value };
       const files = named?.files ? { ...content.files, ...named.files } : content.files;
@@ -122,6 +139,7 @@ export function createFormStore(fields: readonly Field[], start: FormContent = E
       submitTried: false,
       refused: {},
       arrivals: 0,
+      locked: false,
 
       change(address, next, named) {
         const state = get();
@@ -137,7 +155,7 @@ export function createFormStore(fields: readonly Field[], start: FormContent = E
 
       visit: (address) => set(({ visited }) => ({ visited: { ...visited, [nameOf(address)]: true } })),
 
-      setUrgent: (urgent) => set(({ content }) => ({ content: { ...content, urgent } })),
+      setUrgent: (urgent) => set(({ content, locked }) => (locked ? {} : { content: { ...content, urgent } })),
 
       countArrivals: (step) => set(({ arrivals }) => ({ arrivals: arrivals + step })),
 
@@ -150,7 +168,7 @@ export function createFormStore(fields: readonly Field[], start: FormContent = E
         setValue(table, insert(rowsAt(content.values, table), row), {
           rowIds: { ...rowIds, [table]: insert(rowIds[table] ?? [], id) },
           openRows: { ...openRows, [table]: id },
-          target: { name: nameOf({ key: '', row: { table, id } }) },
+          target: { name: nameOfRow(table, id) },
         });
       },
 

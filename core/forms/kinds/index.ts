@@ -53,7 +53,7 @@ export function isBlank(type: FieldType, value: unknown): boolean {
   if (isString(value) && value.trim() === '') return true;
   if (Array.isArray(value) && value.length === 0) return true;
   const kind = kindOf(type);
-  return kind.accepts(value) && (kind.isBlank?.(value) ?? false);
+  return kind.isBlank !== undefined && kind.accepts(value) && kind.isBlank(value);
 }
 
 /** The value as one piece of text, or "" if there is none to show. */

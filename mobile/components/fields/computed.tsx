@@ -1,27 +1,46 @@
-import { displayValue } from '@form-approval/core';
-import { useDeferredValue, type ReactElement } from 'react';
+import { displayValue, type Field } from '@form-approval/core';
+import { startTransition, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FieldFrame } from '@/components/ui/field-frame';
 import { Text } from '@/components/ui/text';
 import { radius, size, space } from '@/constants/theme';
 import { useDisplayContext } from '@/hooks/use-display-context';
+import { useFormStore } from '@/hooks/use-open-form';
 import { themedStyles } from '@/hooks/use-theme';
+import { errorAt, valueAt, type Address } from '@/stores/form';
 
-import type { EditorProps } from './parts';
+/** Follows the form in a transition, so that the key that was pressed is painted first, and the total a moment later. */
+function useWorkedOut(field: Field, address: Address): { value: unknown; error: string | undefined } {
+  const store = useFormStore();
+  const [value, setValue] = useState(() => valueAt(store.getState(), store.getState().resolved.values, address));
+  const [error, setError] = useState(() => errorAt(store.getState(), field, address));
+  useEffect(() => {
+    function follow(): void {
+      const state = store.getState();
+      startTransition(() => {
+        setValue(valueAt(state, state.resolved.values, address));
+        setError(errorAt(state, field, address));
+      });
+    }
+    follow();
+    return store.subscribe(follow);
+  }, [store, field, address]);
+  return { value, error };
+}
 
 /** A total, a product or a count of days. It follows the other fields and cannot be typed in. */
-export function ComputedField({ field, value, frame }: EditorProps): ReactElement {
+export function ComputedField({ field, address }: { field: Field; address: Address }): ReactElement {
   const styles = useStyles();
-  // The key that was pressed is painted first, and the total a moment later.
-  const shown = displayValue(field.type, useDeferredValue(value), useDisplayContext());
+  const { value, error } = useWorkedOut(field, address);
+  const shown = displayValue(field.type, value, useDisplayContext());
   return (
-    <FieldFrame {...frame} labelHidden>
+    <FieldFrame labelHidden label={field.label} help={field.help} error={error}>
       <View
         accessible
         role="group"
         aria-label={`${field.label}: ${shown || 'not worked out yet'}`}
-        style={[styles.box, !!frame.error && styles.invalid]}
+        style={[styles.box, !!error && styles.invalid]}
       >
         <Text variant="label" color="secondary" style={styles.label}>
           {field.label}

@@ -1,47 +1,46 @@
-import { checkValue, type Field } from '@form-approval/core';
+import type { Field } from '@form-approval/core';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { useOpenForm, useFormStore, useScrollTarget } from '@/hooks/use-open-form';
-import { nameOf, valueAt, type Address, type FormState } from '@/stores/form';
+import { useFormStore, useOpenForm } from '@/hooks/use-open-form';
+import { errorAt, nameOf, valueAt, type Address } from '@/stores/form';
 
 import { PARTS_BY_TYPE } from './by-type';
 import { ComputedField } from './computed';
-
-/** An error waits until the user has left the field. A computed field is never entered, so it waits for a value. */
-export function errorAt(state: FormState, field: Field, address: Address): string | undefined {
-  const name = nameOf(address);
-  const value = valueAt(state, state.resolved.values, address);
-  const isDue = state.submitTried || name in state.visited || (!!field.computed && Number(value) > 0);
-  return state.refused[name] ?? (isDue ? checkValue(field, value) : undefined);
-}
+import { ScrollTarget } from './scroll-target';
 
 interface FieldInputProps {
   field: Field;
   row?: Address['row'];
 }
 
-/** One field or cell, tied to the open form. It renders again only when its own value or error changes. */
-export const FieldInput = memo(function FieldInput({ field, row }: FieldInputProps): ReactElement | null {
-  const { key, type, label, required, help, computed } = field;
-  const address = { key, row };
-  const { change, visit } = useFormStore().getState();
-  const value = useOpenForm((state) => valueAt(state, (computed ? state.resolved : state.content).values, address));
-  const error = useOpenForm((state) => errorAt(state, field, address));
-  const view = useScrollTarget(nameOf(address));
-  if (type === 'table') return null;
-
-  const Editor = computed ? ComputedField : PARTS_BY_TYPE[type].Editor;
+/** One field or cell, tied to the open form. */
+export const FieldInput = memo(function FieldInput({ field, row }: FieldInputProps): ReactElement {
+  const address = { key: field.key, row };
+  const Input = field.computed ? ComputedField : TypedField;
   return (
-    <View ref={view} collapsable={false}>
-      <Editor
-        field={field}
-        address={address}
-        value={value}
-        frame={{ label, required, help, error }}
-        onChange={(next) => change(address, () => next)}
-        onDone={() => visit(address)}
-      />
-    </View>
+    <ScrollTarget name={nameOf(address)}>
+      <Input field={field} address={address} />
+    </ScrollTarget>
   );
 });
+
+/** It renders again only when its own value or error changes. */
+function TypedField({ field, address }: { field: Field; address: Address }): ReactElement | null {
+  const { type, label, required, help } = field;
+  const { change, visit } = useFormStore().getState();
+  const value = useOpenForm((state) => valueAt(state, state.content.values, address));
+  const error = useOpenForm((state) => errorAt(state, field, address));
+  if (type === 'table') return null;
+
+  const { Editor } = PARTS_BY_TYPE[type];
+  return (
+    <Editor
+      field={field}
+      address={address}
+      value={value}
+      frame={{ label, required, help, error }}
+      onChange={(next) => change(address, () => next)}
+      onDone={() => visit(address)}
+    />
+  );
+}

@@ -41,9 +41,8 @@ export function LongColumn<Item>({ items, draw, itemHeight, keepIndex }: LongCol
             kept={isKept}
             windowed={items.length > SHORT}
             estimate={block.length * itemHeight}
-          >
-            {block.map((item, index) => draw(item, start + index))}
-          </Block>
+            drawItems={() => block.map((item, index) => draw(item, start + index))}
+          />
         );
       })}
     </View>
@@ -55,38 +54,33 @@ interface BlockProps {
   kept: boolean;
   windowed: boolean;
   estimate: number;
-  children: ReactNode;
+  drawItems: () => ReactNode;
 }
 
-function Block({ first, kept, windowed, estimate, children }: BlockProps): ReactElement {
+function Block({ first, kept, windowed, estimate, drawItems }: BlockProps): ReactElement {
   const { watchScrolling } = useFormContext();
   const view = useRef<View>(null);
-  const [near, setNear] = useState(first);
-  const [height, setHeight] = useState<number>();
-  const isMounted = near || kept;
+  /** The height of the gap that stands in for the items, or undefined while they are near the screen. */
+  const [gap, setGap] = useState(first ? undefined : estimate);
+  const isMounted = gap === undefined || kept;
 
   useEffect(() => {
     // In a transition, the first screenful is painted before the rest, and typing is not held up.
-    const show = (shown: boolean): void => startTransition(() => setNear(shown));
+    const leaveGap = (height: number | undefined): void => startTransition(() => setGap(height));
     function look(): void {
-      view.current?.measureInWindow((_x, top, width, tall) => {
-        // A screen that lies under another has no size.
-        if (width > 0) show(top < Dimensions.get('window').height + MARGIN && top + tall > -MARGIN);
-      });
+      const box = view.current?.getBoundingClientRect();
+      // A screen that lies under another has no size.
+      if (!box?.width) return;
+      const isNear = box.top < Dimensions.get('window').height + MARGIN && box.bottom > -MARGIN;
+      leaveGap(isNear ? undefined : Math.round(box.height));
     }
-    if (windowed) look();
-    else show(true);
-    return windowed ? watchScrolling(look) : undefined;
+    if (windowed) return watchScrolling(look);
+    leaveGap(undefined);
   }, [windowed, watchScrolling]);
 
   return (
-    <View
-      ref={view}
-      collapsable={false}
-      style={isMounted ? blockFlow : { height: height ?? estimate }}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setHeight(layout.height)}
-    >
-      {isMounted && children}
+    <View ref={view} collapsable={false} style={isMounted ? blockFlow : { height: gap }}>
+      {isMounted && drawItems()}
     </View>
   );
 }

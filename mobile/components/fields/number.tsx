@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
 
 import { TextField } from '@/components/ui/text-field';
+import { useOpenForm } from '@/hooks/use-open-form';
 import { locale } from '@/lib/locale';
 
 import type { EditorProps, FieldParts } from './parts';
@@ -16,6 +17,7 @@ const SIGNED_PAD: TextInputProps = {
 export function NumberEditor(props: Omit<EditorProps, 'address'> & { currency?: string }): ReactElement {
   const { field, value, frame, currency, onChange, onDone } = props;
   const type = field.type === 'money' ? 'money' : 'number';
+  const locked = useOpenForm((state) => state.locked);
   // The text stays as typed until the user leaves. Then it shows the number that it was read as.
   const [typing, setTyping] = useState<string>();
   const written = writeTypedNumber(value, locale);
@@ -34,6 +36,7 @@ export function NumberEditor(props: Omit<EditorProps, 'address'> & { currency?: 
     <TextField
       {...frame}
       {...(type === 'money' || (field.min ?? -1) >= 0 ? DECIMAL_PAD : SIGNED_PAD)}
+      readOnly={locked}
       prefix={currency}
       autoCorrect={false}
       autoComplete="off"

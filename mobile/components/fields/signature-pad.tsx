@@ -1,5 +1,5 @@
 import type { Point } from '@form-approval/core';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -30,12 +30,21 @@ export function SignatureInk({ strokes }: { strokes: Point[][] }): ReactElement 
 
 interface SignaturePadProps {
   strokes: Point[][];
-  onChange: (next: (strokes: Point[][]) => Point[][]) => void;
+  /** The finger has been lifted. */
+  onStroke: (stroke: Point[]) => void;
 }
 
-export function SignaturePad({ strokes, onChange }: SignaturePadProps): ReactElement {
+export function SignaturePad({ strokes, onStroke }: SignaturePadProps): ReactElement {
   const styles = useStyles();
   const pad = useRef({ left: 0, top: 0, width: 1, height: 1 });
+  // Touches can come faster than renders, so the handlers work on the ref.
+  const stroke = useRef<Point[]>([]);
+  const [wetInk, setWetInk] = useState<Point[]>([]);
+
+  function draw(points: Point[]): void {
+    stroke.current = points;
+    setWetInk(points);
+  }
 
   function pointOf({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): Point {
     const { left, top, width, height } = pad.current;
@@ -47,19 +56,20 @@ export function SignaturePad({ strokes, onChange }: SignaturePadProps): ReactEle
     // Once the finger leaves the pad, Android measures `locationX` from whatever lies under it.
     const { pageX, pageY, locationX, locationY } = event.nativeEvent;
     pad.current = { ...pad.current, left: pageX - locationX, top: pageY - locationY };
-    const point = pointOf(event);
-    onChange((drawn) => [...drawn, [point]]);
+    draw([pointOf(event)]);
     // Tells Android to keep the touch from the scroll view.
     return true;
   }
 
   function extend(event: GestureResponderEvent): void {
     const point = pointOf(event);
-    onChange((drawn) => {
-      const stroke = drawn.at(-1) ?? [];
-      const [x, y] = stroke.at(-1) ?? point;
-      return Math.hypot(point[0] - x, point[1] - y) < FINEST_STEP ? drawn : [...drawn.slice(0, -1), [...stroke, point]];
-    });
+    const [x, y] = stroke.current.at(-1) ?? point;
+    if (Math.hypot(point[0] - x, point[1] - y) >= FINEST_STEP) draw([...stroke.current, point]);
+  }
+
+  function end(): void {
+    onStroke(stroke.current);
+    draw([]);
   }
 
   return (
@@ -75,9 +85,11 @@ export function SignaturePad({ strokes, onChange }: SignaturePadProps): ReactEle
       onResponderTerminationRequest={() => false}
       onResponderGrant={begin}
       onResponderMove={extend}
+      onResponderRelease={end}
+      onResponderTerminate={end}
     >
       <View style={styles.line} />
-      <SignatureInk strokes={strokes} />
+      <SignatureInk strokes={[...strokes, wetInk]} />
     </View>
   );
 }

@@ -22,9 +22,12 @@ function SignatureEditor({ field, value, frame, onChange, onDone }: EditorProps)
   const [signing, setSigning] = useState(false);
   const signed = isBlank('signature', value) ? undefined : valueAs('signature', value);
 
-  function finish(strokes: Point[][]): void {
-    setSigning(false);
+  function keep(strokes: Point[][]): void {
     onChange(isBlank('signature', { strokes }) ? undefined : { strokes });
+  }
+
+  function finish(): void {
+    setSigning(false);
     onDone();
   }
 
@@ -51,7 +54,7 @@ function SignatureEditor({ field, value, frame, onChange, onDone }: EditorProps)
           </>
         )}
       </Touchable>
-      {signing && <SigningDialog title={field.label} start={signed?.strokes ?? []} onFinish={finish} />}
+      {signing && <SigningDialog title={field.label} start={signed?.strokes ?? []} onChange={keep} onClose={finish} />}
     </FieldFrame>
   );
 }
@@ -59,17 +62,25 @@ function SignatureEditor({ field, value, frame, onChange, onDone }: EditorProps)
 interface SigningDialogProps {
   title: string;
   start: Point[][];
-  onFinish: (strokes: Point[][]) => void;
+  /** Called as each stroke ends, so that nothing drawn is lost with the app. */
+  onChange: (strokes: Point[][]) => void;
+  onClose: () => void;
 }
 
-function SigningDialog({ title, start, onFinish }: SigningDialogProps): ReactElement {
+function SigningDialog({ title, start, onChange, onClose }: SigningDialogProps): ReactElement {
   const [strokes, setStrokes] = useState(start);
+
+  function change(next: Point[][]): void {
+    setStrokes(next);
+    onChange(next);
+  }
+
   return (
-    <Dialog visible holdsInput title={title} message="Sign with your finger." onClose={() => onFinish(strokes)}>
-      <SignaturePad strokes={strokes} onChange={setStrokes} />
+    <Dialog visible holdsInput title={title} message="Sign with your finger." onClose={onClose}>
+      <SignaturePad strokes={strokes} onStroke={(stroke) => change([...strokes, stroke])} />
       <ButtonRow>
-        <Button label="Clear" variant="grey" disabled={strokes.length === 0} onPress={() => setStrokes([])} />
-        <Button label="Done" onPress={() => onFinish(strokes)} />
+        <Button label="Clear" variant="grey" disabled={strokes.length === 0} onPress={() => change([])} />
+        <Button label="Done" onPress={onClose} />
       </ButtonRow>
     </Dialog>
   );

@@ -19,13 +19,14 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, size, space } from '@/constants/theme';
 import { useDisplayContext } from '@/hooks/use-display-context';
-import { useOpenForm, useFormStore, useScrollTarget } from '@/hooks/use-open-form';
+import { useFormStore, useOpenForm } from '@/hooks/use-open-form';
 import { themedStyles } from '@/hooks/use-theme';
-import { nameOf, type FormState } from '@/stores/form';
+import { nameOfRow, type FormState } from '@/stores/form';
 
 import { FieldInput } from './field-input';
 import { RowHeading } from './row-heading';
 import { describeCell, summarizeRow } from './row-summary';
+import { ScrollTarget } from './scroll-target';
 
 const NO_CELLS: Values = {};
 
@@ -43,12 +44,11 @@ function cellsAt({ content }: FormState, table: Field, index: number): Values {
 /** A row's card. Its top and its cells listen to the form separately, so that typing renders little. */
 export const TableRow = memo(function TableRow({ open, ...row }: TableRowProps & { open: boolean }): ReactElement {
   const styles = useStyles();
-  const view = useScrollTarget(nameOf({ key: '', row: { table: row.table.key, id: row.id } }));
   return (
-    <View ref={view} collapsable={false} style={styles.card}>
+    <ScrollTarget name={nameOfRow(row.table.key, row.id)} style={styles.card}>
       <RowTop {...row} open={open} />
       {open && <RowCells {...row} />}
-    </View>
+    </ScrollTarget>
   );
 });
 
@@ -65,7 +65,7 @@ function RowTop({ table, id, index, open }: TableRowProps & { open: boolean }): 
 
 /** A closed row in two lines. */
 function RowDigest({ table, id, index }: Omit<TableRowProps, 'canCopy'>): ReactElement {
-  const rowName = nameOf({ key: '', row: { table: table.key, id } });
+  const rowName = nameOfRow(table.key, id);
   const typed = useOpenForm((state) => cellsAt(state, table, index));
   const refusal = useOpenForm(({ refused }) => Object.entries(refused).find(([name]) => name.startsWith(rowName))?.[1]);
   const display = useDisplayContext(useOpenForm(({ content }) => content.people));

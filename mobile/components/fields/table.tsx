@@ -6,10 +6,11 @@ import { Button } from '@/components/ui/button';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
-import { useOpenForm, useFormStore, useScrollTarget } from '@/hooks/use-open-form';
+import { useFormStore, useOpenForm } from '@/hooks/use-open-form';
+import { errorAt } from '@/stores/form';
 
-import { errorAt } from './field-input';
 import { blockFlow, LongColumn } from './long-column';
+import { ScrollTarget } from './scroll-target';
 import { TableRow } from './table-row';
 
 const ROW_HEIGHT = 78;
@@ -21,11 +22,10 @@ export const TableInput = memo(function TableInput({ field }: { field: Field }):
   const rowIds = useOpenForm((state) => state.rowIds[key]) ?? [];
   const openId = useOpenForm((state) => state.openRows[key]);
   const error = useOpenForm((state) => errorAt(state, field, { key }));
-  const view = useScrollTarget(key);
   const isFull = rowIds.length >= LIMITS.tableRows;
 
   return (
-    <View ref={view} collapsable={false} role="group" aria-label={label} style={blockFlow}>
+    <ScrollTarget name={key} role="group" aria-label={label} style={blockFlow}>
       <View style={styles.top}>
         <FieldFrame label={label} required={required} help={help} error={error} />
       </View>
@@ -50,7 +50,7 @@ export const TableInput = memo(function TableInput({ field }: { field: Field }):
           onPress={() => insertRow(key, rowIds.length, {})}
         />
       )}
-    </View>
+    </ScrollTarget>
   );
 });
 

@@ -2,13 +2,16 @@ import { valueAs } from '@form-approval/core';
 import type { ReactElement } from 'react';
 
 import { TextField } from '@/components/ui/text-field';
+import { useOpenForm } from '@/hooks/use-open-form';
 
 import type { EditorProps, FieldParts } from './parts';
 
 function TextEditor({ field, value, frame, onChange, onDone }: EditorProps): ReactElement {
+  const locked = useOpenForm((state) => state.locked);
   return (
     <TextField
       {...frame}
+      readOnly={locked}
       multiline={field.multiline}
       value={valueAs('text', value) ?? ''}
       onChangeText={onChange}

@@ -59,7 +59,6 @@ export function DraftForm({ id, template }: { id: string; template: Template }):
   return (
     <FormScreen
       store={store}
-      locked={actions.submitting}
       intro={intro}
       header={<FillHeader id={id} title={template.name} />}
       footer={<FillFooter id={id} store={store} actions={actions} />}

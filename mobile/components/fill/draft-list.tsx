@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { UrgentPill } from '@/components/records/record-pills';
@@ -16,10 +16,13 @@ import { useKeyValues } from '@/hooks/use-key-values';
 import { useNow } from '@/hooks/use-now';
 import { useOnline } from '@/hooks/use-online';
 import { themedStyles } from '@/hooks/use-theme';
+import { resumeDraft } from '@/lib/drafts/open-draft';
 import { prefetchRecord } from '@/lib/record-cache';
 import { describeMoment } from '@/lib/time-words';
+import { findDraft } from '@/stores/drafts';
 
 import { DeleteDraftDialog } from './delete-draft-dialog';
+import { FormRehearsal } from './rehearsal';
 
 /** The Draft segment of My Forms. */
 export function DraftList(): ReactElement {
@@ -42,6 +45,7 @@ export function DraftList(): ReactElement {
           />
         }
       />
+      {rows.length > 0 && <FormRehearsal />}
       {deleting && <DeleteDraftDialog id={deleting.id} title={deleting.title} onClose={() => setDeleting(undefined)} />}
     </>
   );
@@ -51,13 +55,15 @@ function Row({ row, onDelete }: { row: DraftRow; onDelete: () => void }): ReactE
   const styles = useStyles();
   const keyValues = useKeyValues(row.keyValues).map(({ text }) => text);
   const edited = describeMoment(row.updatedAt, useNow());
+
+  // A draft from another device is fetched as it comes into sight, so that it opens at once, and offline too.
+  useEffect(() => {
+    if (!findDraft(row.id)) prefetchRecord(row.id);
+  }, [row.id, row.updatedAt]);
+
   return (
     <View style={styles.row}>
-      <Touchable
-        onPressIn={() => row.onDeviceOnly || prefetchRecord(row.id)}
-        onPress={() => router.push(`/fill/${row.id}`)}
-        style={styles.opener}
-      >
+      <Touchable onPress={() => resumeDraft(row.id)} style={styles.opener}>
         <IconTile {...templateLook(row)} />
         <View style={styles.words}>
           <Text variant="strong" numberOfLines={2}>

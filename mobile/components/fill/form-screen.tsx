@@ -1,6 +1,7 @@
 import { groupBySection, type Field } from '@form-approval/core';
 import { memo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { FieldInput } from '@/components/fields/field-input';
@@ -21,8 +22,6 @@ interface FormScreenProps {
   store: FormStore;
   header: ReactNode;
   footer: ReactNode;
-  /** Ignores touches, while the form is being submitted. */
-  locked?: boolean;
   /** Above the fields. */
   intro?: ReactNode;
   /** Below the fields. */
@@ -30,10 +29,11 @@ interface FormScreenProps {
 }
 
 /** A screen with a template's fields, ready to fill in. */
-export function FormScreen({ store, header, footer, locked, intro, children }: FormScreenProps): ReactElement {
+export function FormScreen({ store, header, footer, intro, children }: FormScreenProps): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const body = useRef<View>(null);
   const offset = useRef(0);
+  const locked = useStore(store, (state) => state.locked);
   const [watchers] = useState(() => new Set<() => void>());
 
   function scrollTo(view: View): void {
@@ -46,6 +46,7 @@ export function FormScreen({ store, header, footer, locked, intro, children }: F
 
   function watchScrolling(watcher: () => void): () => void {
     watchers.add(watcher);
+    watcher();
     return () => watchers.delete(watcher);
   }
 

@@ -1,24 +1,22 @@
-import { CATEGORIES, CATEGORY_LABELS, formatNumber, type Category, type Template } from '@form-approval/core';
+import { CATEGORIES, CATEGORY_LABELS, type Category, type Template } from '@form-approval/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FormRehearsal } from '@/components/fill/rehearsal';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListCell } from '@/components/ui/list-cell';
 import { QueryView } from '@/components/ui/query-view';
 import { Text } from '@/components/ui/text';
 import { size, space } from '@/constants/theme';
-import { locale } from '@/lib/locale';
 import { templatesQuery } from '@/lib/templates';
 import { useRecentTemplateIds } from '@/stores/recent-templates';
 
 import { arrangeTemplates } from './arrange-templates';
 import { TemplateCard } from './template-card';
-
-const LIST_SETTLES_MS = 300;
 
 type Item = Template | string;
 
@@ -41,12 +39,6 @@ export function TemplateList({ search }: { search: string }): ReactElement {
   // The tab stays mounted, and an admin may have published since it was last in sight.
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
-
-  // Loading the locale's number data is a large part of opening the first form, so it happens while the user chooses.
-  useEffect(() => {
-    const timer = setTimeout(() => formatNumber(0, locale), LIST_SETTLES_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   const chips = (
     <View style={styles.chips}>
@@ -97,6 +89,7 @@ export function TemplateList({ search }: { search: string }): ReactElement {
           />
         )}
       </QueryView>
+      {templates.data && <FormRehearsal />}
     </View>
   );
 }

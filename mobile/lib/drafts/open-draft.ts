@@ -33,6 +33,13 @@ export function startFromRecord({
   router.push(`/fill/${draft.id}`);
 }
 
+/** Opens Form Fill on a listed draft. If the device has its record, no loading screen comes first. */
+export function resumeDraft(id: string): void {
+  const record = cachedRecord(id);
+  if (!findDraft(id) && record?.actions.includes('edit')) putDraft(draftOf(record));
+  router.push(`/fill/${id}`);
+}
+
 /** Makes the draft ready: the device's own, a blank one of that template, or the server's, if the user may edit it. */
 export async function openDraft(id: string, templateId: string | undefined): Promise<void> {
   await loadDrafts(id);
