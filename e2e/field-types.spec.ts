@@ -33,6 +33,10 @@ test('every field type is filled in Taipei, then read and printed in Los Angeles
     await input(page, 'Notes').fill('First line\nSecond line');
     await input(page, 'Reported on').fill('2027-01-05');
     await input(page, 'Stay, from').fill('2027-01-02');
+    await input(page, 'Stay, to').fill('2027-01-01');
+    await input(page, 'Stay, to').blur();
+    await expect(page.getByRole('alert')).toHaveText('The end date cannot be before the start date.');
+    await expect(input(page, 'Stay, to')).toHaveAttribute('aria-invalid', 'true');
     await input(page, 'Stay, to').fill('2027-01-31');
     await expect(page.getByRole('alert')).toHaveText('Out of range: must be at most 10.');
     await input(page, 'Stay, to').fill('2027-01-04');

@@ -54,7 +54,8 @@ test('Acceptance check 3: Required field enforced', async ({ company, openApp })
   await button(page, 'Submit').tap();
   await expect(page.getByRole('alert')).toHaveText([REQUIRED, REQUIRED]);
   await expect(input(page, 'Item')).toBeInViewport();
-  await input(page, 'Item').fill('Standing desk');
+  await page.keyboard.press('Tab');
+  await page.keyboard.type('Standing desk');
   await button(page, 'Submit').tap();
 
   await expect(page.getByRole('alert')).toHaveText([REQUIRED]);
@@ -127,7 +128,10 @@ test('a typed amount is read as it was meant, or refused, in German and in Engli
   }
 });
 
-test('a cleared signature and a single dot both leave a required signature missing', async ({ company, openApp }) => {
+test('a signature is kept stroke by stroke, and a cleared one or a single dot is none', async ({
+  company,
+  openApp,
+}) => {
   await publishTemplate(company.admin, { fields: [{ key: 'mark', label: 'Mark', type: 'signature', required: true }] });
   const page = await openApp(company.employee, { path: '/new' });
   const writes = watchWrites(page);
@@ -135,7 +139,9 @@ test('a cleared signature and a single dot both leave a required signature missi
 
   await button(page, 'Mark: Tap to sign').tap();
   await drawSignature(page);
-  await button(page, 'Done').tap();
+  await expect(shown(page, 'Saved on this device')).toBeVisible();
+  await page.waitForFunction(() => Object.values(localStorage).some((stored) => stored.includes('"strokes"')));
+  await page.reload();
   await button(page, 'Mark: Signed').tap();
   await button(page, 'Clear').tap();
   await button(page, 'Done').tap();
@@ -149,6 +155,31 @@ test('a cleared signature and a single dot both leave a required signature missi
   await button(page, 'Submit').tap();
   await expect(page.getByRole('alert')).toHaveText(REQUIRED);
   expect(writes).toEqual([]);
+});
+
+test('a form takes no typing while it is being submitted, and takes it again after a failure', async ({
+  company,
+  openApp,
+}) => {
+  await publishTemplate(company.admin, { fields: [...PURCHASE.fields, { key: 'day', label: 'Day', type: 'date' }] });
+  const page = await openApp(company.employee, { path: '/new' });
+  await startForm(page, 'Team purchase');
+  await fillPurchase(page);
+  const held = new Promise((hold) => void page.route('**/submit', hold, { times: 1 }));
+  await button(page, 'Submit').tap();
+  const submit = await held;
+
+  for (const label of ['Item', 'Amount', 'Day']) await input(page, label).pressSequentially('01052027');
+  await submit.abort();
+  await expect(button(page, 'Retry')).toBeVisible();
+  await input(page, 'Item').fill('Sitting desk');
+  await button(page, 'Retry').tap();
+
+  await landedRecordId(page);
+  const { items } = await company.employee.api.call('GET /records', { query: { view: 'mine' } });
+  expect(items).toHaveLength(1);
+  const { values } = await company.employee.api.call('GET /records/:id', { params: { id: items[0].id } });
+  expect(values).toEqual({ item: 'Sitting desk', amount: '420.00' });
 });
 
 test('a position that never comes is given up on, and does not block an optional field', async ({

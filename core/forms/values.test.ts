@@ -9,6 +9,7 @@ import {
   keyValuesOf,
   moveDraft,
   referencesIn,
+  renameFiles,
   REQUIRED_MESSAGE,
   resolveForm,
 } from '.';
@@ -218,6 +219,18 @@ describe('carrying values over', () => {
         '“e” is new and required.',
       ],
     });
+  });
+
+  test('a second draft gets its own file ids, in tables too, and drops the files that were not copied', () => {
+    const fields = [...claim, ...fieldsOf({ key: 'proof', type: 'attachment' }, { key: 'note', type: 'text' })];
+    const values = { items: [{ count: 2, receipt: ['a', 'lost'] }, { count: 1 }], proof: ['b'], note: 'a' };
+    const before = structuredClone(values);
+    expect(renameFiles(fields, values, (id) => ({ a: 'A', b: 'B' })[id])).toEqual({
+      items: [{ count: 2, receipt: ['A'] }, { count: 1 }],
+      proof: ['B'],
+      note: 'a',
+    });
+    expect(values).toEqual(before);
   });
 
   test('a copy leaves out files and totals, in tables too', () => {

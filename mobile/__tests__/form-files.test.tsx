@@ -4,14 +4,17 @@ import { useCameraPermissions } from 'expo-camera';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import PhoneFormData from 'react-native/Libraries/Network/FormData';
 
 import { currentOwner } from '@/stores/session';
 import { createCompany, openApp, publishTemplate, tap } from '@/testing';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
@@ -96,6 +99,8 @@ test('a photo is shrunk, files outlive the cache, and an approver can share them
   await pick(['發票 "A" 100%.pdf', PDF]);
   await screen.findByRole('button', { name: /^Open 發票/ });
 
+  expect(['small.jpg', '0.pdf'].filter((name) => new File(Paths.cache, name).exists)).toEqual([]);
+
   for (const entry of Paths.cache.list()) entry.delete();
   await openApp(employee, `/fill/${id}`);
   await tap('Submit');
@@ -129,6 +134,13 @@ test('files past the limits are named and left out, and a refused camera leads t
 
   await tap('Remove page 1.pdf');
   await tap('Remove');
+  if (Platform.OS === 'ios') {
+    const screenshot = { uri: cached('1.png', SMALL_JPEG).uri, fileName: 'IMG_0001.png', mimeType: 'image/png' };
+    launchImageLibraryAsync.mockResolvedValueOnce({ canceled: false, assets: [screenshot] });
+    await tap('Choose photos for Proof');
+    await tap('Remove IMG_0001.png');
+    await tap('Remove');
+  }
   useCameraPermissions.mockReturnValue([{ granted: false }]);
   await tap('Take a photo for Proof');
   await screen.findByText('Camera access is off');

@@ -1,10 +1,9 @@
 import { displayValue, type KeyValue } from '@form-approval/core';
 
-import { locale } from '@/lib/locale';
-import { useMe } from '@/stores/session';
+import { useDisplayContext } from './use-display-context';
 
 /** A form's key values as text. They are never people or files, so no names are needed. */
 export function useKeyValues(keyValues: readonly KeyValue[]): { label: string; text: string }[] {
-  const context = { locale, currency: useMe().company.currency, nameOf: () => undefined };
+  const context = useDisplayContext();
   return keyValues.map(({ label, type, value }) => ({ label, text: displayValue(type, value, context) }));
 }

@@ -1,4 +1,12 @@
 import { getLocales } from 'expo-localization';
 
-/** The device's language and region as a BCP 47 tag. It decides how numbers are typed and shown. */
-export const locale = getLocales()[0].languageTag;
+const [{ languageTag, decimalSeparator }] = getLocales();
+
+/** On iOS the number format is a setting of its own, and the keypad follows it, not the language. */
+function withKeypadMarks(tag: string): string {
+  if (!decimalSeparator || new Intl.NumberFormat(tag).format(0.5).includes(decimalSeparator)) return tag;
+  return decimalSeparator === ',' ? 'en-DE' : 'en';
+}
+
+/** A BCP 47 tag that types and shows numbers as the device does. */
+export const locale = withKeypadMarks(languageTag);

@@ -14,7 +14,8 @@ import { useAttaching } from '@/hooks/use-attaching';
 import { attachedFiles, type AttachedFile } from '@/hooks/use-attachment';
 import { useOpenForm } from '@/hooks/use-open-form';
 import { isPicture } from '@/lib/files/file-info';
-import { pickFiles } from '@/lib/files/take-in-file';
+import { pickFromLibrary } from '@/lib/files/photo-library';
+import { pickFiles, type PickedFile } from '@/lib/files/take-in-file';
 
 import type { EditorProps, FieldParts, ValueProps } from './parts';
 
@@ -26,14 +27,15 @@ function AttachmentEditor({ field, address, value, frame }: EditorProps): ReactE
   const [previewed, setPreviewed] = useState<AttachedFile>();
   const [removing, setRemoving] = useState<AttachedFile>();
   const hasRoom = !busy && checkFileCount(files.length + 1) === undefined;
+  const library = pickFromLibrary;
 
   function openCamera(): void {
     Keyboard.dismiss();
     setCameraOpen(true);
   }
 
-  function pick(): void {
-    pickFiles().then(attach, () => showToast('That file could not be read.', { tone: 'danger' }));
+  function pickWith(picker: () => Promise<PickedFile[]>): void {
+    picker().then(attach, () => showToast('That file could not be read.', { tone: 'danger' }));
   }
 
   return (
@@ -52,12 +54,21 @@ function AttachmentEditor({ field, address, value, frame }: EditorProps): ReactE
               invalid={!!frame.error}
               onPress={openCamera}
             />
+            {library && (
+              <AddTile
+                icon="photo-library"
+                caption="Library"
+                label={`Choose photos for ${field.label}`}
+                invalid={!!frame.error}
+                onPress={() => pickWith(library)}
+              />
+            )}
             <AddTile
               icon="attach-file"
               caption="File"
               label={`Attach a file to ${field.label}`}
               invalid={!!frame.error}
-              onPress={pick}
+              onPress={() => pickWith(pickFiles)}
             />
           </>
         )}

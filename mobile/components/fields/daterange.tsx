@@ -26,6 +26,8 @@ function RangeEditor({ field, value, frame, onChange, onDone }: EditorProps): Re
         <End caption="From">
           <DateInput
             labelHidden
+            errorHidden
+            error={start && !end ? undefined : frame.error}
             label={`${field.label}, from`}
             required={field.required}
             value={start}
@@ -36,6 +38,8 @@ function RangeEditor({ field, value, frame, onChange, onDone }: EditorProps): Re
         <End caption={days > 0 ? `To · ${countOf(days, 'day')}` : 'To'}>
           <DateInput
             labelHidden
+            errorHidden
+            error={end && !start ? undefined : frame.error}
             label={`${field.label}, to`}
             required={field.required}
             value={end}

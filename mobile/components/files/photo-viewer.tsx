@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
@@ -22,6 +22,9 @@ export function PhotoViewer({ photos, current, onShow }: PhotoViewerProps): Reac
   const { share, sharing } = useShareFile(current);
   const [zoomed, setZoomed] = useState(false);
   const [frame, setFrame] = useState({ width: 0, height: 0 });
+  // Zooming keeps the middle of the photo in the middle.
+  const down = useRef<ScrollView>(null);
+  const across = useRef<ScrollView>(null);
   const scale = zoomed ? ZOOM : 1;
   const index = photos.findIndex(({ id }) => id === current.id);
   const [previous, next] = [photos[index - 1], photos[index + 1]];
@@ -58,8 +61,20 @@ export function PhotoViewer({ photos, current, onShow }: PhotoViewerProps): Reac
       <View style={styles.frame} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
         <QueryView query={picture}>
           {(uri) => (
-            <ScrollView maximumZoomScale={ZOOM}>
-              <ScrollView horizontal>
+            <ScrollView
+              ref={down}
+              maximumZoomScale={ZOOM}
+              onContentSizeChange={(_, height) =>
+                down.current?.scrollTo({ y: (height - frame.height) / 2, animated: false })
+              }
+            >
+              <ScrollView
+                horizontal
+                ref={across}
+                onContentSizeChange={(width) =>
+                  across.current?.scrollTo({ x: (width - frame.width) / 2, animated: false })
+                }
+              >
                 <Image
                   source={{ uri }}
                   accessibilityLabel={current.fileName}

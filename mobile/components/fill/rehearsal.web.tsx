@@ -20,7 +20,12 @@ const EVERY_TYPE: Template = {
   browseScope: NOBODY,
   route: [],
   // Only the first screenful is drawn, so the rare types come last.
-  fields: [...new Set(['table', ...FIELD_TYPES] as const)].map((type) => ({ ...NOTE, key: type, type, columns: [NOTE] })),
+  fields: [...new Set(['table', ...FIELD_TYPES] as const)].map((type) => ({
+    ...NOTE,
+    key: type,
+    type,
+    columns: [NOTE],
+  })),
 };
 
 /**

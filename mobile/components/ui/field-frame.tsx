@@ -13,11 +13,13 @@ export interface FieldProps {
   required?: boolean;
   help?: string;
   error?: string;
+  /** Marks the control as wrong, and leaves the words to a frame around it. */
+  errorHidden?: boolean;
 }
 
 /** The label above a control, and its help and error below. */
 export function FieldFrame(props: FieldProps & { children?: ReactNode }): ReactElement {
-  const { label, labelHidden, required, help, error, children } = props;
+  const { label, labelHidden, required, help, error, errorHidden, children } = props;
   return (
     <View style={styles.frame}>
       {!labelHidden && (
@@ -27,7 +29,7 @@ export function FieldFrame(props: FieldProps & { children?: ReactNode }): ReactE
         </Text>
       )}
       {children}
-      {!!error && (
+      {!!error && !errorHidden && (
         <Text role="alert" variant="small" color="danger">
           {error}
         </Text>

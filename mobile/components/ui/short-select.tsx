@@ -32,7 +32,8 @@ export function ShortSelect<Value extends string>(props: SelectProps<Value>): Re
 
   const picker = (
     <Picker<Value | ''>
-      aria-label={field.label}
+      // The phones' pickers do not read `aria-label`.
+      accessibilityLabel={field.label}
       mode="dropdown"
       selectedValue={chosen?.value ?? ''}
       onValueChange={(choice) => onChange(choice === '' ? undefined : choice)}

@@ -3,23 +3,18 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { currentOwner } from '@/stores/session';
 
 import type { FileInfo } from './file-info';
+import { placeIn, sessionFolder } from './session-folder';
 
-/** Drafts' files are documents, which the system never clears to make room. */
+/**
+ * Drafts' files are documents, which the system never clears to make room. A draft names them by id alone, since iOS
+ * moves the folder when the app is updated.
+ */
 function keptFolder(): Directory {
   return new Directory(Paths.document, 'drafts', currentOwner());
 }
 
-function downloadsFolder(): Directory {
-  return new Directory(Paths.cache, 'attachments');
-}
-
-function place(folder: Directory, id: string): File {
-  folder.create({ intermediates: true, idempotent: true });
-  return new File(folder, id);
-}
-
 function find(id: string): File | undefined {
-  return [new File(keptFolder(), id), new File(downloadsFolder(), id)].find((file) => file.exists);
+  return [new File(keptFolder(), id), new File(sessionFolder(), id)].find((file) => file.exists);
 }
 
 /** The files that this device holds for the signed-in user, by attachment id. */
@@ -30,12 +25,17 @@ export const deviceFiles = {
 
   /** Keeps a copy until it is released. */
   async keep(id: string, uri: string): Promise<void> {
-    await new File(uri).copy(place(keptFolder(), id));
+    await new File(uri).copy(placeIn(keptFolder(), id));
+  },
+
+  /** Removes the copy that a picker, the camera or the shrinking made for the app. */
+  async dropTemporary(uri: string): Promise<void> {
+    new File(uri).delete();
   },
 
   /** Holds a download until the session ends. Gives its address. */
   async hold(id: string, content: ArrayBuffer, _info: FileInfo): Promise<string> {
-    const file = place(downloadsFolder(), id);
+    const file = placeIn(sessionFolder(), id);
     file.create({ overwrite: true });
     file.write(new Uint8Array(content));
     return file.uri;
@@ -63,11 +63,11 @@ export const deviceFiles = {
   /** The files become mere downloads, so a form that was just submitted need not fetch its own photos. */
   async release(ids: readonly string[]): Promise<void> {
     const kept = ids.map((id) => new File(keptFolder(), id)).filter((file) => file.exists);
-    await Promise.all(kept.map((file) => file.move(place(downloadsFolder(), file.name), { overwrite: true })));
+    await Promise.all(kept.map((file) => file.move(placeIn(sessionFolder(), file.name), { overwrite: true })));
   },
 
   forgetDownloads(): void {
-    const folder = downloadsFolder();
+    const folder = sessionFolder();
     if (folder.exists) folder.delete();
   },
 };

@@ -28,6 +28,8 @@ export const deviceFiles: typeof onPhone = {
     await set(keyOf(id), new Blob([await picked.arrayBuffer()], { type: picked.type }));
   },
 
+  dropTemporary: async (uri) => URL.revokeObjectURL(uri),
+
   async hold(id, content, info) {
     const blob = new Blob([content], { type: isPicture(info) ? info.mime : 'application/octet-stream' });
     downloads.set(id, blob);

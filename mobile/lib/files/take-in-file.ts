@@ -34,8 +34,8 @@ async function withPhotoShrunk(picked: PickedFile): Promise<PickedFile> {
 
 /** Checks a file's size and keeps a copy on the device, under the id that it will be uploaded with. */
 export async function takeInFile(picked: PickedFile): Promise<{ id: string; info: FileInfo } | { problem: string }> {
+  const { uri, fileName, mime } = await withPhotoShrunk(picked);
   try {
-    const { uri, fileName, mime } = await withPhotoShrunk(picked);
     const sizeBytes = await deviceFiles.sizeOf(uri);
     const problem = checkFileSize(sizeBytes);
     if (problem) return { problem };
@@ -44,5 +44,8 @@ export async function takeInFile(picked: PickedFile): Promise<{ id: string; info
     return { id, info: { fileName, mime, sizeBytes } };
   } catch {
     return { problem: 'It could not be stored. Free some space on this device and try again.' };
+  } finally {
+    // The system clears any that stay behind when it needs the room.
+    await Promise.allSettled([...new Set([picked.uri, uri])].map((one) => deviceFiles.dropTemporary(one)));
   }
 }
