@@ -224,3 +224,22 @@ test('a hidden tab raises the browser’s notification, and an idle app hears of
   await server.cli('company', 'suspend', company.code);
   await expect(page).toHaveURL('/company', { timeout: 45_000 });
 });
+
+test('an admin who deactivates an approver is led to the form that could not move', async ({ company, openApp }) => {
+  const { admin, employee, manager, finance } = company;
+  const leaver = await company.addPerson({ name: 'Lee Leaver', roles: ['finance'], managerId: finance.id });
+  const route = [{ name: 'Finance', approverType: 'role', approverRef: 'finance', rule: 'all' } as const];
+  await decide(finance, await submitForm(employee, await publishTemplate(admin, { route })));
+  const page = await openApp(admin, { path: `/admin/people/${leaver.id}` });
+  await button(page, 'Deactivate').click();
+  await button(page.getByRole('dialog'), 'Deactivate').click();
+  await expect(shown(page, '1 form cannot move on')).toBeVisible();
+
+  await button(page, 'Reassign').click();
+  await button(page, /from Lee Leaver/).click();
+  await choosePerson(page, 'Colleague', manager.name);
+  await button(page.getByRole('dialog'), 'Reassign').click();
+  await expect(button(page, /from Marco Manager/)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByText('cannot move on')).toHaveCount(0);
+});

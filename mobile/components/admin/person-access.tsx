@@ -1,6 +1,7 @@
 import type { ListedUser } from '@form-approval/core/api';
 import { useState, type ReactElement } from 'react';
 
+import { StuckNotice } from '@/components/records/stuck-notice';
 import { ActionDialog } from '@/components/ui/action-dialog';
 import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/section';
@@ -36,7 +37,7 @@ export function PersonAccess({ person }: { person: ListedUser }): ReactElement {
   return (
     <Section title="Access">
       <InvitationStatus person={person} />
-      {present && <InvitationActions person={person} />}
+      {present ? <InvitationActions person={person} /> : <StuckNotice />}
       <Button
         label={verb}
         size="small"

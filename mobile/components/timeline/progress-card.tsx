@@ -57,7 +57,7 @@ export function ProgressCard({ reading, stream, onShowComments }: ProgressCardPr
         </Text>
       )}
       <Tracker steps={steps} />
-      <Pace reading={reading} />
+      {record.applicantId === reading.userId && <Pace reading={reading} />}
       {lastComment && (
         <Touchable onPress={onShowComments} style={styles.comments}>
           <Icon name="chat-bubble-outline" size={18} color="accent" />

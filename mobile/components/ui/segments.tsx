@@ -51,7 +51,7 @@ const useStyles = themedStyles((colors) => ({
     flexGrow: 1,
     minHeight: size.touch,
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     borderRadius: radius.sm,
   },
   selected: { backgroundColor: colors.accentTint },
