@@ -1,8 +1,12 @@
+const SCRIPTS = '\\.[jt]sx?$';
+
 /** Runs every test as each phone would, against the real server in memory. */
 function project(platform) {
   const { watchPlugins: _forWatchMode, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [, babelOptions] = preset.transform[SCRIPTS];
   return {
     ...preset,
+    transform: { ...preset.transform, [SCRIPTS]: ['<rootDir>/testing/transform.js', babelOptions] },
     setupFiles: ['<rootDir>/testing/before-expo.js', ...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/testing/device.ts'],
     moduleNameMapper: {
@@ -19,5 +23,6 @@ module.exports = {
   globalSetup: '<rootDir>/testing/start-stand-in.js',
   globalTeardown: '<rootDir>/testing/stop-stand-in.js',
   testTimeout: 120_000,
-  maxWorkers: 2,
+  // A second worker would compile the same files at the same time, and save nothing.
+  maxWorkers: 1,
 };

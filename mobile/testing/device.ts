@@ -56,6 +56,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // Replies come from a real server at times of their own, so React's warning about updates outside act() says nothing.
 const logError = console.error;
 console.error = (...parts) => String(parts[0]).includes('not wrapped in act') || logError(...parts);
+// The toast library's use of a deprecated view, and a notice meant for Expo Go.
+const logWarning = console.warn;
+console.warn = (...parts) =>
+  /^SafeAreaView has|in Expo Go/.test(String(parts[0]).split('\n')[0]) || logWarning(...parts);
 
 afterEach(async () => {
   cleanup();

@@ -1,15 +1,15 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, inject } from 'vitest';
+import { inject } from 'vitest';
 import type { StoreLocation } from '../db';
 import { createDatabase } from './postgres-cluster';
 
 const cleanups: (() => unknown)[] = [];
 
-afterAll(async () => {
+export async function cleanUpAfterFile(): Promise<void> {
   for (const cleanUp of cleanups.splice(0).reverse()) await cleanUp();
-});
+}
 
 export function afterThisFile(cleanUp: () => unknown): void {
   cleanups.push(cleanUp);
