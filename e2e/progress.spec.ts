@@ -225,6 +225,22 @@ test('a hidden tab raises the browser’s notification, and an idle app hears of
   await expect(page).toHaveURL('/company', { timeout: 45_000 });
 });
 
+test('a form that could not be loaded appears by itself once the server is back', async ({
+  company,
+  openApp,
+  server,
+}) => {
+  await submitForm(company.employee, await publishTemplate(company.admin));
+  const page = await openApp(company.manager);
+  const row = button(page, /Team purchase/);
+  await expect(row).toBeVisible();
+  await server.stop('SIGKILL');
+  await row.click();
+  await expect(shown(page, "Can't reach server")).toBeVisible();
+  await server.start();
+  await expect(headline(page)).toContainText('with you', { timeout: 45_000 });
+});
+
 test('an admin who deactivates an approver is led to the form that could not move', async ({ company, openApp }) => {
   const { admin, employee, manager, finance } = company;
   const leaver = await company.addPerson({ name: 'Lee Leaver', roles: ['finance'], managerId: finance.id });

@@ -1,7 +1,7 @@
 import { pendingApprovalOf } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { api } from '@/lib/api';
 import { watchOnScreen } from '@/lib/notifications/alerts';
@@ -26,9 +26,14 @@ export function useAttendance(record: FormRecord, userId: string): void {
   useEffect(() => (onTop ? watchOnScreen(id) : undefined), [id, onTop]);
 
   // Neither failure is worth the user's attention. The next visit tries again.
+  const noteOpened = useEffectEvent(() => {
+    api('POST /records/:id/view', { params: { id } }).then(keepRecord, () => undefined);
+    // The notification of an old task lies beyond the pages that are loaded.
+    if (!unreadId) markRead(id);
+  });
   useEffect(() => {
-    if (canTell && unopenedTaskId) api('POST /records/:id/view', { params: { id } }).then(keepRecord, () => undefined);
-  }, [id, canTell, unopenedTaskId]);
+    if (canTell && unopenedTaskId) noteOpened();
+  }, [canTell, unopenedTaskId]);
 
   useEffect(() => {
     if (canTell && unreadId) markRead(id);

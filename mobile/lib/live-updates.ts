@@ -1,15 +1,25 @@
 import { useConnection } from '@/stores/connection';
 
 import { apiPath } from './api';
+import { isUnreachable } from './api-error';
 import { coalesce } from './coalesce';
 import { followStream } from './event-stream';
 import { startAlerts } from './notifications/alerts';
 import { scheduleBackgroundCheck } from './notifications/background-check';
 import { pushGateway } from './notifications/push-gateway';
 import { systemNotifications } from './notifications/system';
+import { queryClient } from './query-client';
 import { fetchAgain, LIST_REFRESH_GAP_MS, refreshRecordLists } from './record-cache';
 
 const refreshNotifications = coalesce(() => fetchAgain(['GET /notifications']), LIST_REFRESH_GAP_MS);
+
+/** Whatever is on screen and found the server out of reach recovers without a tap on Retry. */
+function retryFailed(): void {
+  void queryClient.refetchQueries(
+    { type: 'active', predicate: ({ state }) => isUnreachable(state.error) },
+    { cancelRefetch: false },
+  );
+}
 
 /** Keeps one user's lists, badge and notifications up to date. Returns how to stop. */
 export function startLiveUpdates(userId: string): () => void {
@@ -41,7 +51,9 @@ export function startLiveUpdates(userId: string): () => void {
     },
     onState(state) {
       useConnection.setState(state, true);
-      if (state === 'live') catchUp();
+      if (state !== 'live') return;
+      catchUp();
+      retryFailed();
     },
     poll: catchUp,
   });

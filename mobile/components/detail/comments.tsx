@@ -94,7 +94,7 @@ function Composer({ recordId, keepInSight }: { recordId: string; keepInSight: ()
           onPress={send}
         />
       </View>
-      {!!words.text && <ConnectHint />}
+      {keyboardOpen && <ConnectHint />}
       <ErrorNotice error={words.text && sending.error} onRetry={send} />
     </>
   );
