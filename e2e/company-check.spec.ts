@@ -20,6 +20,32 @@ test('Acceptance check 1: Unknown company blocked', async ({ openApp }) => {
   await page.goto('/join#company=NOSUCH&email=a%40example.com&code=ABC');
   await expect(shown(page, NOT_REGISTERED)).toBeVisible();
   await expect(input(page, 'Password')).toHaveCount(0);
+  await button(page, 'Go on without this invitation').tap();
+  await expect(input(page, 'Company code')).toBeVisible();
+});
+
+test('a pasted invitation passes the check, and a used one leads to Sign-in with its address', async ({
+  openApp,
+  company,
+}) => {
+  const { email, password } = company.employee;
+  const codes = new URLSearchParams({ company: company.code, email, code: 'BCDF-GHJK-MNPQ' });
+  const page = await openApp(null);
+  await input(page, 'Company code').fill(`Join us: https://forms.example.com/join#${codes} and say hello`);
+  await input(page, 'Password').fill(password);
+  await button(page, 'Join').tap();
+  await expect(shown(page, /already used/)).toBeVisible();
+
+  await button(page, 'I already have a password').tap();
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  await expect(input(page, 'Work e-mail')).toHaveValue(email);
+  await input(page, 'Work e-mail').press('Enter');
+  await page.keyboard.type(`${password}\n`);
+  await expect(shown(page, 'Nothing waiting for you.')).toBeVisible();
+
+  await page.goto(`/join#${codes}`);
+  await button(page, 'Stay signed in').tap();
+  await expect(shown(page, 'Nothing waiting for you.')).toBeVisible();
 });
 
 test('the check tells offline, unreachable, timed out and too many tries from not registered', async ({

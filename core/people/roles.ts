@@ -27,6 +27,11 @@ export function isAdmin(person: { roles: readonly string[] }): boolean {
   return person.roles.includes(ADMIN_ROLE);
 }
 
+/** True of a company's first admin, until they pass the roles on. */
+export function holdsEveryJobRole(person: { roles: readonly string[] }): boolean {
+  return isAdmin(person) && JOB_ROLES.every((role) => person.roles.includes(role));
+}
+
 /** Everyone holds `employee`. No role is listed twice. */
 export function withEmployeeRole(roles: readonly string[]): string[] {
   return [...new Set([EMPLOYEE_ROLE, ...roles])];

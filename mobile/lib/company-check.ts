@@ -1,9 +1,9 @@
+import { NOT_REGISTERED } from '@form-approval/core';
+
 import { useSession } from '@/stores/session';
 
 import { api } from './api';
 import { ApiError } from './api-error';
-
-export const NOT_REGISTERED = 'Your company is not registered for this service.';
 
 /** Resolves only for an active customer. A failed call rejects with its own error, never as "not registered". */
 export async function requireActiveCompany(code: string): Promise<void> {

@@ -11,8 +11,9 @@ export function invitationUrl({ companyCode, email, invitationCode }: Invitation
   return serverUrl(`/join#${new URLSearchParams({ company: companyCode, email, code: invitationCode }).toString()}`);
 }
 
-export function readInvitationUrl(url: string): InvitationLink | undefined {
-  const parts = new URLSearchParams(url.split('#')[1]);
+/** Takes a link, or a whole message that holds one. Only the codes are read, never the server's address. */
+export function readInvitationUrl(text: string): InvitationLink | undefined {
+  const parts = new URLSearchParams(/join#(\S*)/.exec(text)?.[1]);
   const [companyCode, email, invitationCode] = ['company', 'email', 'code'].map((key) => parts.get(key));
   return companyCode && email && invitationCode ? { companyCode, email, invitationCode } : undefined;
 }

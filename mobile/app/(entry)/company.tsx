@@ -1,21 +1,26 @@
-import { normalizeCode } from '@form-approval/core';
-import type { ReactElement } from 'react';
+import { normalizeCode, NOT_REGISTERED } from '@form-approval/core';
+import { useState, type ReactElement } from 'react';
 
+import { CheckFailure } from '@/components/account/check-failure';
 import { CodeField } from '@/components/account/credential-fields';
 import { EntryFrame } from '@/components/account/entry-frame';
+import { Invited } from '@/components/account/invited';
 import { Button } from '@/components/ui/button';
-import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useForm } from '@/hooks/use-form';
 import { useOnline } from '@/hooks/use-online';
-import { NOT_REGISTERED, requireActiveCompany, setCompany } from '@/lib/company-check';
+import { requireActiveCompany, setCompany } from '@/lib/company-check';
+import { readInvitationUrl, type InvitationLink } from '@/lib/invitation-link';
 import { useSession } from '@/stores/session';
+
+const LONGEST_CODE = 100;
 
 export default function CompanyCheckScreen(): ReactElement {
   const online = useOnline();
   const suspended = useSession((state) => state.ended === 'suspended');
   const lastCode = useSession((state) => state.me?.company.code);
+  const [invitation, setInvitation] = useState<InvitationLink>();
   const form = useForm({
     initial: { code: (suspended && lastCode) || '' },
     check: ({ code }) => ({ code: normalizeCode(code) === '' && 'Enter your company code.' }),
@@ -24,7 +29,16 @@ export default function CompanyCheckScreen(): ReactElement {
       setCompany(code.trim().toUpperCase());
     },
   });
+  const field = form.lastText('code');
 
+  // An invitation link opens in the browser, so whoever has installed the app pastes it here.
+  function takeCodeOrLink(text: string): void {
+    const pasted = readInvitationUrl(text);
+    if (pasted) setInvitation(pasted);
+    else field.onChangeText(text.slice(0, LONGEST_CODE));
+  }
+
+  if (invitation) return <Invited invitation={invitation} onLeave={() => setInvitation(undefined)} />;
   return (
     <EntryFrame
       title="Find your company"
@@ -37,15 +51,15 @@ export default function CompanyCheckScreen(): ReactElement {
           message="Its service is suspended, so you are signed out. Your forms and drafts are kept. Contact your administrator."
         />
       )}
-      <CodeField label="Company code" {...form.lastText('code')} />
+      <CodeField label="Company code" {...field} onChangeText={takeCodeOrLink} />
       {online ? (
-        <ErrorNotice error={form.failure} onRetry={form.submit} />
+        <CheckFailure error={form.failure} onRetry={form.submit} />
       ) : (
         <Notice tone="warning" icon="cloud-off" message="Connect to check your company." />
       )}
       <Button label="Continue" loading={form.sending} disabled={!online} onPress={form.submit} />
       <Text variant="small" color="muted" centered>
-        The code is on your invitation. If it has a QR code, scan that with your camera instead.
+        The code is on your invitation. You can also paste its link here, or scan its QR code with your camera.
       </Text>
     </EntryFrame>
   );

@@ -1,11 +1,11 @@
 import { checkEmail } from '@form-approval/core';
 import { router } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { EmailField, PasswordField } from '@/components/account/credential-fields';
 import { CurrentCompany } from '@/components/account/current-company';
 import { EntryFrame } from '@/components/account/entry-frame';
+import { useNextField } from '@/components/account/use-next-field';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
@@ -13,17 +13,24 @@ import { Text } from '@/components/ui/text';
 import { useForm } from '@/hooks/use-form';
 import { beginSession } from '@/lib/account';
 import { api } from '@/lib/api';
+import { offerEmail, useOfferedEmail } from '@/stores/entry';
 import { useSession } from '@/stores/session';
 
 export default function SignInScreen(): ReactElement {
   const { companyCode = '', ended, me } = useSession();
   const expired = ended === 'expired';
-  const passwordInput = useRef<TextInput>(null);
+  const offeredEmail = useOfferedEmail();
+  const [passwordInput, leadsToPassword] = useNextField();
   const form = useForm({
-    initial: { email: (expired && me?.user.email) || '', password: '' },
+    initial: { email: (expired && me?.user.email) || offeredEmail, password: '' },
     check: ({ email, password }) => ({ email: checkEmail(email), password: password === '' && 'Enter your password.' }),
     send: async (values) => beginSession(await api('POST /auth/login', { body: { companyCode, ...values } })),
   });
+
+  function goToRegister(): void {
+    offerEmail(form.values.email);
+    router.push('/register');
+  }
 
   return (
     <EntryFrame title="Sign in" subtitle="Use your work account.">
@@ -31,18 +38,13 @@ export default function SignInScreen(): ReactElement {
         <Notice title="Your session has ended." message="Sign in to carry on where you were. Your drafts are kept." />
       )}
       <CurrentCompany code={companyCode} />
-      <EmailField
-        {...form.text('email')}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => passwordInput.current?.focus()}
-      />
+      <EmailField {...form.text('email')} {...leadsToPassword} />
       <PasswordField {...form.lastText('password')} ref={passwordInput} />
       <ErrorNotice error={form.failure} onRetry={form.submit} />
       <Button label="Sign in" loading={form.sending} onPress={form.submit} />
-      <Button label="Register with an invitation" variant="grey" onPress={() => router.push('/register')} />
+      <Button label="Register with an invitation" variant="grey" onPress={goToRegister} />
       <Text variant="small" color="muted" centered>
-        Forgot your password? Ask your administrator for a new invitation.
+        Forgot your password, or locked out? Ask your administrator for a new invitation.
       </Text>
     </EntryFrame>
   );

@@ -8,8 +8,10 @@ import { useForm } from '@/hooks/use-form';
 import { api } from '@/lib/api';
 
 import { PasswordField } from './credential-fields';
+import { useNextField } from './use-next-field';
 
 export function ChangePasswordDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const [newInput, leadsToNew] = useNextField();
   const form = useForm({
     initial: { currentPassword: '', newPassword: '' },
     check: ({ currentPassword, newPassword }) => ({
@@ -33,8 +35,8 @@ export function ChangePasswordDialog({ onClose }: { onClose: () => void }): Reac
       onConfirm={form.submit}
       onClose={onClose}
     >
-      <PasswordField label="Current password" {...form.text('currentPassword')} />
-      <PasswordField label="New password" isNew {...form.lastText('newPassword')} />
+      <PasswordField label="Current password" {...form.text('currentPassword')} {...leadsToNew} />
+      <PasswordField label="New password" isNew {...form.lastText('newPassword')} ref={newInput} />
       <ErrorNotice error={form.failure} />
     </ConfirmDialog>
   );

@@ -1,5 +1,6 @@
 import { PASSWORD_LENGTH } from '@form-approval/core';
 import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
@@ -20,7 +21,17 @@ export function EmailField(props: Props): ReactElement {
 }
 
 export function CodeField(props: TextFieldProps): ReactElement {
-  return <TextField autoCapitalize="characters" autoComplete="off" autoCorrect={false} maxLength={100} {...props} />;
+  // Codes are Latin letters and digits, whatever script the phone usually types.
+  const keyboardType = Platform.OS === 'ios' ? 'ascii-capable' : undefined;
+  return (
+    <TextField
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      keyboardType={keyboardType}
+      {...props}
+    />
+  );
 }
 
 export function PasswordField({ isNew, ...props }: Props & { isNew?: boolean }): ReactElement {
@@ -30,6 +41,7 @@ export function PasswordField({ isNew, ...props }: Props & { isNew?: boolean }):
       label="Password"
       help={isNew ? `At least ${PASSWORD_LENGTH.min} characters. A few words work well.` : undefined}
       secureTextEntry={!shown}
+      passwordRules={isNew ? `minlength: ${PASSWORD_LENGTH.min}; maxlength: ${PASSWORD_LENGTH.max};` : undefined}
       autoComplete={isNew ? 'new-password' : 'current-password'}
       autoCapitalize="none"
       autoCorrect={false}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import appIcon from '@/assets/icon.png';
 import { Screen } from '@/components/ui/screen';
@@ -12,12 +12,16 @@ interface EntryFrameProps {
   children: ReactNode;
 }
 
+/** Below this height the mark would push a screen's buttons out of sight. */
+const ROOM_FOR_MARK = 700;
+
 /** The centred column of the screens before sign-in. */
 export function EntryFrame({ title, subtitle, children }: EntryFrameProps): ReactElement {
+  const hasRoom = useWindowDimensions().height >= ROOM_FOR_MARK;
   return (
     <Screen centered>
       <View style={styles.titles}>
-        <Image aria-hidden source={appIcon} style={styles.mark} />
+        {hasRoom && <Image aria-hidden source={appIcon} style={styles.mark} />}
         <Text role="heading" variant="display">
           {title}
         </Text>

@@ -3,16 +3,17 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
-import { Notice } from '@/components/ui/notice';
 import { useForm } from '@/hooks/use-form';
 import { beginSession, signOut } from '@/lib/account';
 import { api } from '@/lib/api';
 import { setCompany } from '@/lib/company-check';
 import type { InvitationLink } from '@/lib/invitation-link';
 import { startAfreshAt } from '@/lib/navigation';
+import { offerEmail } from '@/stores/entry';
 import { useSession } from '@/stores/session';
 
 import { EmailField, PasswordField } from './credential-fields';
+import { EntryFrame } from './entry-frame';
 
 export function JoinForm({ invitation }: { invitation: InvitationLink }): ReactElement {
   const signedInAs = useSession((state) => (state.token ? state.me?.user.email : undefined));
@@ -27,28 +28,38 @@ export function JoinForm({ invitation }: { invitation: InvitationLink }): ReactE
 
   function goToSignIn(): void {
     setCompany(invitation.companyCode);
+    offerEmail(invitation.email);
     startAfreshAt('/sign-in');
   }
 
   if (signedInAs && !form.sending) {
+    // People scan their slip again as a way to open the app.
+    const isOwn = signedInAs === invitation.email;
     return (
-      <>
-        <Notice
-          title={`You are signed in as ${signedInAs}.`}
-          message={`Sign out to use the invitation for ${invitation.email}.`}
+      <EntryFrame
+        title="You are signed in"
+        subtitle={
+          isOwn
+            ? `Your account is ${signedInAs}.`
+            : `Your account is ${signedInAs}, and this invitation is for ${invitation.email}.`
+        }
+      >
+        <Button label="Stay signed in" variant={isOwn ? 'filled' : 'grey'} onPress={() => startAfreshAt('/todo')} />
+        <Button
+          label={isOwn ? 'Set a new password' : 'Sign out and continue'}
+          variant={isOwn ? 'grey' : 'filled'}
+          onPress={() => void signOut()}
         />
-        <Button label="Sign out and continue" onPress={() => void signOut()} />
-        <Button label="Stay signed in" variant="grey" onPress={() => startAfreshAt('/todo')} />
-      </>
+      </EntryFrame>
     );
   }
   return (
-    <>
+    <EntryFrame title="Welcome" subtitle="Choose the password that you will sign in with.">
       <EmailField readOnly value={invitation.email} help={`Company code ${invitation.companyCode}`} />
       <PasswordField isNew {...form.lastText('password')} />
       <ErrorNotice error={form.failure} onRetry={form.submit} />
       <Button label="Join" loading={form.sending} onPress={form.submit} />
       <Button label="I already have a password" variant="grey" onPress={goToSignIn} />
-    </>
+    </EntryFrame>
   );
 }
