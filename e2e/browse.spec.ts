@@ -41,12 +41,22 @@ test('Browse is filtered, searched and exported', async ({ company, openApp }) =
   await button(page, 'Export CSV').tap();
   const file = await downloading;
   const csv = await readFile(await file.path(), 'utf8');
-  expect(file.suggestedFilename()).toBe('Team purchase.csv');
+  expect(file.suggestedFilename()).toBe('Team purchase from 2020-01-02.csv');
   expect(csv.trim().split('\n')).toHaveLength(3);
   expect(csv).toMatch(/^\uFEFF/);
   expect(csv).toContain('辦公桌');
   expect(csv).toContain("'=1+1");
   await expect(rows).toHaveCount(2);
+
+  await button(page, 'Filters').tap();
+  await page.getByRole('checkbox', { name: 'Last month' }).tap();
+  const [from, to] = await Promise.all(['from', 'to'].map((end) => input(page, `Submitted ${end}`).inputValue()));
+  await button(page, 'Show records').tap();
+  await expect(shown(page, 'No record matches.')).toBeVisible();
+  const [month] = await Promise.all([page.waitForEvent('download'), button(page, 'Export').tap()]);
+  expect(month.suggestedFilename()).toBe(`Team purchase from ${from} to ${to}.csv`);
+  expect([from, new Date(Date.parse(to) + 86_400_000).getUTCDate()]).toEqual([`${to.slice(0, 8)}01`, 1]);
+  await button(page, /^Remove filter: To/).tap();
 
   await rows.first().tap();
   await expect(shown(page, '辦公桌').first()).toBeVisible();

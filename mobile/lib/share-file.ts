@@ -1,3 +1,4 @@
+import type { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { placeIn, sessionFolder } from './files/session-folder';
@@ -8,10 +9,20 @@ export interface SharedFile {
   content: string | ArrayBuffer;
 }
 
-/** Hands a file to the user: the share sheet on a phone, a download on the web. */
-export async function shareFile({ name, mime, content }: SharedFile): Promise<void> {
+/** Opens the share sheet on the file that `write` makes. */
+export async function shareWritten(
+  { name, mime }: Omit<SharedFile, 'content'>,
+  write: (file: File) => unknown,
+): Promise<void> {
   const file = placeIn(sessionFolder(), name.replace(/[\\/:*?"<>|%#]/g, '_'));
-  file.create({ overwrite: true });
-  file.write(typeof content === 'string' ? content : new Uint8Array(content));
+  await write(file);
   await shareAsync(file.uri, { mimeType: mime, dialogTitle: name });
+}
+
+/** Hands a file to the user: the share sheet on a phone, a download on the web. */
+export function shareFile({ content, ...label }: SharedFile): Promise<void> {
+  return shareWritten(label, (file) => {
+    file.create({ overwrite: true });
+    file.write(typeof content === 'string' ? content : new Uint8Array(content));
+  });
 }

@@ -8,6 +8,8 @@ import { DateInput } from '@/components/ui/date-input';
 import { Select } from '@/components/ui/select';
 import { Sheet } from '@/components/ui/sheet';
 
+import { MonthChips } from './month-chips';
+
 /** Drafts are private, and a submitted form is in review at once. */
 const STATUSES = RECORD_STATUSES.filter((status) => status !== 'draft' && status !== 'submitted').map((value) => ({
   value,
@@ -70,6 +72,7 @@ export function FilterSheet({ initial, templates, purpose, onApply, onClose }: F
         value={status}
         onChange={(chosen) => set({ status: chosen })}
       />
+      <MonthChips value={filter} onChange={set} />
       <DateInput label="Submitted from" value={from} onChange={(day) => set({ from: day })} />
       <DateInput
         label="Submitted to"

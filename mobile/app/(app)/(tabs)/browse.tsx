@@ -2,6 +2,7 @@ import { LIMITS } from '@form-approval/core';
 import type { RecordFilter } from '@form-approval/core/api';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import { FilterChips } from '@/components/browse/filter-chips';
@@ -18,9 +19,18 @@ import { TabTitle } from '@/components/ui/tab-title';
 import { useOnline } from '@/hooks/use-online';
 import { SEARCH_DELAY_MS } from '@/hooks/use-people';
 import { useRecordList } from '@/hooks/use-record-list';
-import { download } from '@/lib/api';
 import { apiQuery } from '@/lib/queries';
-import { shareFile } from '@/lib/share-file';
+import { saveDownload } from '@/lib/save-download';
+
+/** In any script, this leaves room for the dates in the 255 bytes of a file's name. */
+const NAME_IN_TITLE = 50;
+
+function exportTitle(templateName: string | undefined, { from, to }: RecordFilter): string {
+  const name = Array.from(templateName ?? 'Records')
+    .slice(0, NAME_IN_TITLE)
+    .join('');
+  return [name, from && `from ${from}`, to && `to ${to}`].filter(Boolean).join(' ');
+}
 
 export default function BrowseScreen(): ReactElement {
   const [filter, setFilter] = useState<RecordFilter>({});
@@ -34,15 +44,20 @@ export default function BrowseScreen(): ReactElement {
   const nameOf = (templateId?: string): string | undefined => templates.find(({ id }) => id === templateId)?.name;
 
   const exporting = useMutation({
-    async mutationFn({ templateId = '', ...rest }: RecordFilter) {
-      const content = await download('GET /records/export', { query: { ...rest, templateId, q } });
-      await shareFile({ name: `${nameOf(templateId) ?? 'Records'}.csv`, mime: 'text/csv', content });
+    mutationFn({ templateId = '', ...rest }: RecordFilter) {
+      return saveDownload('GET /records/export', { ...rest, templateId, q }, exportTitle(nameOf(templateId), rest));
     },
   });
 
   function open(purpose: typeof sheet): void {
+    Keyboard.dismiss();
     setSheet(purpose);
     void browsable.refetch();
+  }
+
+  function startExport(): void {
+    if (filter.templateId) exporting.mutate(filter);
+    else open('export');
   }
 
   function apply(chosen: RecordFilter): void {
@@ -79,7 +94,7 @@ export default function BrowseScreen(): ReactElement {
         icon="file-download"
         label="Export"
         disabled={!online || exporting.isPending || templates.length === 0}
-        onPress={() => open('export')}
+        onPress={startExport}
       />
       <IconButton icon="tune" label="Filters" onPress={() => open('filter')} />
     </>
@@ -89,7 +104,7 @@ export default function BrowseScreen(): ReactElement {
       <SearchBox label="Serial number or applicant" value={search} onChange={setSearch} />
       <FilterChips filter={filter} templateName={nameOf(filter.templateId)} onChange={setFilter} />
       {exporting.isPending && <Notice icon="file-download" message="Preparing the file…" />}
-      <ErrorNotice error={exporting.error} onRetry={() => open('export')} />
+      <ErrorNotice error={exporting.error} onRetry={startExport} />
     </TabTitle>
   );
   return (
