@@ -1,19 +1,15 @@
+import { readFile } from 'node:fs/promises';
 import jsQR from 'jsqr';
-import { expect, expectAccessible, PASSWORD, test, type Locator, type Page } from './support';
+import { expect, expectAccessible, PASSWORD, test, type Locator } from './support';
 import { button, input, landedRecordId, shown, startForm } from './support/filling';
 import { checkCompany } from './support/signing-in';
+import { chooseStaffList } from './support/staff-list';
 
 const STAFF = `Staff list, January
-E-mail;Name;Department;Manager;Roles
-wei+plant@example.com;张伟 <b>;Assembly;lena@example.com;
+E-mail;Name;Department;Manager;Roles;Badge
+wei+plant@example.com;张伟 <b>;Assembly;Berg, Lena;
 lena@example.com;Lena Berg;Assembly;;production
 `;
-
-async function chooseStaffList(page: Page, text: string) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, /Choose a file|Other file/).tap();
-  await (await chooser).setFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
-}
 
 /** Reads a printed QR code as a camera would. */
 async function scan(code: Locator) {
@@ -48,14 +44,13 @@ test('one command, one staff list and one printed code take a worker to a filed 
   await input(admin, 'Password').fill(PASSWORD);
   await expectAccessible(admin);
   await button(admin, 'Register').tap();
-  await admin.getByRole('tab', { name: 'Me', exact: true }).tap();
-  await button(admin, /^Administration/).tap();
-  await button(admin, /^Import staff/).tap();
+  await button(admin, 'Choose a staff list').tap();
 
   await chooseStaffList(admin, `${STAFF}no address;Sam;;;\n`);
   await expect(shown(admin, 'Row 5')).toBeVisible();
   await chooseStaffList(admin, STAFF);
   await expect(shown(admin, 'Lena Berg')).toBeVisible();
+  await expect(shown(admin, 'Badge')).toBeVisible();
   await expectAccessible(admin);
   await button(admin, 'Import').tap();
   // A headless browser ends its print job at once, which would take the sheet away.
@@ -63,6 +58,8 @@ test('one command, one staff list and one printed code take a worker to a filed 
   await button(admin, 'Print 2 invitations').tap();
   const slip = admin.frameLocator('iframe').locator('section', { hasText: '张伟 <b>' });
   const link = await scan(slip.getByAltText('QR code'));
+  const [saved] = await Promise.all([admin.waitForEvent('download'), button(admin, 'Save as CSV').tap()]);
+  expect(await readFile(await saved.path(), 'utf8')).toContain(`"张伟 <b>","wei+plant@example.com","${link}"`);
 
   const asked: string[] = [];
   const worker = await openApp(null, {

@@ -14,6 +14,11 @@ export function listRoles(directory: Directory): { name: string; holders: number
   return Array.from(names, (name) => ({ name, holders: holders.get(name) ?? 0 }));
 }
 
+/** How many kinds of thing would block or misroute a form. */
+export function countSetupIssues({ withoutManager, rolesWithoutHolder, rolesOnlyWithFirstAdmin }: Setup): number {
+  return [withoutManager.count, rolesWithoutHolder.length, rolesOnlyWithFirstAdmin.length].filter(Boolean).length;
+}
+
 /** What would block or misroute a form. */
 export function reviewSetup(directory: Directory): Setup {
   const everyone = [...directory.people.values()];

@@ -1,17 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { Select } from '@/components/ui/select';
 import type { SelectProps } from '@/components/ui/short-select';
 import { describeError } from '@/lib/api-error';
-import { apiQuery } from '@/lib/queries';
 
-import { asTree } from './people-data';
+import { useDepartmentOptions } from './use-choices';
 
 /** With no choice it shows the top department, which is where the server puts whatever has none. */
 export function DepartmentSelect({ value, error, ...select }: Omit<SelectProps<string>, 'options'>): ReactElement {
-  const departments = useQuery(apiQuery('GET /departments'));
-  const options = asTree(departments.data?.items ?? []).map(({ id, name }) => ({ value: id, label: name }));
+  const departments = useDepartmentOptions();
+  const options = departments.data ?? [];
   const failure = departments.isLoadingError ? describeError(departments.error) : undefined;
   return <Select {...select} options={options} value={value ?? options[0]?.value} error={error ?? failure} />;
 }

@@ -1,3 +1,4 @@
+import { countOf, roleLabel } from '@form-approval/core';
 import type { ImportResult } from '@form-approval/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,12 +6,20 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { LabelValue } from '@/components/ui/label-value';
 import { MenuRow } from '@/components/ui/menu-row';
+import { Notice } from '@/components/ui/notice';
 import { StatusPill } from '@/components/ui/status-pill';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 
+const MOST_NAMED = 30;
+
+function inWords(names: string[]): string {
+  const others = names.length - MOST_NAMED;
+  return names.slice(0, MOST_NAMED).join(', ') + (others > 0 ? ` and ${countOf(others, 'other')}` : '');
+}
+
 export function ImportSummary({ result }: { result: ImportResult }): ReactElement {
-  const { created, updated, unchanged, newDepartments, changes } = result;
+  const { created, updated, unchanged, newDepartments, newRoles, newAdmins, ignoredColumns, changes } = result;
   const unlisted = created + updated - changes.length;
   return (
     <>
@@ -24,7 +33,22 @@ export function ImportSummary({ result }: { result: ImportResult }): ReactElemen
           </Card>
         ))}
       </View>
-      {newDepartments.length > 0 && <LabelValue label="New departments">{newDepartments.join(', ')}</LabelValue>}
+      {newAdmins.length > 0 && (
+        <Notice
+          tone="warning"
+          title={countOf(newAdmins.length, 'new administrator')}
+          message={`${inWords(newAdmins)} will be able to change people and templates.`}
+        />
+      )}
+      {newRoles.length > 0 && (
+        <Notice
+          tone="warning"
+          title={countOf(newRoles.length, 'new role')}
+          message={`${inWords(newRoles.map(roleLabel))}. If these are job titles, rename that column, and it is ignored.`}
+        />
+      )}
+      {newDepartments.length > 0 && <LabelValue label="New departments">{inWords(newDepartments)}</LabelValue>}
+      {ignoredColumns.length > 0 && <LabelValue label="Ignored columns">{inWords(ignoredColumns)}</LabelValue>}
       <View>
         {changes.map(({ row, name, email, isNew, changed }) => (
           <MenuRow

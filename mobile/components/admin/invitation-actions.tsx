@@ -27,6 +27,7 @@ export function InvitationActions({ person }: { person: ListedUser }): ReactElem
   const [issued, setIssued] = useState<Invitation>();
   const params = { id: person.id };
   const joined = person.status === 'active';
+  const inviteLabel = person.invitationExpiresAt ? 'Reissue' : 'Invite';
   const close = (): void => setAsking(undefined);
 
   async function issue(): Promise<void> {
@@ -44,7 +45,7 @@ export function InvitationActions({ person }: { person: ListedUser }): ReactElem
     <>
       <ButtonRow>
         <Button
-          label={joined ? 'Reset password' : 'Reissue'}
+          label={joined ? 'Reset password' : inviteLabel}
           variant="tinted"
           size="small"
           onPress={() => setAsking('issue')}
@@ -58,7 +59,7 @@ export function InvitationActions({ person }: { person: ListedUser }): ReactElem
           title={`New invitation for ${person.name}?`}
           message={
             joined
-              ? 'Whoever uses it sets a new password, which signs this person out everywhere.'
+              ? 'Whoever uses it sets a new password, which lifts a lock and signs this person out everywhere.'
               : 'Any earlier code stops working.'
           }
           confirmLabel="Issue"

@@ -33,8 +33,9 @@ export function InvitationSheet({ invitation, onClose }: InvitationSheetProps): 
   const canShare = Platform.OS !== 'web' || 'share' in navigator;
 
   function share(): void {
+    const message = `Join ${company.name} on Form Approval: ${url}\n\nCompany code: ${company.code}\nInvitation code: ${invitation.invitationCode}`;
     // Closing the system's share sheet rejects on the web.
-    Share.share({ message: `Join ${company.name} on Form Approval: ${url}` }).catch(() => undefined);
+    Share.share({ message }).catch(() => undefined);
   }
 
   const footer = (

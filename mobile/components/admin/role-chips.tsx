@@ -1,12 +1,12 @@
 import { EMPLOYEE_ROLE, roleLabel } from '@form-approval/core';
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { TextField } from '@/components/ui/text-field';
-import { apiQuery } from '@/lib/queries';
+
+import { useRoleNames } from './use-choices';
 
 interface RoleChipsProps {
   value: string[];
@@ -15,8 +15,7 @@ interface RoleChipsProps {
 }
 
 export function RoleChips({ value, onChange, error }: RoleChipsProps): ReactElement {
-  const known = useQuery(apiQuery('GET /roles')).data?.items.map((role) => role.name) ?? [];
-  const roles = [...new Set([...known, ...value])].filter((role) => role !== EMPLOYEE_ROLE);
+  const roles = useRoleNames(value).filter((role) => role !== EMPLOYEE_ROLE);
   // The name being typed, while the dialog is open.
   const [newRole, setNewRole] = useState<string>();
 

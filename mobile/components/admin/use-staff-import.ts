@@ -3,15 +3,16 @@ import type { ImportResult } from '@form-approval/core/api';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 
-import { refreshPeople } from './people-data';
 import { api } from '@/lib/api';
 import { ApiError } from '@/lib/api-error';
+
+import { refreshPeople } from './people-data';
 
 type Step = UseMutationResult<ImportResult, Error, DocumentPickerAsset>;
 
 interface StaffImport {
   /** Asks for a file and previews it. */
-  choose: () => Promise<void>;
+  choose: UseMutationResult<void, Error, void>;
   preview: Step;
   apply: Step;
 }
@@ -39,13 +40,15 @@ export function useStaffImport(): StaffImport {
     onSettled: refreshPeople,
   });
 
-  async function choose(): Promise<void> {
+  async function pick(): Promise<void> {
     // Systems disagree on a CSV's media type, so any file may be picked and the server judges it.
-    const file = (await getDocumentAsync({ base64: false })).assets?.[0];
+    const file = (await getDocumentAsync()).assets?.[0];
     if (!file) return;
     apply.reset();
     preview.mutate(file);
   }
+
+  const choose = useMutation({ mutationFn: pick });
 
   return { choose, preview, apply };
 }

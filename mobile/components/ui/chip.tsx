@@ -52,9 +52,16 @@ export function ChipGroup({ label, children }: { label: string; children: ReactN
 
 const useStyles = themedStyles((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  target: { minHeight: size.touch, maxWidth: '100%', justifyContent: 'center', paddingVertical: space.xs },
+  target: {
+    minWidth: size.touch,
+    minHeight: size.touch,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
   chip: {
     minHeight: 36,
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

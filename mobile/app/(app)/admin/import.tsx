@@ -1,11 +1,9 @@
-import { countOf } from '@form-approval/core';
-import type { ImportResult } from '@form-approval/core/api';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { HandOutDialog } from '@/components/admin/hand-out-dialog';
 import { ImportSummary } from '@/components/admin/import-summary';
-import { PrintInvitations } from '@/components/admin/print-invitations';
 import { useStaffImport } from '@/components/admin/use-staff-import';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
@@ -15,19 +13,17 @@ import { LoadingState } from '@/components/ui/loading-state';
 import { MenuRow } from '@/components/ui/menu-row';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
-import { SuccessDialog } from '@/components/ui/success-dialog';
 import { Text } from '@/components/ui/text';
-import { download } from '@/lib/api';
 import { ApiError } from '@/lib/api-error';
 import { goBack } from '@/lib/navigation';
-import { shareFile } from '@/lib/share-file';
+import { saveDownload } from '@/lib/save-download';
 
 const COLUMNS = {
-  Name: 'Required',
+  Name: 'Required. Or two columns, First name and Last name',
   Email: 'Required. People are matched by it, so a list can be imported again',
   Department: 'Its name. New ones are created',
-  Manager: "The manager's e-mail address",
-  Roles: 'Such as finance or hr',
+  Manager: 'Their name or e-mail address',
+  Roles: 'Approval roles such as finance or hr, not job titles',
   Phone: 'Optional',
 };
 
@@ -36,16 +32,18 @@ export default function ImportScreen(): ReactElement {
   const file = preview.variables;
   const changes = preview.data ? preview.data.created + preview.data.updated : 0;
   const failed = [apply, preview].find((step) => step.error);
-  const rows = failed?.error instanceof ApiError ? failed.error.rows : [];
+  const refusal = failed?.error instanceof ApiError ? failed.error : undefined;
+  // A fault of the whole file is its own only row.
+  const rows = refusal?.rows.filter(({ message }) => message !== refusal.message) ?? [];
 
   const footer = (
     <ButtonRow>
       <Button
-        label={file ? 'Other file' : 'Choose a file'}
+        label={file ? 'Choose again' : 'Choose a file'}
         size="large"
         variant={changes > 0 ? 'grey' : 'filled'}
         disabled={apply.isPending}
-        onPress={() => void choose()}
+        onPress={() => choose.mutate()}
       />
       {file && changes > 0 && (
         <Button label="Import" size="large" loading={apply.isPending} onPress={() => apply.mutate(file)} />
@@ -55,6 +53,7 @@ export default function ImportScreen(): ReactElement {
   return (
     <Screen header={<Header title="Import staff" subtitle={file?.name} />} footer={footer}>
       {!file && <Instructions />}
+      <ErrorNotice error={choose.error} />
       {preview.isPending && <LoadingState />}
       <ErrorNotice error={failed?.error} onRetry={() => file && failed?.mutate(file)} />
       {rows.length > 0 && (
@@ -74,15 +73,21 @@ export default function ImportScreen(): ReactElement {
         />
       )}
       {preview.data && <ImportSummary result={preview.data} />}
-      {apply.data && <Imported {...apply.data} />}
+      {apply.data && (
+        <HandOutDialog
+          title="Staff imported"
+          outcome={`${apply.data.created} added, ${apply.data.updated} changed.`}
+          invitations={apply.data.invitations}
+          onClose={goBack}
+        />
+      )}
     </Screen>
   );
 }
 
 function Instructions(): ReactElement {
   const sample = useMutation({
-    mutationFn: async () =>
-      shareFile({ name: 'staff-sample.csv', mime: 'text/csv', content: await download('GET /users/import/sample') }),
+    mutationFn: () => saveDownload('GET /users/import/sample', undefined, 'Sample staff list'),
   });
   return (
     <>
@@ -103,24 +108,5 @@ function Instructions(): ReactElement {
       />
       <ErrorNotice error={sample.error} />
     </>
-  );
-}
-
-function Imported({ created, updated, invitations }: ImportResult): ReactElement {
-  const next =
-    invitations.length > 0
-      ? ` Hand out the ${countOf(invitations.length, 'invitation')} now, or reissue later from Invitations.`
-      : '';
-  return (
-    <SuccessDialog
-      visible
-      holdsInput
-      title="Staff imported"
-      message={`${created} added, ${updated} changed.${next}`}
-      onClose={goBack}
-    >
-      <PrintInvitations invitations={invitations} />
-      <Button label="Done" variant="grey" onPress={goBack} />
-    </SuccessDialog>
   );
 }

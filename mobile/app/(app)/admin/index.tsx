@@ -1,18 +1,20 @@
+import { countSetupIssues } from '@form-approval/core';
 import { useQuery } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { countSetupIssues } from '@/components/admin/setup-issues';
 import { Card } from '@/components/ui/card';
 import { Header } from '@/components/ui/header';
 import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { StatusPill } from '@/components/ui/status-pill';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 import { useFontScale } from '@/hooks/use-font-scale';
+import { colleaguesQuery } from '@/hooks/use-people';
 import { apiQuery } from '@/lib/queries';
 import { useMe } from '@/stores/session';
 
@@ -30,6 +32,7 @@ export default function AdminScreen(): ReactElement {
   const { company } = useMe();
   const fontScale = useFontScale();
   const setup = useQuery(apiQuery('GET /setup')).data;
+  const isAlone = useQuery(colleaguesQuery).data?.items.length === 1;
   const issues = setup ? countSetupIssues(setup) : 0;
   const notJoined = setup?.notJoined ?? 0;
   const tiles: Tile[] = [
@@ -66,6 +69,14 @@ export default function AdminScreen(): ReactElement {
   ];
   return (
     <Screen header={<Header title="Administration" subtitle={company.name} />}>
+      {isAlone && (
+        <Notice
+          icon="waving-hand"
+          title="Start with your people"
+          message="Your forms are ready. Import your staff list, hand out the invitations, then clear what Set-up lists."
+          action={{ label: 'Choose a staff list', onPress: () => router.push('/admin/import') }}
+        />
+      )}
       <View style={styles.grid}>
         {tiles.map(({ title, detail, icon, href, flag }) => (
           <Card

@@ -1,11 +1,13 @@
+import { countOf } from '@form-approval/core';
 import type { Invitation, ListedUser } from '@form-approval/core/api';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { HandOutDialog } from '@/components/admin/hand-out-dialog';
 import { InvitationActions, InvitationStatus } from '@/components/admin/invitation-actions';
 import { refreshPeople } from '@/components/admin/people-data';
-import { PrintInvitations } from '@/components/admin/print-invitations';
+import { SearchBar } from '@/components/admin/search-bar';
+import { usePeopleList } from '@/components/admin/use-people-list';
 import { ActionDialog } from '@/components/ui/action-dialog';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -13,18 +15,16 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
-import { SuccessDialog } from '@/components/ui/success-dialog';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 import { api } from '@/lib/api';
-import { apiPages } from '@/lib/queries';
 
 export default function InvitationsScreen(): ReactElement {
-  const invited = useInfiniteQuery(apiPages('GET /users', { query: { status: 'invited' } }));
+  const [search, setSearch] = useState('');
+  const invited = usePeopleList(search, 'invited');
   const [asking, setAsking] = useState(false);
   const [issued, setIssued] = useState<Invitation[]>();
   const anyone = !!invited.data?.pages[0]?.items.length;
-  const done = (): void => setIssued(undefined);
 
   async function issueAll(): Promise<void> {
     setIssued((await api('POST /invitations')).invitations);
@@ -36,38 +36,38 @@ export default function InvitationsScreen(): ReactElement {
       scroll={false}
       header={<Header title="Invitations" subtitle="People who have not joined" />}
       footer={
-        anyone && (
-          <Button label="Print a sheet for everyone" icon="print" size="large" onPress={() => setAsking(true)} />
-        )
+        anyone &&
+        !search && <Button label="Reissue for everyone" icon="qr-code-2" size="large" onPress={() => setAsking(true)} />
       }
     >
+      <SearchBar label="Search invitations" value={search} onChange={setSearch} />
       <PagedList
         query={invited}
         renderItem={(person) => <InvitedCard person={person} />}
         empty={
-          <EmptyState icon="how-to-reg" message="Everyone has joined." hint="Add or import people to invite more." />
+          search ? (
+            <EmptyState icon="person-search" message="Nobody matches." />
+          ) : (
+            <EmptyState icon="how-to-reg" message="Everyone has joined." hint="Add or import people to invite more." />
+          )
         }
       />
       {asking && (
         <ActionDialog
           title="Issue new invitations?"
-          message="Codes are not stored, so the sheet needs new ones. Those that you handed out before stop working."
+          message="Everyone who has not joined gets a new code, to print or to save. Those that you handed out before stop working."
           confirmLabel="Issue"
           action={issueAll}
           onClose={() => setAsking(false)}
         />
       )}
       {issued && (
-        <SuccessDialog
-          visible
-          holdsInput
+        <HandOutDialog
           title="Invitations are ready"
-          message="Print them now: they are not shown again."
-          onClose={done}
-        >
-          <PrintInvitations invitations={issued} />
-          <Button label="Done" variant="grey" onPress={done} />
-        </SuccessDialog>
+          outcome={`${countOf(issued.length, 'new code')} issued.`}
+          invitations={issued}
+          onClose={() => setIssued(undefined)}
+        />
       )}
     </Screen>
   );

@@ -27,9 +27,6 @@ export default function SetupScreen(): ReactElement {
 
 function Checks({ withoutManager, rolesWithoutHolder, rolesOnlyWithFirstAdmin, notJoined }: Setup): ReactElement {
   const unlisted = withoutManager.count - withoutManager.people.length;
-  const assignRoles = (
-    <Button label="Give roles to people" variant="tinted" size="small" onPress={() => router.push('/admin/people')} />
-  );
   return (
     <>
       <Check
@@ -55,24 +52,18 @@ function Checks({ withoutManager, rolesWithoutHolder, rolesOnlyWithFirstAdmin, n
           onPress={() => router.push('/admin/departments')}
         />
       </Check>
-      <Check
-        count={rolesWithoutHolder.length}
+      <RolesCheck
+        roles={rolesWithoutHolder}
         passed="Every role has a holder"
         failed="Roles with no holder"
         consequence="Forms that need one of them cannot be submitted."
-      >
-        <Text>{rolesWithoutHolder.map(roleLabel).join(', ')}</Text>
-        {assignRoles}
-      </Check>
-      <Check
-        count={rolesOnlyWithFirstAdmin.length}
+      />
+      <RolesCheck
+        roles={rolesOnlyWithFirstAdmin}
         passed="No role rests on the first admin alone"
         failed="Roles held only by the first admin"
         consequence="Every form that needs one of them goes to that admin."
-      >
-        <Text>{rolesOnlyWithFirstAdmin.map(roleLabel).join(', ')}</Text>
-        {assignRoles}
-      </Check>
+      />
       <Check
         count={notJoined}
         passed="Everyone has joined"
@@ -97,6 +88,15 @@ interface CheckProps {
   failed: string;
   consequence: string;
   children: ReactNode;
+}
+
+function RolesCheck({ roles, ...words }: Omit<CheckProps, 'count' | 'children'> & { roles: string[] }): ReactElement {
+  return (
+    <Check count={roles.length} {...words}>
+      <Text>{roles.map(roleLabel).join(', ')}</Text>
+      <Button label="Give roles to people" variant="tinted" size="small" onPress={() => router.push('/admin/people')} />
+    </Check>
+  );
 }
 
 function Check({ count, passed, failed, consequence, children }: CheckProps): ReactElement {

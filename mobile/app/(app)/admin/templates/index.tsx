@@ -2,8 +2,8 @@ import { CATEGORY_LABELS, type TemplateDefinition } from '@form-approval/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { SearchBar } from '@/components/admin/search-bar';
 import { TemplateRow, type ListedTemplate } from '@/components/builder/template-row';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
@@ -12,8 +12,6 @@ import { Header } from '@/components/ui/header';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
-import { SearchBox } from '@/components/ui/search-box';
-import { size, space } from '@/constants/theme';
 import { apiPages } from '@/lib/queries';
 import { searchTemplates } from '@/lib/templates';
 import { startTemplate, useTemplateEdits } from '@/stores/template-edits';
@@ -41,7 +39,7 @@ export default function TemplatesScreen(): ReactElement {
   });
   const stored = query.data?.pages.flatMap(({ items }) => items) ?? [];
   const unsaved = Object.entries(edits)
-    .filter(([id, { revision }]) => revision === 0 && !stored.some((one) => one.id === id))
+    .filter(([id]) => !stored.some((one) => one.id === id))
     .map(([id, { definition }]): ListedTemplate => ({ ...definition, id, isChanged: true }));
   const templates = [...unsaved, ...stored].sort((a, b) => rankOf(a) - rankOf(b) || a.name.localeCompare(b.name));
 
@@ -59,14 +57,12 @@ export default function TemplatesScreen(): ReactElement {
         disabled={stored.length === 0}
         onPress={() => setCopying(true)}
       />
-      <Button size="large" icon="add" label="Start blank" onPress={() => start()} />
+      <Button size="large" label="Start blank" onPress={() => start()} />
     </ButtonRow>
   );
   return (
     <Screen scroll={false} header={<Header title="Templates" />} footer={footer}>
-      <View style={styles.search}>
-        <SearchBox label="Search templates" value={search} onChange={setSearch} />
-      </View>
+      <SearchBar label="Search templates" value={search} onChange={setSearch} />
       <PagedList
         query={query}
         items={query.data && searchTemplates(templates, search)}
@@ -91,5 +87,3 @@ export default function TemplatesScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ search: { paddingHorizontal: size.gutter, paddingTop: space.md } });
