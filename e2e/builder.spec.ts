@@ -18,15 +18,21 @@ async function publish(page, version) {
   await expect(shown(page, `Version ${version} is published.`)).toBeVisible();
 }
 
-/** With a finger, as on a phone. */
-async function drag(page, from, to) {
-  const handles = page.getByTestId('drag-handle').filter({ visible: true });
-  const [start, end] = await Promise.all([from, to].map((index) => handles.nth(index).boundingBox()));
-  const [x, top, bottom] = [start.x + start.width / 2, start.y + start.height / 2, end.y + end.height / 2];
+const handles = (page) => page.getByTestId('drag-handle').filter({ visible: true });
+
+async function middleOf(control) {
+  const { x, y, width, height } = await control.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** With a finger, as on a phone. It stays on the target until `whileHeld` is done. */
+async function drag(page, from, target, whileHeld?) {
+  const [{ x, y: top }, { y: bottom }] = await Promise.all([handles(page).nth(from), target].map(middleOf));
   const screen = await page.context().newCDPSession(page);
   const touch = (type, y?) => screen.send('Input.dispatchTouchEvent', { type, touchPoints: y ? [{ x, y }] : [] });
   await touch('touchStart', top);
   for (let step = 1; step <= 12; step++) await touch('touchMove', top + ((bottom - top) * step) / 12);
+  await whileHeld?.();
   // A finger lifted in motion starts a fling, and Chromium spends the next tap on stopping it.
   await page.waitForTimeout(200);
   await touch('touchMove', bottom);
@@ -87,6 +93,8 @@ test('a template is built from nothing, dragged into order, filled in and approv
   await expect(shown(page, 'Enter a name.')).toBeVisible();
   await expect(shown(page, 'To publish, fix what is marked in Details, Fields, Route.')).toBeVisible();
   await input(page, 'Name').fill('Book order');
+  await button(page, 'Change icon').tap();
+  await page.getByRole('radio', { name: 'Book' }).tap();
 
   await openPart(page, 'Fields');
   await addField(page, 'Price', 'Money');
@@ -97,7 +105,7 @@ test('a template is built from nothing, dragged into order, filled in and approv
   await button(page, 'Done').tap();
   await addField(page, '書名');
   await expect(rows(page)).toHaveCount(3);
-  await drag(page, 2, 0);
+  await drag(page, 2, handles(page).first());
   await expect(rows(page)).toHaveText([/書名/, /Price/, /Format.*2 options/]);
   await expectAccessible(page);
 
@@ -111,7 +119,7 @@ test('a template is built from nothing, dragged into order, filled in and approv
   await input(page, 'Value').fill('1,000');
   await button(page, 'Done').tap();
   await expect(rows(page)).toHaveCount(2);
-  await drag(page, 0, 1);
+  await drag(page, 0, handles(page).last());
   await expect(rows(page)).toHaveText([/1\. Finance.*Only if “Price” is above 1,000/, /2\. Manager/]);
 
   await button(page, 'Preview').tap();
@@ -130,8 +138,42 @@ test('a template is built from nothing, dragged into order, filled in and approv
   await decide(company.finance, record);
   expect(await decide(company.manager, record)).toMatchObject({
     status: 'approved',
+    template: { icon: 'menu-book' },
     values: { field: '紅樓夢', price: '1200.00', format: 'E-book' },
   });
+});
+
+test('a long template is dragged through, an option is reworded, and the changes are taken back', async ({
+  company,
+  openApp,
+}) => {
+  const when = { field: 'way', op: 'eq', value: 'Airport bus' } as const;
+  const notes = Array.from({ length: 14 }, (_, at) => ({
+    key: `note${at}`,
+    label: `Note ${at}`,
+    type: 'text' as const,
+  }));
+  const { id } = await publishTemplate(company.admin, {
+    fields: [{ key: 'way', label: 'Way', type: 'select', options: ['Air', 'Airport bus'] }, ...notes],
+    route: [{ approverType: 'manager', rule: 'any', when }],
+  });
+  const workingCopy = () => company.admin.api.call('GET /templates/:id/working-copy', { params: { id } });
+  const page = await openApp(company.admin, { path: `/admin/templates/${id}` });
+
+  await button(page, /^Way/).tap();
+  // On its way the line is the same as the other option, and then empty.
+  for (const line of ['Airport', 'Air', '', 'Shuttle']) await input(page, 'Options').fill(`Air\n${line}`);
+  await button(page, 'Done').tap();
+  await drag(page, 0, button(page, 'Publish'), () => expect(rows(page).last()).toBeInViewport({ ratio: 0.9 }));
+  await expect(rows(page).last()).toHaveText(/Way/);
+  await button(page, 'Save').tap();
+  await expect.poll(workingCopy).toMatchObject({ route: [{ when: { value: 'Shuttle' } }] });
+
+  await button(page, 'More').tap();
+  await button(page, 'Go back to version 1').tap();
+  await button(page, 'Go back').tap();
+  await expect(rows(page).first()).toHaveText(/Way/);
+  expect(await workingCopy()).toMatchObject({ hasUnpublishedChanges: false, route: [{ when }] });
 });
 
 test('the second of two admins is told, and keeps their work', async ({ company, openApp }) => {

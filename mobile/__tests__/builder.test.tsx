@@ -1,5 +1,5 @@
 import { checkTemplate, moveItem, withFields } from '@form-approval/core';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { api } from '@/lib/api';
 import { publishTemplate as publishEdit } from '@/lib/builder/save-template';
@@ -34,4 +34,20 @@ test('a field is added and moved with buttons, and the template is published', a
   await screen.findByText('Version 2');
   const { fields } = await admin.api.call('GET /templates/:id', { params: { id } });
   expect(fields.map(({ key }) => key)).toEqual(['item', 'supplier', 'amount']);
+});
+
+test('a template that was saved and never published is deleted', async () => {
+  await openApp((await createCompany()).admin, '/admin/templates');
+  await tap('Start blank');
+  await type('Name', 'Abandoned idea');
+  await tap('Save');
+  await screen.findByText('Draft · Saved, not published');
+  await tap('More');
+  await tap('Delete');
+  await screen.findByText('Delete this template?');
+  await tap('Delete');
+  await screen.findByRole('button', { name: 'Start blank' });
+  await waitFor(() => expect(screen.queryByText('Abandoned idea')).toBeNull());
+  const { items } = await api('GET /templates', { query: { manage: 'true' } });
+  expect(items.map(({ name }) => name)).not.toContain('Abandoned idea');
 });

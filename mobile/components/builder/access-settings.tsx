@@ -1,8 +1,7 @@
 import { EMPLOYEE_ROLE, NOBODY, type Scope } from '@form-approval/core';
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
-import { asTree } from '@/components/admin/people-data';
+import { useDepartmentOptions } from '@/components/admin/use-choices';
 import { PersonPicker } from '@/components/people/person-picker';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { ErrorNotice } from '@/components/ui/error-notice';
@@ -14,7 +13,6 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { usePersonName } from '@/hooks/use-people';
 import { problemAt } from '@/lib/builder/words';
-import { apiQuery } from '@/lib/queries';
 
 import type { EditingProps } from './open-template';
 import { useRoleOptions } from './use-role-options';
@@ -58,8 +56,8 @@ interface ScopeEditorProps {
 
 function ScopeEditor({ title, help, value, error, onChange }: ScopeEditorProps): ReactElement {
   const [picking, setPicking] = useState(false);
-  const departments = useQuery(apiQuery('GET /departments'));
-  const options = asTree(departments.data?.items ?? []).map(({ id, name }) => ({ value: id, label: name }));
+  const departments = useDepartmentOptions();
+  const options = departments.data ?? [];
   const set = (changes: Partial<Scope>): void => onChange({ ...value, ...changes });
   const { userIds } = value;
   return (

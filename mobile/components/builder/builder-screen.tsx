@@ -22,6 +22,7 @@ import { nameOfTemplate, problemAt, statusOf } from '@/lib/builder/words';
 import { AccessSettings } from './access-settings';
 import { ConflictNotice, isOvertaken } from './conflict-notice';
 import { Details } from './details';
+import { ScrollerContext } from './edge-scroll';
 import { FieldList } from './field-list';
 import type { Editing, EditingProps } from './open-template';
 import { StepList } from './step-list';
@@ -136,7 +137,9 @@ export function BuilderScreen({ editing }: EditingProps): ReactElement {
   return (
     <Screen header={header} footer={footer} scrollRef={scroller}>
       {overtaken && <ConflictNotice editing={editing} />}
-      <part.Content editing={editing} />
+      <ScrollerContext value={scroller}>
+        <part.Content editing={editing} />
+      </ScrollerContext>
     </Screen>
   );
 }

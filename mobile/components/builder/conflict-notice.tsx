@@ -1,11 +1,17 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { setEdit } from '@/stores/template-edits';
+import { setEdit, startTemplate } from '@/stores/template-edits';
 
 import type { Editing, EditingProps } from './open-template';
-import { continueAsCopy } from './template-menu';
+
+/** Carries on in a new template, taking this device's changes along. */
+function continueAsCopy({ id, definition }: Editing): void {
+  router.replace(`/admin/templates/${startTemplate(definition)}`);
+  setEdit(id, undefined);
+}
 
 export function isOvertaken({ saved, revision }: Editing): boolean {
   return !!saved && saved.revision > revision;

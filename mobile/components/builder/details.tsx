@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Select } from '@/components/ui/select';
 import { TextField } from '@/components/ui/text-field';
 
+import { IconSelect } from './icon-select';
 import type { EditingProps } from './open-template';
 
 const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({ value, label: CATEGORY_LABELS[value] }));
@@ -35,6 +36,7 @@ export function Details({ editing: { definition, problems, change } }: EditingPr
         value={definition.category}
         onChange={(category) => category && change({ category })}
       />
+      <IconSelect template={definition} onChange={(icon) => change({ icon })} />
     </>
   );
 }

@@ -1,13 +1,22 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { radius, size, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
+
+import { useEdgeScroll, type EdgeScroll } from './edge-scroll';
 
 export interface DragListProps {
   rows: { key: string; name: string; invalid: boolean; content: ReactNode }[];
@@ -18,6 +27,12 @@ interface Drag {
   from: number;
   to: number;
   distance: number;
+}
+
+/** The row under the finger, and how far the finger has moved. */
+interface Hold {
+  from: number;
+  travel: number;
 }
 
 const SLIDE = { duration: 140 };
@@ -37,13 +52,34 @@ function placeAfter(heights: number[], from: number, distance: number): number {
 
 /** Rows that are reordered by dragging their handles, or with buttons. */
 export function DragList({ rows, onMove }: DragListProps): ReactElement {
-  const drag = useSharedValue<Drag | null>(null);
+  const list = useRef<View>(null);
+  const hold = useSharedValue<Hold | null>(null);
+  const scrolled = useSharedValue(0);
   const heights = useSharedValue<Record<string, number>>({});
+  const edgeScroll = useEdgeScroll(list, (distance) => scrolled.set(distance));
   const keys = rows.map(({ key }) => key);
+
+  const drag = useDerivedValue((): Drag | null => {
+    const held = hold.get();
+    if (!held) return null;
+    const distance = held.travel + scrolled.get();
+    const inOrder = keys.map((key) => heights.get()[key] ?? 0);
+    return { from: held.from, to: placeAfter(inOrder, held.from, distance), distance };
+  });
+
+  function release(isDropped: boolean): void {
+    edgeScroll.stop();
+    const ended = drag.get();
+    if (isDropped && ended && ended.to !== ended.from) onMove(ended.from, ended.to);
+    hold.set(null);
+    scrolled.set(0);
+  }
+
+  const shared = { keys, hold, drag, heights, onMove, onPull: edgeScroll.follow, onRelease: release };
   return (
-    <View role="list">
+    <View ref={list} role="list" collapsable={false}>
       {rows.map((row, index) => (
-        <DragRow key={row.key} row={row} index={index} keys={keys} drag={drag} heights={heights} onMove={onMove} />
+        <DragRow key={row.key} row={row} index={index} {...shared} />
       ))}
     </View>
   );
@@ -53,17 +89,15 @@ interface DragRowProps extends Pick<DragListProps, 'onMove'> {
   row: DragListProps['rows'][number];
   index: number;
   keys: string[];
-  drag: SharedValue<Drag | null>;
+  hold: SharedValue<Hold | null>;
+  drag: DerivedValue<Drag | null>;
   heights: SharedValue<Record<string, number>>;
+  onPull: EdgeScroll['follow'];
+  onRelease: (isDropped: boolean) => void;
 }
 
-function DragRow({ row, index, keys, drag, heights, onMove }: DragRowProps): ReactElement {
+function DragRow({ row, index, keys, hold, drag, heights, onMove, onPull, onRelease }: DragRowProps): ReactElement {
   const styles = useStyles();
-
-  function drop(to: number): void {
-    if (to !== index) onMove(index, to);
-    drag.set(null);
-  }
 
   function noteHeight(key: string, height: number): void {
     heights.modify((known) => {
@@ -74,11 +108,11 @@ function DragRow({ row, index, keys, drag, heights, onMove }: DragRowProps): Rea
 
   const pan = Gesture.Pan()
     .minDistance(1)
-    .onUpdate(({ translationY: distance }) => {
-      const inOrder = keys.map((key) => heights.get()[key] ?? 0);
-      drag.set({ from: index, to: placeAfter(inOrder, index, distance), distance });
+    .onUpdate(({ translationY, absoluteY }) => {
+      hold.set({ from: index, travel: translationY });
+      scheduleOnRN(onPull, absoluteY);
     })
-    .onFinalize((_event, finished) => scheduleOnRN(drop, finished ? (drag.get()?.to ?? index) : index));
+    .onFinalize((_event, isDropped) => scheduleOnRN(onRelease, isDropped));
 
   const position = useAnimatedStyle(() => {
     const now = drag.get();

@@ -1,26 +1,15 @@
-import {
-  FIELD_TYPES,
-  fieldsIn,
-  keyFromLabel,
-  LIMITS,
-  moveItem,
-  withFields,
-  withType,
-  type FieldType,
-} from '@form-approval/core';
+import { fieldsIn, keyFromLabel, LIMITS, moveItem, withFields, withType, type FieldType } from '@form-approval/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Notice } from '@/components/ui/notice';
-import { ShortSelect } from '@/components/ui/short-select';
 import { Text } from '@/components/ui/text';
-import { TextField } from '@/components/ui/text-field';
 import { useDisplayContext } from '@/hooks/use-display-context';
-import { describeCondition, describeField, nameOfField, problemAt, TYPE_LABELS } from '@/lib/builder/words';
+import { describeCondition, describeField, nameOfField, problemAt } from '@/lib/builder/words';
 
 import { ItemSummary } from './item-summary';
+import { NewFieldDialog } from './new-field-dialog';
 import type { Editing, EditingProps } from './open-template';
 import { Reorderable } from './reorderable';
 
@@ -29,20 +18,6 @@ const NEED_SETTINGS: readonly FieldType[] = ['select', 'multiselect', 'table'];
 /** Where the problems of the form's fields, or of one table's columns, are found. */
 export function listPath({ definition }: Editing, table: string | undefined): string {
   return table === undefined ? 'fields' : `fields.${definition.fields.findIndex(({ key }) => key === table)}.columns`;
-}
-
-interface TypeSelectProps {
-  value: FieldType;
-  inTable: boolean;
-  onChange: (type: FieldType) => void;
-}
-
-export function TypeSelect({ value, inTable, onChange }: TypeSelectProps): ReactElement {
-  const options = FIELD_TYPES.filter((type) => !inTable || type !== 'table').map((type) => ({
-    value: type,
-    label: TYPE_LABELS[type],
-  }));
-  return <ShortSelect label="Type" options={options} value={value} onChange={(type) => onChange(type ?? value)} />;
 }
 
 /** The form's fields, or with `table`, that table's columns. */
@@ -109,32 +84,5 @@ export function FieldList({ editing, table }: EditingProps & { table?: string })
         <NewFieldDialog title={`New ${noun}`} inTable={!!table} onAdd={add} onClose={() => setAdding(false)} />
       )}
     </>
-  );
-}
-
-interface NewFieldDialogProps {
-  title: string;
-  inTable: boolean;
-  onAdd: (label: string, type: FieldType) => void;
-  onClose: () => void;
-}
-
-function NewFieldDialog({ title, inTable, onAdd, onClose }: NewFieldDialogProps): ReactElement {
-  const [label, setLabel] = useState('');
-  const [type, setType] = useState<FieldType>('text');
-  const [tried, setTried] = useState(false);
-  const confirm = (): void => (label.trim() ? onAdd(label.trim(), type) : setTried(true));
-  return (
-    <ConfirmDialog visible holdsInput title={title} confirmLabel="Add" onConfirm={confirm} onClose={onClose}>
-      <TextField
-        label="Label"
-        autoFocus
-        maxLength={LIMITS.nameLength}
-        value={label}
-        onChangeText={setLabel}
-        error={tried && !label.trim() ? 'Enter a label.' : undefined}
-      />
-      <TypeSelect value={type} inTable={inTable} onChange={setType} />
-    </ConfirmDialog>
   );
 }

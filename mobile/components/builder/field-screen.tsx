@@ -1,9 +1,10 @@
 import {
   dependentsOf,
   fieldsIn,
+  followOption,
   LIMITS,
   stepAt,
-  withFields,
+  withField,
   withoutField,
   withType,
   type Field,
@@ -11,7 +12,7 @@ import {
   type TemplateDefinition,
 } from '@form-approval/core';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
@@ -20,10 +21,12 @@ import { nameOfField, nameOfTemplate, problemAt } from '@/lib/builder/words';
 
 import { CalculationEditor } from './calculation-editor';
 import { ConditionEditor } from './condition-editor';
-import { FieldList, listPath, TypeSelect } from './field-list';
+import { FieldList, listPath } from './field-list';
 import { ItemScreen, MissingItem } from './item-screen';
 import { NumberSetting } from './number-setting';
 import type { EditingProps } from './open-template';
+import { OptionsEditor, type Rewording } from './options-editor';
+import { TypeSelect } from './type-select';
 
 function describeRemoval(definition: TemplateDefinition, place: FieldPlace): string {
   const { conditional, calculated, steps } = dependentsOf(definition, place);
@@ -45,15 +48,12 @@ export function FieldScreen({ editing }: EditingProps): ReactElement {
   const others = siblings.filter((one) => one !== field);
   const errorOf = (setting: keyof Field): string | undefined =>
     problemAt(problems, `${listPath(editing, table)}.${siblings.indexOf(field)}.${setting}`);
-  const replace = (next: Field): void =>
-    change(
-      withFields(
-        definition,
-        siblings.map((one) => (one === field ? next : one)),
-        table,
-      ),
-    );
+  const replace = (next: Field): void => change(withField(definition, next, table));
   const set = (changes: Partial<Field>): void => replace({ ...field, ...changes });
+  const setOptions = (options: string[], rewording?: Rewording): void => {
+    const next = withField(definition, { ...field, options }, table);
+    change(rewording ? followOption(next, { key, table }, rewording.from, rewording.to) : next);
+  };
   const { type } = field;
 
   return (
@@ -83,7 +83,7 @@ export function FieldScreen({ editing }: EditingProps): ReactElement {
         <SwitchRow label="Several lines" value={!!field.multiline} onChange={(multiline) => set({ multiline })} />
       )}
       {(type === 'select' || type === 'multiselect') && (
-        <Options initial={field.options ?? []} error={errorOf('options')} onChange={(options) => set({ options })} />
+        <OptionsEditor initial={field.options ?? []} error={errorOf('options')} onChange={setOptions} />
       )}
       {(type === 'number' || type === 'money') && (
         <>
@@ -130,36 +130,5 @@ export function FieldScreen({ editing }: EditingProps): ReactElement {
         onChange={(showIf) => set({ showIf })}
       />
     </ItemScreen>
-  );
-}
-
-interface OptionsProps {
-  initial: string[];
-  error: string | undefined;
-  onChange: (options: string[]) => void;
-}
-
-function Options({ initial, error, onChange }: OptionsProps): ReactElement {
-  const [text, setText] = useState(initial.join('\n'));
-
-  function edit(typed: string): void {
-    setText(typed);
-    onChange(
-      typed
-        .split('\n')
-        .map((line) => line.trim())
-        .filter(Boolean),
-    );
-  }
-
-  return (
-    <TextField
-      label="Options"
-      help="One on each line. You can paste a list."
-      multiline
-      value={text}
-      error={error}
-      onChangeText={edit}
-    />
   );
 }

@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
@@ -6,6 +7,8 @@ import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { goBack } from '@/lib/navigation';
+
+import { ScrollerContext } from './edge-scroll';
 
 interface ItemScreenProps {
   title: string;
@@ -19,6 +22,7 @@ interface ItemScreenProps {
 /** The frame around one field's or step's settings. Changes apply as they are made. */
 export function ItemScreen({ title, subtitle, consequence, onRemove, children }: ItemScreenProps): ReactElement {
   const [removing, setRemoving] = useState(false);
+  const scroller = useRef<ScrollView>(null);
 
   function remove(): void {
     setRemoving(false);
@@ -31,10 +35,11 @@ export function ItemScreen({ title, subtitle, consequence, onRemove, children }:
   );
   return (
     <Screen
+      scrollRef={scroller}
       header={<Header title={title} subtitle={subtitle} actions={action} />}
       footer={<Button size="large" label="Done" onPress={goBack} />}
     >
-      {children}
+      <ScrollerContext value={scroller}>{children}</ScrollerContext>
       <ConfirmDialog
         visible={removing}
         destructive

@@ -18,12 +18,14 @@ export function TemplateRow({ template }: { template: ListedTemplate }): ReactEl
   const { id, category, saved, isChanged } = template;
   const isAhead = saved?.hasUnpublishedChanges && saved.version > 0;
   const note = isChanged ? 'Not saved' : isAhead && 'Changes not published';
+  const status = statusOf(saved);
+  const isInUse = saved?.status === 'published';
   return (
     <MenuRow
       leading={<IconTile {...templateLook(template)} />}
       label={nameOfTemplate(template)}
-      detail={[CATEGORY_LABELS[category], note].filter(Boolean).join(' · ')}
-      value={<StatusPill {...statusOf(saved)} />}
+      detail={[CATEGORY_LABELS[category], isInUse && status.label, note].filter(Boolean).join(' · ')}
+      value={!isInUse && <StatusPill {...status} />}
       onPress={() => router.push(`/admin/templates/${id}`)}
     />
   );

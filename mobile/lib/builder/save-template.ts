@@ -66,6 +66,18 @@ export async function publishTemplate(id: string, edit: TemplateEdit): Promise<W
   return published;
 }
 
+/** Drops every change since the last publish, saved or not. */
+export async function revertTemplate({ id, revision }: WorkingCopy): Promise<void> {
+  const published = await api('GET /templates/:id', { params: { id } });
+  await send(id, published, api('PUT /templates/:id', { params: { id }, body: { ...published, revision } }));
+  setEdit(id, undefined);
+}
+
+export async function deleteTemplate(id: string): Promise<void> {
+  await api('DELETE /templates/:id', { params: { id } });
+  refresh('GET /templates');
+}
+
 export async function retireTemplate(id: string): Promise<WorkingCopy> {
   return accept(await api('POST /templates/:id/retire', { params: { id } }));
 }

@@ -1,0 +1,19 @@
+import { FIELD_TYPES, type FieldType } from '@form-approval/core';
+import type { ReactElement } from 'react';
+
+import { ShortSelect } from '@/components/ui/short-select';
+import { TYPE_LABELS } from '@/lib/builder/words';
+
+interface TypeSelectProps {
+  value: FieldType;
+  inTable: boolean;
+  onChange: (type: FieldType) => void;
+}
+
+export function TypeSelect({ value, inTable, onChange }: TypeSelectProps): ReactElement {
+  const options = FIELD_TYPES.filter((type) => !inTable || type !== 'table').map((type) => ({
+    value: type,
+    label: TYPE_LABELS[type],
+  }));
+  return <ShortSelect label="Type" options={options} value={value} onChange={(type) => onChange(type ?? value)} />;
+}
