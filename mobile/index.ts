@@ -1,3 +1,2 @@
-import './lib/prepare-platform';
-import 'expo-router/entry';
+import './lib/launch/entry';
 import './lib/notifications/background-check';

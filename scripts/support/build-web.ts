@@ -6,6 +6,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { glob } from 'tinyglobby';
 import { expoExport } from './expo-export';
 import { DIST } from './paths';
+import { speedUpStart } from './build-web-start';
 
 const WEB = join(DIST, 'web');
 // The two levels above it save a few per cent and take twenty times as long.
@@ -33,6 +34,7 @@ async function completeServiceWorker(): Promise<void> {
 export async function buildWeb(): Promise<void> {
   await rm(WEB, { recursive: true, force: true });
   expoExport(['web'], WEB);
+  await speedUpStart(WEB);
   await completeServiceWorker();
   const compressible = await glob('**/*.{html,js,css,json,svg,ttf,ico}', { cwd: WEB, absolute: true });
   await Promise.all(compressible.map(precompress));

@@ -1,0 +1,17 @@
+import { restoreSession } from '@/lib/account';
+import { apiPages } from '@/lib/queries';
+import { queryClient, watchDevice } from '@/lib/query-client';
+import { useSession } from '@/stores/session';
+
+let preparing: Promise<unknown> | undefined;
+
+/** Asked for while the screens are still being built, the first list is there when they are. */
+async function askForToDo(): Promise<void> {
+  if (!useSession.getState().token) return;
+  await queryClient.infiniteQuery(apiPages('GET /records', { query: { view: 'todo' } })).catch(() => undefined);
+}
+
+/** Restores the session and fetches its first list. It never fails, and is safe to call again. */
+export function prepareApp(): Promise<unknown> {
+  return (preparing ??= Promise.all([restoreSession().then(askForToDo), watchDevice()]));
+}

@@ -1,2 +1,0 @@
-// Nothing to do on a phone, where the fonts and the code are built into the app.
-export {};
