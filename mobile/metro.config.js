@@ -10,8 +10,6 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-config.resolver.assetExts.push('woff2');
-
 // Paper would bundle an icon set of its own. The app hands it MaterialIcons instead.
 config.resolver.resolveRequest = (context, name, platform) =>
   name.endsWith('vector-icons/MaterialCommunityIcons')

@@ -100,7 +100,7 @@ export const size = { touch: 44, control: 48, footerButton: 52, gutter: 16, colu
 /** Centres a block and stops it from growing past a readable width. */
 export const column = { width: '100%', maxWidth: size.column, alignSelf: 'center' } as const;
 
-export const fontFamily = Platform.select({ web: 'Inter, system-ui, sans-serif', default: 'Inter' });
+export const fontFamily = Platform.select({ web: '"Inter Variable", system-ui, sans-serif', default: 'Inter' });
 
 export const POINTS_PER_REM = 16;
 

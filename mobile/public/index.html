@@ -34,6 +34,26 @@
       #root {
         display: flex;
       }
+      /* Fades in late, so that a quick start shows no flash of it. */
+      #splash {
+        display: grid;
+        justify-items: center;
+        gap: 16px;
+        margin: auto;
+        font:
+          600 1.25rem 'Inter Variable',
+          system-ui,
+          sans-serif;
+        animation: appear 200ms 500ms backwards;
+      }
+      #splash img {
+        border-radius: 16px;
+      }
+      @keyframes appear {
+        from {
+          opacity: 0;
+        }
+      }
       :where(:focus-visible) {
         outline: 2px solid light-dark(#11181c, #ecedee);
         outline-offset: -2px;
@@ -50,6 +70,8 @@
   </head>
   <body>
     <noscript>Form Approval needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <div id="splash"><img src="/icon.png" alt="" width="72" height="72" />Form Approval</div>
+    </div>
   </body>
 </html>

@@ -4,9 +4,10 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { glob } from 'tinyglobby';
+import { addFonts } from './build-web-fonts';
+import { speedUpStart } from './build-web-start';
 import { expoExport } from './expo-export';
 import { DIST } from './paths';
-import { speedUpStart } from './build-web-start';
 
 const WEB = join(DIST, 'web');
 // The two levels above it save a few per cent and take twenty times as long.
@@ -22,9 +23,9 @@ async function precompress(path: string): Promise<void> {
 /** Tells the service worker which files make up this build. */
 async function completeServiceWorker(): Promise<void> {
   const worker = 'service-worker.js';
-  const names = await glob('**/*.{html,js,css,ttf,woff2}', { cwd: WEB, ignore: [worker] });
+  const names = await glob(['**/*.{html,js,css,ttf,woff2}', 'icon.png'], { cwd: WEB, ignore: [worker] });
   const files = names.sort().map((name) => encodeURI(`/${name}`));
-  // The page is the only one of them whose name holds no hash of its content.
+  // The page's name holds no hash of its content.
   const page = await readFile(join(WEB, 'index.html'));
   const version = createHash('sha256').update(files.join()).update(page).digest('hex');
   const script = await readFile(join(WEB, worker), 'utf8');
@@ -34,6 +35,7 @@ async function completeServiceWorker(): Promise<void> {
 export async function buildWeb(): Promise<void> {
   await rm(WEB, { recursive: true, force: true });
   expoExport(['web'], WEB);
+  await addFonts(WEB);
   await speedUpStart(WEB);
   await completeServiceWorker();
   const compressible = await glob('**/*.{html,js,css,json,svg,ttf,ico}', { cwd: WEB, absolute: true });

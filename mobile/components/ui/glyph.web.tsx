@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { GlyphProps } from './glyph';
 
-/** One element in place of the library's four components, since a long form shows hundreds of icons. */
+/** One element in place of the library's four components, since a long form shows hundreds of icons. The page declares the font. */
 export function Glyph({ name, size, color }: GlyphProps): ReactElement {
   const font = `${size}px/1 ${MaterialIcons.getFontFamily()}`;
   return (

@@ -53,6 +53,9 @@ export function PagedList<Item extends { id: string | number }>(props: PagedList
       data={items}
       keyExtractor={(item) => String(item.id)}
       renderItem={({ item }) => renderItem(item)}
+      // The phones' own distance, and a first screenful measured at once and not two rows at a time.
+      drawDistance={250}
+      overrideProps={{ initialDrawBatchSize: 10 }}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       // New rows arrive at the top, and must not be scrolled out of sight.

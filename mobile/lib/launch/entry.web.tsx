@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { restoreSession } from '@/lib/account';
 
 import { prepareApp } from './prepare-app';
-import { loadWebFonts } from './web-fonts';
 import { loadLaterScreens, webRoutes } from './web-routes';
 
 /** Late enough not to compete with the first screen. */
@@ -25,7 +24,6 @@ function App(): ReactElement {
 if (location.pathname === '/') history.replaceState(null, '', '/todo');
 const firstAddress = new URL(location.href);
 
-loadWebFonts();
 void prepareApp().then(loadLaterScreens);
 void restoreSession().then(() => registerRootComponent(App));
 setTimeout(keepAppForOffline, OFFLINE_COPY_DELAY_MS);

@@ -1,0 +1,25 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { useFreshProfile } from '@/hooks/use-fresh-profile';
+import { useLiveUpdates } from '@/hooks/use-live-updates';
+import { useOfflineKit } from '@/hooks/use-offline-kit';
+
+/** The first screen gets the processor and the network to itself for this long. */
+const HEAD_START_MS = 200;
+
+/** What goes on in the background for as long as a session lasts. */
+export function SessionUpkeep(): ReactElement | null {
+  const [due, setDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setDue(true), HEAD_START_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return due ? <Upkeep /> : null;
+}
+
+function Upkeep(): null {
+  useFreshProfile();
+  useOfflineKit();
+  useLiveUpdates();
+  return null;
+}
