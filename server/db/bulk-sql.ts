@@ -12,6 +12,15 @@ export function isAmong(flavor: SqlFlavor, column: string, values: readonly stri
     : sql`${reference} = any(${sql.val(values)})`;
 }
 
+/** An `in` that no index serves, so that it cannot draw the planner away from the index that a query is meant for. */
+export function siftAmong(flavor: SqlFlavor, column: string, values: readonly string[]): RawBuilder<boolean> {
+  const reference = sql.ref(column);
+  // Under `is true`, PostgreSQL hashes the list once, and does not make a join of it.
+  return flavor === 'sqlite'
+    ? sql`+${reference} in (select value from json_each(${sql.val(values)}))`
+    : sql`(${reference} in (select unnest(${sql.val(values)}::text[]))) is true`;
+}
+
 /** The rows travel as one JSON parameter, which is several times quicker than a parameter for each value. */
 export function bulkUpsert(
   db: Kysely<Record<string, PlainRow>>,

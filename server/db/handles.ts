@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Kysely, type Compilable, type Insertable, type RawBuilder } from 'kysely';
-import { bulkUpsert, isAmong, type PlainRow } from './bulk-sql';
+import { bulkUpsert, isAmong, siftAmong, type PlainRow } from './bulk-sql';
 import { CompanyScope } from './company-scope';
 import { dialectOver } from './dialect';
 import type { SqlFlavor } from './compiler';
@@ -27,6 +27,10 @@ export class CompanyDb extends Kysely<Tables> {
 
   isAmong(column: string, values: readonly string[]): RawBuilder<boolean> {
     return isAmong(this.flavor, column, values);
+  }
+
+  siftAmong(column: string, values: readonly string[]): RawBuilder<boolean> {
+    return siftAmong(this.flavor, column, values);
   }
 }
 

@@ -3,6 +3,7 @@ import { accounts } from './accounts';
 import { attachments } from './attachments';
 import { forms } from './forms';
 import { live } from './live';
+import { serialSearch } from './serial-search';
 
 /** Applied in this order and remembered by name. Once released, a migration never changes: add another. */
 export const migrations: Record<string, Migration> = {
@@ -10,4 +11,5 @@ export const migrations: Record<string, Migration> = {
   attachments,
   forms,
   live,
+  serialSearch,
 };

@@ -3,57 +3,64 @@ import { sql } from 'kysely';
 import type { CompanyDb } from '../../db';
 import { matching, within, type Condition, type Search, type Span } from './filters';
 
-/** Up to this many people, reading each one's forms beats sifting everyone's. */
-const FEW_APPLICANTS = 60;
+/** Looking up one person's forms takes about as long as sifting this many records. */
+const RECORDS_PER_SEEK = 8;
+const LEAST_DEPTH = 8;
 const DEPTH_GROWTH = 4;
 const WHOLE_DAY = 'yyyyMMdd'.length;
 
 /** Written as the partial indexes have it. */
 const isBrowsable: Condition = (eb) => eb('browsable', '=', sql.lit(1));
 
-/** The positions of the newest `count` matching records of these templates. */
+/**
+ * The positions of the newest `count` matching records of these templates. One index finds the candidates: the serial
+ * numbers', the applicants' or the templates'. The other filters only sift them.
+ */
 export async function browsePositions(
   db: CompanyDb,
   templates: Template[],
   search: Search,
   count: number,
 ): Promise<string[]> {
-  const { templateId, serial, applicantIds } = search;
+  const { templateId, status, serial, applicantIds } = search;
+  const isSerialOfOneDay = serial?.dayStart.length === WHOLE_DAY;
   const templateIds = templates
     .filter(({ id }) => templateId === undefined || id === templateId)
     // A template may have changed category, so a search within one day, which is cheap, looks in all of them.
-    .filter(({ category }) => !serial || serial.dayStart.length === WHOLE_DAY || category === serial.category)
+    .filter(({ category }) => !serial || isSerialOfOneDay || category === serial.category)
     .map(({ id }) => id);
   if (templateIds.length === 0 || applicantIds?.length === 0) return [];
 
-  const newest = async (span: Span, source: Condition, limit: number): Promise<string[]> => {
+  const newest = async (conditions: Condition[], span: Span, limit: number): Promise<string[]> => {
     const rows = await db
       .selectFrom('records')
       .select('position')
-      .where(source)
-      .where(db.isAmong('templateId', templateIds))
-      .where(matching(db, { ...search, templateId: undefined }))
-      .where(within(span))
+      .where((eb) => eb.and([isBrowsable, within(span), ...conditions].map((condition) => condition(eb))))
       .orderBy('position', 'desc')
       .limit(limit)
       .execute();
     return rows.map(({ position }) => position);
   };
 
-  if (applicantIds && applicantIds.length <= FEW_APPLICANTS) return newest(search, viaApplicants(search), count);
+  const siftTemplates: Condition = () => db.siftAmong('templateId', templateIds);
+  if (isSerialOfOneDay) return newest([matching(db, { serial, status }), siftTemplates], search, count);
 
+  const inSegments: Condition = (eb) => eb('segment', 'in', status ? [SEGMENT_OF[status]] : SEGMENTS);
+  const byApplicant = [matching(db, { applicantIds, status }), inSegments, siftTemplates];
+  const byTemplate: Condition[] = [() => db.isAmong('templateId', templateIds), matching(db, { status })];
+  if (serial) byTemplate.push(() => sql`"serialNo" like ${`${serial.serialStart}%`}`);
+  if (applicantIds) byTemplate.push(() => db.siftAmong('applicantId', applicantIds));
+
+  // Reads ever deeper into the templates' records, unless reading each named person's has become the shorter way.
   const found: string[] = [];
-  for (let depth = count, { ceiling } = search; found.length < count && ceiling > search.floor; depth *= DEPTH_GROWTH) {
-    const floor = await floorAtDepth(db, templateIds, { ...search, ceiling }, depth);
-    found.push(...(await newest({ floor, ceiling }, isBrowsable, count - found.length)));
+  let depth = Math.max(Math.ceil(count / templateIds.length), LEAST_DEPTH);
+  for (let { ceiling } = search; found.length < count && ceiling > search.floor; depth *= DEPTH_GROWTH) {
+    const arePeopleFew = applicantIds && applicantIds.length * RECORDS_PER_SEEK <= depth * templateIds.length;
+    const floor = arePeopleFew ? search.floor : await floorAtDepth(db, templateIds, { ...search, ceiling }, depth);
+    found.push(...(await newest(arePeopleFew ? byApplicant : byTemplate, { floor, ceiling }, count - found.length)));
     ceiling = floor;
   }
   return found;
-}
-
-/** Not in the partial indexes' words, which leaves the planner only the applicant's index. */
-function viaApplicants({ status }: Search): Condition {
-  return (eb) => eb.and([eb('browsable', '>', 0), eb('segment', 'in', status ? [SEGMENT_OF[status]] : SEGMENTS)]);
 }
 
 /**

@@ -48,6 +48,10 @@ const lees = Array.from({ length: 70 }, (_, index) => `Lee ${index},lee${index}@
 await admin.call('POST /users/import', { body: upload('staff.csv', ['name,email', ...lees].join('\n')) });
 
 const idsWhere = (wanted) => records.filter(wanted).map(({ id }) => id);
+const sameSeriesAs =
+  ({ serialNo }) =>
+  (record) =>
+    record.serialNo.startsWith(serialNo.slice(0, 12));
 const onDay = (day) => (record) => record.serialNo.includes(`-${day}-`);
 
 describe('Browse pages through exactly the matching records, newest first', () => {
@@ -57,6 +61,7 @@ describe('Browse pages through exactly the matching records, newest first', () =
     ['a status', { status: 'rejected' }, (record) => record.status === 'rejected'],
     ["a day in the company's time zone", { from: '2027-01-06', to: '2027-01-06' }, onDay('20270106')],
     ['a whole serial number', { q: records[9].serialNo.toLowerCase() }, (record) => record === records[9]],
+    ["a day's serial numbers", { q: records[9].serialNo.slice(0, 12) }, sameSeriesAs(records[9])],
     ['the start of one', { q: 'PER-2027' }, (record) => record.serialNo.startsWith('PER')],
     ['a name without its accent', { q: 'zoe' }, (record) => record.applicantId === zoe.id],
     [
