@@ -47,10 +47,7 @@ export class Tx extends CompanyDb {
     this.#commitHooks = commitHooks;
   }
 
-  /**
-   * Runs writes along with the unit's next query or its commit, so they cost no round trip of their own. None may
-   * depend on another's effect, or touch the same row. If one fails, so does the unit.
-   */
+  /** Sends writes with the unit's next query or its commit, to save round trips. If one fails, so does the unit. */
   applyAll(writes: readonly Compilable[]): Promise<void> {
     for (const write of writes) this.#send(write.compile());
     return Promise.resolve();
