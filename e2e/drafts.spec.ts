@@ -81,8 +81,11 @@ test('a claim of six receipts survives a kill, an ended session and a bad connec
   }
 
   await test.step('the app is killed while the camera is open', async () => {
+    await button(page, 'Submit').tap();
+    await expect(page.getByRole('alert')).toHaveCount(3);
     for (const line of [1, 2]) await addLine(line);
     await describeLine(3);
+    await expect(page.getByRole('alert'), 'a new row starts with no errors').toHaveCount(0);
     await button(page, 'Take a photo for Receipt').tap();
     await expect(button(page, 'Take photo')).toBeVisible();
     page = await killAndRestart(page);
@@ -221,6 +224,7 @@ test('a copied form is a private draft, and one that cannot be written never sho
   const page = await openApp(employee, { path: `/records/${record.id}` });
   await button(page, 'More actions').tap();
   await button(page, 'Use as a new form').tap();
+  await expect(shown(page, `Copied from ${record.serialNo}`)).toBeVisible();
   await expect(input(page, 'Item')).toHaveValue('Standing desk');
   await expect(shown(page, 'Saved on this device')).toBeVisible();
   const draftAddress = page.url();

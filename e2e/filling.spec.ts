@@ -1,4 +1,14 @@
-import { decide, expect, expectAccessible, publishTemplate, PURCHASE, saveDraft, submitForm, test } from './support';
+import {
+  decide,
+  expect,
+  expectAccessible,
+  publishTemplate,
+  PURCHASE,
+  PURCHASE_VALUES,
+  saveDraft,
+  submitForm,
+  test,
+} from './support';
 import { button, drawSignature, input, landedRecordId, openSegment, shown, startForm } from './support/filling';
 
 const REQUIRED = 'This field is required.';
@@ -228,12 +238,21 @@ test('a missing approver shows before anything is filled in, and an untouched fo
 });
 
 test('a returned form opens with its reason, and the approver then sees what changed', async ({ company, openApp }) => {
-  const record = await submitForm(company.employee, await publishTemplate(company.admin));
+  const columns = PURCHASE.fields.map((field, at) => ({ ...field, label: `Extra ${field.key}`, order: at + 1 }));
+  const fields = [...PURCHASE.fields, { key: 'extras', label: 'Extras', type: 'table', columns }];
+  const extras = [
+    { item: 'Lamp', amount: '30.00' },
+    { item: 'Mat', amount: '50.00' },
+  ];
+  const template = await publishTemplate(company.admin, { fields });
+  const record = await submitForm(company.employee, template, { ...PURCHASE_VALUES, extras });
   await decide(company.manager, record, 'returned', 'Find a cheaper one.');
   const page = await openApp(company.employee, { path: `/fill/${record.id}` });
 
   await expect(shown(page, 'Returned by Marco Manager')).toBeVisible();
   await expect(shown(page, 'Find a cheaper one.')).toBeVisible();
+  await button(page, /Mat/).tap();
+  await input(page, 'Extra amount').fill('15');
   await input(page, 'Amount').fill('310');
   await page.reload();
   await expect(input(page, 'Amount')).toHaveValue('310.00');
@@ -242,6 +261,9 @@ test('a returned form opens with its reason, and the approver then sees what cha
 
   const approver = await openApp(company.manager, { path: `/records/${record.id}` });
   await expect(approver.getByRole('group', { name: 'Amount, changed' })).toHaveText(/Before\$420\.00Now\$310\.00/);
+  await expect(approver.getByRole('group', { name: 'Extras, changed' })).toHaveText(
+    /^[^$]*Lamp\$30\.00[^$]*Changed2Mat\$15\.00[^$]*Before[^$]*\$50\.00$/,
+  );
 });
 
 test('in a very long form, Submit reaches an error that is far out of sight, in a row or in a field', async ({

@@ -1,3 +1,4 @@
+export * from './changes';
 export * from './conditions';
 export * from './kinds';
 export { checkFileCount, checkFileSize } from './kinds/attachment';

@@ -38,10 +38,3 @@ function shorten(value: unknown): unknown {
   if (typeof value !== 'string' || value.length <= KEY_TEXT_LENGTH) return value;
   return `${Array.from(value).slice(0, KEY_TEXT_LENGTH).join('')}…`;
 }
-
-/** The fields whose submitted values differ between two rounds. */
-export function changedFields(fields: readonly Field[], before: Values, after: Values): Field[] {
-  const spell = ({ key, type }: Field, values: Values): string =>
-    isBlank(type, values[key]) ? '' : JSON.stringify(values[key]);
-  return fields.filter((field) => spell(field, before) !== spell(field, after));
-}

@@ -1,4 +1,5 @@
 // New and Form Fill.
+import type { Values } from '@form-approval/core';
 import type { Page } from '@playwright/test';
 import {
   attachFiles,
@@ -10,7 +11,7 @@ import {
   shown,
   startForm,
 } from '../support/filling';
-import { decide, publishTemplate, saveDraft } from '../support/forms';
+import { decide, publishTemplate, saveDraft, submitForm } from '../support/forms';
 import { EVERY_TYPE } from '../support/sample-forms';
 import type { Stop } from './harness';
 
@@ -102,6 +103,25 @@ export const formsStops: Stop[] = [
     },
   },
 
+  {
+    name: 'A table that changed after a return',
+    who: 'long manager',
+    async path({ long: { admin, employee, manager } }) {
+      const template = await publishTemplate(admin, { fields: EVERY_TYPE.fields.filter(({ columns }) => columns) });
+      const part = (name: string, price: string): Values => ({ part: name, count: 2, price });
+      const parts = [part('Bearing', '90.00'), part('Seal', '4.00'), { ...part('Oil', '7.00'), count: 9 }];
+      const { id, revision } = await decide(
+        manager,
+        await submitForm(employee, template, { parts }),
+        'returned',
+        'Too dear.',
+      );
+      const values = { parts: [part('Bearing', '60.00'), part('Seal', '4.00'), part('Belt', '25.00')] };
+      await employee.api.call('POST /records', { body: { id, templateId: template.id, revision, values } });
+      await employee.api.call('POST /records/:id/submit', { params: { id }, body: { round: 2 } });
+      return `/records/${id}`;
+    },
+  },
   {
     name: 'A returned form with long names',
     who: 'long employee',

@@ -25,17 +25,18 @@ export interface DraftActions {
 export function useDraftActions(id: string, store: FormStore): DraftActions {
   const online = useOnline();
 
-  const isOpen = useRef(false);
+  // The form also closes because its draft has gone, and Form Detail then speaks for itself.
+  const hasLeft = useRef(false);
   useEffect(() => {
-    isOpen.current = true;
-    return () => void (isOpen.current = false);
-  }, []);
+    hasLeft.current = false;
+    return () => void (hasLeft.current = findDraft(id) !== undefined);
+  }, [id]);
 
   function report(error: Error): void {
     if (hasCode(error, 'unauthenticated')) return;
     // After these two the form opens afresh, without this footer's message.
     if (hasCode(error, 'template_changed', 'stale_revision')) showToast(error.message, { tone: 'warning' });
-    else if (!isOpen.current) showToast(describeError(error), { tone: 'danger', title: 'Your form was not sent' });
+    else if (hasLeft.current) showToast(describeError(error), { tone: 'danger', title: 'Your form was not sent' });
     haptic('error');
     store.getState().showRefusals(fieldErrors(error));
   }
@@ -58,7 +59,10 @@ export function useDraftActions(id: string, store: FormStore): DraftActions {
   const submitting = useMutation({
     mutationKey: ['submit', id],
     mutationFn: () => submitDraft(id),
-    onSuccess: () => haptic('success'),
+    onSuccess() {
+      haptic('success');
+      if (hasLeft.current) showToast('Your form was submitted');
+    },
     onError: report,
   });
 

@@ -36,10 +36,8 @@ export interface FormState {
   rowIds: Record<string, number[]>;
   /** Each table has at most one row open for editing. */
   openRows: Record<string, number | undefined>;
-  /** The inputs that the user has left, by `nameOf`. They show their errors. */
+  /** The inputs that the user has left or that Submit has faulted, by `nameOf`. They show their errors. */
   visited: Record<string, true>;
-  /** From the first Submit on, every input shows its error. */
-  submitTried: boolean;
   /** Errors that only the server or an upload could find, by `nameOf`. Each lasts until its input changes. */
   refused: Record<string, string>;
   /** The input to scroll to. A new object asks again. */
@@ -87,7 +85,7 @@ export function valueAt({ rowIds }: FormState, values: Values, { key, row }: Add
 export function errorAt(state: FormState, field: Field, address: Address): string | undefined {
   const name = nameOf(address);
   const value = valueAt(state, state.resolved.values, address);
-  const isDue = state.submitTried || name in state.visited || (!!field.computed && Number(value) > 0);
+  const isDue = name in state.visited || (!!field.computed && Number(value) > 0);
   return state.refused[name] ?? (isDue ? checkValue(field, value) : undefined);
 }
 
@@ -121,12 +119,13 @@ export function createFormStore(fields: readonly Field[], start: FormContent = E
       return key === undefined || id === undefined ? { key: table } : { key, row: { table, id } };
     }
 
-    function goToFirst(errors: FieldErrors): void {
-      const [path] = Object.keys(errors);
-      if (path === undefined) return;
-      const address = addressOf(path);
-      if (address.row) get().openRow(address.row.table, address.row.id);
-      set({ submitTried: true, target: { name: nameOf(address) } });
+    function showErrors(errors: FieldErrors): void {
+      const addresses = Object.keys(errors).map(addressOf);
+      const [first] = addresses;
+      if (!first) return;
+      if (first.row) get().openRow(first.row.table, first.row.id);
+      const faulted = Object.fromEntries(addresses.map((address) => [nameOf(address), true] as const));
+      set(({ visited }) => ({ visited: { ...visited, ...faulted }, target: { name: nameOf(first) } }));
     }
 
     return {
@@ -136,7 +135,6 @@ export function createFormStore(fields: readonly Field[], start: FormContent = E
       rowIds,
       openRows: Object.fromEntries(tables.map((key) => [key, rowIds[key]?.length === 1 ? rowIds[key][0] : undefined])),
       visited: {},
-      submitTried: false,
       refused: {},
       arrivals: 0,
       locked: false,
@@ -185,14 +183,14 @@ export function createFormStore(fields: readonly Field[], start: FormContent = E
 
       validate() {
         const errors = checkValues(fields, get().content.values);
-        goToFirst(errors);
+        showErrors(errors);
         return Object.keys(errors).length === 0;
       },
 
       showRefusals(errors) {
         const named = Object.entries(errors).map(([path, message]) => [nameOf(addressOf(path)), message] as const);
         set({ refused: Object.fromEntries(named) });
-        goToFirst(errors);
+        showErrors(errors);
       },
     };
   });

@@ -1,4 +1,12 @@
-import { changedFields, groupBySection, isBlank, resolveForm, type Field, type Values } from '@form-approval/core';
+import {
+  changedFields,
+  groupBySection,
+  isBlank,
+  resolveForm,
+  rowsOf,
+  type Field,
+  type Values,
+} from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 import { Fragment, memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -46,7 +54,7 @@ export const FormValues = memo(function FormValues(props: FormValuesProps): Reac
             if (changed.includes(field)) return <ChangedValue key={field.key} {...now} old={before?.[field.key]} />;
             return (
               <LabelValue key={field.key} label={field.label}>
-                <AnyValue {...now} />
+                {field.type === 'table' ? <TableValue {...now} /> : <FieldValue {...now} />}
               </LabelValue>
             );
           })}
@@ -55,11 +63,6 @@ export const FormValues = memo(function FormValues(props: FormValuesProps): Reac
     </View>
   );
 });
-
-function AnyValue(props: ValueProps): ReactElement {
-  const hasRows = props.field.type === 'table' && !isBlank('table', props.value);
-  return hasRows ? <TableValue {...props} /> : <FieldValue {...props} />;
-}
 
 const SHORT_TYPES: readonly Field['type'][] = ['number', 'money', 'date', 'select', 'user', 'checkbox'];
 
@@ -75,18 +78,22 @@ function ChangedValue({ old, ...now }: ValueProps & { old: unknown }): ReactElem
         </Text>
         <StatusPill label="Changed" tone="warning" />
       </View>
-      <View style={styles.sides}>
-        <View style={side}>
-          <LabelValue label="Before">
-            <AnyValue {...now} value={old} />
-          </LabelValue>
+      {type === 'table' ? (
+        <TableValue {...now} previous={rowsOf(now.field, old)} />
+      ) : (
+        <View style={styles.sides}>
+          <View style={side}>
+            <LabelValue label="Before">
+              <FieldValue {...now} value={old} />
+            </LabelValue>
+          </View>
+          <View style={side}>
+            <LabelValue label="Now">
+              <FieldValue {...now} />
+            </LabelValue>
+          </View>
         </View>
-        <View style={side}>
-          <LabelValue label="Now">
-            <AnyValue {...now} />
-          </LabelValue>
-        </View>
-      </View>
+      )}
     </View>
   );
 }

@@ -1,12 +1,22 @@
-import { displayValue, rowsOf, type Field, type Values } from '@form-approval/core';
+import {
+  changedFields,
+  compareRows,
+  displayValue,
+  rowsOf,
+  type ComparedRow,
+  type Field,
+  type Values,
+} from '@form-approval/core';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { LabelValue } from '@/components/ui/label-value';
+import { StatusPill } from '@/components/ui/status-pill';
 import { Text } from '@/components/ui/text';
-import { space } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
 import { useGrowingCount } from '@/hooks/use-growing-count';
+import { themedStyles } from '@/hooks/use-theme';
 
 import { PARTS_BY_TYPE } from './by-type';
 import { FieldValue } from './field-value';
@@ -14,31 +24,45 @@ import type { ValueContext, ValueProps } from './parts';
 import { RowHeading } from './row-heading';
 import { summarizeRow } from './row-summary';
 
-export function TableValue({ field, value, context }: ValueProps): ReactElement {
-  const rows = rowsOf(field, value);
-  const mounted = useGrowingCount(rows.length);
+const MARKS = {
+  added: { label: 'Added', tone: 'success' },
+  changed: { label: 'Changed', tone: 'warning' },
+  removed: { label: 'Removed', tone: 'danger' },
+} as const;
+
+/** Given the rows of the round before, it marks the rows that differ from it. */
+export function TableValue({ field, value, context, previous }: ValueProps & { previous?: Values[] }): ReactElement {
+  const styles = useStyles();
+  const now = rowsOf(field, value);
+  const rows = previous
+    ? compareRows(field.columns ?? [], previous, now)
+    : now.map((cells, index) => ({ index, cells }));
   return (
     <View style={styles.rows}>
-      {rows.slice(0, mounted).map((cells, index) => (
-        <RowCard key={index} table={field} index={index} cells={cells} context={context} />
-      ))}
+      <RowCards table={field} rows={rows} context={context} />
     </View>
   );
 }
 
-interface RowCardProps {
+interface InTable {
   table: Field;
-  index: number;
-  cells: Values;
   context: ValueContext;
 }
 
-const RowCard = memo(function RowCard({ table, index, cells, context }: RowCardProps): ReactElement {
+function RowCards({ rows, ...inTable }: InTable & { rows: ComparedRow[] }): ReactElement[] {
+  const mounted = useGrowingCount(rows.length);
+  return rows.slice(0, mounted).map((row, at) => <RowCard key={at} {...inTable} {...row} />);
+}
+
+const RowCard = memo(function RowCard(props: InTable & ComparedRow): ReactElement {
+  const { table, context, index, cells, change, old } = props;
+  const styles = useStyles();
   const { title, amount, rest } = summarizeRow(table.columns ?? [], cells);
   const textOf = (column: Field | undefined): string | undefined =>
     column && displayValue(column.type, cells[column.key], context);
   return (
     <Card style={styles.card}>
+      {change && <StatusPill {...MARKS[change]} />}
       <RowHeading index={index} title={textOf(title)} amount={textOf(amount)}>
         <View style={styles.captions}>
           <Text variant="caption" color="muted" style={styles.caption}>
@@ -49,26 +73,39 @@ const RowCard = memo(function RowCard({ table, index, cells, context }: RowCardP
           </Text>
         </View>
       </RowHeading>
-      {rest.length > 0 && (
-        <View style={styles.cells}>
-          {rest.map((column) => (
-            <View key={column.key} style={needsFullWidth(column) ? styles.wide : styles.cell}>
-              <LabelValue label={column.label}>
-                <FieldValue field={column} value={cells[column.key]} context={context} />
-              </LabelValue>
-            </View>
-          ))}
+      {rest.length > 0 && <Cells columns={rest} cells={cells} context={context} />}
+      {old && (
+        <View style={styles.old}>
+          <Text variant="captionStrong" color="warning">
+            Before
+          </Text>
+          <Cells columns={changedFields(table.columns ?? [], old, cells)} cells={old} context={context} />
         </View>
       )}
     </Card>
   );
 });
 
+function Cells({ columns, cells, context }: { columns: Field[]; cells: Values; context: ValueContext }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.cells}>
+      {columns.map((column) => (
+        <View key={column.key} style={needsFullWidth(column) ? styles.wide : styles.cell}>
+          <LabelValue label={column.label}>
+            <FieldValue field={column} value={cells[column.key]} context={context} />
+          </LabelValue>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 function needsFullWidth({ type, multiline }: Field): boolean {
   return !!multiline || type === 'table' || PARTS_BY_TYPE[type].Value !== undefined;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   rows: { gap: space.sm },
   card: { padding: space.md },
   captions: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
@@ -76,4 +113,5 @@ const styles = StyleSheet.create({
   cells: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   cell: { minWidth: '45%', maxWidth: '100%' },
   wide: { width: '100%' },
-});
+  old: { gap: space.sm, padding: space.md, borderRadius: radius.sm, backgroundColor: colors.warningTint },
+}));

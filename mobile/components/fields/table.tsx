@@ -42,13 +42,15 @@ export const TableInput = memo(function TableInput({ field }: { field: Field }):
           A table holds at most {countOf(LIMITS.tableRows, 'row')}.
         </Text>
       ) : (
-        <Button
-          variant="tinted"
-          icon="add"
-          label="Add row"
-          accessibilityLabel={`Add row to ${label}`}
-          onPress={() => insertRow(key, rowIds.length, {})}
-        />
+        <View>
+          <Button
+            variant="tinted"
+            icon="add"
+            label="Add row"
+            accessibilityLabel={`Add row to ${label}`}
+            onPress={() => insertRow(key, rowIds.length, {})}
+          />
+        </View>
       )}
     </ScrollTarget>
   );

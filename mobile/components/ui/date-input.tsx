@@ -34,8 +34,7 @@ export function DateInput({ value, onChange, onBlur, min, ...field }: DateInputP
   }
 
   function open(): void {
-    const today = toDay(new Date());
-    const start = parseISO(value ?? (min && min > today ? min : today));
+    const start = parseISO(value ?? min ?? toDay(new Date()));
     if (Platform.OS === 'ios') {
       setMarked(start);
       return;

@@ -23,13 +23,13 @@ export function startForm(template: Template): void {
 }
 
 /** "Use as a new form": opens Form Fill on a new draft with the values of one of the user's own records. */
-export function startFromRecord({
-  template,
-  values,
-  people,
-}: Pick<FormRecord, 'template' | 'values' | 'people'>): void {
+export function startFromRecord({ template, values, people, serialNo }: FormRecord): void {
   const draft = newDraft(newId(), template, { ...EMPTY_CONTENT, people, values: copyValues(template.fields, values) });
-  putDraft({ ...draft, state: 'changed' });
+  const notes = [
+    `Copied from ${serialNo ?? 'a draft'}`,
+    'Check each answer. Files, signatures and locations are not copied.',
+  ];
+  putDraft({ ...draft, state: 'changed', notes });
   router.push(`/fill/${draft.id}`);
 }
 

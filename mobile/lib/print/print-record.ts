@@ -73,8 +73,8 @@ function printFields({ template: { fields }, values: own }: FormRecord, display:
   const { shown, values } = resolveForm(fields, own);
   return groupBySection(fields, shown).map((section) => {
     const pairs = section.fields.map((field) => {
-      const width = field.type === 'table' || field.multiline ? 'wide' : '';
-      return html`<div class="${width}">
+      const isWide = field.type === 'table' || field.multiline;
+      return html`<div class="${isWide && 'wide'} ${field.computed && 'total'}">
         <small>${field.label}</small>${printValue(field, values[field.key], display)}
       </div>`;
     });

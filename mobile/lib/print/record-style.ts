@@ -35,6 +35,9 @@ export const RECORD_STYLE = html`<style>
   .wide {
     grid-column: 1 / -1;
   }
+  .total bdi {
+    font-weight: bold;
+  }
   bdi {
     white-space: pre-wrap;
   }
