@@ -211,7 +211,7 @@ test('in a run each decision opens the next form, and a skipped one stays in To 
   await showing('Lamp');
   await button(page, 'Approve').click();
   await showing('Shelf');
-  await expect(button(page, /^You approved Team purchase from Emma/)).toContainText('2 more to go');
+  await expect(button(page, /^You approved Team purchase from Emma/)).toContainText('2 more after this one');
   await decideWithReason(page, 'Return', 'Which size?');
   await showing('Rug');
 

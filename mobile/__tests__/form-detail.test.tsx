@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, Animated, DeviceEventEmitter } from 'react-native';
+import { router } from 'expo-router';
+import { AccessibilityInfo, Animated, BackHandler, DeviceEventEmitter } from 'react-native';
 
 import { useMotion } from '@/hooks/use-motion';
 import { cachedRecord, keepRecord, recordQuery } from '@/lib/record-cache';
@@ -41,6 +42,32 @@ test('the decision buttons make way for the keyboard', async () => {
   act(() => void DeviceEventEmitter.emit('keyboardDidHide', keyboard));
   expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
   await screen.findByRole('button', { name: 'Approve', disabled: false });
+});
+
+test('Back closes the picker before the dialog under it, and no dialog stays over another form', async () => {
+  const { admin, employee, manager } = await createCompany();
+  const template = await publishTemplate(admin);
+  const [record, other] = [await submitForm(employee, template), await submitForm(employee, template)];
+  await openApp(manager, `/records/${record.id}`);
+  const listeners: (() => unknown)[] = [];
+  const listening = jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_name, listener: any) => {
+    listeners.unshift(listener);
+    return { remove: () => listeners.splice(listeners.indexOf(listener), 1) };
+  });
+  await tap('More actions');
+  await tap('Pass to a colleague');
+  await tap(/^Colleague/);
+  await screen.findByRole('radio', { name: /Fiona Finance/ });
+  await employee.api.call('POST /records/:id/comments', { params: { id: record.id }, body: { body: 'Any news?' } });
+  await screen.findByText('Any news?', { includeHiddenElements: true });
+
+  await act(async () => listeners.some((listener) => listener()));
+  listening.mockRestore();
+  expect(screen.queryByRole('radio')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Pass on' })).toBeVisible();
+
+  await act(async () => router.push(`/records/${other.id}`));
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Pass on' })).toBeNull());
 });
 
 test('a link that is opened after a sign-out leads to its form once the next person has signed in', async () => {

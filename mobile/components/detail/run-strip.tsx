@@ -24,7 +24,7 @@ export function RunStrip({ run: { previous }, queue: { rest, goOn } }: { run: Ru
             {previous.words}
           </Text>
           <Text variant="smallStrong" maxFontSizeMultiplier={1.5}>
-            {rest?.count ? `This one and ${rest.count} more to go` : 'This is the last one'}
+            {rest?.count ? `${rest.count} more after this one` : 'This is the last one'}
           </Text>
         </View>
       </Touchable>

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { templateLook } from '@/constants/categories';
 import { space } from '@/constants/theme';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useKeyValues } from '@/hooks/use-key-values';
 import { useNow } from '@/hooks/use-now';
 import { themedStyles } from '@/hooks/use-theme';
@@ -18,6 +19,9 @@ import { describeMoment, describeTimeSince } from '@/lib/time-words';
 
 import { RecordStatusPill, UrgentPill } from './record-pills';
 import { StepBar } from './step-bar';
+
+/** With less room than this, the pill goes below the title. */
+const NARROWEST_TITLE = 120;
 
 interface RecordRowProps {
   record: RecordSummary;
@@ -41,6 +45,7 @@ export function RecordRow({ record, view }: RecordRowProps): ReactElement {
   const { id, status } = record;
   const styles = useStyles();
   const now = useNow();
+  const fontScale = useFontScale();
   const keyValues = useKeyValues(record.keyValues);
   const urgent = record.urgent && !isClosed(record) && <UrgentPill />;
   const toFill = view === 'mine' && status === 'returned';
@@ -53,17 +58,17 @@ export function RecordRow({ record, view }: RecordRowProps): ReactElement {
       <IconTile {...templateLook(record)} />
       <View style={styles.words}>
         <View style={styles.titleLine}>
-          <Text variant="strong" numberOfLines={2} style={styles.title}>
+          <Text variant="strong" numberOfLines={2} style={[styles.title, { flexBasis: NARROWEST_TITLE * fontScale }]}>
             {record.title}
           </Text>
           {view === 'todo' ? urgent : <RecordStatusPill status={status} />}
         </View>
         {keyValues.length > 0 && (
-          <Text variant="callout" numberOfLines={1}>
+          <Text variant="callout" numberOfLines={Math.round(fontScale)}>
             {keyValues.map(({ text }) => text).join(' · ')}
           </Text>
         )}
-        <Text variant="small" color="muted" numberOfLines={2}>
+        <Text variant="small" color="muted">
           {view === 'mine' ? whereabouts(record, now) : origin(record, now)}
         </Text>
         <View style={styles.footLine}>
@@ -88,7 +93,7 @@ const useStyles = themedStyles((colors) => ({
   },
   words: { flex: 1, gap: 1 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  title: { flexGrow: 1, flexShrink: 1 },
   serial: { flexGrow: 1 },
   footLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, marginTop: 3 },
 }));

@@ -9,12 +9,15 @@ import { StatusPill } from '@/components/ui/status-pill';
 import { Text } from '@/components/ui/text';
 import { templateLook } from '@/constants/categories';
 import { space } from '@/constants/theme';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useNow } from '@/hooks/use-now';
 import { describeTimeSince } from '@/lib/time-words';
 
 export type WaitingTask = WaitingForm['tasks'][number];
 
 const TASKS_SHOWN = 3;
+/** With less room than this, the button goes below the name. */
+const NARROWEST_NAME = 120;
 
 interface WaitingCardProps {
   form: WaitingForm;
@@ -26,6 +29,7 @@ export function WaitingCard({ form, onReassign }: WaitingCardProps): ReactElemen
   const { id, title, serialNo, currentStep, stepName, waitingSince, canReassign } = form;
   // A list reuses its cards, so this holds the form's id and not a flag.
   const [unfoldedId, setUnfoldedId] = useState<string>();
+  const fontScale = useFontScale();
   const tasks = [...form.tasks].sort((a, b) => Number(b.deactivated) - Number(a.deactivated));
   const shown = unfoldedId === id ? tasks : tasks.slice(0, TASKS_SHOWN);
   return (
@@ -43,8 +47,8 @@ export function WaitingCard({ form, onReassign }: WaitingCardProps): ReactElemen
         Step {currentStep}, {stepName} · waiting {describeTimeSince(waitingSince, useNow())}
       </Text>
       {(shown.length > 0 ? shown : [undefined]).map((task) => (
-        <View key={task?.approvalId ?? 'nobody'} style={styles.line}>
-          <View style={styles.words}>
+        <View key={task?.approvalId ?? 'nobody'} style={[styles.line, styles.wrapping]}>
+          <View style={[styles.words, { minWidth: NARROWEST_NAME * fontScale }]}>
             {task && <Text>{task.holder.name}</Text>}
             {(!task || task.deactivated) && <StatusPill label={task ? 'Deactivated' : 'No approver'} tone="danger" />}
           </View>
@@ -76,5 +80,6 @@ export function WaitingCard({ form, onReassign }: WaitingCardProps): ReactElemen
 const styles = StyleSheet.create({
   card: { marginTop: space.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  wrapping: { flexWrap: 'wrap', rowGap: space.xs },
   words: { flex: 1, gap: 2 },
 });

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
@@ -13,13 +13,15 @@ export interface OverlayProps {
  * modal while one is closing. Its children see the app's providers, but not the screen's own contexts.
  */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
+  // The newest listener is asked first, so each overlay adds its own once: Back then closes the topmost.
+  const close = useEffectEvent(onClose);
   useEffect(() => {
     const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      close();
       return true;
     });
     return () => backButton.remove();
-  }, [onClose]);
+  }, []);
   return (
     <Portal>
       <View aria-modal aria-label={label} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>

@@ -39,4 +39,4 @@ export function SelectTrigger(props: SelectTriggerProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ text: { flex: 1, marginVertical: space.sm } });
+const styles = StyleSheet.create({ text: { flex: 1, minWidth: 0, marginVertical: space.sm } });
