@@ -5,7 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { describeTaskEnd, nameOf } from '@/lib/progress-words';
 import { apiPages, apiQuery } from '@/lib/queries';
-import { prefetchRecord } from '@/lib/record-cache';
+import { isDealtWith, prefetchRecord } from '@/lib/record-cache';
 
 import type { Task } from './use-task';
 
@@ -36,7 +36,9 @@ export function useQueue(record: FormRecord, { isApprover, offered, end }: Task,
   const { hasNextPage, isFetching, isError, fetchNextPage } = list;
 
   const skippedIds = run?.skippedIds ?? [];
-  const others = list.data?.pages.flatMap(({ items }) => items).filter(({ id }) => id !== record.id);
+  const others = list.data?.pages
+    .flatMap(({ items }) => items)
+    .filter((row) => row.id !== record.id && !isDealtWith(row));
   const unseen = others?.filter(({ id }) => !skippedIds.includes(id)) ?? [];
   const skipped = (others?.length ?? 0) - unseen.length;
   const [next] = unseen;

@@ -27,6 +27,12 @@ export function cachedRecord(id: string): FormRecord | undefined {
   return queryClient.getQueryData(recordQuery(id).queryKey);
 }
 
+/** Whether a row of To Do is known to be dealt with. A list that was on its way during the decision still holds it. */
+export function isDealtWith({ id, seq }: RecordSummary): boolean {
+  const record = cachedRecord(id);
+  return record !== undefined && record.timeline.length > seq && !record.actions.includes('approve');
+}
+
 export function prefetchRecord(id: string): void {
   // The screen that needs the record reports a failure.
   queryClient.query(recordQuery(id)).catch(() => undefined);
