@@ -68,7 +68,7 @@ export function RecordRow({ record, view }: RecordRowProps): ReactElement {
             {keyValues.map(({ text }) => text).join(' · ')}
           </Text>
         )}
-        <Text variant="small" color="muted">
+        <Text variant="small" color="muted" numberOfLines={4}>
           {view === 'mine' ? whereabouts(record, now) : origin(record, now)}
         </Text>
         <View style={styles.footLine}>
