@@ -2,39 +2,7 @@ import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
-
-const TESTS = ['**/*.{test,spec}.{ts,tsx}', '**/testing/**', '**/__{tests,mocks}__/**', 'vitest.config.ts'];
-
-const NO_MOBILE = {
-  regex: '^@form-approval/mobile|^\\.\\./(\\.\\./)*mobile/',
-  message: 'Only the app uses the app. Move what is shared to core.',
-};
-const NO_SERVER = {
-  regex: '(^|/)\\.\\./server/',
-  message: 'Only the server uses the server. Move what is shared to core.',
-};
-const NO_SCHEMAS = {
-  regex: '^zod|^@form-approval/core/api',
-  allowTypeImports: true,
-  message: 'The schemas would weigh the app down. Use `import type`.',
-};
-const NO_BARRELS = {
-  regex: '^(date-fns|date-fns/locale|@expo/vector-icons|@expo-google-fonts/[^/]+)$',
-  allowTypeImports: true,
-  message: 'The app bundle is not tree-shaken. Import the one module by its path.',
-};
-const NO_IO = {
-  regex: '^node:|^react|^expo|^fastify|^kysely',
-  message: 'The phone and the server both run this code, so it does no I/O and uses no framework.',
-};
-const NO_SCHEMA_FILES = { ...NO_SCHEMAS, regex: '^\\..*/(api(/.*)?|schema|schema-parts)$' };
-
-/** @type {(files: string[], patterns: object[]) => import('eslint').Linter.Config} */
-const restrictImports = (files, patterns) => ({
-  files,
-  ignores: TESTS,
-  rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
-});
+import { importRules, TESTS } from './scripts/support/import-rules.js';
 
 /** @type {(project: string, files: string[]) => Parameters<typeof defineConfig>[0]} */
 const typedSource = (project, files) => ({
@@ -86,10 +54,7 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|jpg|ttf|otf)$'] }] },
   },
 
-  restrictImports(['core/**/*.ts'], [NO_MOBILE, NO_SERVER, NO_IO, NO_SCHEMAS, NO_SCHEMA_FILES, NO_BARRELS]),
-  restrictImports(['core/api/**/*.ts', 'core/**/schema*.ts', 'catalog/**/*.ts'], [NO_MOBILE, NO_SERVER, NO_IO]),
-  restrictImports(['server/**/*.ts'], [NO_MOBILE]),
-  restrictImports(['mobile/**/*.{ts,tsx}'], [NO_SERVER, NO_SCHEMAS, NO_BARRELS]),
+  importRules,
 
   {
     files: TESTS.map((pattern) => [pattern, '**/*.{ts,tsx}']),

@@ -9,6 +9,7 @@ export default defineConfig({
     projects: [
       { test: { name: 'core', ...shared, include: ['core/**/*.test.ts'] } },
       { test: { name: 'catalog', ...shared, include: ['catalog/**/*.test.ts'] } },
+      { test: { name: 'scripts', ...shared, include: ['scripts/**/*.test.ts'] } },
       { test: { name: 'server-sqlite', ...server } },
       { test: { name: 'server-postgres', ...server, globalSetup: 'server/testing/postgres-setup.ts' } },
     ],
