@@ -7,4 +7,4 @@ import { ROOT } from './support/paths';
 const folder = join(ROOT, 'mobile/dist');
 await rm(folder, { recursive: true, force: true });
 // Hermes's compiler has no build for Linux on Arm.
-expoExport(['ios', 'android'], folder, ['--no-bytecode']);
+await expoExport(['ios', 'android'], folder, ['--no-bytecode']);

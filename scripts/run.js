@@ -1,6 +1,6 @@
 // Installs what is missing, then runs the TypeScript script named by the first argument.
 // It starts on a fresh clone, so it is plain JavaScript and imports only Node's own modules.
-import { execSync, spawnSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 
 /** @typedef {Record<string, { version?: string, optional?: boolean, devOptional?: boolean }>} Packages */
@@ -16,22 +16,6 @@ function matchesLockFile() {
     .every(([path, { version }]) => path in installed && installed[path]?.version === version);
 }
 
-/** SQLite is a native module, which suits only the Node version that it was built for. @returns {boolean} */
-function sqliteLoads() {
-  return spawnSync(process.execPath, ['-e', 'require("better-sqlite3")(":memory:")']).status === 0;
-}
-
-/** @type {(announcement: string, command: string) => void} */
-function setUp(announcement, command) {
-  console.log(announcement);
-  try {
-    execSync(command, { stdio: 'inherit', env: { JOBS: 'max', ...process.env } });
-  } catch {
-    console.error(`Setting up stopped, because \`${command}\` failed.`);
-    process.exit(1);
-  }
-}
-
 const [major = 0, minor = 0] = process.versions.node.split('.').map(Number);
 if (major < 20 || (major === 20 && minor < 19)) {
   console.error(`This needs Node.js 20.19 or later, and found ${process.versions.node}.`);
@@ -40,10 +24,12 @@ if (major < 20 || (major === 20 && minor < 19)) {
 
 if (!matchesLockFile()) {
   const install = existsSync('node_modules') ? 'install --no-save' : 'ci';
-  setUp('Installing libraries…', `npm ${install} --include=dev --ignore-scripts --no-audit --no-fund`);
-}
-if (!sqliteLoads()) {
-  setUp('Setting up SQLite. Where it must be compiled, this takes a few minutes…', 'npm rebuild better-sqlite3');
+  console.log('Installing libraries…');
+  const command = `npm ${install} --include=dev --ignore-scripts --no-audit --no-fund`;
+  if (spawnSync(command, { shell: true, stdio: 'inherit' }).status !== 0) {
+    console.error(`Setting up stopped, because \`${command}\` failed.`);
+    process.exit(1);
+  }
 }
 
 const [script] = process.argv.splice(2, 1);

@@ -28,6 +28,7 @@ export async function chromiumOptions(): Promise<LaunchOptions> {
     args: [
       `--ignore-certificate-errors-spki-list=${publicKeyHash}`,
       '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
       // The app needs no other host, and the browser's own look-ups are kept off the network.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     ],

@@ -32,6 +32,8 @@ export class Server {
   /** The end of what it has printed and logged since it last started. */
   output = '';
   readonly #options: ServerOptions;
+  /** A server that is killed cannot clear its own temporary files away. */
+  readonly #scratch = temporaryFolder();
   #child?: ChildProcess;
 
   constructor(options: ServerOptions) {
@@ -59,7 +61,9 @@ export class Server {
     const port = this.url === '' ? '0' : new URL(this.url).port;
     const serve = ['serve', '--port', port, '--rate-limit', '0', ...tls, ...this.#storageArgs(), ...args];
 
-    const child = spawn(command[0], [...command.slice(1), ...serve], { env: cliEnvironment(env) });
+    const child = spawn(command[0], [...command.slice(1), ...serve], {
+      env: cliEnvironment({ TMPDIR: this.#scratch, ...env }),
+    });
     this.#child = child;
     child.once('exit', () => (this.#child = undefined));
     this.url = await this.#announcedUrl(child);

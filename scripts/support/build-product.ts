@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { glob } from 'tinyglobby';
 import { buildServer } from './build-server';
 import { buildWeb } from './build-web';
+import { npmSucceeds, succeeds } from './commands';
 import { BUILT_CLI, DIST, ROOT } from './paths';
 
 const PARTS = {
@@ -23,17 +24,28 @@ async function fingerprint(sources: string[]): Promise<string> {
   return hash.digest('hex');
 }
 
-/** Brings `dist/` up to date, leaving alone each part whose inputs have not changed. */
-export async function buildProduct(parts: Part[] = ['server', 'web']): Promise<void> {
-  for (const part of parts) {
-    const { sources, output, build } = PARTS[part];
-    const stamp = join(DIST, `.${part}-inputs`);
-    const inputs = await fingerprint(sources);
-    if (existsSync(output) && existsSync(stamp) && (await readFile(stamp, 'utf8')) === inputs) continue;
+async function bringUpToDate(part: Part): Promise<void> {
+  const { sources, output, build } = PARTS[part];
+  const stamp = join(DIST, `.${part}-inputs`);
+  const inputs = await fingerprint(sources);
+  if (existsSync(output) && existsSync(stamp) && (await readFile(stamp, 'utf8')) === inputs) return;
 
-    console.error(`Building the ${part === 'web' ? 'web app' : part}…`);
-    await rm(stamp, { force: true });
-    await build();
-    await writeFile(stamp, inputs);
+  console.error(`Building the ${part === 'web' ? 'web app' : part}…`);
+  await rm(stamp, { force: true });
+  await build();
+  await writeFile(stamp, inputs);
+}
+
+/** SQLite is a native module, which suits only the Node version that it was built for. */
+async function setUpSqlite(): Promise<void> {
+  if (await succeeds(process.execPath, ['-e', 'require("better-sqlite3")(":memory:")'], { stdio: 'ignore' })) return;
+  console.error('Setting up SQLite. Where it must be compiled, this takes a minute or two…');
+  if (!(await npmSucceeds(['rebuild', 'better-sqlite3'], { env: { JOBS: 'max' } }))) {
+    throw new Error('SQLite could not be set up. Compiling it needs Python, make and a C++ compiler.');
   }
+}
+
+/** Brings `dist/` up to date and ready to run, leaving alone each part whose inputs have not changed. */
+export async function buildProduct(parts: Part[] = ['server', 'web']): Promise<void> {
+  await Promise.all([setUpSqlite(), ...parts.map(bringUpToDate)]);
 }

@@ -34,7 +34,7 @@ async function completeServiceWorker(): Promise<void> {
 
 export async function buildWeb(): Promise<void> {
   await rm(WEB, { recursive: true, force: true });
-  expoExport(['web'], WEB);
+  await expoExport(['web'], WEB);
   await addFonts(WEB);
   await speedUpStart(WEB);
   await completeServiceWorker();

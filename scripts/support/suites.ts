@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import type { ProgramName } from './programs';
 
 export interface Tally {
@@ -19,6 +20,9 @@ interface PlaywrightReport {
   stats: Record<'expected' | 'unexpected' | 'flaky' | 'skipped', number>;
 }
 
+/** Suites run side by side, so each takes only a share of the machine. */
+const WORKERS = String(Math.ceil(availableParallelism() / 4));
+
 /** Vitest writes the same report as Jest. */
 function tallyJest(report: string): Tally {
   const { numPassedTests, numFailedTests, numPendingTests } = JSON.parse(report) as JestReport;
@@ -26,12 +30,16 @@ function tallyJest(report: string): Tally {
 }
 
 function vitest(name: string, projects: string, needs: ProgramName[]): Suite {
-  const run = ['exec', '--', 'vitest', 'run', '--project', projects, '--reporter=dot', '--reporter=json'];
-  return { name, needs, command: (file) => ({ args: [...run, '--outputFile', file] }), tally: tallyJest };
+  const run = ['exec', '--', 'vitest', 'run', '--project', projects, '--maxWorkers', WORKERS];
+  const command: Suite['command'] = (file) => ({
+    args: [...run, '--reporter=dot', '--reporter=json', '--outputFile', file],
+  });
+  return { name, needs, command, tally: tallyJest };
 }
 
 function playwright(name: string, project: string, needs: ProgramName[]): Suite {
-  const args = ['exec', '--', 'playwright', 'test', '--project', project, '--reporter=list,json'];
+  const run = ['exec', '--', 'playwright', 'test', '--project', project, '--workers', WORKERS];
+  const args = [...run, '--output', `test-results/${project}`, '--reporter=list,json'];
   return {
     name,
     needs,
@@ -43,17 +51,18 @@ function playwright(name: string, project: string, needs: ProgramName[]): Suite 
   };
 }
 
+/** The longest first, so that no core waits idle at the end. */
 export const SUITES: Suite[] = [
-  vitest('The rules, the catalog and the server on SQLite', '!server-postgres', []),
-  vitest('The server on PostgreSQL', 'server-postgres', ['PostgreSQL']),
+  playwright('The app in a browser', 'app', ['Chromium']),
+  playwright('Every screen and state', 'tour', ['Chromium']),
   {
     name: 'The app under the iOS and Android presets',
     needs: [],
     command: (file) => ({ args: ['test', '--workspace', 'mobile', '--', '--json', '--outputFile', file] }),
     tally: tallyJest,
   },
-  playwright('The app in a browser', 'app', ['Chromium']),
-  playwright('Every screen and state', 'tour', ['Chromium']),
+  vitest('The rules, the catalog and the server on SQLite', '!server-postgres', []),
+  vitest('The server on PostgreSQL', 'server-postgres', ['PostgreSQL']),
   playwright('The command line, backups and faults', 'operations', []),
   playwright('Several servers on PostgreSQL behind nginx', 'cluster', ['PostgreSQL', 'nginx']),
 ];
