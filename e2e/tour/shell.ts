@@ -1,5 +1,5 @@
 // The states that every screen shares.
-import { shown } from '../support/filling';
+import { button, input, shown } from '../support/filling';
 import type { Stop } from './harness';
 
 export const shellStops: Stop[] = [
@@ -19,6 +19,22 @@ export const shellStops: Stop[] = [
       await shown(page, /offline/i)
         .first()
         .waitFor();
+    },
+  },
+  {
+    name: 'A list that cannot be loaded',
+    who: 'manager',
+    options: { prepare: (page) => page.route('**/api/records?*', (route) => route.abort()) },
+    steps: (page) => button(page, 'Retry').waitFor(),
+  },
+  {
+    name: 'A dialog with errors, and the focus on a button',
+    path: '/me',
+    async steps(page) {
+      await button(page, 'Change password').tap();
+      await input(page, 'Current password').waitFor();
+      await button(page, 'Change').press('Enter');
+      await shown(page, 'Enter your current password.').waitFor();
     },
   },
 ];
