@@ -17,9 +17,11 @@ export function watchDevice(): void {
   onlineManager.setEventListener((setOnline) => {
     // Not `isInternetReachable`: the server may be on the company's own network.
     const report = (state: NetworkState): void => setOnline(state.isConnected !== false);
-    void getNetworkStateAsync().then(report);
-    const listener = addNetworkStateListener(report);
-    return () => listener.remove();
+    const look = (): void => void getNetworkStateAsync().then(report);
+    look();
+    // A phone may not tell a sleeping app that the network came back.
+    const listeners = [addNetworkStateListener(report), AppState.addEventListener('change', look)];
+    return () => listeners.forEach((listener) => listener.remove());
   });
   focusManager.setEventListener((setFocused) => {
     const listener = AppState.addEventListener('change', (status) => setFocused(status === 'active'));

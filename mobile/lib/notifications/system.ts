@@ -8,6 +8,7 @@ import notifee, {
   type Notification,
 } from 'react-native-notify-kit';
 
+import { palettes } from '@/constants/theme';
 import { escapeHtml } from '@/lib/print/html';
 
 import type { SystemNotifications } from './system-types';
@@ -60,6 +61,8 @@ export const systemNotifications: SystemNotifications = {
       data: tap,
       android: {
         channelId: CHANNEL.id,
+        smallIcon: 'ic_notification',
+        color: palettes.light.accentFill,
         pressAction: { id: 'default' },
         visibility: AndroidVisibility.PRIVATE,
         showTimestamp: true,

@@ -5,6 +5,8 @@ import { TabBar } from '@/components/shell/tab-bar';
 import { AboveTabBarContext } from '@/components/ui/screen';
 import { useRecordCounts } from '@/hooks/use-record-list';
 
+export const unstable_settings = { anchor: 'todo' };
+
 export default function TabsLayout(): ReactElement {
   const counts = useRecordCounts();
   const badges = { todo: counts?.todo, 'my-forms': counts?.returned };
