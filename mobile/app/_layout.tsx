@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 
 import { GestureRoot } from '@/components/shell/gesture-root';
 import { Themed } from '@/components/shell/themed';
+import { OverlayHost } from '@/components/ui/overlay-layer';
 import { ToastHost } from '@/components/ui/toast';
 import { prepareApp } from '@/lib/launch/prepare-app';
 import { queryClient } from '@/lib/query-client';
@@ -29,8 +30,9 @@ export default function RootLayout(): ReactElement {
     <GestureRoot>
       <QueryClientProvider client={queryClient}>
         <Themed>
-          {restored && <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />}
-          <ToastHost />
+          <OverlayHost above={<ToastHost />}>
+            {restored && <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />}
+          </OverlayHost>
         </Themed>
       </QueryClientProvider>
     </GestureRoot>

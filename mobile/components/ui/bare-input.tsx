@@ -1,4 +1,4 @@
-import { createContext, createElement, use, type ComponentType, type ReactElement, type Ref } from 'react';
+import { createContext, createElement, use, useState, type ComponentType, type ReactElement, type Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { fontFamily, size, space, textSize } from '@/constants/theme';
@@ -12,15 +12,29 @@ export const InputContext = createContext<ComponentType<BareInputProps>>(TextInp
 /** What Enter does in a one-line input that names nothing else, such as a dialog's main action. */
 export const EnterContext = createContext<(() => void) | undefined>(undefined);
 
+/**
+ * True in Paper's Portal, which hands down a new `value` one render late. A phone would put the old text back
+ * meanwhile, which moves the cursor and breaks off a Chinese word half typed. So the input shows its own until then.
+ */
+export const LateValueContext = createContext(false);
+
 /** A themed text input with no box, for controls that draw their own. */
-export function BareInput({ style, onSubmitEditing, ...rest }: BareInputProps): ReactElement {
+export function BareInput({ style, value, onChangeText, onSubmitEditing, ...rest }: BareInputProps): ReactElement {
   const colors = usePalette();
   const styles = useStyles();
+  const valueIsLate = use(LateValueContext) && value !== undefined;
+  const [typed, setTyped] = useState<{ text: string; over: string | undefined }>();
+  if (typed && typed.over !== value) setTyped(undefined);
   return createElement(use(InputContext), {
     placeholderTextColor: colors.muted,
     cursorColor: colors.accentMark,
-    onSubmitEditing: onSubmitEditing ?? use(EnterContext),
     ...rest,
+    value: typed?.text ?? value,
+    onChangeText(text) {
+      if (valueIsLate) setTyped({ text, over: value });
+      onChangeText?.(text);
+    },
+    onSubmitEditing: onSubmitEditing ?? use(EnterContext),
     style: [styles.input, style],
   });
 }

@@ -1,0 +1,33 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { BackHandler } from 'react-native';
+
+import { createCompany, goTo, openApp, publishTemplate, submitForm, tap, type } from '@/testing';
+
+test('a form opened by a link has To Do behind it', async () => {
+  const { admin, employee, manager } = await createCompany();
+  const { id } = await submitForm(employee, await publishTemplate(admin));
+  await openApp(manager, `/records/${id}`);
+  await screen.findByRole('button', { name: 'Approve' });
+  act(() => router.back());
+  expect(await screen.findByRole('tab', { name: /^To Do/ })).toBeSelected();
+});
+
+test('a dialog hides the screen from screen readers, waits under another screen, and closes on Back', async () => {
+  const { admin, employee, manager } = await createCompany();
+  const { id } = await submitForm(employee, await publishTemplate(admin));
+  const listening = jest.spyOn(BackHandler, 'addEventListener');
+  await openApp(manager, `/records/${id}`);
+  await tap('Reject');
+  await type('Reason', '超出预算');
+  expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+
+  goTo('/notifications');
+  expect(screen.queryByLabelText('Reason')).toBeNull();
+  act(() => router.back());
+  expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('超出预算');
+
+  const [, latestListener] = listening.mock.lastCall!;
+  act(() => void latestListener({} as never));
+  expect(await screen.findByRole('button', { name: 'Approve' })).toBeOnTheScreen();
+});
