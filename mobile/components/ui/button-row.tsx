@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { useFontScale } from '@/hooks/use-font-scale';
 
+import { SharedHeightContext } from './button';
+
 /** Room for a word such as "Approve" at the usual text size. */
 const NARROWEST_LABEL = 68;
 
@@ -16,7 +18,7 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
         .filter(isValidElement)
         .map((button) => (
           <View key={button.key} style={{ flexGrow: 1, flexBasis: NARROWEST_LABEL * fontScale + space.section }}>
-            {button}
+            <SharedHeightContext value>{button}</SharedHeightContext>
           </View>
         ))}
     </View>

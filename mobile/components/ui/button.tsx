@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
@@ -30,6 +30,9 @@ const heights = { small: size.touch, regular: size.control, large: size.footerBu
 /** Ends a hex colour. */
 const RIPPLE_ALPHA = '29';
 
+/** True where buttons stand side by side, and grow to the height of one whose label has wrapped. */
+export const SharedHeightContext = createContext(false);
+
 export interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -51,6 +54,7 @@ export function Button(props: ButtonProps): ReactElement {
   const { ink, ground, border }: Look = variants[variant];
   const paint = {
     minHeight: heights[size],
+    flexGrow: use(SharedHeightContext) ? 1 : 0,
     backgroundColor: ground && colors[ground],
     ...(border && { borderWidth: 1.5, borderColor: colors[border] }),
   };

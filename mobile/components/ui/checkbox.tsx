@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Checkbox as PaperCheckbox } from 'react-native-paper';
 
 import { size, space } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-theme';
 
 import { FieldFrame, RequiredMark, type FieldProps } from './field-frame';
-import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -13,8 +14,9 @@ interface CheckboxProps extends FieldProps {
   onChange: (checked: boolean) => void;
 }
 
+/** The whole row is the checkbox. Paper's is too small a target, and tells the web no state, so it only shows it. */
 export function Checkbox({ checked, onChange, ...field }: CheckboxProps): ReactElement {
-  const emptyColor = field.error ? 'danger' : 'outline';
+  const colors = usePalette();
   return (
     <FieldFrame {...field} labelHidden>
       <Touchable
@@ -24,11 +26,14 @@ export function Checkbox({ checked, onChange, ...field }: CheckboxProps): ReactE
         onPress={() => onChange(!checked)}
         style={styles.row}
       >
-        <Icon
-          name={checked ? 'check-box' : 'check-box-outline-blank'}
-          size={26}
-          color={checked ? 'accentMark' : emptyColor}
-        />
+        <View aria-hidden style={styles.mark}>
+          <PaperCheckbox.Android
+            role="none"
+            status={checked ? 'checked' : 'unchecked'}
+            color={colors.accentMark}
+            uncheckedColor={field.error ? colors.danger : colors.outline}
+          />
+        </View>
         <Text variant="label" style={styles.label}>
           {field.label}
           {field.required && <RequiredMark />}
@@ -40,5 +45,6 @@ export function Checkbox({ checked, onChange, ...field }: CheckboxProps): ReactE
 
 const styles = StyleSheet.create({
   row: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  mark: { margin: -6, pointerEvents: 'none' },
   label: { flex: 1 },
 });

@@ -53,7 +53,7 @@ export function RequiredMark(): ReactElement {
 
 const styles = StyleSheet.create({ frame: { gap: 6 } });
 
-/** The outlined box that text fields, selects and dates share. */
+/** The outlined box of selects, dates and searches, to match the one that Paper draws for text. */
 export const useControlStyles = themedStyles((colors) => ({
   box: {
     minHeight: size.control,
@@ -67,5 +67,4 @@ export const useControlStyles = themedStyles((colors) => ({
   padded: { paddingHorizontal: space.md, gap: space.sm },
   focused: { borderColor: colors.accentMark, boxShadow: `0 0 0 1px ${colors.accentMark}` },
   invalid: { borderColor: colors.danger },
-  readOnly: { borderColor: colors.rule, backgroundColor: colors.sunken },
 }));

@@ -1,10 +1,12 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { TextInput as PaperInput } from 'react-native-paper';
 
-import { space } from '@/constants/theme';
+import { size, space } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-theme';
 
 import { BareInput, type BareInputProps } from './bare-input';
-import { FieldFrame, useControlStyles, type FieldProps } from './field-frame';
+import { FieldFrame, type FieldProps } from './field-frame';
 import { Text } from './text';
 
 export interface TextFieldProps extends FieldProps, BareInputProps {
@@ -16,52 +18,53 @@ export interface TextFieldProps extends FieldProps, BareInputProps {
 
 const PADS_WITHOUT_RETURN = ['numeric', 'decimal', 'tel', 'number-pad', 'decimal-pad', 'phone-pad'];
 
+/** Paper draws the box and follows the focus. Its own input has a fixed height, which large text would outgrow. */
 export function TextField(props: TextFieldProps): ReactElement {
-  const { label, labelHidden, required, help, error, prefix, trailing, onFocus, onBlur, style, ...input } = props;
-  const control = useControlStyles();
-  const [focused, setFocused] = useState(false);
+  const { label, labelHidden, required, help, error, errorHidden, prefix, trailing, onFocus, onBlur, style, ...input } =
+    props;
+  const colors = usePalette();
   // Given a return key, iOS draws a Done bar above the pads that have none.
   const needsDoneBar =
     Platform.OS === 'ios' && PADS_WITHOUT_RETURN.includes(input.inputMode ?? input.keyboardType ?? '');
+  const restingOutline = input.readOnly ? colors.rule : colors.outline;
   return (
-    <FieldFrame label={label} labelHidden={labelHidden} required={required} help={help} error={error}>
-      <View
-        style={[
-          control.box,
-          input.readOnly && control.readOnly,
-          !!error && control.invalid,
-          focused && control.focused,
-        ]}
-      >
-        {!!prefix && (
-          <Text color="muted" style={styles.prefix}>
-            {prefix}
-          </Text>
+    <FieldFrame {...{ label, labelHidden, required, help, error, errorHidden }}>
+      <PaperInput
+        mode="outlined"
+        dense
+        outlineColor={error ? colors.danger : restingOutline}
+        activeOutlineColor={colors.accentMark}
+        style={{ backgroundColor: input.readOnly ? colors.sunken : colors.surface }}
+        onFocus={onFocus}
+        onBlur={onBlur}
+        render={(box) => (
+          <View style={styles.row}>
+            {!!prefix && (
+              <Text color="muted" style={styles.prefix}>
+                {prefix}
+              </Text>
+            )}
+            <BareInput
+              aria-label={label}
+              aria-required={required}
+              aria-invalid={!!error}
+              accessibilityHint={error ?? help}
+              returnKeyType={needsDoneBar ? 'done' : undefined}
+              {...input}
+              style={[input.multiline && styles.multiline, style]}
+              onFocus={box.onFocus}
+              onBlur={box.onBlur}
+            />
+            {trailing}
+          </View>
         )}
-        <BareInput
-          aria-label={label}
-          aria-required={required}
-          aria-invalid={!!error}
-          accessibilityHint={error ?? help}
-          returnKeyType={needsDoneBar ? 'done' : undefined}
-          {...input}
-          style={[input.multiline && styles.multiline, style]}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
-        />
-        {trailing}
-      </View>
+      />
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { minHeight: size.control, flexDirection: 'row', alignItems: 'center' },
   prefix: { paddingLeft: space.md, marginRight: -space.xs },
   multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
 });
