@@ -18,17 +18,18 @@ function securityRules(host) {
 }
 
 module.exports = function withTrustedAuthority(config) {
-  const { SERVER_CA_FILE, EXPO_PUBLIC_SERVER_URL } = process.env;
-  if (!SERVER_CA_FILE) return config;
-  if (!EXPO_PUBLIC_SERVER_URL) throw new Error('SERVER_CA_FILE needs EXPO_PUBLIC_SERVER_URL.');
+  const authority = process.env.SERVER_CA_FILE;
+  const server = process.env.EXPO_PUBLIC_SERVER_URL;
+  if (!authority) return config;
+  if (!server) throw new Error('SERVER_CA_FILE needs EXPO_PUBLIC_SERVER_URL.');
 
   const withFiles = withDangerousMod(config, [
     'android',
     async (mod) => {
       const resources = join(mod.modRequest.platformProjectRoot, 'app/src/main/res');
       for (const folder of ['raw', 'xml']) await mkdir(join(resources, folder), { recursive: true });
-      await copyFile(SERVER_CA_FILE, join(resources, 'raw/server_authority.pem'));
-      await writeFile(join(resources, 'xml/server_trust.xml'), securityRules(new URL(EXPO_PUBLIC_SERVER_URL).hostname));
+      await copyFile(authority, join(resources, 'raw/server_authority.pem'));
+      await writeFile(join(resources, 'xml/server_trust.xml'), securityRules(new URL(server).hostname));
       return mod;
     },
   ]);

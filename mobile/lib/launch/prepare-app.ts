@@ -3,7 +3,7 @@ import { apiPages } from '@/lib/queries';
 import { queryClient, watchDevice } from '@/lib/query-client';
 import { useSession } from '@/stores/session';
 
-let preparing: Promise<unknown> | undefined;
+let preparing: Promise<void> | undefined;
 
 /** Asked for while the screens are still being built, the first list is there when they are. */
 async function askForToDo(): Promise<void> {
@@ -12,6 +12,7 @@ async function askForToDo(): Promise<void> {
 }
 
 /** Restores the session and fetches its first list. It never fails, and is safe to call again. */
-export function prepareApp(): Promise<unknown> {
-  return (preparing ??= Promise.all([restoreSession().then(askForToDo), watchDevice()]));
+export function prepareApp(): Promise<void> {
+  if (!preparing) watchDevice();
+  return (preparing ??= restoreSession().then(askForToDo));
 }

@@ -40,7 +40,9 @@ function LaterScreen({ file }: { file: string }): ReactElement {
 }
 
 function routeModule(file: string): RouteModule {
-  return firstRoutes.keys().includes(file) ? firstRoutes(file) : { default: () => <LaterScreen file={file} /> };
+  return firstRoutes.keys().includes(file)
+    ? firstRoutes<RouteModule>(file)
+    : { default: () => <LaterScreen file={file} /> };
 }
 
 export const webRoutes = Object.assign(routeModule, firstRoutes, { keys: () => ROUTE_FILES });
