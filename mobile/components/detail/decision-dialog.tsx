@@ -4,10 +4,9 @@ import { useState, type ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ErrorNotice } from '@/components/ui/error-notice';
+import { TextField } from '@/components/ui/text-field';
 import { decideTask } from '@/lib/record-actions';
 import { useUnsentWords } from '@/stores/unsent-words';
-
-import { ReasonField } from './reason-field';
 
 const WORDING: Record<Decision, Record<'title' | 'message' | 'confirmLabel', string>> = {
   approved: { title: 'Approve with a comment', message: 'The comment shows on the timeline.', confirmLabel: 'Approve' },
@@ -31,7 +30,7 @@ interface DecisionDialogProps {
 
 /** Asks for the words that go with a decision. They are kept until they are sent, even if the dialog is closed. */
 export function DecisionDialog({ task, decision, onClose }: DecisionDialogProps): ReactElement {
-  const { text, markSent } = useUnsentWords(task.recordId, 'reason');
+  const { text, setText, markSent } = useUnsentWords(task.recordId, 'reason');
   const [tried, setTried] = useState(false);
   const sending = useMutation({
     mutationFn: (comment: string) => decideTask(task, decision, comment).then(markSent),
@@ -55,12 +54,14 @@ export function DecisionDialog({ task, decision, onClose }: DecisionDialogProps)
       onConfirm={confirm}
       onClose={onClose}
     >
-      <ReasonField
-        recordId={task.recordId}
+      <TextField
         label={needsReason ? 'Reason' : 'Comment'}
         required={needsReason}
+        multiline
         autoFocus
+        value={text}
         error={tried ? problem : undefined}
+        onChangeText={setText}
       />
       <ErrorNotice error={sending.error} />
     </ConfirmDialog>

@@ -1,5 +1,4 @@
 import type { FormRecord } from '@form-approval/core/api';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
@@ -41,8 +40,6 @@ export function FormDetail({ record, stream, notice, commentNews, run, onGoOn }:
   const task = useTask(record, userId);
   const queue = useQueue(record, task, { run, onGoOn });
   const [popup, setPopup] = useState<Popup>();
-  // A dialog covers the whole app, and must not stay over another form that a notification has opened.
-  if (!useIsFocused() && popup) setPopup(undefined);
   const keyboardOpen = useKeyboardOpen();
   const animated = useMotion();
   const page = useRef<ScrollView>(null);

@@ -3,11 +3,10 @@ import type { FormRecord } from '@form-approval/core/api';
 import type { ReactElement } from 'react';
 
 import { MoveTaskDialog } from '@/components/records/move-task-dialog';
+import { TextField } from '@/components/ui/text-field';
 import { api } from '@/lib/api';
 import { applyAction } from '@/lib/record-actions';
 import { useUnsentWords } from '@/stores/unsent-words';
-
-import { ReasonField } from './reason-field';
 
 interface PassDialogProps {
   record: FormRecord;
@@ -17,7 +16,7 @@ interface PassDialogProps {
 
 export function PassDialog({ record, task, onClose }: PassDialogProps): ReactElement {
   const { id, applicantId } = record;
-  const { text, markSent } = useUnsentWords(id, 'reason');
+  const { text, setText, markSent } = useUnsentWords(id, 'reason');
 
   async function pass(toId: string): Promise<void> {
     const body = { approvalId: task.id, toId, comment: text };
@@ -34,7 +33,7 @@ export function PassDialog({ record, task, onClose }: PassDialogProps): ReactEle
       move={pass}
       onClose={onClose}
     >
-      <ReasonField recordId={id} label="Note" />
+      <TextField label="Note" multiline value={text} onChangeText={setText} />
     </MoveTaskDialog>
   );
 }
