@@ -168,7 +168,8 @@ test('a form is reminded, passed on, delegated, taken back and reassigned, each 
   });
   await expect(step).toContainText('Fiona Finance has left, so it went to Ada Admin');
 
-  await employee.clock.fastForward(DAY_MS / 24);
+  // An hour, and a minute for the screen's coarse clock.
+  await employee.clock.fastForward('01:01:00');
   await expect(button(employee, 'Remind')).toBeEnabled();
 });
 
