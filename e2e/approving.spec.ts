@@ -1,4 +1,4 @@
-import { decide, expect, expectAccessible, publishTemplate, PURCHASE, submitForm, test, type Person } from './support';
+import { decide, expect, publishTemplate, PURCHASE, submitForm, test, type Person } from './support';
 import { button, shown } from './support/filling';
 import { decideWithReason, headline, stop, untilLive } from './support/form-detail';
 
@@ -25,7 +25,6 @@ test('Acceptance check 4: Approver notified and approves', async ({ company, ope
   await expect(stop(employee, 'Step 1, Manager: Pending')).toContainText(/Marco Manager\s*Opened today at/);
   await expect(stop(employee, 'Step 2, Finance: To come')).toContainText('Fiona Finance');
   await expect(button(employee, 'Approve')).toBeHidden();
-  await expectAccessible(employee);
 
   await button(manager, 'Approve').click();
   for (const page of [manager, employee]) {
@@ -86,7 +85,6 @@ test('Acceptance check 6: Return and resubmit', async ({ company, openApp }) => 
   await expect(finance.getByText('Add delivery')).toBeHidden();
   await button(finance, /Round 1/).click();
   await expect(finance.getByRole('list', { name: 'Round 1' })).toContainText('Add delivery');
-  await expectAccessible(finance);
 });
 
 test('Acceptance check 7: Withdraw', async ({ company, openApp }) => {
@@ -168,7 +166,6 @@ test('an approver works through To Do, urgent first, and decides each step separ
   await submitForm(employee, await publishTemplate(admin, { name: 'Spare part', route }), undefined, { urgent: true });
   const page = await openApp(manager);
   await expect(button(page, /Emma Employee/)).toHaveText([/Spare part.*Urgent.*\$420\.00/, /Team purchase/]);
-  await expectAccessible(page);
 
   await button(page, /Spare part/).click();
   await page.context().setOffline(true);

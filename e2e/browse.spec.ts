@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { decide, expect, expectAccessible, publishTemplate, submitForm, test } from './support';
+import { decide, expect, publishTemplate, submitForm, test } from './support';
 import { button, input, shown } from './support/filling';
 
 test('Browse is filtered, searched and exported', async ({ company, openApp }) => {
@@ -14,7 +14,6 @@ test('Browse is filtered, searched and exported', async ({ company, openApp }) =
   const rows = button(page, /FIN-\d{8}-\d{4}/);
   const search = page.getByRole('searchbox', { name: 'Serial number or applicant' });
   await expect(rows).toHaveCount(3);
-  await expectAccessible(page);
   await search.fill('marco');
   await expect(rows).toHaveText([/辦公桌/]);
   await search.fill(rejected.serialNo!);

@@ -10,7 +10,6 @@ test('Acceptance check 1: Unknown company blocked', async ({ openApp }) => {
   await checkCompany(page, 'NOSUCH');
   await expect(shown(page, NOT_REGISTERED)).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Sign in' })).toHaveCount(0);
-  await expectAccessible(page);
 
   for (const path of ['/sign-in', '/register', '/admin/people', '/records/some-id']) {
     await page.goto(path);

@@ -85,7 +85,6 @@ test('every field type is filled in Taipei, then read and printed in Los Angeles
     await button(page, 'Signature: Tap to sign').tap();
     await drawSignature(page);
     await button(page, 'Done').tap();
-    await expectAccessible(page);
   });
 
   await button(page, 'Submit').tap();

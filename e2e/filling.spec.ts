@@ -70,7 +70,6 @@ test('Acceptance check 3: Required field enforced', async ({ company, openApp })
 
   await expect(page.getByRole('alert')).toHaveText([REQUIRED]);
   await expect(input(page, 'Amount')).toHaveAttribute('aria-invalid', 'true');
-  await expectAccessible(page);
   expect(writes).toEqual([]);
 });
 

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import jsQR from 'jsqr';
-import { expect, expectAccessible, PASSWORD, test, type Locator } from './support';
+import { expect, PASSWORD, test, type Locator } from './support';
 import { button, input, landedRecordId, shown, startForm } from './support/filling';
 import { checkCompany } from './support/signing-in';
 import { chooseStaffList } from './support/staff-list';
@@ -42,7 +42,6 @@ test('one command, one staff list and one printed code take a worker to a filed 
   await input(admin, 'Work e-mail').fill('IT@example.com');
   await input(admin, 'Your name').fill('Ines Torres');
   await input(admin, 'Password').fill(PASSWORD);
-  await expectAccessible(admin);
   await button(admin, 'Register').tap();
   await button(admin, 'Choose a staff list').tap();
 
@@ -51,7 +50,6 @@ test('one command, one staff list and one printed code take a worker to a filed 
   await chooseStaffList(admin, STAFF);
   await expect(shown(admin, 'Lena Berg')).toBeVisible();
   await expect(shown(admin, 'Badge')).toBeVisible();
-  await expectAccessible(admin);
   await button(admin, 'Import').tap();
   // A headless browser ends its print job at once, which would take the sheet away.
   await admin.context().addInitScript(() => (window.print = () => undefined));
@@ -68,7 +66,6 @@ test('one command, one staff list and one printed code take a worker to a filed 
   });
   await expect(input(worker, 'Work e-mail')).toHaveValue('wei+plant@example.com');
   await input(worker, 'Password').fill(PASSWORD);
-  await expectAccessible(worker);
   await button(worker, 'Join').tap();
   await startForm(worker, 'Leave request');
   await button(worker, /^Type of leave/).tap();
@@ -97,13 +94,11 @@ test('an admin adds a department and a person, is refused a loop, and revokes an
     await page.getByRole('radio', { name }).tap();
   };
   await expect(button(page, /Set-up/)).toBeVisible();
-  await expectAccessible(page);
 
   await open(/^Departments/);
   await button(page, 'Add department').tap();
   await input(page, 'Name').fill('Logistics');
   await pickPerson('Head', company.manager.name);
-  await expectAccessible(page);
   await button(page, 'Save').tap();
   await expect(button(page, /Logistics.*Head: Marco Manager/)).toBeVisible();
 
@@ -112,7 +107,6 @@ test('an admin adds a department and a person, is refused a loop, and revokes an
   await pickPerson('Manager', company.employee.name);
   await button(page, 'Save').tap();
   await expect(page.getByRole('alert')).toContainText('their own manager');
-  await expectAccessible(page);
   await button(page, 'Back').tap();
   await button(page, 'Discard').tap();
 
@@ -125,7 +119,6 @@ test('an admin adds a department and a person, is refused a loop, and revokes an
   await button(page, 'Copy link').tap();
   await expect(button(page, 'Copied')).toBeVisible();
   const link = new URL(await page.evaluate(() => navigator.clipboard.readText()));
-  await expectAccessible(page);
   await button(page, 'Close').tap();
   await expect(button(page, /Noor Haddad.*Logistics.*Invited/)).toBeVisible();
 
@@ -135,18 +128,15 @@ test('an admin adds a department and a person, is refused a loop, and revokes an
   await expect(button(page, 'Reactivate')).toBeVisible();
   await open(/Set-up/);
   await expect(shown(page, 'Roles with no holder (1)')).toBeVisible();
-  await expectAccessible(page);
 
   await button(page, 'See invitations').tap();
   await button(page, 'Revoke').tap();
   await button(page.getByRole('dialog'), 'Revoke').tap();
   await expect(shown(page, 'No invitation')).toBeVisible();
-  await expectAccessible(page);
   const invitationCode = new URLSearchParams(link.hash.slice(1)).get('code');
   const body = { companyCode: company.code, email: 'noor@example.com', invitationCode, password: PASSWORD };
   expect(await server.api.refusal('POST /auth/register', { body })).toHaveProperty('fields.invitationCode');
 
   await open(/^Audit trail/);
   await expect(shown(page, /Revoked the invitation of Noor Haddad/)).toBeVisible();
-  await expectAccessible(page);
 });

@@ -215,7 +215,6 @@ test('a hidden tab raises the browser’s notification, and an idle app hears of
   await page.evaluate(setVisibility, 'visible' as const);
   await button(page, 'Notifications, some unread').click();
   await expect(button(page, /^Unread/)).toHaveCount(3);
-  await expectAccessible(page);
   await button(page, 'Mark all as read').click();
   await expect(button(page, /^Unread/)).toHaveCount(0);
   await page.evaluate('raised.at(-1).onclick()');

@@ -1,4 +1,4 @@
-import { expect, expectAccessible, publishTemplate, PURCHASE, PURCHASE_VALUES, submitForm, test } from './support';
+import { expect, publishTemplate, PURCHASE, PURCHASE_VALUES, submitForm, test } from './support';
 import { button, input, landedRecordId, openSegment, shown, startForm } from './support/filling';
 import { checkCompany, signInAs, storedText } from './support/signing-in';
 
@@ -17,7 +17,6 @@ test('a link waits for sign-in, and a wrong password or a locked account is name
   await signInAs(page, { ...employee, password: guess.password });
   await expect(page.getByRole('alert')).toContainText(/password/i);
   await expect(shown(page, 'Your session has ended.')).toHaveCount(0);
-  await expectAccessible(page);
   await signInAs(page, finance);
   await expect(page.getByRole('alert')).toContainText('This account is locked');
 
@@ -135,7 +134,6 @@ test('Me saves notification settings and changes the password, which signs out o
   await expect(shown(page, company.manager.name)).toBeVisible();
   await page.getByRole('switch', { name: 'Comments' }).press('Space');
   await expect.poll(async () => (await employee.api.call('GET /me')).notificationSettings.comments).toBe(false);
-  await expectAccessible(page);
 
   const password = 'seven amber kites ashore';
   await button(page, 'Change password').tap();

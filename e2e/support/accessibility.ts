@@ -1,16 +1,31 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { join } from 'node:path';
 import { expect, type Page } from '@playwright/test';
+import { buildSync } from 'esbuild';
+import type * as Inspector from './inspector';
 
-const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+declare global {
+  /** In a page that has run `inspectorScript`. */
+  const inspector: typeof Inspector;
+}
 
-/** Fails, naming each element, if axe finds a WCAG 2.2 AA violation on the page as it stands. */
+let script: string | undefined;
+
+export function inspectorScript(): string {
+  return (script ??= String(
+    buildSync({
+      entryPoints: [join(import.meta.dirname, 'inspector.ts')],
+      globalName: 'inspector',
+      // Playwright runs it inside a function.
+      footer: { js: 'globalThis.inspector = inspector;' },
+      bundle: true,
+      minify: true,
+      write: false,
+    }).outputFiles[0]?.text,
+  ));
+}
+
+/** Fails, naming each element, if axe finds a WCAG 2.2 AA violation. For a state that the tour does not reach. */
 export async function expectAccessible(page: Page): Promise<void> {
-  // Colours are measured as they are now, so a fade that is still running is given time to end.
-  await expect(async () => {
-    const { violations } = await new AxeBuilder({ page }).withTags(WCAG_22_AA).analyze();
-    const findings = violations.flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary = '' }) => `${id}: ${html.slice(0, 200)}\n${failureSummary}`),
-    );
-    expect(findings).toEqual([]);
-  }).toPass({ timeout: 20_000, intervals: [500, 2000, 15_000] });
+  await page.evaluate(inspectorScript());
+  await expect.poll(() => page.evaluate(() => inspector.stillness().then(inspector.wcag))).toEqual([]);
 }

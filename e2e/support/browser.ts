@@ -3,8 +3,6 @@ import { requireProgram } from '../../scripts/support/programs';
 import { testCertificate } from './certificate';
 import { signIn, type Credentials } from './company';
 
-export type { Credentials };
-
 export interface AppOptions extends BrowserContextOptions {
   /** Where the app opens: `/` by default. */
   path?: string;

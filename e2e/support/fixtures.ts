@@ -1,6 +1,6 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
-import { chromiumOptions, openAppIn, type AppOptions, type Credentials } from './browser';
-import { createCompany, type TestCompany } from './company';
+import { chromiumOptions, openAppIn, type AppOptions } from './browser';
+import { createCompany, type Credentials, type TestCompany } from './company';
 import { watchForFaults } from './page-faults';
 import { startServer, type Server, type ServerOptions } from './server';
 

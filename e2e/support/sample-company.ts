@@ -1,4 +1,4 @@
-import type { Credentials } from './browser';
+import type { Credentials } from './company';
 import type { Server } from './server';
 
 /** Reads a sign-in from what `serve --demo` printed. `who` is the start of an address, such as `manager`. */

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { Credentials } from './browser';
+import type { Credentials } from './company';
 import { button, input } from './filling';
 
 export async function checkCompany(page: Page, code: string): Promise<void> {

@@ -12,7 +12,7 @@ const GIVE_UP_MS = 60_000;
 const WHOLE_TIMELINE = ['submitted', 'step_opened', 'approved', 'step_opened', 'approved'];
 
 /** Each form's file is its own, so a file that was swapped or cut short shows. */
-export const fileOf = (recordId: string): string => recordId.repeat(500);
+const fileOf = (recordId: string): string => recordId.repeat(500);
 
 /**
  * Clients that take forms with a file through two approvals, and repeat a call for as long as the service is out.

@@ -1,12 +1,13 @@
 import { expect, test } from '../support';
 import { TOUR } from '.';
+import { routesMissedBy } from './harness/routes';
+import { Visit } from './harness/visit';
 import { walk } from './harness/walk';
 
-const ENFORCED = ['wcag', 'contrast'];
-
-test('every screen and state meets WCAG 2.2 AA, in light and dark', async ({ browser }) => {
+test('every screen and state meets WCAG 2.2 AA, has 44-point targets and cuts nothing off', async ({ browser }) => {
   test.setTimeout(Object.values(TOUR).flat().length * 20_000);
   const faults = [];
+  const paths = [];
   for (const [area, stops] of Object.entries(TOUR)) {
     const onFault = (stop, fault) => faults.push(`${area}/${stop.name}: ${fault}`);
     await walk({
@@ -14,9 +15,33 @@ test('every screen and state meets WCAG 2.2 AA, in light and dark', async ({ bro
       stops,
       onFault,
       async onArrival(stop, visit) {
-        for (const fault of await visit.faults((check) => ENFORCED.includes(check))) onFault(stop, fault);
+        paths.push(new URL(visit.page.url()).pathname);
+        for (const fault of await visit.faults()) onFault(stop, fault);
       },
     });
   }
   expect(faults).toEqual([]);
+  expect(routesMissedBy(paths), 'routes that no stop shows').toEqual([]);
+});
+
+test('each check finds a fault that is planted for it', async ({ page }) => {
+  const planted = `<!doctype html><html lang="en"><title>Faults</title>
+    <body style="margin: 0; overflow: hidden; color-scheme: light dark; color: CanvasText; background: Canvas">
+    <input style="display: block; width: 100px; height: 50px">
+    <p style="color: #222">Dim in the dark</p>
+    <button style="display: block; width: 60px; height: 30px">Low</button>
+    <button style="display: block; width: 350px; height: 50px">Wide</button>
+    <p dir="auto" style="width: 80px; overflow: hidden; white-space: nowrap">Grows out</p>`;
+  const visit = await Visit.prepare(page);
+  await page.setViewportSize({ width: 390, height: 844 });
+  await page.goto(`data:text/html,${encodeURIComponent(planted)}`);
+  expect(await visit.faults()).toEqual([
+    expect.stringMatching(/^wcag at 390: label: <input/),
+    'targets at 390: button "Low" is 60×30',
+    expect.stringMatching(/^contrast at 320-dark: .*Dim in the dark/),
+    'targets at 320-dark: button "Low" is 60×30',
+    'cutOff at 320-dark: button "Wide" is cut off',
+    'cutOff at large-text: p "Grows out" is cut off',
+  ]);
+  expect(routesMissedBy(['/admin/people/new'])).toContain('/admin/people/[id]');
 });

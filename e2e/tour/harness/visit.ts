@@ -1,12 +1,8 @@
-import { join } from 'node:path';
 import type { CDPSession, Page, Request } from '@playwright/test';
-import { buildSync } from 'esbuild';
-import type * as Inspector from './inspector';
+import { inspectorScript } from '../../support/accessibility';
 import { VIEWS, type View, type ViewName } from './views';
 
-declare const inspector: typeof Inspector;
-
-export type Check = Exclude<keyof typeof Inspector, 'stillness'>;
+type Check = Exclude<keyof typeof inspector, 'stillness'>;
 
 /** Each view costs a new layout of the whole app, so the narrow one doubles as the dark one. */
 const CHECKS: [ViewName, Check[]][] = [
@@ -17,16 +13,6 @@ const CHECKS: [ViewName, Check[]][] = [
 const USUAL_TEXT_SIZE = 16;
 const REQUEST_PATIENCE_MS = 3000;
 const SECOND_LOOK_MS = 1000;
-
-const [INSPECTOR] = buildSync({
-  entryPoints: [join(import.meta.dirname, 'inspector.ts')],
-  globalName: 'inspector',
-  // Playwright runs it inside a function.
-  footer: { js: 'globalThis.inspector = inspector;' },
-  bundle: true,
-  minify: true,
-  write: false,
-}).outputFiles;
 
 /** A page on the tour. It is resized and recoloured in place, so that it keeps its state. */
 export class Visit {
@@ -45,7 +31,7 @@ export class Visit {
 
   /** Call it before the page loads. */
   static async prepare(page: Page): Promise<Visit> {
-    await page.addInitScript(String(INSPECTOR?.text));
+    await page.addInitScript(inspectorScript());
     return new Visit(page, await page.context().newCDPSession(page));
   }
 
@@ -73,11 +59,11 @@ export class Visit {
   }
 
   /** One line for each fault. One that is gone on a second look was a passing frame, and does not count. */
-  async faults(wanted: (check: Check) => boolean = () => true): Promise<string[]> {
+  async faults(): Promise<string[]> {
     const lines: string[] = [];
     for (const [view, checks] of CHECKS) {
       await this.show(VIEWS[view]);
-      for (const check of checks.filter(wanted)) {
+      for (const check of checks) {
         const run = (): Promise<string[]> => this.page.evaluate((name) => inspector[name](), check);
         if ((await run()).length === 0) continue;
         await this.page.waitForTimeout(SECOND_LOOK_MS);
