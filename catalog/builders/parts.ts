@@ -8,6 +8,7 @@ import {
   person,
   product,
   section,
+  select,
   signature,
   table,
   text,
@@ -16,7 +17,7 @@ import {
 } from './fields';
 
 export const SHIFTS = ['Morning', 'Day', 'Evening', 'Night'];
-export const PAYMENT_TERMS = ['In advance', 'On delivery', '14 days', '30 days', '60 days', '90 days'];
+const PAYMENT_TERMS = ['In advance', 'On delivery', '14 days', '30 days', '60 days', '90 days'];
 export const RATINGS = ['Above expectations', 'Meets expectations', 'Below expectations'];
 
 export function costCenter(): Field {
@@ -53,6 +54,10 @@ export function time(key: string, label: string, extras?: Extras): Field {
 
 export function customer(): Field {
   return text('customer', 'Customer');
+}
+
+export function paymentTerms(label = 'Payment terms'): Field {
+  return select('terms', label, PAYMENT_TERMS);
 }
 
 export function part(): Field {

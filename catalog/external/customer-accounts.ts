@@ -13,7 +13,7 @@ const newCustomer: f.Form = {
     f.text('contact', 'Contact, phone and e-mail'),
     f.checkbox('abroad', 'They are in another country'),
     f.money('yearlySales', 'Expected yearly sales'),
-    f.select('terms', 'Payment terms', f.PAYMENT_TERMS),
+    f.paymentTerms(),
     f.documents('Registration certificate'),
   ],
   route: [
@@ -32,7 +32,7 @@ const creditLimit: f.Form = {
     f.customer(),
     f.money('requested', 'Requested limit'),
     f.money('current', 'Current limit'),
-    f.select('terms', 'Requested terms', f.PAYMENT_TERMS),
+    f.paymentTerms('Requested terms'),
     f.money('overdue', 'Overdue today'),
     f.select('security', 'Security', ['None', 'Deposit', 'Bank guarantee', 'Credit insurance']),
     f.paragraph('reason', 'Orders expected, and payment history'),

@@ -12,7 +12,7 @@ const invoiceRequest: f.Form = {
     f.pricedItems('Invoice lines', 'Total before tax', 'Description'),
     f.number('taxRate', 'Tax rate in percent', { max: 100 }),
     f.date('suppliedOn', 'Delivered on'),
-    f.select('terms', 'Payment terms', f.PAYMENT_TERMS),
+    f.paymentTerms(),
     f.documents('Proof of delivery'),
   ],
   route: [f.manager(), f.role('finance', 'Billing')],

@@ -76,7 +76,7 @@ const newSupplier: f.Form = {
     f.select('supplies', 'Supplies', ['Production materials', 'Equipment', 'Services', 'Software', 'Office goods']),
     f.money('yearlySpend', 'Expected yearly spend'),
     f.paragraph('reason', 'Why this supplier'),
-    f.select('terms', 'Payment terms', f.PAYMENT_TERMS),
+    f.paymentTerms(),
     f.files('proof', 'Registration and bank letter'),
     f.checkbox('related', 'I or a relative have an interest in this supplier'),
   ],
