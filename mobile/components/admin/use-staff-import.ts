@@ -17,16 +17,18 @@ interface StaffImport {
   apply: Step;
 }
 
-async function upload(
-  { file, uri, name, mimeType, size = 0 }: DocumentPickerAsset,
-  dryRun: boolean,
-): Promise<ImportResult> {
-  if (size > LIMITS.importBytes) {
+/** A phone's picker has made a copy. A browser's file still points at the disk, where it may change after the preview. */
+async function takeIn({ file, ...picked }: DocumentPickerAsset): Promise<DocumentPickerAsset> {
+  if ((picked.size ?? 0) > LIMITS.importBytes) {
     throw new ApiError({
       error: 'too_large',
       message: `A staff list can be at most ${LIMITS.importBytes / 1024 ** 2} MB.`,
     });
   }
+  return { ...picked, file: file && new File([await file.arrayBuffer()], file.name) };
+}
+
+function upload({ file, uri, name, mimeType }: DocumentPickerAsset, dryRun: boolean): Promise<ImportResult> {
   const body = new FormData();
   // A phone's FormData reads the file from its address.
   body.append('file', file ?? ({ uri, name, type: mimeType ?? 'application/octet-stream' } as unknown as Blob));
@@ -42,10 +44,11 @@ export function useStaffImport(): StaffImport {
 
   async function pick(): Promise<void> {
     // Systems disagree on a CSV's media type, so any file may be picked and the server judges it.
-    const file = (await getDocumentAsync()).assets?.[0];
-    if (!file) return;
+    const picked = (await getDocumentAsync()).assets?.[0];
+    if (!picked) return;
     apply.reset();
-    preview.mutate(file);
+    preview.reset();
+    preview.mutate(await takeIn(picked));
   }
 
   const choose = useMutation({ mutationFn: pick });

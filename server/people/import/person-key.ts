@@ -13,15 +13,14 @@ export function personKey(typed: string): string {
 /** Two are enough to know that a name is ambiguous. */
 const MOST_KEPT = 2;
 
-/** Whom each `personKey` could mean. A leaver counts only when nobody present has the same name. */
-export function peopleByKey(people: Iterable<User>): Map<string, User[]> {
+/** Whom each name's `personKey` could mean. A leaver counts only when nobody present has the same name. */
+export function peopleByName(people: Iterable<User>): Map<string, User[]> {
   const found = new Map<string, User[]>();
   for (const person of people) {
-    for (const key of new Set([person.email, personKey(person.name)])) {
-      const namesakes = [...(found.get(key) ?? []), person];
-      const present = namesakes.filter(({ status }) => status !== 'deactivated');
-      found.set(key, (present.length > 0 ? present : namesakes).slice(0, MOST_KEPT));
-    }
+    const key = personKey(person.name);
+    const namesakes = [...(found.get(key) ?? []), person];
+    const present = namesakes.filter(({ status }) => status !== 'deactivated');
+    found.set(key, (present.length > 0 ? present : namesakes).slice(0, MOST_KEPT));
   }
   return found;
 }

@@ -14,7 +14,7 @@ import {
 } from '@form-approval/core';
 import { endpoints } from '@form-approval/core/api';
 import { newUser } from '../add-user';
-import { peopleByKey, personKey } from './person-key';
+import { peopleByName, personKey } from './person-key';
 import { rowsRefusal, type RowProblem } from './problems';
 import type { StaffRow } from './read-staff-list';
 
@@ -58,6 +58,7 @@ class Planner {
   /** The names and addresses on rows with a problem, which need no second report where they are a manager. */
   readonly #faultyKeys = new Set<string>();
   readonly #problems: RowProblem[] = [];
+  #byName?: Map<string, User[]>;
 
   constructor(directory: Directory, now: Date) {
     this.#directory = directory;
@@ -92,13 +93,10 @@ class Planner {
 
   /** After every row is placed, since a manager may be listed below their people. */
   linkManagers(): void {
-    const listed = [...this.#listed.values()];
-    const unlisted = [...this.#directory.people.values()].filter(({ email }) => !this.#listed.has(email));
-    const known = peopleByKey([...listed.map(({ person }) => person), ...unlisted]);
-    for (const { row, person } of listed) {
+    for (const { row, person } of this.#listed.values()) {
       const key = personKey(row.manager);
       if (!key || this.#faultyKeys.has(key)) continue;
-      const [manager, namesake] = known.get(key) ?? [];
+      const [manager, namesake] = this.#peopleMeantBy(key);
       if (!manager) this.#report(row, `The manager "${row.manager}" is neither in the file nor in the company.`);
       else if (namesake)
         this.#report(row, `Several people are named "${row.manager}". Give the manager's e-mail address.`);
@@ -127,6 +125,15 @@ class Planner {
       people: people.filter(({ isNew, changes }) => isNew || changes.length > 0),
       newDepartments: this.#newDepartments,
     };
+  }
+
+  #peopleMeantBy(key: string): (User | undefined)[] {
+    if (key.includes('@')) return [this.#listed.get(key)?.person ?? this.#directory.withEmail(key)];
+    this.#byName ??= peopleByName([
+      ...Array.from(this.#listed.values(), ({ person }) => person),
+      ...[...this.#directory.people.values()].filter(({ email }) => !this.#listed.has(email)),
+    ]);
+    return this.#byName.get(key) ?? [];
   }
 
   #read(row: StaffRow): ReturnType<typeof rowSchema.parse> | undefined {

@@ -52,8 +52,8 @@ export default function ImportScreen(): ReactElement {
   );
   return (
     <Screen header={<Header title="Import staff" subtitle={file?.name} />} footer={footer}>
-      {!file && <Instructions />}
       <ErrorNotice error={choose.error} />
+      {!file && <Instructions />}
       {preview.isPending && <LoadingState />}
       <ErrorNotice error={failed?.error} onRetry={() => file && failed?.mutate(file)} />
       {rows.length > 0 && (

@@ -73,7 +73,7 @@ export default function AdminScreen(): ReactElement {
         <Notice
           icon="waving-hand"
           title="Start with your people"
-          message="Your forms are ready. Import your staff list, hand out the invitations, then clear what Set-up lists."
+          message="Your forms are ready. Import your staff list and hand out the invitations. Set-up then shows what is left."
           action={{ label: 'Choose a staff list', onPress: () => router.push('/admin/import') }}
         />
       )}
