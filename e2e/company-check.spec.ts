@@ -106,6 +106,10 @@ test('suspension signs out an idle app with a form open, and reactivation brings
   await expect(page.getByRole('alert').getByText(NOT_REGISTERED)).toBeVisible();
 
   await server.cli('company', 'activate', company.code);
+  const reopened = await page.context().newPage();
+  await reopened.goto('/');
+  await expect(input(reopened, 'Company code')).toHaveValue(company.code);
+  await reopened.close();
   await button(page, 'Continue').tap();
   await signInAs(page, company.employee);
   await expect(input(page, 'Item')).toHaveValue('Label printer');

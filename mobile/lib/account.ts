@@ -12,6 +12,7 @@ const PATIENCE_AT_SIGN_OUT_MS = 2000;
 
 interface StoredAccount {
   companyCode?: string;
+  suspendedCode?: string;
   me?: Me;
 }
 
@@ -24,8 +25,8 @@ function ignoreFailure(work: Promise<unknown>): Promise<unknown> {
 }
 
 function keepDeviceInStep(): void {
-  useSession.subscribe(({ companyCode, token, me }, previous) => {
-    const account: StoredAccount = { companyCode, me: token ? me : undefined };
+  useSession.subscribe(({ companyCode, suspendedCode, token, me }, previous) => {
+    const account: StoredAccount = { companyCode, suspendedCode, me: token ? me : undefined };
     void ignoreFailure(writeWithPriority(ACCOUNT_KEY, JSON.stringify(account)));
     if (token === previous.token) return;
     void ignoreFailure(token ? tokenVault.write(token) : Promise.all([tokenVault.erase(), closeQueryStorage()]));
@@ -34,11 +35,11 @@ function keepDeviceInStep(): void {
 
 async function readDevice(): Promise<void> {
   const [token, json] = await Promise.all([tokenVault.read(), AsyncStorage.getItem(ACCOUNT_KEY)]);
-  const { companyCode, me } = JSON.parse(json ?? '{}') as StoredAccount;
+  const { companyCode, suspendedCode, me } = JSON.parse(json ?? '{}') as StoredAccount;
   // The iOS keychain outlives an uninstall, so a token alone is no session.
   const session = token && me ? { token, me } : undefined;
   if (session) await ignoreFailure(openQueryStorage(ownerKey(session.me)));
-  useSession.setState({ companyCode, ...session });
+  useSession.setState({ companyCode, suspendedCode, ...session });
 }
 
 /** Brings back the company, the session and the cached lists, with no network. Safe to call again. */

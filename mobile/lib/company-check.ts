@@ -13,5 +13,5 @@ export async function requireActiveCompany(code: string): Promise<void> {
 
 /** Opens Sign-in and Register on this device, or with no code closes them again. */
 export function setCompany(companyCode: string | undefined): void {
-  useSession.setState({ companyCode, ended: undefined });
+  useSession.setState({ companyCode, suspendedCode: undefined, ended: undefined });
 }

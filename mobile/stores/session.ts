@@ -8,6 +8,8 @@ interface SessionState {
   restored: boolean;
   /** The code that passed the company check on this device. */
   companyCode?: string;
+  /** The code of a company that was suspended, so that nobody has to find it again once it is back. */
+  suspendedCode?: string;
   /** Present while signed in. */
   token?: string;
   /** Outlasts the session, for the screens that are closing and to offer the address again. */
@@ -43,7 +45,11 @@ export function currentOwner(): string {
 
 /** Sign-out, expiry and suspension all come through here. A suspended company must pass the check again. */
 export function endSession(ended: SessionEnd): void {
-  useSession.setState({ token: undefined, ended, ...(ended === 'suspended' && { companyCode: undefined }) });
+  useSession.setState(({ companyCode, suspendedCode }) => ({
+    token: undefined,
+    ended,
+    ...(ended === 'suspended' && { companyCode: undefined, suspendedCode: companyCode ?? suspendedCode }),
+  }));
 }
 
 /** Runs whenever a session ends, for whatever reason. The token is already gone. Returns how to stop listening. */

@@ -64,7 +64,13 @@ console.warn = (...parts) =>
 afterEach(async () => {
   cleanup();
   await act(async () =>
-    useSession.setState({ token: undefined, me: undefined, companyCode: undefined, ended: undefined }),
+    useSession.setState({
+      token: undefined,
+      me: undefined,
+      companyCode: undefined,
+      suspendedCode: undefined,
+      ended: undefined,
+    }),
   );
   setOnline(true);
   queryClient.clear();

@@ -19,10 +19,10 @@ const LONGEST_CODE = 100;
 export default function CompanyCheckScreen(): ReactElement {
   const online = useOnline();
   const suspended = useSession((state) => state.ended === 'suspended');
-  const lastCode = useSession((state) => state.me?.company.code);
+  const suspendedCode = useSession((state) => state.suspendedCode);
   const [invitation, setInvitation] = useState<InvitationLink>();
   const form = useForm({
-    initial: { code: (suspended && lastCode) || '' },
+    initial: { code: suspendedCode ?? '' },
     check: ({ code }) => ({ code: normalizeCode(code) === '' && 'Enter your company code.' }),
     async send({ code }) {
       await requireActiveCompany(code);

@@ -38,18 +38,10 @@ export function JoinForm({ invitation }: { invitation: InvitationLink }): ReactE
     return (
       <EntryFrame
         title="You are signed in"
-        subtitle={
-          isOwn
-            ? `Your account is ${signedInAs}.`
-            : `Your account is ${signedInAs}, and this invitation is for ${invitation.email}.`
-        }
+        subtitle={`Your account is ${signedInAs}. ${isOwn ? 'You need this link only if your password was just reset.' : `This invitation is for ${invitation.email}.`}`}
       >
         <Button label="Stay signed in" variant={isOwn ? 'filled' : 'grey'} onPress={() => startAfreshAt('/todo')} />
-        <Button
-          label={isOwn ? 'Set a new password' : 'Sign out and continue'}
-          variant={isOwn ? 'grey' : 'filled'}
-          onPress={() => void signOut()}
-        />
+        <Button label="Sign out and use this link" variant={isOwn ? 'grey' : 'filled'} onPress={() => void signOut()} />
       </EntryFrame>
     );
   }
