@@ -66,7 +66,7 @@ test('the check tells offline, unreachable, timed out and too many tries from no
   // The next call is never answered.
   await page.route('**/api/company/check', () => undefined, { times: 1 });
   await Promise.all([page.waitForRequest('**/api/company/check'), button(page, 'Retry').tap()]);
-  await expect(page.getByRole('progressbar')).toBeVisible();
+  await expect(button(page, 'Continue')).toHaveAttribute('aria-busy', 'true');
   await expect(shown(page, UNREACHABLE)).toHaveCount(0);
   await page.clock.fastForward(30_000);
   await expect(shown(page, UNREACHABLE)).toBeVisible();

@@ -28,6 +28,7 @@ interface Registration {
 const REMEMBERED_IDS = 100;
 /** After a long absence the rest are left to the list. */
 const MOST_AT_ONCE = 5;
+const PLATFORM = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'web';
 
 /** The gateway that needs no vendor: the server's own stream feeds it, and its stored list fills the gaps. */
 class ServerPushGateway implements PushGateway {
@@ -37,8 +38,7 @@ class ServerPushGateway implements PushGateway {
   async register(userId: string): Promise<string> {
     const fresh: Registration = { userId, pushId: newId(), deliveredIds: [] };
     const { pushId } = (await this.memory.update((known) => (known?.userId === userId ? known : fresh))) ?? fresh;
-    const platform = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'web';
-    await api('POST /devices', { body: { pushId, platform } });
+    await api('POST /devices', { body: { pushId, platform: PLATFORM } });
     return pushId;
   }
 
