@@ -4,32 +4,26 @@ import { changePeople, requirePerson } from '../people/change-people';
 import type { Services } from '../services';
 import { rerouteTasksOf } from './reroute-tasks';
 
-/** Gives a job to run every minute. It acts once for each new day of a company, when away dates begin and end. */
+/** Gives a job to run every minute. Once a day for each person with away dates, it sees whether they begin or end. */
 export function watchAwayDays(services: Services): () => Promise<void> {
   const settledDays = new Map<string, string>();
   return async () => {
-    const companies = await services.store.unscoped
-      .selectFrom('companies')
-      .select(['companyId', 'timeZone'])
-      .where('status', '=', 'active')
+    const people = await services.store.unscoped
+      .selectFrom('users')
+      .innerJoin('companies', 'companies.companyId', 'users.companyId')
+      .select(['users.companyId', 'users.id', 'away', 'timeZone'])
+      .where('away', 'is not', null)
+      .where('companies.status', '=', 'active')
       .execute();
-    for (const company of companies) {
-      const today = companyDay(company, services.clock());
-      if (settledDays.get(company.companyId) === today) continue;
-      await beginDay(services, company.companyId, today);
-      settledDays.set(company.companyId, today);
+    for (const { companyId, id, ...person } of people) {
+      const today = companyDay(person, services.clock());
+      if (settledDays.get(id) === today) continue;
+      const away = JSON.parse(person.away ?? 'null') as Away;
+      if (away.to < today) await endAbsence(services, companyId, id, today);
+      else if (isAway({ away }, today)) await services.store.write(companyId, (tx) => rerouteTasksOf(services, tx, id));
+      settledDays.set(id, today);
     }
   };
-}
-
-async function beginDay(services: Services, companyId: string, today: string): Promise<void> {
-  const { store } = services;
-  const people = store.read(companyId).selectFrom('users').select(['id', 'away']).where('away', 'is not', null);
-  for (const person of await people.execute()) {
-    const away = JSON.parse(person.away ?? 'null') as Away;
-    if (away.to < today) await endAbsence(services, companyId, person.id, today);
-    else if (isAway({ away }, today)) await store.write(companyId, (tx) => rerouteTasksOf(services, tx, person.id));
-  }
 }
 
 function endAbsence(services: Services, companyId: string, userId: string, today: string): Promise<void> {
