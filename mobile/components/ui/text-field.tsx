@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { TextInput as PaperInput } from 'react-native-paper';
 
 import { size, space } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-theme';
 
 import { BareInput, type BareInputProps } from './bare-input';
 import { FieldFrame, type FieldProps } from './field-frame';
 import { Text } from './text';
+import { TextBox } from './text-box';
 
 export interface TextFieldProps extends FieldProps, BareInputProps {
   /** Shown before the text, such as a currency. */
@@ -18,26 +17,16 @@ export interface TextFieldProps extends FieldProps, BareInputProps {
 
 const PADS_WITHOUT_RETURN = ['numeric', 'decimal', 'tel', 'number-pad', 'decimal-pad', 'phone-pad'];
 
-/** Paper draws the box and follows the focus. Its own input has a fixed height, which large text would outgrow. */
 export function TextField(props: TextFieldProps): ReactElement {
   const { label, labelHidden, required, help, error, errorHidden, prefix, trailing, onFocus, onBlur, style, ...input } =
     props;
-  const colors = usePalette();
   // Given a return key, iOS draws a Done bar above the pads that have none.
   const needsDoneBar =
     Platform.OS === 'ios' && PADS_WITHOUT_RETURN.includes(input.inputMode ?? input.keyboardType ?? '');
-  const restingOutline = input.readOnly ? colors.rule : colors.outline;
   return (
     <FieldFrame {...{ label, labelHidden, required, help, error, errorHidden }}>
-      <PaperInput
-        mode="outlined"
-        dense
-        outlineColor={error ? colors.danger : restingOutline}
-        activeOutlineColor={colors.accentMark}
-        style={{ backgroundColor: input.readOnly ? colors.sunken : colors.surface }}
-        onFocus={onFocus}
-        onBlur={onBlur}
-        render={(box) => (
+      <TextBox invalid={!!error} readOnly={input.readOnly}>
+        {(box) => (
           <View style={styles.row}>
             {!!prefix && (
               <Text color="muted" style={styles.prefix}>
@@ -52,13 +41,19 @@ export function TextField(props: TextFieldProps): ReactElement {
               returnKeyType={needsDoneBar ? 'done' : undefined}
               {...input}
               style={[input.multiline && styles.multiline, style]}
-              onFocus={box.onFocus}
-              onBlur={box.onBlur}
+              onFocus={(event) => {
+                box.onFocus?.(event);
+                onFocus?.(event);
+              }}
+              onBlur={(event) => {
+                box.onBlur?.(event);
+                onBlur?.(event);
+              }}
             />
             {trailing}
           </View>
         )}
-      />
+      </TextBox>
     </FieldFrame>
   );
 }
