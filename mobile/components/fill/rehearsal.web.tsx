@@ -29,7 +29,7 @@ const EVERY_TYPE: Template = {
 };
 
 /**
- * A browser compiles code as it first runs, which triples the time that the first form takes to open. So the screens
+ * Modules and styles load as they are first used, which doubles the time that the first form takes to open. So screens
  * that lead to a form have React draw one unseen, in idle moments. Hidden, it runs no effects and calls no server.
  */
 export function FormRehearsal(): ReactElement {
