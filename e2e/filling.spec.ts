@@ -166,7 +166,7 @@ test('a signature is kept stroke by stroke, and a cleared one or a single dot is
   expect(writes).toEqual([]);
 });
 
-test('a form takes no typing while it is being submitted, and takes it again after a failure', async ({
+test('a form takes no typing while it is being submitted, and says that it arrived if it was left', async ({
   company,
   openApp,
 }) => {
@@ -182,9 +182,13 @@ test('a form takes no typing while it is being submitted, and takes it again aft
   await submit.abort();
   await expect(button(page, 'Retry')).toBeVisible();
   await input(page, 'Item').fill('Sitting desk');
+  const retried = new Promise((hold) => void page.route('**/submit', hold));
   await button(page, 'Retry').tap();
+  const lastTry = await retried;
+  await button(page, 'Back').tap();
+  await lastTry.continue();
 
-  await landedRecordId(page);
+  await expect(shown(page, 'Your form was submitted')).toBeVisible();
   const { items } = await company.employee.api.call('GET /records', { query: { view: 'mine' } });
   expect(items).toHaveLength(1);
   const { values } = await company.employee.api.call('GET /records/:id', { params: { id: items[0].id } });

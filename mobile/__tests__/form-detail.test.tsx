@@ -1,11 +1,22 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AccessibilityInfo, Animated, BackHandler, DeviceEventEmitter } from 'react-native';
+import { AccessibilityInfo, Animated, DeviceEventEmitter } from 'react-native';
 
 import { useMotion } from '@/hooks/use-motion';
 import { cachedRecord, keepRecord, recordQuery } from '@/lib/record-cache';
 import { queryClient } from '@/lib/query-client';
-import { createCompany, decide, goTo, openApp, publishTemplate, saveDraft, submitForm, tap, type } from '@/testing';
+import {
+  createCompany,
+  decide,
+  goTo,
+  openApp,
+  pressBack,
+  publishTemplate,
+  saveDraft,
+  submitForm,
+  tap,
+  type,
+} from '@/testing';
 
 test('a change is announced, and animates in only if the user allows motion', async () => {
   const { admin, employee, manager, finance } = await createCompany();
@@ -49,11 +60,6 @@ test('Back closes the picker before the dialog under it, and no dialog stays ove
   const template = await publishTemplate(admin);
   const [record, other] = [await submitForm(employee, template), await submitForm(employee, template)];
   await openApp(manager, `/records/${record.id}`);
-  const listeners: (() => unknown)[] = [];
-  const listening = jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_name, listener: any) => {
-    listeners.unshift(listener);
-    return { remove: () => listeners.splice(listeners.indexOf(listener), 1) };
-  });
   await tap('More actions');
   await tap('Pass to a colleague');
   await tap(/^Colleague/);
@@ -61,8 +67,7 @@ test('Back closes the picker before the dialog under it, and no dialog stays ove
   await employee.api.call('POST /records/:id/comments', { params: { id: record.id }, body: { body: 'Any news?' } });
   await screen.findByText('Any news?', { includeHiddenElements: true });
 
-  await act(async () => listeners.some((listener) => listener()));
-  listening.mockRestore();
+  await pressBack();
   expect(screen.queryByRole('radio')).toBeNull();
   expect(screen.getByRole('button', { name: 'Pass on' })).toBeVisible();
 

@@ -11,7 +11,7 @@ import { Platform } from 'react-native';
 import PhoneFormData from 'react-native/Libraries/Network/FormData';
 
 import { currentOwner } from '@/stores/session';
-import { createCompany, openApp, publishTemplate, tap } from '@/testing';
+import { createCompany, openApp, pressBack, publishTemplate, tap } from '@/testing';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
@@ -92,8 +92,13 @@ test('a photo is shrunk, files outlive the cache, and an approver can share them
   useCameraPermissions.mockReturnValue([{ granted: true }]);
 
   await tap('Take a photo for Proof');
+  await screen.findByRole('button', { name: 'Take photo' });
+  await pressBack();
+  await tap('Take a photo for Proof');
   await tap('Take photo');
-  await screen.findByRole('button', { name: /^Open Photo .*\.jpg/ });
+  await tap(/^Open Photo .*\.jpg/);
+  await screen.findByRole('button', { name: 'Zoom in' });
+  await pressBack();
   expect(context.size).toEqual({ width: 1200, height: 1600 });
   expect(context.release).toHaveBeenCalled();
   await pick(['發票 "A" 100%.pdf', PDF]);

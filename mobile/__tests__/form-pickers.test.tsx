@@ -7,7 +7,7 @@ import { printAsync } from 'expo-print';
 import { AppState, Platform } from 'react-native';
 
 import { printRecord } from '@/lib/print/print-record';
-import { createCompany, openApp, publishTemplate, signIn, submitForm, tap, type } from '@/testing';
+import { createCompany, openApp, pressBack, publishTemplate, signIn, submitForm, tap, type } from '@/testing';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-location', () => ({
@@ -76,7 +76,7 @@ test('the phone’s own pickers, keypads and touches fill in dates, choices, num
     pad.props.onResponderMove({ nativeEvent: { pageX: 380, pageY: 420, locationX: 5, locationY: 5 } });
     pad.props.onResponderRelease();
   });
-  await tap('Done');
+  await pressBack();
 
   expect(await submit()).toEqual({
     stay: { start: '2027-01-05', end: '2027-01-07' },

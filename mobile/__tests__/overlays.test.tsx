@@ -1,8 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { BackHandler } from 'react-native';
 
-import { createCompany, goTo, openApp, publishTemplate, submitForm, tap, type } from '@/testing';
+import { createCompany, goTo, openApp, pressBack, publishTemplate, submitForm, tap, type } from '@/testing';
 
 test('a form opened by a link has To Do behind it', async () => {
   const { admin, employee, manager } = await createCompany();
@@ -16,7 +15,6 @@ test('a form opened by a link has To Do behind it', async () => {
 test('a dialog hides the screen from screen readers, waits under another screen, and closes on Back', async () => {
   const { admin, employee, manager } = await createCompany();
   const { id } = await submitForm(employee, await publishTemplate(admin));
-  const listening = jest.spyOn(BackHandler, 'addEventListener');
   await openApp(manager, `/records/${id}`);
   await tap('Reject');
   await type('Reason', '超出预算');
@@ -27,7 +25,6 @@ test('a dialog hides the screen from screen readers, waits under another screen,
   act(() => router.back());
   expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('超出预算');
 
-  const [, latestListener] = listening.mock.lastCall!;
-  act(() => void latestListener({} as never));
+  await pressBack();
   expect(await screen.findByRole('button', { name: 'Approve' })).toBeOnTheScreen();
 });

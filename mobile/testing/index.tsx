@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot, router, type Href } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
+import { BackHandler } from 'react-native';
 
 import { beginSession, restoreSession } from '@/lib/account';
 import { endSession } from '@/stores/session';
@@ -58,6 +59,17 @@ export async function tap(name: string | RegExp, role = 'button') {
 /** Waits for a text field and replaces its text. */
 export async function type(label: string | RegExp, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+const backListeners = new Set<any>();
+BackHandler.addEventListener = (_name, listener) => {
+  backListeners.add(listener);
+  return { remove: () => void backListeners.delete(listener) };
+};
+
+/** Android's Back button: the latest listener hears it first, and may keep it from the others. */
+export async function pressBack() {
+  await act(async () => void [...backListeners].reverse().some((listener) => listener()));
 }
 
 export function goTo(href: Href) {

@@ -27,16 +27,15 @@ function AttachmentEditor({ field, address, value, frame }: EditorProps): ReactE
   const [previewed, setPreviewed] = useState<AttachedFile>();
   const [removing, setRemoving] = useState<AttachedFile>();
   const hasRoom = !busy && checkFileCount(files.length + 1) === undefined;
-  const library = pickFromLibrary;
 
   function openCamera(): void {
     Keyboard.dismiss();
     setCameraOpen(true);
   }
 
-  function pickWith(picker: () => Promise<PickedFile[]>): void {
+  const pickWith = (picker: () => Promise<PickedFile[]>) => (): void => {
     picker().then(attach, () => showToast('That file could not be read.', { tone: 'danger' }));
-  }
+  };
 
   return (
     <FieldFrame {...frame} error={problem ?? frame.error}>
@@ -54,13 +53,13 @@ function AttachmentEditor({ field, address, value, frame }: EditorProps): ReactE
               invalid={!!frame.error}
               onPress={openCamera}
             />
-            {library && (
+            {pickFromLibrary && (
               <AddTile
                 icon="photo-library"
                 caption="Library"
                 label={`Choose photos for ${field.label}`}
                 invalid={!!frame.error}
-                onPress={() => pickWith(library)}
+                onPress={pickWith(pickFromLibrary)}
               />
             )}
             <AddTile
@@ -68,7 +67,7 @@ function AttachmentEditor({ field, address, value, frame }: EditorProps): ReactE
               caption="File"
               label={`Attach a file to ${field.label}`}
               invalid={!!frame.error}
-              onPress={() => pickWith(pickFiles)}
+              onPress={pickWith(pickFiles)}
             />
           </>
         )}

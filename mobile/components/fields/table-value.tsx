@@ -7,7 +7,7 @@ import {
   type Field,
   type Values,
 } from '@form-approval/core';
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
@@ -33,28 +33,27 @@ const MARKS = {
 /** Given the rows of the round before, it marks the rows that differ from it. */
 export function TableValue({ field, value, context, previous }: ValueProps & { previous?: Values[] }): ReactElement {
   const styles = useStyles();
-  const now = rowsOf(field, value);
-  const rows = previous
-    ? compareRows(field.columns ?? [], previous, now)
-    : now.map((cells, index) => ({ index, cells }));
+  // Long tables mount in many steps, and none should compare the rows again.
+  const rows = useMemo(() => {
+    const now = rowsOf(field, value);
+    return previous ? compareRows(field.columns ?? [], previous, now) : now.map((cells, index) => ({ index, cells }));
+  }, [field, value, previous]);
+  const mounted = useGrowingCount(rows.length);
   return (
     <View style={styles.rows}>
-      <RowCards table={field} rows={rows} context={context} />
+      {rows.slice(0, mounted).map((row, at) => (
+        <RowCard key={at} table={field} context={context} {...row} />
+      ))}
     </View>
   );
 }
 
-interface InTable {
+interface RowCardProps extends ComparedRow {
   table: Field;
   context: ValueContext;
 }
 
-function RowCards({ rows, ...inTable }: InTable & { rows: ComparedRow[] }): ReactElement[] {
-  const mounted = useGrowingCount(rows.length);
-  return rows.slice(0, mounted).map((row, at) => <RowCard key={at} {...inTable} {...row} />);
-}
-
-const RowCard = memo(function RowCard(props: InTable & ComparedRow): ReactElement {
+const RowCard = memo(function RowCard(props: RowCardProps): ReactElement {
   const { table, context, index, cells, change, old } = props;
   const styles = useStyles();
   const { title, amount, rest } = summarizeRow(table.columns ?? [], cells);

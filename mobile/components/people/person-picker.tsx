@@ -44,7 +44,9 @@ export function PersonPicker({
     return (
       partial && (
         <Text variant="small" color="muted" centered>
-          {error ? 'Connect to find the others.' : 'Search to find the others.'}
+          {error
+            ? 'Only some colleagues are kept on this device. Connect to find the others.'
+            : 'Search to find the others.'}
         </Text>
       )
     );
