@@ -73,7 +73,6 @@ export type ListedDepartment = z.infer<typeof listedDepartmentSchema>;
 export type Invitation = z.infer<typeof invitationSchema>;
 export type ImportResult = z.infer<typeof importResultSchema>;
 export type Setup = z.infer<typeof setupSchema>;
-export type AuditEntry = z.infer<typeof auditEntrySchema>;
 
 export const peopleEndpoints = {
   'GET /departments': { summary: 'All departments', access: 'user', reply: pageOf(listedDepartmentSchema) },

@@ -1,5 +1,5 @@
 export { allowedActions, nextReminderAt, requireAction, requireActor } from './actions';
-export { stepAt, type Routing } from './approvers';
+export { stepAt } from './approvers';
 export * from './attention';
 export * from './comments';
 export * from './decide';

@@ -1,6 +1,6 @@
 import { CATEGORIES, type Category } from '../templates';
 
-export const SERIAL_PREFIXES: Record<Category, string> = {
+const SERIAL_PREFIXES: Record<Category, string> = {
   admin: 'ADM',
   business: 'BUS',
   finance: 'FIN',

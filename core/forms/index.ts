@@ -6,7 +6,7 @@ export { formatDay, isDay } from './kinds/date';
 export { countDays, type DateRange } from './kinds/daterange';
 export type { DisplayContext } from './kinds/kind';
 export type { LocationValue } from './kinds/location';
-export type { Point, Signature } from './kinds/signature';
+export type { Point } from './kinds/signature';
 export * from './move-draft';
 export * from './number-format';
 export * from './references';

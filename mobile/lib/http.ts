@@ -6,7 +6,7 @@ import { endSession, useSession } from '@/stores/session';
 import { ApiError, unreachable } from './api-error';
 import { serverOrigin } from './server-address';
 
-export const TIMEOUT_MS = 30_000;
+const TIMEOUT_MS = 30_000;
 
 /** The full address of a path from the server's root, such as an attachment's `url`. */
 export function serverUrl(path: string): string {

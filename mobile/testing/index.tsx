@@ -9,8 +9,7 @@ import { endSession } from '@/stores/session';
 import { createCompany as createCompanyOn, type CompanyOptions, type Person } from '../../e2e/support/company';
 import { Client } from '../../server/testing/client';
 
-export { decide, publishTemplate, PURCHASE, PURCHASE_VALUES, saveDraft, submitForm } from '../../e2e/support/forms';
-export { setOnline } from './network';
+export { decide, publishTemplate, PURCHASE, saveDraft, submitForm } from '../../e2e/support/forms';
 
 const url = process.env.STAND_IN_URL!;
 const api = new Client(url);

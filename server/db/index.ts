@@ -1,4 +1,4 @@
-export type { Broadcast, BroadcastListener } from './broadcast';
+export type { BroadcastListener } from './broadcast';
 export { copyDatabase } from './copy-database';
 export { isUniqueViolation, StoreUnavailableError } from './engine';
 export { CompanyDb, Tx } from './handles';

@@ -1,4 +1,4 @@
 export { runHourly } from './background';
 export { storableText } from './request-text';
-export { route, type App, type Call } from './route';
+export { route, type App } from './route';
 export { parseInput } from './validation';

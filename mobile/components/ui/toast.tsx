@@ -29,7 +29,7 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function hideToasts(): void {
+function hideToasts(): void {
   stack.current?.hideAll();
 }
 
