@@ -40,9 +40,9 @@ async function outcomeOf(suite: Suite): Promise<Tally & { line: string }> {
 
 await Promise.all([installMissing(SUITES.flatMap(({ needs }) => needs)), buildProduct()]);
 
-// One more than there are cores, since a suite also spends time waiting.
+// A lane for each core, and each lane takes the next suite that waits.
 const waiting = SUITES.values();
-const lanes = Array.from({ length: availableParallelism() + 1 }, async () => {
+const lanes = Array.from({ length: availableParallelism() }, async () => {
   const done = [];
   for (const suite of waiting) done.push(await outcomeOf(suite));
   return done;

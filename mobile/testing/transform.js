@@ -10,14 +10,18 @@ const FLOW_LIBRARY = /[\\/]node_modules[\\/](react-native[\\/]|@react-native)/;
 const LOADERS = { '.js': 'jsx', '.jsx': 'jsx', '.ts': 'ts', '.tsx': 'tsx' };
 const OWN_SOURCE = readFileSync(require.resolve('./transform.js'), 'utf8');
 
+/** What Babel made of each source. Only `process.env.EXPO_OS` compiles differently for iOS and Android. */
+const compiled = new Map();
+
 exports.createTransformer = (babelOptions) => {
+  const { platform } = babelOptions.caller;
   const babel = babelJest.createTransformer(babelOptions);
   const compileLibrary = (source, path) =>
     transformSync(source, {
       loader: LOADERS[extname(path)],
       format: 'cjs',
       jsx: 'automatic',
-      define: { 'process.env.EXPO_OS': JSON.stringify(babelOptions.caller.platform) },
+      define: { 'process.env.EXPO_OS': JSON.stringify(platform) },
       supported: { 'dynamic-import': false },
       tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
     });
@@ -25,7 +29,10 @@ exports.createTransformer = (babelOptions) => {
   return {
     process(source, path, options) {
       const needsBabel = !LIBRARY.test(path) || FLOW_LIBRARY.test(path) || source.includes('@flow');
-      return needsBabel ? babel.process(source, path, options) : compileLibrary(source, path);
+      if (!needsBabel) return compileLibrary(source, path);
+      const key = [path, source, source.includes('EXPO_OS') && platform].join();
+      if (!compiled.has(key)) compiled.set(key, babel.process(source, path, options));
+      return compiled.get(key);
     },
     getCacheKey: (source, path, options) => babel.getCacheKey(source + OWN_SOURCE, path, options),
   };

@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import type { ProgramName } from './programs';
 
 export interface Tally {
@@ -20,9 +19,6 @@ interface PlaywrightReport {
   stats: Record<'expected' | 'unexpected' | 'flaky' | 'skipped', number>;
 }
 
-/** Suites run side by side, so each takes only a share of the machine. */
-const WORKERS = String(Math.ceil(availableParallelism() / 4));
-
 /** Vitest writes the same report as Jest. */
 function tallyJest(report: string): Tally {
   const { numPassedTests, numFailedTests, numPendingTests } = JSON.parse(report) as JestReport;
@@ -30,7 +26,8 @@ function tallyJest(report: string): Tally {
 }
 
 function vitest(name: string, projects: string, needs: ProgramName[]): Suite {
-  const run = ['exec', '--', 'vitest', 'run', '--project', projects, '--maxWorkers', WORKERS];
+  // Other suites run meanwhile.
+  const run = ['exec', '--', 'vitest', 'run', '--project', projects, '--maxWorkers', '50%'];
   const command: Suite['command'] = (file) => ({
     args: [...run, '--reporter=dot', '--reporter=json', '--outputFile', file],
   });
@@ -38,7 +35,7 @@ function vitest(name: string, projects: string, needs: ProgramName[]): Suite {
 }
 
 function playwright(name: string, project: string, needs: ProgramName[]): Suite {
-  const run = ['exec', '--', 'playwright', 'test', '--project', project, '--workers', WORKERS];
+  const run = ['exec', '--', 'playwright', 'test', '--project', project];
   const args = [...run, '--output', `test-results/${project}`, '--reporter=list,json'];
   return {
     name,
