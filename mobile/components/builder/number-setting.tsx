@@ -1,7 +1,7 @@
 import { checkValue, type Field } from '@form-approval/core';
 import { useState, type ReactElement } from 'react';
 
-import { NumberEditor } from '@/components/fields/number';
+import { NumberInput } from '@/components/fields/number';
 import type { FieldProps } from '@/components/ui/field-frame';
 
 const ANY_NUMBER: Field = { key: 'setting', label: '', type: 'number', required: false, order: 1 };
@@ -15,7 +15,7 @@ interface NumberSettingProps extends FieldProps {
 export function NumberSetting({ initial, onChange, error, ...frame }: NumberSettingProps): ReactElement {
   const [typed, setTyped] = useState<unknown>(initial);
   return (
-    <NumberEditor
+    <NumberInput
       field={ANY_NUMBER}
       value={typed}
       frame={{ ...frame, error: checkValue(ANY_NUMBER, typed) ?? error }}

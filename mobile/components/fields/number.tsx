@@ -14,10 +14,12 @@ const SIGNED_PAD: TextInputProps = {
   keyboardType: Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' } as const),
 };
 
-export function NumberEditor(props: Omit<EditorProps, 'address'> & { currency?: string }): ReactElement {
-  const { field, value, frame, currency, onChange, onDone } = props;
+type NumberProps = Omit<EditorProps, 'address'> & { currency?: string };
+
+/** Needs no open form around it. */
+export function NumberInput(props: NumberProps & { locked?: boolean }): ReactElement {
+  const { field, value, frame, currency, locked, onChange, onDone } = props;
   const type = field.type === 'money' ? 'money' : 'number';
-  const locked = useOpenForm((state) => state.locked);
   // The text stays as typed until the user leaves. Then it shows the number that it was read as.
   const [typing, setTyping] = useState<string>();
   const written = writeTypedNumber(value, locale);
@@ -48,6 +50,11 @@ export function NumberEditor(props: Omit<EditorProps, 'address'> & { currency?: 
       }}
     />
   );
+}
+
+export function NumberEditor(props: NumberProps): ReactElement {
+  const locked = useOpenForm((state) => state.locked);
+  return <NumberInput {...props} locked={locked} />;
 }
 
 export const number: FieldParts = { Editor: NumberEditor };
