@@ -21,6 +21,7 @@ export interface Walk {
 /** A stop that opens the app, and those that carry on from it. */
 type Leg = [Stop, ...Stop[]];
 
+const CRASH_SCREEN = 'The app hit a problem.';
 const STEP_PATIENCE_MS = 20_000;
 
 /** Goes through one area's stops on a server of their own. */
@@ -73,6 +74,7 @@ async function walkLeg(leg: Leg, stage: Stage, plan: Walk): Promise<void> {
       }
       await stop.steps?.(page, stage);
       await visit.settle(stop);
+      if (await page.getByText(CRASH_SCREEN).isVisible()) throw new Error(await page.locator('#root').innerText());
       if (isChosen(stop)) await onArrival(stop, visit);
     }
   } catch (error) {
