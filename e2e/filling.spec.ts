@@ -10,6 +10,7 @@ import {
   test,
 } from './support';
 import { button, drawSignature, input, landedRecordId, openSegment, shown, startForm } from './support/filling';
+import { storedText } from './support/signing-in';
 
 const REQUIRED = 'This field is required.';
 
@@ -257,6 +258,8 @@ test('a returned form opens with its reason, and the approver then sees what cha
   await button(page, /Mat/).tap();
   await input(page, 'Extra amount').fill('15');
   await input(page, 'Amount').fill('310');
+  // The write follows the keystroke's paint, and a test can reload sooner than that.
+  await expect.poll(() => storedText(page)).toContain('310.00');
   await page.reload();
   await expect(input(page, 'Amount')).toHaveValue('310.00');
   await button(page, 'Resubmit').tap();
