@@ -1,6 +1,7 @@
 import { decide, expect, publishTemplate, PURCHASE, submitForm, test, type Person } from './support';
 import { button, shown } from './support/filling';
 import { decideWithReason, headline, stop, untilLive } from './support/form-detail';
+import { storedText } from './support/signing-in';
 
 const FINANCE_ONLY = [{ name: 'Finance', approverType: 'role', approverRef: 'finance', rule: 'any' } as const];
 
@@ -50,6 +51,7 @@ test('Acceptance check 5: Rejection closes the form', async ({ company, openApp 
   await decideWithReason(finance, 'Reject', '  ');
   await expect(finance.getByRole('alert')).toContainText('Give a reason');
   await finance.getByRole('textbox', { name: 'Reason' }).fill('Over budget');
+  await expect.poll(() => storedText(finance)).toContain('Over budget');
   await finance.reload();
   await button(finance, 'Reject').click();
   await expect(finance.getByRole('textbox', { name: 'Reason' })).toHaveValue('Over budget');
