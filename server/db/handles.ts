@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Kysely, type Compilable, type Insertable, type RawBuilder } from 'kysely';
-import { bulkUpsert, isAmong, siftAmong, type PlainRow } from './bulk-sql';
+import { bulkUpsert, combineWrites, isAmong, siftAmong, type PlainRow } from './bulk-sql';
 import { CompanyScope } from './company-scope';
 import { dialectOver } from './dialect';
 import type { SqlFlavor } from './compiler';
@@ -47,9 +47,13 @@ export class Tx extends CompanyDb {
     this.#commitHooks = commitHooks;
   }
 
-  /** Sends writes with the unit's next query or its commit, to save round trips. If one fails, so does the unit. */
+  /**
+   * Runs writes along with the unit's next query or its commit, so they cost no round trip of their own. None may
+   * depend on another's effect, or touch the same row. If one fails, so does the unit.
+   */
   applyAll(writes: readonly Compilable[]): Promise<void> {
-    for (const write of writes) this.#send(write.compile());
+    const compiled = writes.map((write) => write.compile());
+    for (const query of combineWrites(this.flavor, compiled)) this.#send(query);
     return Promise.resolve();
   }
 
