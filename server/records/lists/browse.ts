@@ -5,6 +5,8 @@ import { matching, within, type Condition, type Search, type Span } from './filt
 
 /** Looking up one person's forms takes about as long as sifting this many records. */
 const RECORDS_PER_SEEK = 8;
+/** A page is sought among the company's newest records, up to this many for each of its rows. */
+const NEWEST_PER_ROW = 40;
 const LEAST_DEPTH = 8;
 const DEPTH_GROWTH = 4;
 const WHOLE_DAY = 'yyyyMMdd'.length;
@@ -14,7 +16,7 @@ const isBrowsable: Condition = (eb) => eb('browsable', '=', sql.lit(1));
 
 /**
  * The positions of the newest `count` matching records of these templates. One index finds the candidates: the serial
- * numbers', the applicants' or the templates'. The other filters only sift them.
+ * numbers', the company's, the applicants' or the templates'. The other filters only sift them.
  */
 export async function browsePositions(
   db: CompanyDb,
@@ -51,16 +53,41 @@ export async function browsePositions(
   if (serial) byTemplate.push(() => sql`"serialNo" like ${`${serial.serialStart}%`}`);
   if (applicantIds) byTemplate.push(() => db.siftAmong('applicantId', applicantIds));
 
+  let depth = Math.max(Math.ceil(count / templateIds.length), LEAST_DEPTH);
+  const arePeopleFew = (): boolean =>
+    applicantIds !== undefined && applicantIds.length * RECORDS_PER_SEEK <= depth * templateIds.length;
+
+  if (templateIds.length > 1 && !serial && !arePeopleFew()) {
+    const page = await siftNewest(db, templateIds, search, count);
+    if (page.length === count) return page;
+  }
+
   // Reads ever deeper into the templates' records, unless reading each named person's has become the shorter way.
   const found: string[] = [];
-  let depth = Math.max(Math.ceil(count / templateIds.length), LEAST_DEPTH);
   for (let { ceiling } = search; found.length < count && ceiling > search.floor; depth *= DEPTH_GROWTH) {
-    const arePeopleFew = applicantIds && applicantIds.length * RECORDS_PER_SEEK <= depth * templateIds.length;
-    const floor = arePeopleFew ? search.floor : await floorAtDepth(db, templateIds, { ...search, ceiling }, depth);
-    found.push(...(await newest(arePeopleFew ? byApplicant : byTemplate, { floor, ceiling }, count - found.length)));
+    const floor = arePeopleFew() ? search.floor : await floorAtDepth(db, templateIds, { ...search, ceiling }, depth);
+    found.push(...(await newest(arePeopleFew() ? byApplicant : byTemplate, { floor, ceiling }, count - found.length)));
     ceiling = floor;
   }
   return found;
+}
+
+/** One short read that fills the page whenever matches are common. Otherwise it gives fewer than `count`. */
+async function siftNewest(db: CompanyDb, templateIds: string[], search: Search, count: number): Promise<string[]> {
+  const { status, applicantIds } = search;
+  const newest = db
+    .selectFrom('records')
+    .select(['position', 'templateId', 'status', 'applicantId'])
+    .where(isBrowsable)
+    .where('templateVersion', '>', sql.lit(0))
+    .where(within(search))
+    .orderBy('position', 'desc')
+    .limit(count * NEWEST_PER_ROW);
+  let query = db.selectFrom(newest.as('newest')).select('position').where(db.siftAmong('templateId', templateIds));
+  if (status) query = query.where('status', '=', status);
+  if (applicantIds) query = query.where(db.siftAmong('applicantId', applicantIds));
+  const rows = await query.orderBy('position', 'desc').limit(count).execute();
+  return rows.map(({ position }) => position);
 }
 
 /**

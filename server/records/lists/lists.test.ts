@@ -29,9 +29,12 @@ const templates = [];
 for (const category of ['finance', 'finance', 'personnel']) {
   templates.push(await publishForm(admin, { category, route, browseScope: onlyFor(viewer) }));
 }
+const unlisted = await publishForm(admin, { category: 'admin', route: [userStep(ann)] });
+const max = await company.addPerson('Max Lee');
 const records = [];
 for (let index = 0; index < 40; index++) {
   server.clock.advance({ hours: 2 });
+  if (index % 6 === 0) await submitForm(max, unlisted);
   const template = templates[index < 12 ? 0 : index % 3];
   const submitted = await submitForm(
     index % 5 ? ann : zoe,
