@@ -6,7 +6,6 @@ interface SearchEntry {
   person: User;
   /** Orders by name, and serves as the cursor. */
   position: string;
-  name: string;
   text: string;
 }
 
@@ -35,14 +34,6 @@ export async function listUsers(
     ),
     nextCursor: last ? Buffer.from(last.position).toString('base64url') : null,
   };
-}
-
-/** Everyone, leavers too, whose name holds each of the words. */
-export function findPeopleByName(directory: Directory, text: string): User[] {
-  const words = foldForSearch(text).split(/\s+/);
-  return entriesByName(directory)
-    .filter((entry) => words.every((word) => entry.name.includes(word)))
-    .map((entry) => entry.person);
 }
 
 export async function asListed({ user, directory, db }: Caller, people: User[]): Promise<ListedUser[]> {
@@ -87,7 +78,6 @@ function entryOf(person: User): SearchEntry {
     const name = foldForSearch(person.name);
     entry = {
       person,
-      name,
       position: `${Array.from(name).slice(0, 100).join('')}\t${person.id}`,
       text: `${name} ${foldForSearch(person.email)}`,
     };

@@ -57,6 +57,7 @@ export async function browsePositions(
   const arePeopleFew = (): boolean =>
     applicantIds !== undefined && applicantIds.length * RECORDS_PER_SEEK <= depth * templateIds.length;
 
+  if (templateIds.length === 1 && !applicantIds) return newest(byTemplate, search, count);
   if (templateIds.length > 1 && !serial && !arePeopleFew()) {
     const page = await siftNewest(db, templateIds, search, count);
     if (page.length === count) return page;

@@ -2,7 +2,7 @@ import { readSerialSearch, type Directory, type SerialSearch } from '@form-appro
 import type { RecordFilter } from '@form-approval/core/api';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import type { CompanyDb, Tables } from '../../db';
-import { findPeopleByName } from '../../people/list-people';
+import { findIdsByName } from '../../people/find-by-name';
 import { dayPrefix, END } from '../positions';
 
 export type Condition = (eb: ExpressionBuilder<Tables, 'records'>) => Expression<SqlBool>;
@@ -29,7 +29,7 @@ export function readFilter({ from = '', to = '', q, ...rest }: RecordFilter, dir
     templateId: rest.templateId,
     status: rest.status,
     serial,
-    applicantIds: q && !serial ? findPeopleByName(directory, q).map(({ id }) => id) : undefined,
+    applicantIds: q && !serial ? findIdsByName(directory, q) : undefined,
     floor: later(dayPrefix(from), serialDay),
     ceiling: earlier(dayPrefix(to) + END, serialDay + END),
   };

@@ -67,6 +67,8 @@ describe('Browse pages through exactly the matching records, newest first', () =
     ["a day's serial numbers", { q: records[9].serialNo.slice(0, 12) }, sameSeriesAs(records[9])],
     ['the start of one', { q: 'PER-2027' }, (record) => record.serialNo.startsWith('PER')],
     ['a name without its accent', { q: 'zoe' }, (record) => record.applicantId === zoe.id],
+    ['the words of a name in any order', { q: 'Lee ANN' }, (record) => record.applicantId === ann.id],
+    ['an accent alone', { q: '\u0301' }, () => true],
     [
       'a common name',
       { q: 'lee', status: 'approved' },
@@ -78,7 +80,13 @@ describe('Browse pages through exactly the matching records, newest first', () =
   });
 
   test('and finds nothing for text that would be a pattern in SQL, or among drafts', async () => {
-    for (const filter of [{ q: '%' }, { q: "' or 1=1 --" }, { status: 'draft' }, { status: 'draft', q: 'ann' }]) {
+    for (const filter of [
+      { q: '%' },
+      { q: "' or 1=1 --" },
+      { q: 'ann ito' },
+      { status: 'draft' },
+      { status: 'draft', q: 'ann' },
+    ]) {
       expect(await listedIds(viewer, { view: 'browse', ...filter })).toEqual([]);
     }
   });
