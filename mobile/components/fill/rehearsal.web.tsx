@@ -1,12 +1,22 @@
 import { FIELD_TYPES, type Field, type Template } from '@form-approval/core';
-import { Activity, type ReactElement } from 'react';
+import { Activity, useState, type ReactElement } from 'react';
+
+import { createFormStore, EMPTY_CONTENT, type FormStore } from '@/stores/form';
 
 import { DraftForm } from './draft-form';
+import { FormScreen } from './form-screen';
 
 const NOBODY = { departmentIds: [], userIds: [], roles: [] };
-const NOTE: Field = { key: 'note', label: '', type: 'text', required: true, order: 0 };
 
-const EVERY_TYPE: Template = {
+const fieldOf = (type: Field['type']): Field => ({ key: type, label: '', type, required: true, order: 0 });
+
+/** A blank form opens its table's first row, so that draws every type. */
+const FIELDS: Field[] = [
+  { ...fieldOf('table'), columns: FIELD_TYPES.filter((type) => type !== 'table').map(fieldOf) },
+  { ...fieldOf('money'), computed: { op: 'sum', field: 'table', column: 'money' } },
+];
+
+const TEMPLATE: Template = {
   id: '',
   companyId: '',
   name: '',
@@ -19,23 +29,29 @@ const EVERY_TYPE: Template = {
   useScope: NOBODY,
   browseScope: NOBODY,
   route: [],
-  // Only the first screenful is drawn, so the rare types come last.
-  fields: [...new Set(['table', ...FIELD_TYPES] as const)].map((type) => ({
-    ...NOTE,
-    key: type,
-    type,
-    columns: [NOTE],
-  })),
+  fields: FIELDS,
 };
 
+function createFilledStore(): FormStore {
+  const table = Array.from({ length: 2 }, () => ({ number: 0, money: '0', date: '2000-01-01' }));
+  return createFormStore(FIELDS, { ...EMPTY_CONTENT, values: { table } });
+}
+
+function FilledForm(): ReactElement {
+  const [store] = useState(createFilledStore);
+  return <FormScreen store={store} header={null} footer={null} />;
+}
+
 /**
- * Modules and styles load as they are first used, which doubles the time that the first form takes to open. So screens
- * that lead to a form have React draw one unseen, in idle moments. Hidden, it runs no effects and calls no server.
+ * Modules, styles and number formats load as they are first used, which doubles the time that the first form takes to
+ * open. So screens that lead to a form have React draw a blank one and a filled one unseen, in idle moments. Hidden,
+ * they run no effects and call no server.
  */
 export function FormRehearsal(): ReactElement {
   return (
     <Activity mode="hidden">
-      <DraftForm id="" template={EVERY_TYPE} />
+      <DraftForm id="" template={TEMPLATE} />
+      <FilledForm />
     </Activity>
   );
 }
