@@ -102,6 +102,16 @@ export const formsStops: Stop[] = [
       await button(page, 'Take photo').waitFor();
     },
   },
+  {
+    name: 'Files on their way',
+    async steps(page) {
+      await page.keyboard.press('Escape');
+      await page.route('**/api/attachments', () => undefined);
+      await button(page, 'Save Draft').tap();
+      await shown(page, 'Uploading file 1 of 2').waitFor();
+    },
+    isLoading: true,
+  },
 
   {
     name: 'A table that changed after a return',
