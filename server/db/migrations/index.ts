@@ -1,9 +1,10 @@
 import type { Migration } from '../schema';
 import { accounts } from './accounts';
 import { attachments } from './attachments';
-import { browseIndexes } from './browse-indexes';
 import { forms } from './forms';
 import { live } from './live';
+import { newestRecords } from './newest-records';
+import { serialSearch } from './serial-search';
 
 /** Applied in this order and remembered by name. Once released, a migration never changes: add another. */
 export const migrations: Record<string, Migration> = {
@@ -11,5 +12,6 @@ export const migrations: Record<string, Migration> = {
   attachments,
   forms,
   live,
-  browseIndexes,
+  serialSearch,
+  newestRecords,
 };
