@@ -1,12 +1,10 @@
-import { FIELD_TYPES, type Field, type Template } from '@form-approval/core';
+import { FIELD_TYPES, NOBODY, type Field, type Template } from '@form-approval/core';
 import { Activity, useState, type ReactElement } from 'react';
 
 import { createFormStore, EMPTY_CONTENT, type FormStore } from '@/stores/form';
 
 import { DraftForm } from './draft-form';
 import { FormScreen } from './form-screen';
-
-const NOBODY = { departmentIds: [], userIds: [], roles: [] };
 
 const fieldOf = (type: Field['type']): Field => ({ key: type, label: '', type, required: true, order: 0 });
 
