@@ -1,4 +1,4 @@
-import { EMPLOYEE_ROLE, type Directory, type User } from '../people';
+import { EMPLOYEE_ROLE, heldRoles, type Directory, type User } from '../people';
 import type { Scope } from './schema';
 
 export const NOBODY: Scope = { departmentIds: [], userIds: [], roles: [] };
@@ -14,6 +14,11 @@ export function isInScope(scope: Scope, person: User, directory: Directory): boo
     scope.roles.some((role) => person.roles.includes(role)) ||
     scope.departmentIds.some(worksIn)
   );
+}
+
+/** For a scope that lets people read others' forms, where standing in for a role does not count. */
+export function isInBrowseScope(scope: Scope, person: User, directory: Directory): boolean {
+  return isInScope(scope, { ...person, roles: heldRoles(person) }, directory);
 }
 
 export function isEmptyScope(scope: Scope): boolean {

@@ -27,6 +27,17 @@ export function isAdmin(person: { roles: readonly string[] }): boolean {
   return person.roles.includes(ADMIN_ROLE);
 }
 
+/** A profile that a device stored with 0.1.0 has no `standsIn`. */
+interface PersonRoles {
+  roles: readonly string[];
+  standsIn?: readonly string[];
+}
+
+/** The roles that someone really holds, without those that they only stand in for. */
+export function heldRoles({ roles, standsIn = [] }: PersonRoles): string[] {
+  return roles.filter((role) => !standsIn.includes(role));
+}
+
 /** True of a company's first admin, until they pass the roles on. */
 export function holdsEveryJobRole(person: { roles: readonly string[] }): boolean {
   return isAdmin(person) && JOB_ROLES.every((role) => person.roles.includes(role));

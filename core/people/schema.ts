@@ -29,7 +29,10 @@ export const userSchema = z.object({
   phone: z.string().optional(),
   departmentId: id,
   managerId: id.optional(),
+  /** Includes the roles of `standsIn`. */
   roles: z.array(z.string()),
+  /** The roles that this person only covers until someone else holds them. */
+  standsIn: z.array(z.string()),
   status: z.enum(['invited', 'active', 'deactivated']),
   away: awaySchema.optional(),
   createdAt: instant,

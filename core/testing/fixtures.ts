@@ -16,6 +16,7 @@ export function directoryOf(
       email: `${id}@example.com`,
       departmentId: 'root',
       roles: ['employee', ...roles],
+      standsIn: [],
       status: 'active',
       createdAt: new Date(index).toISOString(),
       ...rest,

@@ -29,6 +29,7 @@ export function newUser(directory: Directory, input: UserInput, now: Date): User
     departmentId: input.departmentId ?? root.id,
     managerId: input.managerId ?? undefined,
     roles: withEmployeeRole(input.roles ?? []),
+    standsIn: [],
     status: 'invited',
     createdAt: now.toISOString(),
   };

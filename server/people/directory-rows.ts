@@ -26,6 +26,7 @@ export async function loadRowsChangedSince(db: CompanyDb, version: number): Prom
       phone: row.phone ?? undefined,
       managerId: row.managerId ?? undefined,
       roles: JSON.parse(row.roles) as string[],
+      standsIn: [],
       away: row.away ? (JSON.parse(row.away) as Away) : undefined,
     })),
     departments: departments.map((row) => ({

@@ -1,4 +1,12 @@
-import { isAdmin, isInScope, notFound, type Directory, type Template, type User } from '@form-approval/core';
+import {
+  isAdmin,
+  isInBrowseScope,
+  isInScope,
+  notFound,
+  type Directory,
+  type Template,
+  type User,
+} from '@form-approval/core';
 import type { Caller } from '../accounts/authenticate';
 import { prepared, type CompanyDb } from '../db';
 import type { TemplateRow } from '../db/tables/forms';
@@ -32,7 +40,7 @@ export function mayUse(current: Template, user: User, directory: Directory): boo
 }
 
 export function mayBrowse(current: Template, user: User, directory: Directory): boolean {
-  return !current.confidential && isInScope(current.browseScope, user, directory);
+  return !current.confidential && isInBrowseScope(current.browseScope, user, directory);
 }
 
 export async function listUsable(services: Services, { db, user, directory }: Caller): Promise<Template[]> {
