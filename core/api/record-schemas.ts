@@ -9,7 +9,14 @@ import { templateSchema } from '../templates/schema';
 import { attachmentSchema } from './attachments';
 import { previewStepSchema } from './templates';
 
-export const commentSchema = z.object({ id, recordId: id, authorId: id, body: z.string(), createdAt: instant });
+export const commentSchema = z.object({
+  id,
+  recordId: id,
+  authorId: id,
+  authorName: z.string(),
+  body: z.string(),
+  createdAt: instant,
+});
 
 export const recordSchema = flowSchema.extend({
   templateId: id,
@@ -30,7 +37,7 @@ export const recordSchema = flowSchema.extend({
   comments: z.array(commentSchema),
   /** Who would be asked at the steps to come, as things stand. */
   upcoming: z.array(previewStepSchema),
-  /** The name of everyone whom the record mentions, by id. */
+  /** The name of everyone whom the record mentions, by id. Those who sent it or acted on it keep the name they had. */
   people: z.record(z.string(), z.string()),
   actions: z.array(z.enum(RECORD_ACTIONS)),
 });
@@ -63,6 +70,8 @@ export const recordSummarySchema = recordSchema
     icon: templateSchema.shape.icon,
     applicant: personRefSchema,
     keyValues: z.array(z.object({ label: z.string(), type: z.enum(FIELD_TYPES), value: z.unknown() })),
+    /** The currency that it was submitted with. A draft has none. */
+    currency: z.string().optional(),
     /** The number of the record's latest event. */
     seq: z.int(),
     updatedAt: instant,

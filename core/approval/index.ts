@@ -12,6 +12,7 @@ export * from './progress';
 export { rerouteTasks } from './reroute';
 export type * from './schema';
 export * from './serial';
+export { keptNames } from './snapshot';
 export * from './submit';
 export type { FlowContext, Outcome } from './transition';
 export * from './vocabulary';

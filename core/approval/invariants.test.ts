@@ -57,7 +57,7 @@ function play(flow, { kind, pick, a, b }, people, contextNow) {
   const context = contextNow();
   const deciding = (decision) => () => decide(flow, { actorId, approvalId, decision, comment: 'why' }, context);
   const moves = {
-    submit: () => submit(flow, { actorId: 'ann', values: { amount: pick % 10 } }, context),
+    submit: () => submit(flow, { actorId: 'ann', values: { amount: pick % 10 }, currency: 'USD' }, context),
     approve: deciding('approved'),
     stale: deciding('approved'),
     rejected: deciding('rejected'),

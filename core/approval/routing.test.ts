@@ -56,7 +56,7 @@ function submitted(route, people, { departments = {}, confidential = false, fiel
       return form.run(rerouteTasks);
     },
   };
-  return form.run(submit, { actorId: 'ann', values });
+  return form.run(submit, { actorId: 'ann', values, currency: 'USD' });
 }
 
 describe('who is asked', () => {

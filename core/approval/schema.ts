@@ -29,6 +29,9 @@ export const eventSchema = z.object({
   step: z.int().optional(),
   actorId: id.optional(),
   onBehalfOfId: id.optional(),
+  /** The names that those two had at the time. */
+  actorName: z.string().optional(),
+  onBehalfOfName: z.string().optional(),
   approvalId: id.optional(),
   comment: z.string().optional(),
   commentId: id.optional(),
@@ -39,6 +42,16 @@ export const eventSchema = z.object({
   toId: id.optional(),
   /** `back`: a delegated task went back to its owner. */
   reason: z.enum(['passed', 'delegated', 'back', 'deactivated', 'admin']).optional(),
+});
+
+/** What was true when a record was submitted, whatever becomes of the company and its people afterwards. */
+const snapshotSchema = z.object({
+  currency: z.string(),
+  departmentId: id,
+  departmentName: z.string(),
+  applicantEmail: z.string(),
+  /** The names of the applicant and of the people chosen in the fields, by id. */
+  names: z.record(z.string(), z.string()),
 });
 
 /** A record's way through its route: all that the state machine reads and writes. */
@@ -52,10 +65,13 @@ export const flowSchema = z.object({
   /** The time of the first submit. */
   submittedAt: instant.optional(),
   closedAt: instant.optional(),
+  /** A draft has none. */
+  snapshot: snapshotSchema.optional(),
   approvals: z.array(approvalSchema),
   timeline: z.array(eventSchema),
 });
 
 export type Approval = z.infer<typeof approvalSchema>;
 export type RecordEvent = z.infer<typeof eventSchema>;
+export type Snapshot = z.infer<typeof snapshotSchema>;
 export type Flow = z.infer<typeof flowSchema>;

@@ -4,11 +4,14 @@ import { movedOn, requireAction, requireActor } from './actions';
 import { advance } from './advance';
 import { findLeftOutSteps, planRoute } from './plan-route';
 import type { Flow } from './schema';
+import { takeSnapshot } from './snapshot';
 import { Transition, unchanged, type FlowContext, type Outcome } from './transition';
 
 interface Submit {
   actorId: string;
   values: Values;
+  /** The company's currency today. */
+  currency: string;
   /** The round that this starts. One that has started already marks a retry. */
   round?: number;
 }
@@ -18,7 +21,7 @@ export function isSubmitRetry(flow: Flow, round: number | undefined): boolean {
 }
 
 /** Starts a round at step 1, passing through `submitted` to `in_review` in one move. */
-export function submit(before: Flow, { actorId, values, round }: Submit, context: FlowContext): Outcome {
+export function submit(before: Flow, { actorId, values, currency, round }: Submit, context: FlowContext): Outcome {
   requireActor('submit', before, actorId);
   if (isSubmitRetry(before, round)) return unchanged(before);
   requireAction(before.round === 0 ? 'submit' : 'resubmit', before, actorId, context.now);
@@ -34,6 +37,7 @@ export function submit(before: Flow, { actorId, values, round }: Submit, context
   flow.status = 'in_review';
   flow.round += 1;
   flow.submittedAt ??= context.now;
+  flow.snapshot = takeSnapshot(before, values, currency, context);
   transition.log({ type: 'submitted', actorId, leftOutSteps });
   advance(transition, steps);
   return transition.finish();

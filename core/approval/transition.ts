@@ -28,7 +28,13 @@ export class Transition {
   }
 
   log(event: EventDetails): void {
-    this.logged.push(event);
+    const { actorId, onBehalfOfId } = event;
+    const { directory } = this.context;
+    this.logged.push({
+      ...event,
+      ...(actorId && { actorName: directory.refTo(actorId).name }),
+      ...(onBehalfOfId && { onBehalfOfName: directory.refTo(onBehalfOfId).name }),
+    });
   }
 
   /** Gives someone a task on the current step. */

@@ -18,8 +18,8 @@ export function nameOf({ record }: Pick<Reading, 'record'>, id: string | undefin
 }
 
 /** A name within a sentence, where the reader is "you". */
-export function mention(reading: Reading, id: string | undefined): string {
-  return id === reading.userId ? 'you' : nameOf(reading, id);
+export function mention(reading: Reading, id: string | undefined, name = nameOf(reading, id)): string {
+  return id === reading.userId ? 'you' : name;
 }
 
 export function isWaiting({ decision }: Approval): boolean {
@@ -38,7 +38,7 @@ export function describeEnding(reading: Reading, ending: RecordEvent): string {
   // The last approver did not approve it alone.
   return ending.status === 'approved'
     ? 'Fully approved'
-    : `${STATUS_LABELS[ending.status]} by ${mention(reading, ending.actorId)}`;
+    : `${STATUS_LABELS[ending.status]} by ${mention(reading, ending.actorId, ending.actorName)}`;
 }
 
 /** "You approved this form." */

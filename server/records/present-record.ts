@@ -1,5 +1,6 @@
 import {
   allowedActions,
+  keptNames,
   leftOutStepsOf,
   planSteps,
   referencesIn,
@@ -48,8 +49,10 @@ export async function presentRecord(services: Services, caller: Caller, record: 
 }
 
 export function commentsOf({ id: recordId, timeline }: Flow): Comment[] {
-  return timeline.flatMap(({ commentId, actorId = '', comment = '', at }) =>
-    commentId ? [{ id: commentId, recordId, authorId: actorId, body: comment, createdAt: at }] : [],
+  return timeline.flatMap(({ commentId, actorId = '', actorName = '', comment = '', at }) =>
+    commentId
+      ? [{ id: commentId, recordId, authorId: actorId, authorName: actorName, body: comment, createdAt: at }]
+      : [],
   );
 }
 
@@ -65,5 +68,5 @@ function namesIn({ flow, template, rounds }: StoredRecord, values: Values, direc
     const person = id === undefined ? undefined : directory.people.get(id);
     if (person) names[person.id] = person.name;
   }
-  return names;
+  return { ...names, ...keptNames(flow) };
 }

@@ -40,7 +40,8 @@ export function submitRecord(
     }
 
     const typed = record.edits ?? record.rounds.at(-1) ?? {};
-    const outcome = submit(flow, { actorId: caller.user.id, values: typed, round }, context);
+    const { currency } = caller.company;
+    const outcome = submit(flow, { actorId: caller.user.id, values: typed, currency, round }, context);
     if (outcome.events.length === 0) return record;
     const { values } = resolveForm(template.fields, typed);
     requireOwnPeople(context, values);

@@ -26,10 +26,10 @@ export function Comments({ reading, scrollToEnd }: { reading: Reading; scrollToE
   return (
     <Section title="Comments">
       <View role="log" aria-label="Comments" style={styles.thread}>
-        {comments.map(({ id, authorId, body, createdAt }) => (
+        {comments.map(({ id, authorId, authorName, body, createdAt }) => (
           <Entry
             key={id}
-            title={nameOf(reading, authorId)}
+            title={authorName || nameOf(reading, authorId)}
             details={[describeMoment(createdAt, reading.now)]}
             quote={body}
           />

@@ -30,7 +30,7 @@ export function SubmittedValues({ reading }: { reading: Reading }): ReactElement
   const values = valuesOfRound(record, record.round) ?? record.values;
   const previous = valuesOfRound(record, record.round - 1);
   const changed = previous && changedFields(fields, previous, values).map(({ label }) => label);
-  const keyValues = useKeyValues(keyValuesOf(fields, values));
+  const keyValues = useKeyValues(keyValuesOf(fields, values), record.snapshot?.currency);
   const submittedAt = lastEvent(record, 'submitted')?.at;
   const list = <FormValues record={record} values={values} previous={previous} />;
   if (record.applicantId === userId) return <Section title="Details">{list}</Section>;

@@ -25,7 +25,7 @@ import { SectionHeading } from './section-heading';
 import { TableValue } from './table-value';
 
 interface FormValuesProps {
-  record: Pick<FormRecord, 'template' | 'values' | 'people' | 'attachments'>;
+  record: Pick<FormRecord, 'template' | 'values' | 'people' | 'attachments' | 'snapshot'>;
   /** Another round's values, in place of the record's own. */
   values?: Values;
   /** The values of the round before. What differs from them is marked, with the old value beside the new. */
@@ -34,10 +34,10 @@ interface FormValuesProps {
 
 /** A form's values, read-only: label over value, under their section headings. Blank ones are left out. */
 export const FormValues = memo(function FormValues(props: FormValuesProps): ReactElement {
-  const { template, people, attachments, values: ownValues } = props.record;
+  const { template, people, attachments, snapshot, values: ownValues } = props.record;
   const { fields } = template;
   const styles = useStyles();
-  const context = { ...useDisplayContext(people), files: filesById(attachments) };
+  const context = { ...useDisplayContext(people, snapshot?.currency), files: filesById(attachments) };
   const { shown, values } = resolveForm(fields, props.values ?? ownValues);
   const before = props.previous && resolveForm(fields, props.previous).values;
   const changed = before ? changedFields(fields, before, values) : [];

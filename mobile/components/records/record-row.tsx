@@ -46,7 +46,7 @@ export function RecordRow({ record, view }: RecordRowProps): ReactElement {
   const styles = useStyles();
   const now = useNow();
   const fontScale = useFontScale();
-  const keyValues = useKeyValues(record.keyValues);
+  const keyValues = useKeyValues(record.keyValues, record.currency);
   const urgent = record.urgent && !isClosed(record) && <UrgentPill />;
   const toFill = view === 'mine' && status === 'returned';
   return (

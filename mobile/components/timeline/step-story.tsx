@@ -1,4 +1,4 @@
-import { STATUS_LABELS, type Approval, type RecordEvent, type StepProgress } from '@form-approval/core';
+import { STATUS_LABELS, type RecordEvent, type StepProgress } from '@form-approval/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -18,8 +18,11 @@ interface StoryProps {
   step: StepProgress;
 }
 
-function onBehalf(reading: Reading, { onBehalfOfId }: Pick<Approval, 'onBehalfOfId'>): string | undefined {
-  return onBehalfOfId && `On behalf of ${nameOf(reading, onBehalfOfId)}`;
+function onBehalf(
+  reading: Reading,
+  { onBehalfOfId, onBehalfOfName }: Pick<RecordEvent, 'onBehalfOfId' | 'onBehalfOfName'>,
+): string | undefined {
+  return onBehalfOfId && `On behalf of ${onBehalfOfName ?? nameOf(reading, onBehalfOfId)}`;
 }
 
 /** What has happened on a step, in order, and then who has it now. */
@@ -43,7 +46,7 @@ export function StepStory({ reading, step }: StoryProps): ReactElement {
 }
 
 function EventEntry({ reading, step, event }: StoryProps & { event: RecordEvent }): ReactElement | null {
-  const { type, actorId, approvalId, comment } = event;
+  const { type, actorId, actorName = nameOf(reading, actorId), approvalId, comment } = event;
   const moment = describeMoment(event.at, reading.now);
   switch (type) {
     case 'approved':
@@ -57,7 +60,7 @@ function EventEntry({ reading, step, event }: StoryProps & { event: RecordEvent 
         opened && opened !== moment && `Opened ${opened}`,
         `${STATUS_LABELS[type]} ${moment}`,
       ];
-      return <Entry title={nameOf(reading, actorId)} details={details} quote={comment} />;
+      return <Entry title={actorName} details={details} quote={comment} />;
     }
     case 'reassigned':
       return <Entry icon="swap-horiz" title={describeMove(reading, event)} details={[moment]} quote={comment} />;
@@ -66,7 +69,7 @@ function EventEntry({ reading, step, event }: StoryProps & { event: RecordEvent 
       const reminders = step.events.filter((other) => other.type === 'reminded');
       if (event !== reminders.at(-1)) return null;
       const several = reminders.length > 1;
-      const title = `${nameOf(reading, actorId)} sent ${several ? `${reminders.length} reminders` : 'a reminder'}`;
+      const title = `${actorName} sent ${several ? `${reminders.length} reminders` : 'a reminder'}`;
       return <Entry icon="notifications-none" title={title} details={[several ? `the last ${moment}` : moment]} />;
     }
     default:

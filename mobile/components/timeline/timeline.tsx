@@ -29,7 +29,7 @@ export function Timeline({ reading, round }: { reading: Reading; round: number }
     <View role="list" aria-label={round === record.round ? 'Timeline' : `Round ${round}`}>
       <Stop title={start} name={start} look={START} onward="travelled">
         <Entry
-          title={nameOf(reading, record.applicantId)}
+          title={submitted?.actorName ?? nameOf(reading, record.applicantId)}
           details={[submitted && `Sent ${describeMoment(submitted.at, now)}`]}
         />
       </Stop>

@@ -121,7 +121,7 @@ function recordPage(record: FormRecord, company: Me['company']): Html {
   const { template, serialNo, status, urgent, people, applicantId, attachments } = record;
   const display: DisplayContext = {
     locale,
-    currency: company.currency,
+    currency: record.snapshot?.currency ?? company.currency,
     nameOf: (id) => people[id] ?? attachments.find((file) => file.id === id)?.fileName,
   };
   return html`${RECORD_STYLE}

@@ -5,7 +5,6 @@ import type { Parsed } from '@form-approval/core/api';
 import { stringify } from 'csv-stringify';
 import type { Caller } from '../../accounts/authenticate';
 import { companyTime } from '../../companies/company-day';
-import { placeOf } from '../../people/list-people';
 import type { Services } from '../../services';
 import { findCurrent, mayBrowse } from '../../templates/find-templates';
 import { browsePositions } from '../lists/browse';
@@ -72,13 +71,13 @@ async function* matchingRecords(
   }
 }
 
-function lineFor({ company, directory }: Caller, record: StoredRecord, fields: Field[]): Cell[] {
+function lineFor({ company }: Caller, record: StoredRecord, fields: Field[]): Cell[] {
   const { flow, template, serialNo = '', rounds } = record;
-  const applicant = directory.people.get(flow.applicantId);
+  const { names = {}, currency = company.currency, departmentName = '' } = flow.snapshot ?? {};
   const context: DisplayContext = {
     locale: 'en',
-    currency: company.currency,
-    nameOf: (id) => directory.people.get(id)?.name,
+    currency,
+    nameOf: (id) => names[id],
   };
   const localTime = (instant?: string): string =>
     instant ? companyTime(company, new Date(instant)).replace('T', ' ') : '';
@@ -86,8 +85,8 @@ function lineFor({ company, directory }: Caller, record: StoredRecord, fields: F
   return [
     serialNo,
     STATUS_LABELS[flow.status],
-    keepAsText(applicant?.name ?? ''),
-    keepAsText(applicant ? placeOf(directory, applicant).departmentName : ''),
+    keepAsText(names[flow.applicantId] ?? ''),
+    keepAsText(departmentName),
     localTime(flow.submittedAt),
     localTime(flow.closedAt),
     ...fields.map(({ key }) => {

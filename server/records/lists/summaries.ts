@@ -3,7 +3,7 @@ import type { RecordSummary } from '@form-approval/core/api';
 import type { ListedRecord } from './page';
 
 export function summarize({ row, flow, template }: ListedRecord, directory: Directory): RecordSummary {
-  const { id, status, round, currentStep, submittedAt, closedAt } = flow;
+  const { id, status, round, currentStep, submittedAt, closedAt, applicantId, snapshot } = flow;
   const steps = round === 0 ? [] : describeRound(flow, template.route);
   return {
     id,
@@ -21,7 +21,8 @@ export function summarize({ row, flow, template }: ListedRecord, directory: Dire
     revision: row.revision,
     updatedAt: row.updatedAt,
     keyValues: JSON.parse(row.keyValues) as KeyValue[],
-    applicant: directory.refTo(flow.applicantId),
+    currency: snapshot?.currency,
+    applicant: { id: applicantId, name: snapshot?.names[applicantId] ?? directory.refTo(applicantId).name },
     steps: steps.map(({ state }) => state).filter((state) => state !== 'left_out'),
     holders: pendingApprovals(flow).map(({ approverId }) => directory.refTo(approverId)),
     waitingSince: waitingSince(flow),

@@ -7,6 +7,7 @@ import { ErrorState } from '@/components/ui/error-state';
 import { Header } from '@/components/ui/header';
 import { LoadingState } from '@/components/ui/loading-state';
 import { Screen } from '@/components/ui/screen';
+import { FormCurrency } from '@/hooks/use-display-context';
 import { mayBeOnServer } from '@/lib/drafts/draft';
 import { inTurn } from '@/lib/drafts/in-turn';
 import { openDraft } from '@/lib/drafts/open-draft';
@@ -50,7 +51,13 @@ export default function FormFillScreen(): ReactElement {
     }, [id, isGone]),
   );
 
-  if (template) return <DraftForm key={`${id} ${String(edition)}`} id={id} template={template} />;
+  if (template) {
+    return (
+      <FormCurrency value={cachedRecord(id)?.snapshot?.currency}>
+        <DraftForm key={`${id} ${String(edition)}`} id={id} template={template} />
+      </FormCurrency>
+    );
+  }
   return (
     <Screen header={<Header title="Form" />}>
       {opening.error ? <ErrorState error={opening.error} onRetry={() => void opening.refetch()} /> : <LoadingState />}
