@@ -5,12 +5,20 @@ import { currentOwner } from '@/stores/session';
 import type { deviceFiles as onPhone } from './device-files';
 import { isPicture } from './file-info';
 
+/** Version 0.1.0 kept Blobs, which Safari refuses to store in a private window. */
+type KeptFile = { bytes: ArrayBuffer; type: string } | Blob;
+
 const uris = new Map<string, string>();
 const downloads = new Map<string, Blob>();
 
 const keyOf = (id: string): string => `draft-file/${currentOwner()}/${id}`;
 const blobAt = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
-const find = async (id: string): Promise<Blob | undefined> => (await get<Blob>(keyOf(id))) ?? downloads.get(id);
+
+async function find(id: string): Promise<Blob | undefined> {
+  const kept = await get<KeptFile>(keyOf(id));
+  if (!kept) return downloads.get(id);
+  return kept instanceof Blob ? kept : new Blob([kept.bytes], { type: kept.type });
+}
 
 function addressFor(id: string, blob: Blob): string {
   const uri = uris.get(id) ?? URL.createObjectURL(blob);
@@ -25,7 +33,7 @@ export const deviceFiles: typeof onPhone = {
   async keep(id, uri) {
     const picked = await blobAt(uri);
     // A picked file is only a pointer to the disk, where it may change or go, so its bytes are copied.
-    await set(keyOf(id), new Blob([await picked.arrayBuffer()], { type: picked.type }));
+    await set(keyOf(id), { bytes: await picked.arrayBuffer(), type: picked.type } satisfies KeptFile);
   },
 
   dropTemporary: async (uri) => URL.revokeObjectURL(uri),
