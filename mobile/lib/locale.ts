@@ -1,5 +1,7 @@
 import { getLocales } from 'expo-localization';
 
+import { usableLanguageTag } from './language-tag';
+
 const [{ languageTag, decimalSeparator }] = getLocales();
 
 /** On iOS the number format is a setting of its own, and the keypad follows it, not the language. */
@@ -9,4 +11,4 @@ function withKeypadMarks(tag: string): string {
 }
 
 /** A BCP 47 tag that types and shows numbers as the device does. */
-export const locale = withKeypadMarks(languageTag);
+export const locale = withKeypadMarks(usableLanguageTag(languageTag));

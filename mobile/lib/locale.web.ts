@@ -1,1 +1,3 @@
-export const locale = navigator.language;
+import { usableLanguageTag } from './language-tag';
+
+export const locale = usableLanguageTag(navigator.language);
