@@ -3,6 +3,7 @@ import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Command, Option } from 'commander';
 import { launchBrowser } from '../e2e/support/browser';
+import { NOTCH_AND_HOME_BAR } from '../e2e/support/safe-area';
 import { TOUR } from '../e2e/tour';
 import type { Stop } from '../e2e/tour/harness';
 import { VIEWS, type ViewName } from '../e2e/tour/harness/views';
@@ -65,7 +66,8 @@ async function pictureTour(): Promise<void> {
           await visit.show(height === undefined ? view : { ...view, height: Number(height) });
           const caption = `${titleOf(stop)} · ${name}`;
           const path = join(FOLDER, `${caption.toLowerCase().replace(/[^\p{L}\d]+/gu, '-')}.png`);
-          pictures.push({ caption, width: view.width, png: await visit.page.screenshot({ path }) });
+          const png = await visit.page.screenshot({ path, style: NOTCH_AND_HOME_BAR });
+          pictures.push({ caption, width: view.width, png });
         }
       },
     });
@@ -81,7 +83,7 @@ function pictureReadme(): Promise<void> {
     onFault: ({ name }, fault) => report(name, fault),
     async onArrival({ name }, visit) {
       await visit.show(VIEWS[DARK_IN_README.includes(name) ? '390-dark' : '390']);
-      await visit.page.screenshot({ path: join(ROOT, 'docs/pictures', `${name}.png`) });
+      await visit.page.screenshot({ path: join(ROOT, 'docs/pictures', `${name}.png`), style: NOTCH_AND_HOME_BAR });
     },
   });
 }

@@ -2,6 +2,7 @@ import { chromium, type Browser, type BrowserContextOptions, type LaunchOptions,
 import { requireProgram } from '../../scripts/support/programs';
 import { testCertificate } from './certificate';
 import { signIn, type Credentials } from './company';
+import { PHONE_INSETS, setInsets } from './safe-area';
 
 export interface AppOptions extends BrowserContextOptions {
   /** Where the app opens: `/` by default. */
@@ -49,6 +50,7 @@ export async function openAppIn(
   const storageState = { cookies: [], origins: [{ origin, localStorage }] };
   const context = await browser.newContext({ ...PHONE, baseURL: origin, storageState, ...contextOptions });
   const page = await context.newPage();
+  await setInsets(await context.newCDPSession(page), PHONE_INSETS);
   await prepare?.(page);
   await page.goto(path);
   return page;

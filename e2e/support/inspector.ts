@@ -54,6 +54,52 @@ export function cutOff(): string[] {
   return [...controls, ...texts].map((element) => `${nameOf(element)} is cut off`);
 }
 
+/** Controls in sight that a tap at their centre would miss. A toast is meant to lie over the page for a moment. */
+export function covered(): string[] {
+  return showing(CONTROLS).flatMap((control) => {
+    const { left, top, width, height } = control.getBoundingClientRect();
+    const [x, y] = [left + width / 2, top + height / 2];
+    const sight = windowOnto(control);
+    if (x <= sight.left + 1 || x >= sight.right - 1 || y <= sight.top + 1 || y >= sight.bottom - 1) return [];
+    const hit = document.elementFromPoint(x, y);
+    if (!hit || (control.closest('label') ?? control).contains(hit) || hit.closest('[role=status]')) return [];
+    // A disabled control lets taps through to what holds it.
+    if (control.matches(':disabled, [aria-disabled=true]') && hit.contains(control)) return [];
+    return [`${nameOf(control)} lies under ${nameOf(hit.closest(CONTROLS) ?? hit)}`];
+  });
+}
+
+/** Controls and text that show under the notch or the home bar. */
+export function safeArea(): string[] {
+  const probe = document.body.appendChild(document.createElement('div'));
+  probe.style.cssText = 'position: fixed; inset: env(safe-area-inset-top) 0 env(safe-area-inset-bottom)';
+  const safe = probe.getBoundingClientRect();
+  probe.remove();
+  return showing(`${CONTROLS}, [dir]`).flatMap((element) => {
+    const box = element.getBoundingClientRect();
+    if (box.top >= safe.top && box.bottom <= safe.bottom) return [];
+    const sight = windowOnto(element);
+    const [top, bottom] = [Math.max(box.top, sight.top), Math.min(box.bottom, sight.bottom)];
+    if (top >= bottom) return [];
+    if (top < safe.top - 1) return [`${nameOf(element)} is under the notch`];
+    return bottom > safe.bottom + 1 ? [`${nameOf(element)} is under the home bar`] : [];
+  });
+}
+
+/** The part of the screen in which the element can show, once each box that scrolls or clips it has had its say. */
+function windowOnto(element: Element): Record<'left' | 'top' | 'right' | 'bottom', number> {
+  const frames = [new DOMRect(0, 0, innerWidth, innerHeight)];
+  for (let frame = element.parentElement; frame && frame !== document.body; frame = frame.parentElement) {
+    if (getComputedStyle(frame).overflow !== 'visible') frames.push(frame.getBoundingClientRect());
+  }
+  return {
+    left: Math.max(...frames.map(({ left }) => left)),
+    top: Math.max(...frames.map(({ top }) => top)),
+    right: Math.min(...frames.map(({ right }) => right)),
+    bottom: Math.min(...frames.map(({ bottom }) => bottom)),
+  };
+}
+
 /** Only the topmost dialog counts while one is open. Boxes of a point or less are there for screen readers. */
 function showing(selector: string): Element[] {
   const layer = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;

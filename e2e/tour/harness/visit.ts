@@ -1,14 +1,15 @@
 import type { CDPSession, Page, Request } from '@playwright/test';
 import { inspectorScript } from '../../support/accessibility';
+import { setInsets } from '../../support/safe-area';
 import { VIEWS, type View, type ViewName } from './views';
 
 type Check = Exclude<keyof typeof inspector, 'stillness'>;
 
 /** Each view costs a new layout of the whole app, so the narrow one doubles as the dark one. */
 const CHECKS: [ViewName, Check[]][] = [
-  ['390', ['wcag', 'targets', 'cutOff']],
-  ['320-dark', ['contrast', 'targets', 'cutOff']],
-  ['large-text', ['cutOff']],
+  ['390', ['wcag', 'targets', 'cutOff', 'covered', 'safeArea']],
+  ['320-dark', ['contrast', 'targets', 'cutOff', 'covered', 'safeArea']],
+  ['large-text', ['cutOff', 'covered', 'safeArea']],
 ];
 const USUAL_TEXT_SIZE = 16;
 const REQUEST_PATIENCE_MS = 3000;
@@ -48,9 +49,10 @@ export class Visit {
 
   async show(view: View): Promise<void> {
     if (view === this.#view) return;
-    const { width, height, colorScheme, textScale } = view;
+    const { width, height, insets, colorScheme, textScale } = view;
     await Promise.all([
       this.devTools.send('Page.setFontSizes', { fontSizes: { standard: USUAL_TEXT_SIZE * textScale } }),
+      setInsets(this.devTools, insets),
       this.page.emulateMedia({ colorScheme }),
       this.page.setViewportSize({ width, height }),
     ]);

@@ -19,12 +19,14 @@ interface DarkStageProps {
 
 /** The whole screen, dark in either scheme, for a photo or the camera. */
 export function DarkStage({ title, onClose, action, controls, children }: DarkStageProps): ReactElement {
-  const insets = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <Overlay label={title} onClose={onClose}>
       <SchemeContext value="dark">
         <StatusBar style="light" />
-        <View style={[styles.stage, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+        <View
+          style={[styles.stage, { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
+        >
           <View style={styles.top}>
             <IconButton icon="close" label="Close" onPress={onClose} />
             <Text variant="strong" numberOfLines={1} style={styles.fill}>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, size, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
@@ -30,12 +31,13 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement | null {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   if (!visible) return null;
   return (
     <Overlay label={title} onClose={onClose}>
       <Scrim onPress={holdsInput ? undefined : onClose} />
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.stage}>
-        <View style={styles.box}>
+        <View style={[styles.box, { marginTop: insets.top + space.lg, marginBottom: insets.bottom + space.lg }]}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
@@ -65,7 +67,7 @@ const useStyles = themedStyles((colors) => ({
   box: {
     width: '100%',
     maxWidth: size.narrowColumn,
-    maxHeight: '86%',
+    flexShrink: 1,
     borderRadius: radius.lg,
     backgroundColor: colors.surface,
   },

@@ -9,7 +9,7 @@ export function OverlayHost({ above, children }: OverlayHostProps): ReactElement
   return (
     <>
       {children}
-      {createPortal(<div style={{ display: 'flex', flexDirection: 'column' }}>{above}</div>, document.body)}
+      {createPortal(above, document.body)}
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { createRef, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import ToastStack from 'react-native-toast-notifications';
+import type Toasts from 'react-native-toast-notifications';
 
 import { radius, size, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
@@ -9,6 +8,7 @@ import { themedStyles } from '@/hooks/use-theme';
 import { Icon } from './icon';
 import { noticeIcons } from './notice';
 import { Text } from './text';
+import { ToastStack } from './toast-stack';
 import { Touchable } from './touchable';
 
 type ToastTone = keyof typeof noticeIcons;
@@ -19,7 +19,7 @@ interface ToastOptions {
   onPress?: () => void;
 }
 
-const stack = createRef<ToastStack>();
+const stack = createRef<Toasts>();
 
 /** A short message at the top of the screen. It replaces the one before it. */
 export function showToast(message: string, options: ToastOptions = {}): void {
@@ -34,10 +34,8 @@ function hideToasts(): void {
 }
 
 export function ToastHost(): ReactElement {
-  const insets = useSafeAreaInsets();
   // Clear of the header, whose buttons must stay in reach.
-  const offset = insets.top + size.touch + space.lg;
-  return <ToastStack ref={stack} placement="top" offsetTop={offset} renderToast={({ message }) => <>{message}</>} />;
+  return <ToastStack ref={stack} offset={size.touch + space.lg} />;
 }
 
 function ToastCard({ message, tone = 'success', title, onPress }: ToastOptions & { message: string }): ReactElement {
@@ -68,19 +66,15 @@ function ToastCard({ message, tone = 'success', title, onPress }: ToastOptions &
 const useStyles = themedStyles((colors) => ({
   card: {
     minHeight: size.control,
-    maxWidth: size.narrowColumn,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    marginHorizontal: size.gutter,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: colors.rule,
     backgroundColor: colors.raised,
-    // The stack clips whatever falls outside the margins.
-    marginBottom: space.md,
     boxShadow: '0 4px 8px rgba(0, 0, 0, 0.16)',
   },
   words: { flexShrink: 1 },
