@@ -18,10 +18,12 @@ export async function createBackup(services: Services, folder: string): Promise<
   await mkdir(folder, { recursive: true });
 
   // The database takes its name last, so a backup that was cut short is never taken for a whole one.
-  const unfinished = join(folder, 'unfinished.sqlite');
+  const unfinished = join(folder, 'unfinished');
   try {
-    await copyInto(services, unfinished, join(folder, BACKUP_FILES));
-    await rename(unfinished, join(folder, BACKUP_DATABASE));
+    await mkdir(unfinished);
+    await copyInto(services, join(unfinished, BACKUP_DATABASE), join(folder, BACKUP_FILES));
+    await rename(join(unfinished, BACKUP_DATABASE), join(folder, BACKUP_DATABASE));
+    await rm(unfinished, { recursive: true });
     await syncToDisk(folder);
   } catch (error) {
     for (const name of readdirSync(folder)) await rm(join(folder, name), { recursive: true });

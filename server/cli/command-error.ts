@@ -6,7 +6,7 @@ export class CommandError extends Error {
   override name = 'CommandError';
 }
 
-const EXPECTED_ERRORS = new Set(['CommandError', 'NewerDatabaseError', 'StoreUnavailableError']);
+const EXPECTED_ERRORS = new Set(['CommandError', 'StoreSetupError', 'StoreUnavailableError']);
 
 function flagOf(field: string): string {
   return `--${field.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`)}`;

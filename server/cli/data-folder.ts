@@ -33,6 +33,8 @@ export async function openServices({ data, databaseUrl }: StorageOptions): Promi
   await mkdir(folder.files, { recursive: true });
   const store = await openStore(
     databaseUrl === undefined ? { kind: 'sqlite', file: folder.database } : { kind: 'postgres', url: databaseUrl },
+    // Standard output may be JSON that a program reads.
+    { report: console.error },
   );
   return createServices({ store, filesFolder: folder.files });
 }

@@ -1,7 +1,16 @@
-import { CompiledQuery, sql, type Compilable, type Kysely, type RawBuilder } from 'kysely';
+import {
+  CompiledQuery,
+  sql,
+  type Compilable,
+  type InsertQueryBuilder,
+  type InsertResult,
+  type Kysely,
+  type RawBuilder,
+} from 'kysely';
 import type { SqlFlavor } from './compiler';
 
 export type PlainRow = Record<string, string | number | null>;
+export type PlainTables = Record<string, PlainRow>;
 
 /** An `in` whose list is one parameter, so that any length is one prepared statement. */
 export function isAmong(flavor: SqlFlavor, column: string, values: readonly string[]): RawBuilder<boolean> {
@@ -34,11 +43,11 @@ export function combineWrites(flavor: SqlFlavor, writes: CompiledQuery[]): Compi
 }
 
 /** The rows travel as one JSON parameter, which is several times quicker than a parameter for each value. */
-export function bulkUpsert(
-  db: Kysely<Record<string, PlainRow>>,
+export function bulkInsert(
+  db: Kysely<PlainTables>,
   flavor: SqlFlavor,
-  { table, key, rows }: { table: string; key: string; rows: PlainRow[] },
-): Compilable {
+  { table, rows }: { table: string; rows: readonly PlainRow[] },
+): InsertQueryBuilder<PlainTables, string, InsertResult> {
   const isSqlite = flavor === 'sqlite';
   const columns = Object.keys(rows[0] ?? {});
   const json = JSON.stringify(rows);
@@ -46,14 +55,20 @@ export function bulkUpsert(
   const values = db
     .selectFrom(source.as('given'))
     .select(columns.map((column) => (isSqlite ? sql`value ->> ${sql.lit(column)}` : sql.ref(column)).as(column)))
-    // Without a `where`, SQLite reads the `on` that follows as part of a join.
+    // Without a `where`, SQLite reads an `on conflict` that follows as part of a join.
     .where(sql.lit(true));
-  const replaced = columns
+  return db.insertInto(table).columns(columns).expression(values);
+}
+
+export function bulkUpsert(
+  db: Kysely<PlainTables>,
+  flavor: SqlFlavor,
+  { table, key, rows }: { table: string; key: string; rows: PlainRow[] },
+): Compilable {
+  const replaced = Object.keys(rows[0] ?? {})
     .filter((column) => column !== key)
     .map((column) => [column, sql.ref<string>(`excluded.${column}`)] as const);
-  return db
-    .insertInto(table)
-    .columns(columns)
-    .expression(values)
-    .onConflict((conflict) => conflict.column(key).doUpdateSet(Object.fromEntries(replaced)));
+  return bulkInsert(db, flavor, { table, rows }).onConflict((conflict) =>
+    conflict.column(key).doUpdateSet(Object.fromEntries(replaced)),
+  );
 }

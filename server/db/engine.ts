@@ -37,6 +37,11 @@ export class StoreUnavailableError extends Error {
   }
 }
 
+/** The database cannot be used as it is set up. The message tells the operator what to change. */
+export class StoreSetupError extends Error {
+  override name = 'StoreSetupError';
+}
+
 const UNIQUE_VIOLATIONS = new Set(['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY']);
 
 /** A failed statement spoils a PostgreSQL transaction, so catch this outside the write unit. */

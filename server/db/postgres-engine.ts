@@ -1,21 +1,14 @@
 import { crc32 } from 'node:zlib';
 import type { CompiledQuery, QueryResult } from 'kysely';
 import pg from 'pg';
-import { StoreUnavailableError, type CompanyLock, type Engine, type OpenTransaction, type RunQuery } from './engine';
+import type { CompanyLock, Engine, OpenTransaction, RunQuery } from './engine';
 import { PostgresBroadcast } from './postgres-broadcast';
+import { connectionConfig, LOCK_SPACE } from './postgres-config';
+import { ignore, rethrowAsOutage, rethrowClassified } from './postgres-errors';
 
 const POOL_SIZE = 16;
-const CONNECT_TIMEOUT_MS = 10_000;
 const MAX_NAMED_STATEMENTS = 500;
 const MAX_NAMED_PARAMETERS = 200;
-const LOCK_SPACE = { database: 1, company: 2 };
-/** Connection, transaction rollback, insufficient resources, operator intervention, I/O, and a read-only standby. */
-const OUTAGE_CODES = /^(08|40|53|57|58|25006)/;
-
-// Counts and sums come back as numbers, as they do from SQLite.
-const types = new pg.TypeOverrides();
-types.setTypeParser(pg.types.builtins.INT8, Number);
-types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 export class PostgresEngine implements Engine {
   readonly flavor = 'postgres';
@@ -24,7 +17,7 @@ export class PostgresEngine implements Engine {
   readonly #statementNames = new Map<string, string>();
 
   constructor(url: string) {
-    const config = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true, types };
+    const config = connectionConfig(url);
     // Idle connections stay, since they hold the prepared statements.
     this.#pool = new pg.Pool({ ...config, max: POOL_SIZE, idleTimeoutMillis: 0, pipeline: true });
     // A lost connection fails its queries and leaves the pool. Unheard, the event would end the process too.
@@ -110,15 +103,4 @@ function lockStatements(lock: CompanyLock | null): string {
 function holdWrites({ connection: { stream } }: pg.PoolClient): void {
   stream.cork();
   process.nextTick(() => stream.uncork());
-}
-
-function ignore(): void {}
-
-function rethrowAsOutage(error: unknown): never {
-  throw new StoreUnavailableError(error);
-}
-
-function rethrowClassified(error: unknown): never {
-  const isStatementAtFault = error instanceof pg.DatabaseError && !OUTAGE_CODES.test(error.code ?? '');
-  throw isStatementAtFault ? error : new StoreUnavailableError(error);
 }

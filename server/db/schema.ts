@@ -1,7 +1,9 @@
-import { sql, type ColumnDefinitionBuilder, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type ColumnDefinitionBuilder, type Kysely, type RawBuilder, type SqlBool } from 'kysely';
+import { backfill, type BackfillOptions, type FillBatch } from './backfill';
+import type { PlainTables } from './bulk-sql';
 import { COMPANY_COLUMN } from './company-scope';
 import type { SqlFlavor } from './compiler';
-import type { UnscopedDb } from './store';
+import type { RunStep } from './migration-log';
 
 /** Times are ISO text, flags are 0 or 1 and JSON is text, so rows copy between the databases. `?` allows null. */
 export type ColumnType = 'text' | 'text?' | 'integer' | 'integer?';
@@ -23,14 +25,21 @@ export interface IndexOptions {
 
 export type Migration = (schema: Schema) => Promise<void>;
 
-/** What a migration may do. Tables and indexes lead with the company. */
+/**
+ * What a migration may do. Tables and indexes lead with the company. Each call is a step, and an upgrade that was cut
+ * short skips the steps that it has taken. So a migration makes the same calls in the same order every time.
+ */
 export class Schema {
-  readonly #db: UnscopedDb;
+  readonly flavor: SqlFlavor;
+  readonly #db: Kysely<PlainTables>;
   readonly #isSqlite: boolean;
+  readonly #step: RunStep;
 
-  constructor(db: UnscopedDb, flavor: SqlFlavor) {
+  constructor(db: Kysely<PlainTables>, flavor: SqlFlavor, step: RunStep) {
+    this.flavor = flavor;
     this.#db = db;
     this.#isSqlite = flavor === 'sqlite';
+    this.#step = step;
   }
 
   async table<Column extends string>(
@@ -45,7 +54,7 @@ export class Schema {
       table = table.addColumn(column, this.#dataType(type), nullability(type));
     }
     if (this.#isSqlite) table = table.modifyEnd(wideRows ? sql`strict` : sql`strict, without rowid`);
-    await table.execute();
+    await this.#step(() => table.execute());
   }
 
   /** A column may be followed by ` desc`. */
@@ -56,7 +65,38 @@ export class Schema {
       .columns(options.acrossCompanies ? columns : [COMPANY_COLUMN, ...columns]);
     if (options.unique) index = index.unique();
     if (options.where) index = index.where(options.where);
-    await index.execute();
+    await this.#step(() => index.execute());
+  }
+
+  /** Takes no time on either database. Existing rows hold `initial`, which a column that allows no null must have. */
+  addColumn(table: string, column: string, type: 'text?' | 'integer?'): Promise<void>;
+  addColumn(table: string, column: string, type: ColumnType, initial: string | number): Promise<void>;
+  addColumn(table: string, column: string, type: ColumnType, initial?: string | number): Promise<void> {
+    const addition = this.#db.schema
+      .alterTable(table)
+      .addColumn(column, this.#dataType(type), (added) =>
+        nullability(type)(initial === undefined ? added : added.defaultTo(initial)),
+      );
+    return this.#step(() => addition.execute());
+  }
+
+  /** Drop the indexes that name it first. SQLite rewrites the table. */
+  dropColumn(table: string, column: string): Promise<void> {
+    return this.#step(() => this.#db.schema.alterTable(table).dropColumn(column).execute());
+  }
+
+  dropIndex(name: string): Promise<void> {
+    return this.#step(() => this.#db.schema.dropIndex(name).execute());
+  }
+
+  /** Runs any other statement, across all companies. */
+  execute(statement: RawBuilder<unknown>): Promise<void> {
+    return this.#step(() => statement.execute(this.#db));
+  }
+
+  /** Hands a table's rows to `fill`, a few of one company at a time. Each row's changes are committed exactly once. */
+  backfill<Row extends object>(table: string, options: BackfillOptions<Row>, fill: FillBatch<Row>): Promise<void> {
+    return this.#step((step) => backfill(step, table, options, fill));
   }
 
   #dataType(type: ColumnType): RawBuilder<unknown> {

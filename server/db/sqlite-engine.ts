@@ -14,9 +14,9 @@ export class SqliteEngine implements Engine {
   readonly #writes: GroupCommit;
   #spareReader?: SqliteConnection;
 
-  constructor(file: string) {
+  constructor(file: string, main = new SqliteConnection(file)) {
     this.#file = file;
-    this.#main = new SqliteConnection(file);
+    this.#main = main;
     this.#writes = new GroupCommit(this.#main);
   }
 

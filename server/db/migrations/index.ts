@@ -2,6 +2,7 @@ import type { Migration } from '../schema';
 import { accounts } from './accounts';
 import { attachments } from './attachments';
 import { forms } from './forms';
+import { jobs } from './jobs';
 import { live } from './live';
 import { newestRecords } from './newest-records';
 import { serialSearch } from './serial-search';
@@ -14,4 +15,5 @@ export const migrations: Record<string, Migration> = {
   live,
   serialSearch,
   newestRecords,
+  jobs,
 };
