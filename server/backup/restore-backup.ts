@@ -31,6 +31,8 @@ export async function restoreBackup({ store, filesFolder }: Services, folder: st
     await store
       .writeUnscoped(async (target) => {
         await refuseUnlessEmpty(target);
+        // A server that ran on the empty database has left its recurring jobs there.
+        await target.deleteFrom('jobs').execute();
         await copyDatabase(backup.unscoped, target);
       })
       .finally(() => backup.close());

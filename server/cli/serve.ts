@@ -2,9 +2,11 @@ import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { isIPv4, isIPv6, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { areaJobs } from '../area-jobs';
 import { openStore } from '../db';
 import type { App } from '../http';
 import { buildServer, type ServerOptions } from '../http/build-server';
+import { JobWorker } from '../jobs';
 import { createServices, type Services } from '../services';
 import { keptSelfSignedCertificate, readCertificate, type Certificate } from './certificate';
 import { CommandError } from './command-error';
@@ -35,7 +37,9 @@ export async function serve(options: ServeOptions, webRoot: string): Promise<voi
 
   const app = await buildServer(services, { ...options, tls, webRoot: existsSync(webRoot) ? webRoot : undefined });
   const url = await listen(app, options);
-  stopOnSignal(() => app.close().then(() => services.store.close()));
+  const worker = new JobWorker(services, areaJobs);
+  worker.start((error, job) => app.log.error({ err: error, job }, job ? 'job failed' : 'looking for jobs failed'));
+  stopOnSignal(() => Promise.all([app.close(), worker.stop()]).then(() => services.store.close()));
 
   const selfSigned = tls && !options.tlsCert ? 'The certificate is self-signed, so a browser warns once.' : undefined;
   console.log([`Serving at ${url}`, selfSigned, sample].filter(Boolean).join('\n'));

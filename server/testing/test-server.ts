@@ -1,9 +1,11 @@
 import type { Company, User } from '@form-approval/core';
 import type { Sent } from '@form-approval/core/api';
 import { milliseconds, type Duration } from 'date-fns';
+import { areaJobs } from '../area-jobs';
 import { createCompany, type NewCompany } from '../companies';
 import { openStore, type StoreLocation } from '../db';
 import { buildServer, type ServerOptions } from '../http/build-server';
+import { JobWorker } from '../jobs';
 import { createServices } from '../services';
 import { Client } from './client';
 import { afterThisFile, temporaryFolder, testLocation } from './test-location';
@@ -101,5 +103,9 @@ export async function startServer({ sharing, ...options }: TestServerOptions = {
     return company;
   }
 
-  return { origin, app, services, location, filesFolder, clock, stranger, addCompany, stop };
+  const worker = new JobWorker(services, areaJobs);
+  /** Jobs run only when a test calls this. */
+  const runDueJobs = () => worker.runDue();
+
+  return { origin, app, services, location, filesFolder, clock, stranger, addCompany, runDueJobs, stop };
 }

@@ -1,0 +1,4 @@
+import type { Job } from './jobs';
+
+/** Every job that a server runs. */
+export const areaJobs: Job<unknown>[] = [];
