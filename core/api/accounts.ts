@@ -60,6 +60,11 @@ export const accountEndpoints = {
     reply: signedInSchema,
   },
   'POST /auth/logout': { summary: 'End this session', access: 'user' },
+  'POST /auth/end-session': {
+    summary: "End a session by its token's SHA-256 in hex, which a device that signed out offline keeps in its place",
+    access: 'public',
+    body: z.object({ tokenSha256: z.hash('sha256') }),
+  },
   'POST /auth/logout-others': { summary: "End the caller's other sessions", access: 'user' },
   'POST /auth/password': {
     summary: 'Change the password, which ends the other sessions',

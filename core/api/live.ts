@@ -25,8 +25,10 @@ export type Notification = z.infer<typeof notificationSchema>;
  * The `data` of a message. A record's stream has one for each event. The user's stream has one for each action, with
  * the `type` of its first event and the `seq` of its last.
  */
-export interface StreamMessage extends Pick<z.infer<typeof eventSchema>, 'seq' | 'type' | 'status' | 'currentStep'> {
+export interface StreamMessage extends Pick<z.infer<typeof eventSchema>, 'seq' | 'status' | 'currentStep'> {
   recordId: string;
+  /** `saved` and `deleted` are in no timeline. They reach only a user's stream that asks for draft events. */
+  type: z.infer<typeof eventSchema>['type'] | 'saved' | 'deleted';
   /** On the user's stream, when the change comes with a notification for them. */
   notification?: Notification;
 }
@@ -43,7 +45,7 @@ export const liveEndpoints = {
     produces: 'text/event-stream',
   },
   'GET /events': {
-    summary: "The caller's notifications, and changes to their lists",
+    summary: "The caller's notifications, and changes to their lists. `Prefer: draft-events` adds their drafts",
     access: 'user',
     produces: 'text/event-stream',
   },

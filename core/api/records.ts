@@ -62,6 +62,8 @@ export const recordEndpoints = {
       templateVersion: z.int().optional(),
       /** The revision that this save builds on: 0 for a draft that was never saved. A stale one is a 409. */
       revision: z.int().optional(),
+      /** The round that these values are for: 1 for a draft. One that has been submitted already is a 409. */
+      round: z.int().min(1).optional(),
       urgent: z.boolean().optional(),
     }),
     reply: recordSchema,

@@ -20,6 +20,7 @@ export type StreamState = 'connecting' | 'live' | 'reconnecting';
 export interface StreamOptions {
   /** From the server's root. */
   path: string;
+  headers?: Record<string, string>;
   /** The last event that the app has. The server replays those after it. */
   resumeAfter?: () => number | undefined;
   onMessage: (message: StreamMessage) => void;
@@ -41,6 +42,7 @@ async function read(options: StreamOptions, signal: AbortSignal, onSignOfLife: (
   const lastEventId = options.resumeAfter?.();
   const headers = {
     ...authorization,
+    ...options.headers,
     Accept: 'text/event-stream',
     ...(lastEventId !== undefined && { 'Last-Event-ID': String(lastEventId) }),
   };

@@ -43,6 +43,7 @@ export function startLiveUpdates(userId: string): () => void {
 
   const stop = followStream({
     path: apiPath('GET /events'),
+    headers: { Prefer: 'draft-events' },
     onMessage({ type, notification }) {
       if (type !== 'viewed') refreshRecordLists();
       if (!notification) return;

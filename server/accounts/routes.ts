@@ -6,7 +6,7 @@ import { describeMe, updateMe } from './profile';
 import { register } from './register';
 import { sweepSessions } from './sessions';
 import { signIn } from './sign-in';
-import { signOut, signOutOthers } from './sign-out';
+import { endSessionByHash, signOut, signOutOthers } from './sign-out';
 
 export function accountRoutes(app: App): void {
   const { services, rateLimits } = app;
@@ -17,6 +17,7 @@ export function accountRoutes(app: App): void {
   });
   route(app, 'POST /auth/login', (call) => rateLimits.guardGuessing(call, () => signIn(services, call.body)));
   route(app, 'POST /auth/logout', ({ caller }) => signOut(services, caller));
+  route(app, 'POST /auth/end-session', ({ body }) => endSessionByHash(services, body.tokenSha256));
   route(app, 'POST /auth/logout-others', ({ caller }) => signOutOthers(services, caller));
   route(app, 'POST /auth/password', ({ caller, body }) => changePassword(services, caller, body));
   route(app, 'GET /me', ({ caller }) => describeMe(caller));

@@ -7,6 +7,12 @@ export async function signOut({ store }: Services, { user, tokenHash }: Caller):
   await store.write(user.companyId, (tx) => deleteSessions(tx, user.id).where('tokenHash', '=', tokenHash).execute());
 }
 
+/** A token's hash can end its session and do nothing else. An unknown one gets the same answer. */
+export async function endSessionByHash({ store }: Services, tokenSha256: string): Promise<void> {
+  const tokenHash = Buffer.from(tokenSha256, 'hex').toString('base64url');
+  await store.writeUnscoped((db) => db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute());
+}
+
 export function signOutOthers({ store, clock }: Services, { user, tokenHash }: Caller): Promise<void> {
   const event = {
     type: 'signed_out_elsewhere',

@@ -13,6 +13,7 @@ const PUBLIC_ROUTES = [
   'POST /company/check',
   'POST /auth/register',
   'POST /auth/login',
+  'POST /auth/end-session',
 ];
 const THEIR_MARK = 'theirsecret';
 

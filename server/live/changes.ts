@@ -1,3 +1,4 @@
+import type { Flow } from '@form-approval/core';
 import type { Notification, StreamMessage } from '@form-approval/core/api';
 import type { Tx } from '../db';
 
@@ -18,6 +19,17 @@ export function publishChange(tx: Tx, change: Change): void {
     const audience = change.audience.slice(start, start + PEOPLE_PER_BROADCAST);
     tx.broadcast(JSON.stringify({ ...change, audience }));
   }
+}
+
+/** Tells the applicant's other devices. Unsubmitted values concern nobody else. */
+export function publishDraftChange(tx: Tx, type: 'saved' | 'deleted', flow: Flow): void {
+  const { id: recordId, applicantId, timeline, status, currentStep } = flow;
+  const message = { recordId, seq: timeline.length, type, status, currentStep };
+  publishChange(tx, { companyId: tx.companyId, message, audience: [[applicantId, false]] });
+}
+
+export function isDraftChange({ type }: StreamMessage): boolean {
+  return type === 'saved' || type === 'deleted';
 }
 
 export function parseChange(text: string): Change {

@@ -3,7 +3,7 @@ import type { FastifyBaseLogger, FastifyReply } from 'fastify';
 import { findEndedSessions, type Caller } from '../accounts/authenticate';
 import type { BroadcastListener } from '../db';
 import type { Services } from '../services';
-import { parseChange } from './changes';
+import { isDraftChange, parseChange } from './changes';
 import { EventStream, frameOf, HEARTBEAT } from './event-stream';
 import { inTurns } from './in-turns';
 import { RecordFeeds } from './record-feeds';
@@ -18,6 +18,8 @@ export class LiveHub implements BroadcastListener {
   /** Both kinds of stream, by user. */
   readonly #open = new StreamGroups<EventStream>();
   readonly #userStreams = new StreamGroups<EventStream>();
+  /** The user streams that asked for draft events too. */
+  readonly #draftStreams = new StreamGroups<EventStream>();
   readonly #records: RecordFeeds;
   readonly #timer = setInterval(() => this.#beat(), HEARTBEAT_MS).unref();
   #isChecking = false;
@@ -29,9 +31,10 @@ export class LiveHub implements BroadcastListener {
     this.#records = new RecordFeeds(services, this.#logFailure);
   }
 
-  followUser(reply: FastifyReply, caller: Caller): void {
+  followUser(reply: FastifyReply, caller: Caller, { withDrafts }: { withDrafts: boolean }): void {
     const stream = this.#openStream(reply, caller);
     void stream.closed.then(this.#userStreams.add(stream.userId, stream));
+    if (withDrafts) void stream.closed.then(this.#draftStreams.add(stream.userId, stream));
   }
 
   /** Sends the events after `seenSeq`, and then each new one. The caller must be allowed to see the record. */
@@ -43,8 +46,9 @@ export class LiveHub implements BroadcastListener {
     if (this.#open.isEmpty) return;
     const { companyId, message, notification, audience } = parseChange(text);
     this.#records.noteChange(companyId, message.recordId);
+    const streams = isDraftChange(message) ? this.#draftStreams : this.#userStreams;
     for (const [userId, isNotified] of audience) {
-      for (const stream of this.#userStreams.of(userId)) {
+      for (const stream of streams.of(userId)) {
         stream.write(frameOf(isNotified ? { ...message, notification } : message));
       }
     }

@@ -29,7 +29,9 @@ async function streamRoutes(app: App): Promise<void> {
     await hub.close();
   });
 
-  route(app, 'GET /events', ({ caller, reply }) => hub.followUser(reply, caller));
+  route(app, 'GET /events', ({ caller, request, reply }) =>
+    hub.followUser(reply, caller, { withDrafts: String(request.headers.prefer).includes('draft-events') }),
+  );
   route(app, 'GET /records/:id/events', async ({ caller, params, request, reply }) => {
     const { flow } = await loadVisibleRecord(services, caller.db, caller, params.id);
     const { 'last-event-id': lastEventId = Infinity } = parseInput(resumeHeader, request.headers);

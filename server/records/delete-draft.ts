@@ -1,6 +1,7 @@
 import { requireAction } from '@form-approval/core';
 import type { Caller } from '../accounts/authenticate';
 import { releaseDraftFiles } from '../attachments/record-attachments';
+import { publishDraftChange } from '../live/changes';
 import type { Services } from '../services';
 import { withRecord } from './act-on-record';
 
@@ -9,5 +10,6 @@ export function deleteDraft(services: Services, caller: Caller, id: string): Pro
     requireAction('delete', record.flow, caller.user.id, now);
     await releaseDraftFiles(services, tx, record);
     await tx.deleteFrom('records').where('id', '=', id).execute();
+    publishDraftChange(tx, 'deleted', record.flow);
   });
 }

@@ -18,6 +18,7 @@ import { settleSavedFiles } from '../attachments/record-attachments';
 import { companyDay } from '../companies/company-day';
 import { prepared, type Tx } from '../db';
 import type { RecordRow } from '../db/tables/forms';
+import { publishDraftChange } from '../live/changes';
 import type { Services } from '../services';
 import { findCurrent, mayUse } from '../templates/find-templates';
 import { requireUsable } from '../templates/require-usable';
@@ -97,7 +98,9 @@ async function createDraft(save: Save, template: Template): Promise<StoredRecord
     edits: JSON.stringify(values),
     rounds: '[]',
   }).execute();
-  return inserted && { flow, template, urgent, revision: 1, createdAt, edits: values, rounds: [] };
+  if (!inserted) return undefined;
+  publishDraftChange(save.tx, 'saved', flow);
+  return { flow, template, urgent, revision: 1, createdAt, edits: values, rounds: [] };
 }
 
 /** Whether the record holds this save already, as when its reply, or that of the submit after it, was lost. */
@@ -113,6 +116,8 @@ async function replaceValues(save: Save, record: StoredRecord, template: Templat
   if (record.flow.applicantId === caller.user.id && isRepeat(input, record, template)) return record;
   requireAction('edit', record.flow, caller.user.id, now.toISOString());
   requireRevision(record, input.revision);
+  // A submit and a return leave the revision as it was.
+  if (input.round !== undefined && input.round !== record.flow.round + 1) throw changedElsewhere();
 
   const { values, urgent = record.urgent } = input;
   const revision = record.revision + 1;
@@ -130,11 +135,14 @@ async function replaceValues(save: Save, record: StoredRecord, template: Templat
     .execute();
   const saved = { ...record, template, urgent, revision, edits: values };
   await settleSavedFiles(save.services, tx, record, saved);
+  publishDraftChange(tx, 'saved', record.flow);
   return saved;
 }
 
 export function requireRevision(record: StoredRecord, revision: number | undefined): void {
-  if (revision !== undefined && revision !== record.revision) {
-    throw new Refusal('stale_revision', 'This form was changed on another device.');
-  }
+  if (revision !== undefined && revision !== record.revision) throw changedElsewhere();
+}
+
+function changedElsewhere(): Refusal {
+  return new Refusal('stale_revision', 'This form was changed on another device.');
 }

@@ -36,6 +36,10 @@ export function submitRecord(
     const isFirst = flow.round === 0;
     if (flow.applicantId === caller.user.id && isEditable(flow) && !isSubmitRetry(flow, round)) {
       requireRevision(record, revision);
+      // Without a round or a new save, this cannot be told from a late repeat of the submit that was returned.
+      if (round === undefined && !record.edits) {
+        throw new Refusal('conflict', 'This form has been returned. Save it before you submit it again.');
+      }
       if (isFirst) await requireCurrentVersion(services, tx, record, context);
     }
 

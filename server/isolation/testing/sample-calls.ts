@@ -63,7 +63,7 @@ export interface SampleCall {
 
 type SignedInEndpoint = Exclude<
   EndpointName,
-  'GET /health' | 'POST /company/check' | 'POST /auth/register' | 'POST /auth/login'
+  'GET /health' | 'POST /company/check' | 'POST /auth/register' | 'POST /auth/login' | 'POST /auth/end-session'
 >;
 
 /** A valid call of every route that needs a session, with an id in each place that takes one. */
