@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
-import { checkLength } from './text';
+import { checkLength, trimText } from './text';
 
 export const id = z.string().min(1).max(100);
 /** An id that the client picks, so that a retry names the same thing. */
@@ -19,7 +19,7 @@ export function rule<T>(problemWith: (value: T) => string | undefined): z.core.$
 export function textUpTo(limit: number): z.ZodString {
   return z
     .string()
-    .trim()
+    .overwrite(trimText)
     .check(rule((text: string) => checkLength(text, limit)));
 }
 

@@ -17,6 +17,27 @@ export function foldForSearch(text: string): string {
     .trim();
 }
 
+/** What draws nothing: joiners, direction marks, fillers and the blank Braille cell. */
+const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800]/gu;
+
+/** Whether the text shows nothing, since it has only spaces, control codes and invisible characters. */
+export function isBlankText(text: string): boolean {
+  return /^[\s\p{Cc}]*$/u.test(text.replace(INVISIBLE, ''));
+}
+
+/** The text without its outer spaces, or "" if it shows nothing. Joiners stay, since words and emoji need them. */
+export function trimText(text: string): string {
+  return isBlankText(text) ? '' : text.trim();
+}
+
+/** Whether two texts say the same. Letter case, outer spaces and invisible characters do not count, but accents do. */
+export function isSameText(a: string, b: string): boolean {
+  // Going through both cases makes ß match SS and ς match σ. A Turkish İ leaves a dot behind in lower case.
+  const fold = (text: string): string =>
+    text.replace(INVISIBLE, '').normalize('NFKC').trim().toLowerCase().replaceAll('i\u0307', 'i').toUpperCase();
+  return fold(a) === fold(b);
+}
+
 /** "1 file", "2 files". */
 export function countOf(count: number, noun: string): string {
   return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;

@@ -17,8 +17,9 @@ export const OPS_BY_TYPE: Partial<Record<FieldType, readonly ConditionOp[]>> = {
   date: ORDERING,
 };
 
-function compare({ op, value: wanted }: Condition, actual: unknown): boolean {
-  const matches = [actual].flat().some((one) => [wanted].flat().some((other) => one === other));
+function compare({ op, value: wanted }: Condition, type: FieldType, actual: unknown): boolean {
+  const equals = (one: unknown, other: unknown): boolean => kindOf(type).equals?.(one, other) ?? one === other;
+  const matches = [actual].flat().some((one) => [wanted].flat().some((other) => equals(one, other)));
   if (op === 'eq' || op === 'in') return matches;
   if (op === 'ne') return !matches;
 
@@ -33,7 +34,7 @@ function compare({ op, value: wanted }: Condition, actual: unknown): boolean {
  * answer, "no", and a multiselect matches when any of its choices does.
  */
 export function testCondition(condition: Condition, field: Field, value: unknown): boolean | undefined {
-  if (field.type === 'checkbox') return compare(condition, value === true);
+  if (field.type === 'checkbox') return compare(condition, field.type, value === true);
   if (isBlank(field.type, value) || !kindOf(field.type).accepts(value)) return undefined;
-  return compare(condition, field.type === 'money' ? Number(value) : value);
+  return compare(condition, field.type, field.type === 'money' ? Number(value) : value);
 }

@@ -1,6 +1,7 @@
 import { isEmptyScope } from '../access/scope';
 import { inputsOf, isDay, OPS_BY_TYPE, type Computed, type Condition, type Field } from '../forms';
 import type { FieldErrors } from '../refusal';
+import { isBlankText } from '../text';
 import type { RouteStep, TemplateDefinition } from './schema';
 
 type Problems = Record<string, string | false | undefined>;
@@ -12,7 +13,7 @@ const byKey = (fields: readonly Field[] | undefined, key: string): Field | undef
 /** What stops a template from being published, by path: `name`, `fields.2.options`, `fields.3.columns.0.key`, `route.0.when`. */
 export function checkTemplate({ name, fields, route, useScope }: TemplateDefinition): FieldErrors {
   const problems: Problems = {
-    name: name.trim() === '' && 'Enter a name.',
+    name: isBlankText(name) && 'Enter a name.',
     fields: fields.length === 0 && 'Add at least one field.',
     ...checkEach('fields', fields, (field) => checkField(field, fields)),
     route: route.length === 0 && 'Add at least one step.',
@@ -34,7 +35,7 @@ function checkField(field: Field, siblings: readonly Field[]): Problems {
   const loop = dependsOnItself(field, siblings) && 'This field depends on itself.';
   return {
     key: byKey(siblings, field.key) !== field && `Another field has the key “${field.key}”.`,
-    label: field.label.trim() === '' && 'Enter a label.',
+    label: isBlankText(field.label) && 'Enter a label.',
     min: min !== undefined && max !== undefined && min > max && 'The minimum is above the maximum.',
     options: (type === 'select' || type === 'multiselect') && checkOptions(options),
     showIf: showIf && (checkCondition(showIf, siblings) ?? loop),
@@ -48,7 +49,7 @@ function checkField(field: Field, siblings: readonly Field[]): Problems {
 
 function checkOptions(options: string[]): string | undefined {
   if (options.length === 0) return 'Add at least one option.';
-  if (options.some((option) => option.trim() === '')) return 'An option is empty.';
+  if (options.some(isBlankText)) return 'An option is empty.';
   return new Set(options).size < options.length ? 'Two options are the same.' : undefined;
 }
 
@@ -74,7 +75,7 @@ function canEqual(field: Field, comparand: unknown): boolean {
   if (isNumeric(field)) return typeof comparand === 'number';
   if (field.type === 'checkbox') return typeof comparand === 'boolean';
   if (field.type === 'date') return isDay(comparand);
-  if (typeof comparand !== 'string' || comparand === '') return false;
+  if (typeof comparand !== 'string' || isBlankText(comparand)) return false;
   return field.type === 'text' || field.type === 'user' || (field.options ?? []).includes(comparand);
 }
 

@@ -1,3 +1,4 @@
+import { isBlankText } from '../../text';
 import type { Field, Values } from '../schema';
 import type { FieldType } from '../vocabulary';
 import { attachment } from './attachment';
@@ -47,10 +48,10 @@ export function rowsOf(field: Field, value: unknown): Values[] {
   return (field.type === 'table' && valueAs('table', value)) || [];
 }
 
-/** Zero fills a field. Spaces, an empty list, an unticked box and a signature of one dot do not. */
+/** Zero fills a field. Text that shows nothing, an empty list, an unticked box and a signature of one dot do not. */
 export function isBlank(type: FieldType, value: unknown): boolean {
   if (value === undefined || value === null) return true;
-  if (isString(value) && value.trim() === '') return true;
+  if (isString(value) && isBlankText(value)) return true;
   if (Array.isArray(value) && value.length === 0) return true;
   const kind = kindOf(type);
   return kind.isBlank !== undefined && kind.accepts(value) && kind.isBlank(value);

@@ -18,6 +18,8 @@ export interface FieldKind<T> {
   check?(value: T, field: Field): string | undefined;
   /** The one spelling in which the value is stored. */
   normalize?(value: T): T;
+  /** Whether the value is the one that a condition names. By default it must be exactly that. */
+  equals?(value: T, comparand: unknown): boolean;
   display(value: T, context: DisplayContext): string;
 }
 
