@@ -20,6 +20,15 @@ export function formatNumber(value: number, locale: string): string {
   return formatFor(locale).format(value);
 }
 
+/** What may stand for the currency beside an amount: for CAD, that is “CAD”, “CA$” and “$”. */
+export function currencySigns(currency: string, locale: string): string[] {
+  const signIn = (tag: string, currencyDisplay: 'symbol' | 'narrowSymbol'): string =>
+    new Intl.NumberFormat(tag, { style: 'currency', currency, currencyDisplay, minimumFractionDigits: 0 })
+      .format(0)
+      .replace(formatNumber(0, tag), '');
+  return [currency, signIn(locale, 'symbol'), signIn('en', 'symbol'), signIn('en', 'narrowSymbol')];
+}
+
 export function formatMoney(amount: string | number, locale: string, currency: string): string {
   return formatFor(locale, currency).format(Number(amount));
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { continueTypedNumber, isUnreadableNumber, readTypedNumber, writeTypedNumber } from '.';
+import { isUnreadableNumber, readTypedNumber, writeTypedNumber } from '.';
 
 const LOCALES = ['en', 'de', 'fr', 'es', 'de-CH', 'en-IN', 'pt-BR', 'sv', 'zh-TW', 'ar-EG', 'fa', 'bn', 'my', 'he'];
 const locale = fc.constantFrom(...LOCALES);
@@ -23,7 +23,6 @@ describe('reading a typed amount', () => {
     ['1 234,5', 'fr', '1234.50'],
     ['1’234.50', 'de-CH', '1234.50'],
     ['12,34,567', 'en-IN', '1234567.00'],
-    [' $1,200 ', 'en', '1200.00'],
     ['１２００', 'zh-TW', '1200.00'],
     ['١٢٫٥', 'ar-EG', '12.50'],
     ['.5', 'en', '0.50'],
@@ -69,9 +68,20 @@ describe('reading a typed amount', () => {
 });
 
 test.each([
-  ['1,234', '1,23', 'en', 123],
-  ['1.234', '1.2345', 'de', 12345],
-  ['1,234', '12,50', 'en', 12.5],
-])('editing %s into %s in %s never turns a thousands separator into a decimal mark', (written, edited, tag, meant) => {
-  expect(readTypedNumber(continueTypedNumber(written, edited, tag), 'number', tag)).toBe(meant);
+  [' $1,200 ', 'en', 'USD', '1200.00'],
+  ['usd 50', 'en', 'USD', '50.00'],
+  ['-$5', 'en', 'USD', '-5.00'],
+  ['$50', 'en', 'CAD', '50.00'],
+  ['NT$1,200', 'zh-TW', 'TWD', '1200.00'],
+  ['1 234,50 €', 'fr', 'EUR', '1234.50'],
+  ['￥900', 'ja', 'JPY', '900.00'],
+  ['€50', 'en', 'USD', 'currency'],
+  ['50 £', 'de', 'EUR', 'currency'],
+  ['CA$50', 'en', 'USD', 'currency'],
+  ['50¢', 'en', 'USD', 'currency'],
+  ['EUR 50', 'en', 'USD', 'malformed'],
+  ['5k', 'en', 'USD', 'malformed'],
+])('%s in %s, as an amount in %s, gives %s', (typed, tag, currency, expected) => {
+  const read = readTypedNumber(typed, 'money', tag, currency);
+  expect(isUnreadableNumber(read) ? read.problem : read).toBe(expected);
 });

@@ -1,19 +1,29 @@
+import { isBlankText, isSameText } from '../text';
 import { isObject, isString } from './kinds/kind';
-import { formatNumber } from './number-format';
+import { currencySigns, formatNumber } from './number-format';
 
 /** What a draft holds in place of a number while the typed text cannot be read, so that the text is not lost. */
 export interface UnreadableNumber {
   typed: string;
-  problem: 'ambiguous' | 'malformed';
+  problem: 'ambiguous' | 'malformed' | 'currency';
 }
+
+/** A number, an amount as decimal text, or undefined for an empty input. */
+export type TypedNumber = number | string | UnreadableNumber | undefined;
 
 export const UNREADABLE_MESSAGES: Record<UnreadableNumber['problem'], string> = {
   ambiguous: 'This could mean two amounts. Type it without thousands separators.',
   malformed: 'Enter a number.',
+  currency: 'This is another currency. Convert the amount to the one shown.',
 };
 
 export function isUnreadableNumber(value: unknown): value is UnreadableNumber {
-  return isObject(value) && isString(value.typed) && (value.problem === 'ambiguous' || value.problem === 'malformed');
+  return (
+    isObject(value) &&
+    isString(value.typed) &&
+    isString(value.problem) &&
+    Object.hasOwn(UNREADABLE_MESSAGES, value.problem)
+  );
 }
 
 /** The zeros of the Arabic, Persian, Devanagari, Bengali, Thai and Myanmar digits that phone keypads offer. */
@@ -27,7 +37,7 @@ function toAscii(text: string): string {
       const digit = ZEROS.map((zero) => character.charCodeAt(0) - zero).find((offset) => offset >= 0 && offset <= 9);
       return digit === undefined ? character : String(digit);
     })
-    .replace(/[$¢£¤¥฿\u20a0-\u20c0\u200e\u200f\u061c]/g, '')
+    .replace(/[\u200e\u200f\u061c]/g, '')
     .trim()
     .replace(/\u2212/g, '-')
     .replace(/\u066b/g, '.')
@@ -45,9 +55,9 @@ function marksOf(locale: string): { decimal: string; group: string } {
   return { decimal: marks.slice(-1), group: marks.charAt(0) };
 }
 
-type Reading = { whole: string; fraction: string } | UnreadableNumber['problem'];
+type NumberParts = { whole: string; fraction: string } | UnreadableNumber['problem'];
 
-function splitAtDecimalMark(text: string, locale: string): Reading {
+function splitAtDecimalMark(text: string, locale: string): NumberParts {
   const [, whole = text, mark, fraction = ''] = /^(.*)([.,])(\d*)$/.exec(text) ?? [];
   if (mark === undefined || whole.includes(mark)) return { whole: text, fraction: '' };
 
@@ -58,23 +68,37 @@ function splitAtDecimalMark(text: string, locale: string): Reading {
   return mark === group && isGrouped(text) ? { whole: text, fraction: '' } : 'ambiguous';
 }
 
-/** Reads typed text as the value of a number or money field, by the device's locale. It never guesses. */
+const CURRENCY_SIGN = /[$¢£¤¥฿\u20a0-\u20c0]/;
+
+/** A minus, a unit, the figures and a unit, of which only the figures must be there. */
+const TYPED_NUMBER = /^(-?)([^\d.,_-]{0,5})_?(-?)([\d.,_]{1,40}?)_?([^\d.,_-]{0,5})$/;
+
+/**
+ * Reads typed text as the value of a number or money field, by the device's locale. It never guesses. An amount may
+ * carry the sign or the code of its own currency, and no other.
+ */
 export function readTypedNumber(
   typed: string,
   type: 'number' | 'money',
   locale: string,
-): number | string | UnreadableNumber | undefined {
-  if (typed.trim() === '') return undefined;
-  const [, sign, text] = /^(-?)([\d.,_]{1,40})$/.exec(toAscii(typed)) ?? [];
-  if (text === undefined || !/\d/.test(text)) return { typed, problem: 'malformed' };
+  currency?: string,
+): TypedNumber {
+  if (isBlankText(typed)) return undefined;
+  const [, outerMinus = '', before = '', innerMinus = '', text = '', after = ''] =
+    TYPED_NUMBER.exec(toAscii(typed)) ?? [];
+  const [sign, unit] = [outerMinus + innerMinus, before + after];
+  if (!/\d/.test(text) || sign.length > 1) return { typed, problem: 'malformed' };
+  if (unit && !(currency && currencySigns(currency, locale).some((own) => isSameText(own, unit)))) {
+    return { typed, problem: currency && CURRENCY_SIGN.test(unit) ? 'currency' : 'malformed' };
+  }
 
-  const reading = splitAtDecimalMark(text, locale);
-  if (isString(reading)) return { typed, problem: reading };
-  const { whole, fraction } = reading;
+  const parts = splitAtDecimalMark(text, locale);
+  if (isString(parts)) return { typed, problem: parts };
+  const { whole, fraction } = parts;
   if (/\D/.test(whole) && !isGrouped(whole)) return { typed, problem: 'malformed' };
 
   const digits = whole.replace(/\D/g, '').replace(/^0+/, '') || '0';
-  const decimal = `${sign ?? ''}${digits}.${fraction.padEnd(2, '0')}`;
+  const decimal = `${sign}${digits}.${fraction.padEnd(2, '0')}`;
   return type === 'money' ? decimal : Number(decimal);
 }
 
@@ -89,13 +113,8 @@ export function writeTypedNumber(value: unknown, locale: string): string {
   return `${sign}${grouped.replace(/_/g, '\u00a0')}${marksOf(locale).decimal}${fraction ?? '00'}`;
 }
 
-/**
- * The text to carry on with when the user edits what `writeTypedNumber` wrote. One key would leave its thousands
- * separators in the wrong places, where they could pass for a decimal mark, so they go. A paste is left as it is.
- */
-export function continueTypedNumber(written: string, edited: string, locale: string): string {
-  const [shorter, longer] = written.length < edited.length ? [written, edited] : [edited, written];
-  const isOneKey = Array.from(longer).some((_, at) => longer.slice(0, at) + longer.slice(at + 1) === shorter);
+/** The places of the thousands separators in what `writeTypedNumber` wrote. */
+export function findSeparators(written: string, locale: string): number[] {
   const { group } = marksOf(locale);
-  return isOneKey && toAscii(written).includes(group) ? toAscii(edited).replaceAll(group, '') : edited;
+  return written.split('').flatMap((character, at) => (toAscii(`0${character}0`) === `0${group}0` ? at : []));
 }

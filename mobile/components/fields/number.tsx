@@ -1,4 +1,11 @@
-import { continueTypedNumber, isUnreadableNumber, readTypedNumber, writeTypedNumber } from '@form-approval/core';
+import {
+  continueNumberEdit,
+  readNumberEdit,
+  readTypedNumber,
+  startNumberEdit,
+  writeTypedNumber,
+  type NumberEdit,
+} from '@form-approval/core';
 import { useState, type ReactElement } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
 
@@ -21,14 +28,12 @@ export function NumberInput(props: NumberProps & { locked?: boolean }): ReactEle
   const { field, value, frame, currency, locked, onChange, onDone } = props;
   const type = field.type === 'money' ? 'money' : 'number';
   // The text stays as typed until the user leaves. Then it shows the number that it was read as.
-  const [typing, setTyping] = useState<string>();
-  const written = writeTypedNumber(value, locale);
+  const [typing, setTyping] = useState<NumberEdit>();
 
-  function edit(edited: string): void {
-    const editsWritten = typing === undefined && !isUnreadableNumber(value);
-    const typed = editsWritten ? continueTypedNumber(written, edited, locale) : edited;
-    const read = readTypedNumber(typed, type, locale);
-    setTyping(typed);
+  function edit(text: string): void {
+    const edited = continueNumberEdit(typing ?? startNumberEdit(value, locale), text);
+    const read = readNumberEdit(edited, (figures) => readTypedNumber(figures, type, locale, currency));
+    setTyping(edited);
     onChange(read);
     // More digits cannot mend this one, so it need not wait.
     if (field.max !== undefined && field.max >= 0 && Number(read) > field.max) onDone();
@@ -42,7 +47,7 @@ export function NumberInput(props: NumberProps & { locked?: boolean }): ReactEle
       prefix={currency}
       autoCorrect={false}
       autoComplete="off"
-      value={typing ?? written}
+      value={typing?.text ?? writeTypedNumber(value, locale)}
       onChangeText={edit}
       onBlur={() => {
         setTyping(undefined);
