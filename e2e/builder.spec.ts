@@ -135,7 +135,7 @@ test('a template is built from nothing, dragged into order, filled in and approv
   expect(await decide(company.manager, record)).toMatchObject({
     status: 'approved',
     template: { icon: 'menu-book' },
-    values: { field: '紅樓夢', price: '1200.00', format: 'E-book' },
+    values: { field_kc8glp: '紅樓夢', price: '1200.00', format: 'E-book' },
   });
 });
 

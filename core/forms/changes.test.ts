@@ -31,3 +31,18 @@ test('a comparison accounts for every row of both rounds exactly once', () => {
     }),
   );
 });
+
+test.each([
+  [{ what: 'Chair', count: 2, unit: 'Each', price: '90.00' }, ['added', 'removed']],
+  [{ what: 'Pens', count: 9, unit: 'Box', price: '4.00' }, ['changed']],
+  [{ what: 'Blue pens', count: 2, unit: 'Each', price: '3.00' }, ['changed']],
+])('beside two pens at 3.00, the row %j is %j', (after, changes) => {
+  const order = fieldsOf(
+    { key: 'what', type: 'text' },
+    { key: 'count', type: 'number' },
+    { key: 'unit', type: 'select' },
+    { key: 'price', type: 'money' },
+  );
+  const before = { what: 'Pens', count: 2, unit: 'Each', price: '3.00' };
+  expect(compareRows(order, [before], [after]).map(({ change }) => change)).toEqual(changes);
+});

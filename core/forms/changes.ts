@@ -1,5 +1,6 @@
 import { isBlank } from './kinds';
 import type { Field, Values } from './schema';
+import type { FieldType } from './vocabulary';
 
 function spell({ key, type }: Field, values: Values): string {
   return isBlank(type, values[key]) ? '' : JSON.stringify(values[key]);
@@ -19,15 +20,35 @@ export interface ComparedRow {
   old?: Values;
 }
 
+/** Unrelated rows often share a value of these types, such as a quantity of 1 or the day of one trip. */
+const OFTEN_SHARED = new Set<FieldType>(['number', 'date', 'select', 'multiselect', 'checkbox']);
+
+/**
+ * Whether a row is an edit of an earlier one. It is if they are about the same thing, going by their first line of text
+ * or else their first cell that is no number. It also is if most cells agree, and that could hardly be chance.
+ */
+function isSameRow(columns: readonly Field[], old: string[], cells: string[]): boolean {
+  const filled = columns.filter((_, at) => old[at] || cells[at]);
+  const kept = columns.filter((_, at) => cells[at] && cells[at] === old[at]);
+  if (kept.length === filled.length) return true;
+
+  const subject =
+    filled.find(({ type, multiline }) => type === 'text' && !multiline) ?? filled.find(({ type }) => type !== 'number');
+  if (subject && kept.includes(subject)) return true;
+  return (
+    kept.length > filled.length / 2 && kept.some((column) => column === filled[0] || !OFTEN_SHARED.has(column.type))
+  );
+}
+
 /** For each row that has one, the index of the earlier row that it came from. Rows have no ids, so the likest pair up. */
-function pairRows(columns: readonly Field[], before: Values[], after: Values[]): Map<number, number> {
+function pairRows(allColumns: readonly Field[], before: Values[], after: Values[]): Map<number, number> {
+  const columns = allColumns.filter(({ computed }) => !computed);
   const spellRow = (row: Values): string[] => columns.map((column) => spell(column, row));
   const earlier = before.map(spellRow);
   const candidates = after.map(spellRow).flatMap((cells, to) =>
     earlier.flatMap((old, from) => {
       const differences = cells.filter((cell, at) => cell !== old[at]).length;
-      const isAlike = differences === 0 || cells.some((cell, at) => cell !== '' && cell === old[at]);
-      return isAlike ? { from, to, differences, distance: Math.abs(to - from) } : [];
+      return isSameRow(columns, old, cells) ? { from, to, differences, distance: Math.abs(to - from) } : [];
     }),
   );
   const origins = new Map<number, number>();

@@ -1,5 +1,6 @@
 export * from './changes';
 export * from './conditions';
+export * from './field-history';
 export * from './kinds';
 export { checkFileCount, checkFileSize } from './kinds/attachment';
 export { formatDay, isDay } from './kinds/date';
@@ -8,6 +9,7 @@ export type { DisplayContext } from './kinds/kind';
 export type { LocationValue } from './kinds/location';
 export type { Point } from './kinds/signature';
 export * from './move-draft';
+export * from './number-edit';
 export * from './number-format';
 export * from './references';
 export * from './resolve';

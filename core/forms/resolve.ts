@@ -33,7 +33,7 @@ export function resolveForm(fields: readonly Field[], typed: Values): ResolvedFo
   }
 
   function valueOf(field: Field): unknown {
-    if (field.computed) return computeValue(field, field.computed, (key) => settle(key)?.value);
+    if (field.computed) return computeValue(field, fields, (key) => settle(key)?.value);
     const value = typed[field.key];
     if (value === false && field.type === 'checkbox') return value;
     if (isBlank(field.type, value)) return undefined;
@@ -83,6 +83,25 @@ export function groupBySection(fields: readonly Field[], shown: readonly Field[]
 
 /** On a screen an unticked box is an answer, "no". Left out, it would be blank, and keep the steps that test it. */
 export function withUntickedBoxes(fields: readonly Field[], typed: Values): Values {
-  const boxes = fields.filter(({ type }) => type === 'checkbox');
-  return { ...Object.fromEntries(boxes.map(({ key }) => [key, false])), ...typed };
+  const values = { ...typed };
+  for (const field of fields) {
+    if (field.type === 'checkbox') values[field.key] ??= false;
+    const rows = rowsOf(field, typed[field.key]);
+    if (rows.length > 0) values[field.key] = rows.map((row) => withUntickedBoxes(field.columns ?? [], row));
+  }
+  return values;
+}
+
+/**
+ * The rows that the app drops before a submit, since nothing was put in them. A table that needs a row keeps its first
+ * where that has cells to ask for.
+ */
+export function emptyRowIndexes(table: Field, value: unknown): number[] {
+  const rows = rowsOf(table, value);
+  const empty = rows.flatMap((row, index) => {
+    const { shown, values } = resolveRow(table, row);
+    return shown.every(({ key, type }) => isBlank(type, values[key])) ? index : [];
+  });
+  const keepsFirst = empty.length === rows.length && table.required && table.columns?.some(({ required }) => required);
+  return keepsFirst ? empty.slice(1) : empty;
 }

@@ -22,13 +22,18 @@ const computedSchema = z.discriminatedUnion('op', [
   z.object({ op: z.literal('days'), field: z.string().max(64) }),
 ]);
 
+const option = textUpTo(LIMITS.nameLength);
+const rewordingSchema = z.object({ from: option, to: option });
+
 const columnSchema = z.object({
   key,
   label: textUpTo(LIMITS.nameLength),
   type: z.enum(FIELD_TYPES),
   required: z.boolean().default(false),
   order: z.int(),
-  options: listUpTo(textUpTo(LIMITS.nameLength), LIMITS.optionsPerField, 'options').optional(),
+  options: listUpTo(option, LIMITS.optionsPerField, 'options').optional(),
+  /** What options were called before, so that a draft's choice follows the new wording. */
+  rewordings: listUpTo(rewordingSchema, LIMITS.optionsPerField, 'rewordings').optional(),
   min: z.number().optional(),
   max: z.number().optional(),
   help: textUpTo(LIMITS.textLength).optional(),
@@ -41,6 +46,13 @@ const columnSchema = z.object({
 
 export const fieldSchema = columnSchema.extend({
   columns: listUpTo(columnSchema, LIMITS.tableColumns, 'columns').optional(),
+});
+
+/** What a published version knows of the versions before it. A `fieldKey` is a key, or `table.column` for a column. */
+export const fieldHistorySchema = z.object({
+  /** By `fieldKey`, the version that added each field, where that was not the first. */
+  addedIn: z.record(z.string(), z.int()),
+  removed: z.array(z.object({ fieldKey: z.string(), label: z.string(), addedIn: z.int() })),
 });
 
 // No field takes a longer list, and working out the totals of a huge one would hold up every other call.
@@ -62,4 +74,6 @@ export const valuesSchema = z
 export type Condition = z.infer<typeof conditionSchema>;
 export type Computed = z.infer<typeof computedSchema>;
 export type Field = z.infer<typeof fieldSchema>;
+export type FieldHistory = z.infer<typeof fieldHistorySchema>;
+export type Rewording = z.infer<typeof rewordingSchema>;
 export type Values = z.infer<typeof valuesSchema>;

@@ -1,22 +1,29 @@
 import Big from 'big.js';
-import { valueAs } from './kinds';
+import { kindOf, valueAs } from './kinds';
 import { countDays } from './kinds/daterange';
 import type { Computed, Field } from './schema';
 
-function toDecimal(value: unknown): Big | undefined {
-  const numeric = valueAs('number', value) ?? valueAs('money', value);
-  return numeric === undefined ? undefined : new Big(numeric);
+type ReadValue = (key: string) => unknown;
+
+/** A number that its own field refuses, such as a negative amount, enters no calculation. */
+function toDecimal(fields: readonly Field[], key: string, value: unknown): Big | undefined {
+  const field = fields.find((candidate) => candidate.key === key);
+  if (field?.type !== 'number' && field?.type !== 'money') return undefined;
+  const numeric = valueAs(field.type, value);
+  return numeric === undefined || kindOf(field.type).check?.(numeric, field) ? undefined : new Big(numeric);
 }
 
-function calculate(computed: Computed, read: (key: string) => unknown): Big | undefined {
+function calculate(computed: Computed, siblings: readonly Field[], read: ReadValue): Big | undefined {
   switch (computed.op) {
-    case 'sum':
+    case 'sum': {
+      const columns = siblings.find(({ key }) => key === computed.field)?.columns ?? [];
       return valueAs('table', read(computed.field))?.reduce(
-        (total, row) => total.plus(toDecimal(row[computed.column]) ?? 0),
+        (total, row) => total.plus(toDecimal(columns, computed.column, row[computed.column]) ?? 0),
         new Big(0),
       );
+    }
     case 'product': {
-      const [a, b] = computed.columns.map((key) => toDecimal(read(key)));
+      const [a, b] = computed.columns.map((key) => toDecimal(siblings, key, read(key)));
       return a && b && a.times(b);
     }
     case 'days': {
@@ -27,9 +34,9 @@ function calculate(computed: Computed, read: (key: string) => unknown): Big | un
 }
 
 /** A computed field's value, in exact decimal arithmetic, or undefined while its inputs are missing. */
-export function computeValue(field: Field, computed: Computed, read: (key: string) => unknown): unknown {
-  const result = calculate(computed, read);
-  return field.type === 'money' ? result?.toFixed(2, Big.roundHalfUp) : result?.toNumber();
+export function computeValue({ type, computed }: Field, siblings: readonly Field[], read: ReadValue): unknown {
+  const result = computed && calculate(computed, siblings, read);
+  return type === 'money' ? result?.toFixed(2, Big.roundHalfUp) : result?.toNumber();
 }
 
 /** The keys, among its siblings, of the fields that a computed field reads. */

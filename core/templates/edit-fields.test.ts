@@ -19,7 +19,8 @@ test.each([
   ['Cost center', [], 'cost_center'],
   ['Cost center', ['cost_center', 'cost_center_2'], 'cost_center_3'],
   ['2nd résumé', [], 'nd_resume'],
-  ['請假事由', ['field'], 'field_2'],
+  ['VAT 20%', [], 'vat_20'],
+  ['書名', [], 'field_kc8glp'],
   ['Constructor', [], 'constructor_2'],
   ['x'.repeat(200), [], 'x'.repeat(40)],
 ])('the label %s gets a valid key that is free', (label, taken, key) => {

@@ -8,21 +8,6 @@ export interface FieldPlace {
   table?: string;
 }
 
-const KEY_STEM_LENGTH = 40;
-
-/** A key made from the label's Latin letters and digits, numbered if it is taken. */
-export function keyFromLabel(label: string, taken: readonly string[]): string {
-  const words = label
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .match(/[a-z][a-z\d]*/g);
-  const stem = words?.join('_').slice(0, KEY_STEM_LENGTH) ?? 'field';
-  let key = stem;
-  for (let count = 2; taken.includes(key) || key in {}; count++) key = `${stem}_${count}`;
-  return key;
-}
-
 /** The field as another type, without the settings that no longer apply. */
 export function withType(field: Field, type: FieldType): Field {
   const { options = [], columns = [], min, max, computed, multiline, ...common } = field;

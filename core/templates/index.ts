@@ -2,5 +2,6 @@ export * from './categories';
 export * from './check-people';
 export * from './check-template';
 export * from './edit-fields';
+export * from './field-keys';
 export * from './ordering';
 export type * from './schema';

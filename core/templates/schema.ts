@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { scopeSchema } from '../access/schema';
-import { conditionSchema, fieldSchema } from '../forms/schema';
+import { conditionSchema, fieldHistorySchema, fieldSchema } from '../forms/schema';
 import { LIMITS } from '../limits';
 import { id, instant, listUpTo, name, textUpTo } from '../schema-parts';
 import { CATEGORIES } from './categories';
@@ -13,6 +13,8 @@ export const routeStepSchema = z.object({
   approverRef: z.string().max(100).optional(),
   rule: z.enum(['any', 'all']),
   when: conditionSchema.optional(),
+  /** The role that is asked when the step has nobody else. */
+  secondChoice: z.string().trim().toLowerCase().min(1).max(100).optional(),
 });
 
 /** What an admin writes. */
@@ -36,6 +38,7 @@ export const templateSchema = templateDefinitionSchema.extend({
   version: z.int(),
   status: z.enum(['draft', 'published', 'retired']),
   updatedAt: instant,
+  fieldHistory: fieldHistorySchema.optional(),
 });
 
 /** A template's working copy, as admins see it. */
@@ -43,6 +46,8 @@ export const workingCopySchema = templateSchema.extend({
   /** Goes up by 1 with each save, so that a second editor is told of the first. */
   revision: z.int(),
   hasUnpublishedChanges: z.boolean(),
+  /** The keys, and `table.column` keys, of published fields that it no longer has. No new field may take one. */
+  retiredKeys: z.array(z.string()),
 });
 
 export type RouteStep = z.infer<typeof routeStepSchema>;

@@ -1,4 +1,11 @@
-import { checkTemplate, Refusal, refuseIfInvalid, type WorkingCopy } from '@form-approval/core';
+import {
+  checkKeyReuse,
+  checkTemplate,
+  extendFieldHistory,
+  Refusal,
+  refuseIfInvalid,
+  type WorkingCopy,
+} from '@form-approval/core';
 import type { Caller } from '../accounts/authenticate';
 import { auditEntry, type AuditEvent } from '../audit/audit-entry';
 import type { Tx } from '../db';
@@ -33,6 +40,19 @@ function changeStatus(
   return services.store.write(company.id, change, { exclusive: true });
 }
 
+async function addVersion({ templates, clock }: Services, tx: Tx, workingCopy: WorkingCopy): Promise<void> {
+  const { id: templateId, fields } = workingCopy;
+  const version = workingCopy.version + 1;
+  const previous = version > 1 ? await templates.version(tx, templateId, version - 1) : undefined;
+  const problems = { ...(previous && checkKeyReuse(previous, fields)), ...checkTemplate(workingCopy) };
+  refuseIfInvalid(problems, 'This template cannot be published yet.');
+
+  const fieldHistory = previous && extendFieldHistory(previous, fields, version);
+  const definition = JSON.stringify({ ...definitionOf(workingCopy), fieldHistory });
+  const publishedAt = clock().toISOString();
+  await tx.insertInto('templateVersions').values({ templateId, version, publishedAt, definition }).execute();
+}
+
 /** Adds exactly 1 to the version. With nothing changed, it only brings a retired template back. */
 export function publishTemplate(
   services: Services,
@@ -46,11 +66,7 @@ export function publishTemplate(
     if (!hasUnpublishedChanges && status === 'published') return undefined;
 
     const version = before.version + Number(hasUnpublishedChanges);
-    if (hasUnpublishedChanges) {
-      refuseIfInvalid(checkTemplate(before), 'This template cannot be published yet.');
-      const [publishedAt, definition] = [services.clock().toISOString(), JSON.stringify(definitionOf(before))];
-      await tx.insertInto('templateVersions').values({ templateId: id, version, publishedAt, definition }).execute();
-    }
+    if (hasUnpublishedChanges) await addVersion(services, tx, before);
     return {
       set: { status: 'published', version, workingCopy: null },
       type: 'template_published',

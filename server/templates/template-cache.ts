@@ -1,4 +1,4 @@
-import type { Template, TemplateDefinition } from '@form-approval/core';
+import { extendFieldHistory, type Template, type TemplateDefinition } from '@form-approval/core';
 import { LRUCache } from 'lru-cache';
 import { Tx, type CompanyDb } from '../db';
 
@@ -30,6 +30,10 @@ export class TemplateCache {
       status: 'published',
       updatedAt: publishedAt,
     };
+    // Release 0.1.0 stored no history, and could give a removed field's key to another field.
+    if (version > 1) {
+      template.fieldHistory ??= extendFieldHistory(await this.version(db, id, version - 1), template.fields, version);
+    }
 
     const keep = (): void => void this.#versions.set(key, template, { size: definition.length });
     // A write unit may be reading a publish that is then rolled back.

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
-import { notFound, Refusal, type TemplateDefinition, type WorkingCopy } from '@form-approval/core';
+import { findRetiredKeys, notFound, Refusal, type TemplateDefinition, type WorkingCopy } from '@form-approval/core';
 import { templateDefinitionSchema } from '@form-approval/core/api';
+import { z } from 'zod';
 import type { CompanyDb } from '../db';
 import type { TemplateRow } from '../db/tables/forms';
 import type { Services } from '../services';
@@ -11,7 +12,9 @@ export async function workingCopyFrom({ templates }: Services, db: CompanyDb, ro
     ? (JSON.parse(workingCopy) as TemplateDefinition)
     : await templates.version(db, id, version);
   const hasUnpublishedChanges = workingCopy !== null;
-  return { ...definition, id, companyId: db.companyId, status, version, revision, updatedAt, hasUnpublishedChanges };
+  const retiredKeys = version > 0 ? findRetiredKeys(await templates.version(db, id, version), definition.fields) : [];
+  const { companyId } = db;
+  return { ...definition, id, companyId, status, version, revision, updatedAt, hasUnpublishedChanges, retiredKeys };
 }
 
 export async function findWorkingCopy(services: Services, db: CompanyDb, id: string): Promise<WorkingCopy | undefined> {
@@ -30,9 +33,12 @@ export async function listWorkingCopies(services: Services, db: CompanyDb): Prom
   return Promise.all(rows.map((row) => workingCopyFrom(services, db, row)));
 }
 
+/** A stored name may be one that is no longer accepted, and must still open so that it can be changed. */
+const storedDefinitionSchema = templateDefinitionSchema.extend({ name: z.string() });
+
 /** What an admin wrote, without the id, version and the like. */
 export function definitionOf(template: TemplateDefinition): TemplateDefinition {
-  return templateDefinitionSchema.parse(template);
+  return storedDefinitionSchema.parse(template);
 }
 
 export function isSameDefinition(a: TemplateDefinition, b: TemplateDefinition): boolean {
