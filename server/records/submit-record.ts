@@ -48,7 +48,7 @@ export function submitRecord(
     const outcome = submit(flow, { actorId: caller.user.id, values: typed, currency, round }, context);
     if (outcome.events.length === 0) return record;
     const { values } = resolveForm(template.fields, typed);
-    requireOwnPeople(context, values);
+    requirePresentPeople(context, values);
     await settleSubmittedFiles(services, tx, record, values);
 
     // The counter is locked from here to the commit, so it is taken last.
@@ -76,8 +76,9 @@ async function requireCurrentVersion(
   }
 }
 
-function requireOwnPeople({ template, directory }: FlowContext, values: Values): void {
-  const strangers = referencesIn(template.fields, values, 'user').filter(({ id }) => !directory.people.has(id));
-  const errors = strangers.map(({ path }) => [path, 'Choose someone who works at your company.'] as const);
+/** Someone who was chosen in a draft may have left since. */
+function requirePresentPeople({ template, directory }: FlowContext, values: Values): void {
+  const absent = referencesIn(template.fields, values, 'user').filter(({ id }) => !directory.present(id));
+  const errors = absent.map(({ path }) => [path, 'Choose someone who works at your company.'] as const);
   refuseIfInvalid(Object.fromEntries(errors), 'Some fields need your attention.');
 }
