@@ -1,23 +1,27 @@
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { dirname, join } from 'node:path';
-import { unzipSync } from 'fflate';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { decide, expect, temporaryFolder, test } from '../support';
+import { runCli } from '../support/cli';
 import { signIn } from '../support/company';
 import { sampleSignIn } from '../support/sample-company';
+import { expectUpgraded } from '../support/upgrade/expect-upgraded';
+import { unpack, unpackOldData } from '../support/upgrade/old-data';
 
-/** The sample company's data folder as version 0.1.0 left it, with what that version served from it. */
-function unpackOldData() {
+test('a data folder of 0.1.0 answers as it did, and its forms go on', async ({ startServer }) => {
+  const old = unpackOldData();
+  await expectUpgraded(await startServer({ data: old.dataFolder, env: old.env }), old);
+});
+
+test('a backup of 0.1.0 restores into a data folder', async ({ startServer }) => {
+  const old = unpackOldData();
   const data = temporaryFolder();
-  const archive = readFileSync(join(import.meta.dirname, 'sample-data-0.1.0.zip'));
-  for (const [name, content] of Object.entries(unzipSync(archive))) {
-    mkdirSync(dirname(join(data, name)), { recursive: true });
-    writeFileSync(join(data, name), content);
-  }
-  return { data, ...JSON.parse(readFileSync(join(data, 'as-served.json'), 'utf8')) };
-}
+  await runCli(['restore', old.backupFolder, '--data', data], old.env);
+  await expectUpgraded(await startServer({ data, env: old.env }), old);
+});
 
-test('a data folder of the first version opens whole, and its forms go on', async ({ startServer }) => {
-  const { data, people, forms } = unpackOldData();
+test('the sample company of 0.1.0 opens whole, and its forms go on', async ({ startServer }) => {
+  const data = unpack(join(import.meta.dirname, 'sample-data-0.1.0.zip'));
+  const { people, forms } = JSON.parse(readFileSync(join(data, 'as-served.json'), 'utf8'));
   const server = await startServer({ data, args: ['--demo'] });
   const [employee, finance, admin] = await Promise.all(
     ['employee', 'finance', 'admin'].map((who) => signIn(server.url, sampleSignIn(server, who))),
