@@ -90,10 +90,26 @@ async function expectFormsToFinish(upgraded: Upgraded): Promise<void> {
   }
 }
 
+async function expectNamesToBeKept(upgraded: Upgraded): Promise<void> {
+  const signed = await upgraded.read('approved');
+  expect(signed.snapshot).toMatchObject({
+    currency: 'CHF',
+    departmentName: 'Sales 業務部',
+    applicantEmail: 'emma.employee@example.com',
+    names: { [upgraded.idOf('xavier')]: 'Xavier Executive' },
+  });
+  for (const who of ['emma', 'marco', 'xavier']) {
+    const body = { name: `Successor of ${who}` };
+    await upgraded.as('ada').call('PATCH /users/:id', { params: { id: upgraded.idOf(who) }, body });
+  }
+  expect(await upgraded.read('approved')).toEqual(signed);
+}
+
 /** Checks a server that has been started on the old data. */
 export async function expectUpgraded(server: Server, old: OldAnswers): Promise<void> {
   expect(await unintendedChanges(server, old)).toEqual([]);
   for (const person of Object.values(old.people)) await signIn(server.url, { ...person, password: PASSWORD });
   const upgraded = new Upgraded(server, old);
+  await expectNamesToBeKept(upgraded);
   await expectFormsToFinish(upgraded);
 }

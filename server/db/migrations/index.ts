@@ -5,6 +5,7 @@ import { forms } from './forms';
 import { jobs } from './jobs';
 import { live } from './live';
 import { newestRecords } from './newest-records';
+import { recordSnapshots } from './record-snapshots';
 import { serialSearch } from './serial-search';
 
 /** Applied in this order and remembered by name. Once released, a migration never changes: add another. */
@@ -15,5 +16,6 @@ export const migrations: Record<string, Migration> = {
   live,
   serialSearch,
   newestRecords,
+  recordSnapshots,
   jobs,
 };

@@ -1,0 +1,114 @@
+import { sql } from 'kysely';
+import type { BackfillDb } from '../backfill';
+import type { Migration } from '../schema';
+
+// These types describe the data as it stood before this migration, so they do not follow core's.
+interface Row {
+  id: string;
+  templateId: string;
+  templateVersion: number;
+  flow: string;
+  rounds: string;
+}
+
+interface Flow {
+  applicantId: string;
+  timeline: { actorId?: string; onBehalfOfId?: string }[];
+}
+
+interface Field {
+  key: string;
+  type: string;
+  columns?: Field[];
+}
+
+type Values = Record<string, unknown>;
+
+interface Company {
+  id: string;
+  currency: string;
+  people: Map<string | undefined, Record<'id' | 'name' | 'email' | 'departmentId', string>>;
+  departmentNames: Map<string | undefined, string>;
+  /** The fields that can name a person, by template and version. */
+  personFields: Map<string, Field[]>;
+}
+
+/** Gives each submitted record the names, the department and the currency that hold at the upgrade. */
+export const recordSnapshots: Migration = (schema) => {
+  let company: Company | undefined;
+  return schema.backfill<Row>(
+    'records',
+    { key: ['id'], read: ['templateId', 'templateVersion', 'flow', 'rounds'], where: sql`status <> 'draft'` },
+    async (rows, db) => {
+      if (company?.id !== db.companyId) company = await loadCompany(db);
+      const changed = [];
+      for (const row of rows) {
+        changed.push({ id: row.id, flow: withSnapshot(row, company, await personFieldsOf(db, company, row)) });
+      }
+      await db.updateAll('records', ['id'], changed);
+    },
+  );
+};
+
+async function loadCompany(db: BackfillDb): Promise<Company> {
+  const read = <Column extends string>(table: string, ...columns: Column[]): Promise<Record<Column, string>[]> =>
+    db.selectFrom(table).select<string>(columns).$castTo<Record<Column, string>>().execute();
+  const [company] = await read('companies', 'currency');
+  const people = await read('users', 'id', 'name', 'email', 'departmentId');
+  const departments = await read('departments', 'id', 'name');
+  return {
+    id: db.companyId,
+    currency: company?.currency ?? '',
+    people: new Map(people.map((person) => [person.id, person])),
+    departmentNames: new Map(departments.map(({ id, name }) => [id, name])),
+    personFields: new Map(),
+  };
+}
+
+const namesPeople = ({ type, columns = [] }: Field): boolean => type === 'user' || columns.some(namesPeople);
+
+async function personFieldsOf(db: BackfillDb, { personFields }: Company, row: Row): Promise<Field[]> {
+  const key = `${row.templateId} ${row.templateVersion}`;
+  let fields = personFields.get(key);
+  if (!fields) {
+    const { definition } = await db
+      .selectFrom('templateVersions')
+      .select('definition')
+      .where('templateId', '=', row.templateId)
+      .where('version', '=', row.templateVersion)
+      .executeTakeFirstOrThrow();
+    fields = (JSON.parse(String(definition)) as { fields: Field[] }).fields.filter(namesPeople);
+    personFields.set(key, fields);
+  }
+  return fields;
+}
+
+function peopleIn(fields: Field[], values: Values): string[] {
+  return fields.flatMap(({ key, type, columns = [] }) => {
+    const value = values[key];
+    if (type === 'table' && Array.isArray(value)) return (value as Values[]).flatMap((row) => peopleIn(columns, row));
+    return type === 'user' && typeof value === 'string' ? [value] : [];
+  });
+}
+
+function withSnapshot(row: Row, { currency, people, departmentNames }: Company, personFields: Field[]): string {
+  const flow = JSON.parse(row.flow) as Flow;
+  const rounds = personFields.length > 0 ? (JSON.parse(row.rounds) as Values[]) : [];
+  const namedIds = [flow.applicantId, ...rounds.flatMap((values) => peopleIn(personFields, values))];
+  const applicant = people.get(flow.applicantId);
+  return JSON.stringify({
+    ...flow,
+    snapshot: {
+      currency,
+      departmentId: applicant?.departmentId,
+      departmentName: departmentNames.get(applicant?.departmentId),
+      applicantEmail: applicant?.email,
+      names: Object.fromEntries(namedIds.map((id) => [id, people.get(id)?.name])),
+    },
+    timeline: flow.timeline.map((event) => ({
+      ...event,
+      actorName: people.get(event.actorId)?.name,
+      onBehalfOfName: people.get(event.onBehalfOfId)?.name,
+    })),
+  });
+}
