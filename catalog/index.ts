@@ -8,6 +8,7 @@ import { marketing } from './business/marketing';
 import { projects } from './business/projects';
 import { sales } from './business/sales';
 import { travel } from './business/travel';
+import { unitsPerDollar } from './currency-sizes';
 import { afterSales } from './external/after-sales';
 import { customerAccounts } from './external/customer-accounts';
 import { accounting } from './finance/accounting';
@@ -25,8 +26,9 @@ import { workingTime } from './personnel/working-time';
 import { ordersAndMaterials } from './production/orders-and-materials';
 import { plantAndSafety } from './production/plant-and-safety';
 import { quality } from './production/quality';
+import { scaleLimits } from './scale-limits';
 
-/** The forms that every new company starts with. */
+/** The forms that every new company starts with. Their limits on money are written in US dollars. */
 export const catalog: readonly TemplateDefinition[] = [
   ...inCategory('admin', workplace, siteAccess, documents),
   ...inCategory('business', travel, contracts, sales, marketing, projects),
@@ -36,3 +38,9 @@ export const catalog: readonly TemplateDefinition[] = [
   ...inCategory('production', ordersAndMaterials, quality, plantAndSafety),
   ...inCategory('external', customerAccounts, afterSales),
 ];
+
+/** The catalog with limits that suit the currency's size. */
+export function catalogIn(currency: string): TemplateDefinition[] {
+  const factor = unitsPerDollar(currency);
+  return catalog.map((template) => scaleLimits(template, factor));
+}

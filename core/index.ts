@@ -4,5 +4,6 @@ export * from './forms';
 export * from './limits';
 export * from './people';
 export * from './refusal';
+export * from './search';
 export * from './templates';
 export * from './text';

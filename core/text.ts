@@ -8,15 +8,6 @@ export function checkLength(text: string, limit: number): string | undefined {
   return fits ? undefined : `Use at most ${limit.toLocaleString('en')} characters.`;
 }
 
-/** The form in which text is compared when searching: letter case and accents do not count. */
-export function foldForSearch(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
-}
-
 /** What draws nothing: joiners, direction marks, fillers and the blank Braille cell. */
 const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800]/gu;
 

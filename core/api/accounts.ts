@@ -25,7 +25,11 @@ const meSchema = z.object({
   managerName: z.string().optional(),
   delegateName: z.string().optional(),
   notificationSettings: notificationSettingsSchema,
+  /** An upgrade made the caller a stand-in, and they have yet to dismiss the notice that says so. */
+  standInNotice: z.boolean(),
 });
+
+const choices = z.array(z.object({ id: z.string(), name: z.string() }));
 
 const signedInSchema = meSchema.extend({ token: z.string() });
 
@@ -40,6 +44,17 @@ export const accountEndpoints = {
     access: 'public',
     body: z.object({ code }),
     reply: z.object({ active: z.boolean() }),
+  },
+  'PATCH /company': {
+    summary: "Confirm or change the company's time zone and currency",
+    access: 'admin',
+    body: z.object({ timeZone: code, currency: code }).partial(),
+    reply: companySchema,
+  },
+  'GET /company/choices': {
+    summary: 'The time zones and currencies to choose from',
+    access: 'admin',
+    reply: z.object({ timeZones: choices, currencies: choices }),
   },
   'POST /auth/register': {
     summary: 'Set a password with an invitation, and sign in',
@@ -73,9 +88,13 @@ export const accountEndpoints = {
   },
   'GET /me': { summary: 'The caller and their company', access: 'user', reply: meSchema },
   'PATCH /me': {
-    summary: 'Set notification switches or away dates',
+    summary: 'Set notification switches or away dates, or dismiss a notice',
     access: 'user',
-    body: z.object({ notificationSettings: notificationSettingsSchema.optional(), away: awaySchema.nullish() }),
+    body: z.object({
+      notificationSettings: notificationSettingsSchema.partial().optional(),
+      away: awaySchema.nullish(),
+      standInNotice: z.literal(false).optional(),
+    }),
     reply: meSchema,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -1,16 +1,19 @@
 import { z } from 'zod';
-import { checkEmail } from '../people/credentials';
+import { checkEmail, normalizeEmail } from '../people/credentials';
+import { MAX_ROLES } from '../people/roles';
 import { departmentSchema, personRefSchema, userSchema } from '../people/schema';
 import { id, instant, name, rule, textUpTo } from '../schema-parts';
 import { byId, pageOf, pageQuery, queryFlag, searchText, type Endpoint } from './endpoint';
 
+const roleList = z.array(textUpTo(40).toLowerCase().min(1, 'Enter a role.')).max(MAX_ROLES);
+
 const userInput = z.object({
-  email: z.string().trim().toLowerCase().check(rule(checkEmail)),
+  email: z.string().overwrite(normalizeEmail).check(rule(checkEmail)),
   name,
   phone: textUpTo(40).nullish(),
   departmentId: id.optional(),
   managerId: id.nullish(),
-  roles: z.array(textUpTo(40).toLowerCase().min(1, 'Enter a role.')).max(50).optional(),
+  roles: roleList.optional(),
 });
 
 const departmentInput = z.object({ name, parentId: id.nullish(), headId: id.nullish() });
@@ -55,6 +58,7 @@ const setupSchema = z.object({
   /** People whose manager step would find nobody: how many, and the first of them. */
   withoutManager: z.object({ count: z.int(), people: z.array(personRefSchema) }),
   rolesWithoutHolder: z.array(z.string()),
+  /** The roles that the first admin still stands in for. */
   rolesOnlyWithFirstAdmin: z.array(z.string()),
   notJoined: z.int(),
 });
@@ -65,6 +69,8 @@ const auditEntrySchema = z.object({
   type: z.string(),
   /** One sentence that says what happened. */
   summary: z.string(),
+  /** The facts that the sentence is made from. An entry written by 0.1.0 has only its sentence. */
+  data: z.record(z.string(), z.unknown()).optional(),
   actor: personRefSchema.optional(),
 });
 
@@ -101,7 +107,12 @@ export const peopleEndpoints = {
     summary: 'Change, deactivate or reactivate a person',
     access: 'admin',
     params: byId,
-    body: userInput.partial().extend({ status: z.enum(['active', 'deactivated']).optional() }),
+    body: userInput.partial().extend({
+      status: z.enum(['active', 'deactivated']).optional(),
+      /** These two leave the person's other roles as they are. An added role is really held. */
+      addRoles: roleList.optional(),
+      removeRoles: roleList.optional(),
+    }),
     reply: userSchema,
   },
   'POST /users/:id/invitation': {
@@ -112,7 +123,7 @@ export const peopleEndpoints = {
   },
   'DELETE /users/:id/invitation': { summary: 'Revoke an invitation', access: 'admin', params: byId },
   'POST /invitations': {
-    summary: 'Issue fresh invitations to everyone who has not joined',
+    summary: 'Issue fresh invitations to everyone who has not joined, unless theirs was revoked',
     access: 'admin',
     reply: z.object({ invitations: z.array(invitationSchema) }),
   },

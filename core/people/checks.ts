@@ -1,6 +1,6 @@
 import type { FieldErrors } from '../refusal';
 import type { Directory } from './directory';
-import { ADMIN_ROLE, isAdmin } from './roles';
+import { ADMIN_ROLE, EMPLOYEE_ROLE, isAdmin, MAX_ROLES } from './roles';
 import type { Department, User } from './schema';
 
 const LAST_ADMIN_MESSAGE = 'This is the last active administrator. Make someone else an administrator first.';
@@ -25,6 +25,9 @@ export function checkPerson(directory: Directory, person: User): FieldErrors {
     else if (findLoops([person.id], managerOf).size > 0) errors.managerId = managerLoopMessage(person);
   }
 
+  if (person.roles.filter((role) => role !== EMPLOYEE_ROLE).length > MAX_ROLES) {
+    errors.roles = `Give a person at most ${MAX_ROLES} roles.`;
+  }
   if (before && isActiveAdmin(before) && !isActiveAdmin(person) && !hasOtherActiveAdmin(directory, person.id)) {
     errors[isAdmin(person) ? 'status' : 'roles'] = LAST_ADMIN_MESSAGE;
   }

@@ -2,6 +2,9 @@ import { countCodePoints } from '../text';
 
 export const PASSWORD_LENGTH = { min: 12, max: 128 } as const;
 
+/** The characters of RFC 5322's unquoted form, with the letters and digits of any script. */
+const EMAIL = /^[\p{L}\p{M}\p{N}.!#$%&'*+/=?^_`{|}~-]+@[\p{L}\p{M}\p{N}_-]+(\.[\p{L}\p{M}\p{N}_-]+)+$/u;
+
 /** Said of an unknown and of a suspended company alike. */
 export const NOT_REGISTERED = 'Your company is not registered for this service.';
 
@@ -13,13 +16,21 @@ export function normalizeCode(typed: string): string {
     .toUpperCase();
 }
 
+/** An address as its owner would type it, without what mail programs, word processors and keyboards add. */
 export function normalizeEmail(typed: string): string {
-  return typed.trim().toLowerCase();
+  return typed
+    .replace(/[´ʼ‘’]/g, "'")
+    .replace(/\p{Cf}/gu, '')
+    .normalize('NFKC')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .toLowerCase()
+    .replace(/^(\s*mailto:)+/, '')
+    .trim();
 }
 
 export function checkEmail(typed: string): string | undefined {
   const email = normalizeEmail(typed);
-  const wellFormed = email.length <= 254 && /^[^\s@,;<>]+@[^\s@,;<>]+\.[^\s@,;<>.]+$/.test(email);
+  const wellFormed = email.length <= 254 && EMAIL.test(email);
   return wellFormed ? undefined : 'Enter an e-mail address, such as name@company.com.';
 }
 

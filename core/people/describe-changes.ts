@@ -1,4 +1,5 @@
 import type { Directory } from './directory';
+import { heldRoles } from './roles';
 import type { User } from './schema';
 
 export interface PersonChange {
@@ -13,19 +14,23 @@ export function changesBetween(directory: Directory, before: User, after: User):
   const note = (part: PersonChange['part'], differs: boolean, to = 'none'): void => {
     if (differs) changes.push({ part, to });
   };
-  const sameRoles =
-    before.roles.length === after.roles.length && after.roles.every((role) => before.roles.includes(role));
+  const sameRoles = haveSameItems(before.roles, after.roles) && haveSameItems(before.standsIn, after.standsIn);
+  const standingIn = after.standsIn.length > 0 ? ` (standing in for ${after.standsIn.join(', ')})` : '';
 
   note('name', before.name !== after.name, after.name);
   note('address', before.email !== after.email, after.email);
   note('phone', before.phone !== after.phone, after.phone);
   note('department', before.departmentId !== after.departmentId, directory.departments.get(after.departmentId)?.name);
   note('manager', before.managerId !== after.managerId, after.managerId && directory.refTo(after.managerId).name);
-  note('roles', !sameRoles, after.roles.join(', '));
+  note('roles', !sameRoles, heldRoles(after).join(', ') + standingIn);
   note('status', before.status !== after.status, after.status);
   return changes;
 }
 
 export function describeChanges(changes: PersonChange[]): string {
   return changes.map(({ part, to }) => `${part} to ${to}`).join('; ');
+}
+
+function haveSameItems(a: readonly string[], b: readonly string[]): boolean {
+  return a.length === b.length && a.every((item) => b.includes(item));
 }

@@ -1,21 +1,35 @@
+import { layerIndex, Roster } from './roster';
 import type { Department, PersonRef, User } from './schema';
+
+const peopleByEmail = layerIndex((people) => new Map(people.map((person) => [person.email, person])));
+const standInsAmong = layerIndex((people) => people.filter(({ standsIn }) => standsIn.length > 0));
+const peopleByRole = layerIndex((people) => {
+  const byRole = new Map<string, User[]>();
+  for (const person of people) {
+    for (const role of person.roles) {
+      const holders = byRole.get(role);
+      if (holders) holders.push(person);
+      else byRole.set(role, [person]);
+    }
+  }
+  return byRole;
+});
 
 /** One company's people and departments at one moment. The rules read it and never change it. */
 export class Directory {
-  readonly people: ReadonlyMap<string, User>;
+  readonly people: Roster;
   readonly departments: ReadonlyMap<string, Department>;
   private readonly holdersByRole = new Map<string, User[]>();
-  private peopleByEmail?: Map<string, User>;
   private root?: Department;
 
   /** Of two entries with one id, the later wins. */
-  constructor(people: readonly User[], departments: readonly Department[]) {
-    this.people = new Map(people.map((person) => [person.id, person]));
+  constructor(people: Roster | readonly User[], departments: readonly Department[]) {
+    this.people = people instanceof Roster ? people : new Roster().withChanges(people);
     this.departments = new Map(departments.map((department) => [department.id, department]));
   }
 
   withChanges(people: readonly User[], departments: readonly Department[]): Directory {
-    return new Directory([...this.people.values(), ...people], [...this.departments.values(), ...departments]);
+    return new Directory(this.people.withChanges(people), [...this.departments.values(), ...departments]);
   }
 
   /** Every other department lies below this one. */
@@ -27,8 +41,15 @@ export class Directory {
 
   /** Deactivated people keep their address. */
   withEmail(email: string): User | undefined {
-    this.peopleByEmail ??= new Map(Array.from(this.people.values(), (person) => [person.email, person]));
-    return this.peopleByEmail.get(email);
+    return this.people.select((layer) => {
+      const person = peopleByEmail(layer).get(email);
+      return person ? [person] : [];
+    })[0];
+  }
+
+  /** Everyone who stands in for a role, even if they are deactivated. */
+  get standIns(): User[] {
+    return this.people.select(standInsAmong);
   }
 
   /** The person, unless they are unknown or deactivated. Invited people count. */
@@ -37,12 +58,13 @@ export class Directory {
     return person?.status === 'deactivated' ? undefined : person;
   }
 
-  /** Everyone present who holds the role, oldest account first. */
+  /** Everyone present who holds the role or stands in for it, oldest account first. */
   holdersOf(role: string): readonly User[] {
     let holders = this.holdersByRole.get(role);
     if (!holders) {
-      holders = [...this.people.values()]
-        .filter((person) => person.status !== 'deactivated' && person.roles.includes(role))
+      holders = this.people
+        .select((layer) => peopleByRole(layer).get(role) ?? [])
+        .filter((person) => person.status !== 'deactivated')
         .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt) || (a.id < b.id ? -1 : 1));
       this.holdersByRole.set(role, holders);
     }

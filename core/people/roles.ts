@@ -1,5 +1,6 @@
 export const EMPLOYEE_ROLE = 'employee';
 export const ADMIN_ROLE = 'admin';
+export const MAX_ROLES = 50;
 
 /** The roles that the ready-made templates route to. Admins may add others. */
 export const JOB_ROLES = [
@@ -23,6 +24,10 @@ export function roleLabel(role: string): string {
   return ACRONYMS.has(role) ? role.toUpperCase() : role.charAt(0).toUpperCase() + role.slice(1);
 }
 
+export function describeRoles(roles: readonly string[]): string {
+  return roles.map(roleLabel).join(', ');
+}
+
 export function isAdmin(person: { roles: readonly string[] }): boolean {
   return person.roles.includes(ADMIN_ROLE);
 }
@@ -33,14 +38,13 @@ interface PersonRoles {
   standsIn?: readonly string[];
 }
 
-/** The roles that someone really holds, without those that they only stand in for. */
-export function heldRoles({ roles, standsIn = [] }: PersonRoles): string[] {
-  return roles.filter((role) => !standsIn.includes(role));
+export function standInRoles({ standsIn = [] }: PersonRoles): readonly string[] {
+  return standsIn;
 }
 
-/** True of a company's first admin, until they pass the roles on. */
-export function holdsEveryJobRole(person: { roles: readonly string[] }): boolean {
-  return isAdmin(person) && JOB_ROLES.every((role) => person.roles.includes(role));
+/** The roles that someone really holds, without those that they only stand in for. */
+export function heldRoles(person: PersonRoles): string[] {
+  return person.roles.filter((role) => !standInRoles(person).includes(role));
 }
 
 /** Everyone holds `employee`. No role is listed twice. */

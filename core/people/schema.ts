@@ -8,6 +8,8 @@ export const companySchema = z.object({
   status: z.enum(['active', 'suspended']),
   timeZone: z.string(),
   currency: z.string(),
+  /** An admin has confirmed the time zone and the currency. */
+  settingsConfirmed: z.boolean(),
 });
 
 export const departmentSchema = z.object({

@@ -21,21 +21,19 @@ export function countSetupIssues({ withoutManager, rolesWithoutHolder, rolesOnly
 
 /** What would block or misroute a form. */
 export function reviewSetup(directory: Directory): Setup {
-  const everyone = [...directory.people.values()];
+  const everyone = directory.people.values();
   const withoutManager = everyone.filter(
     (person) => person.status !== 'deactivated' && !directory.present(person.managerId) && !directory.headOf(person),
   );
   const jobRoles = listRoles(directory).filter(({ name }) => name !== EMPLOYEE_ROLE && name !== ADMIN_ROLE);
-  const firstAdminRoles = directory.holdersOf(ADMIN_ROLE)[0]?.roles ?? [];
+  const standIns = directory.standIns.filter(({ id }) => directory.present(id));
   return {
     withoutManager: {
       count: withoutManager.length,
       people: withoutManager.slice(0, PEOPLE_NAMED).map(({ id, name }) => ({ id, name })),
     },
     rolesWithoutHolder: jobRoles.filter(({ holders }) => holders === 0).map(({ name }) => name),
-    rolesOnlyWithFirstAdmin: jobRoles
-      .filter(({ name, holders }) => holders === 1 && firstAdminRoles.includes(name))
-      .map(({ name }) => name),
+    rolesOnlyWithFirstAdmin: [...new Set(standIns.flatMap(({ standsIn }) => standsIn))],
     notJoined: everyone.filter((person) => person.status === 'invited').length,
   };
 }

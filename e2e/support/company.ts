@@ -24,7 +24,7 @@ export type NewPerson = Omit<Sent<'POST /users', 'body'>, 'email'> & { email?: s
 export interface TestCompany {
   code: string;
   name: string;
-  /** Ada Admin, who heads the root department and holds every job role but finance. */
+  /** Ada Admin, who heads the root department and stands in for every job role but finance. */
   admin: Person;
   /** Emma Employee, who reports to the manager. */
   employee: Person;
@@ -88,8 +88,8 @@ export async function createCompany(
     email: 'emma.employee@example.com',
     managerId: manager.id,
   });
-  const roles = admin.session.user.roles.filter((role) => role !== 'finance');
-  await admin.api.call('PATCH /users/:id', { params: { id: admin.id }, body: { roles } });
+  await admin.api.call('PATCH /company', { body: {} });
+  admin.session = { ...admin.session, ...(await admin.api.call('GET /me')) };
 
   return { code, name, admin, employee, manager, finance, addPerson };
 }

@@ -9,8 +9,12 @@ interface FormOptions<Values> {
   initial: Values;
   /** What is wrong with the values, by key. Nothing is sent while anything is. */
   check?: (values: Values) => Partial<Record<keyof Values, string | false>>;
-  send: (values: Values) => Promise<unknown>;
+  /** An editor sends only `changes`, or it would undo what someone else has saved since it opened. */
+  send: (values: Values, changes: Changes<Values>) => Promise<unknown>;
 }
+
+/** The values that the user has changed, as the body of a PATCH: a cleared one is null. */
+type Changes<Values> = { [Key in keyof Values]?: undefined extends Values[Key] ? Values[Key] | null : Values[Key] };
 
 export interface Form<Values> {
   values: Values;
@@ -43,8 +47,14 @@ export function useForm<Values extends object>({ initial, check, send }: FormOpt
   // Only edits are held, so untouched fields follow `initial` when a fresher copy of it arrives.
   const [edits, setEdits] = useState<Partial<Values>>({});
   const values = { ...initial, ...edits };
+  const changedEntries = Object.entries(edits)
+    .filter(([key, value]) => JSON.stringify(value) !== JSON.stringify(initial[key as keyof Values]))
+    .map(([key, value]): [string, unknown] => [key, value ?? null]);
   const [tried, setTried] = useState(false);
-  const sending = useMutation({ mutationFn: (sent: Values) => send(sent), onError: () => haptic('error') });
+  const sending = useMutation({
+    mutationFn: (sent: [Values, Changes<Values>]) => send(...sent),
+    onError: () => haptic('error'),
+  });
   const problems = Object.entries(check?.(values) ?? {}).filter(([, problem]) => problem);
   const refused = fieldErrors(sending.error);
   const errors = { ...refused, ...(tried && (Object.fromEntries(problems) as FieldErrors)) };
@@ -52,7 +62,7 @@ export function useForm<Values extends object>({ initial, check, send }: FormOpt
   function submit(): void {
     setTried(true);
     if (problems.length > 0) haptic('error');
-    else if (!sending.isPending) sending.mutate(values);
+    else if (!sending.isPending) sending.mutate([values, Object.fromEntries(changedEntries) as Changes<Values>]);
   }
 
   function set(key: string, value: unknown): void {
@@ -66,7 +76,7 @@ export function useForm<Values extends object>({ initial, check, send }: FormOpt
 
   return {
     values,
-    changed: JSON.stringify(values) !== JSON.stringify(initial),
+    changed: changedEntries.length > 0,
     sending: sending.isPending,
     failure: Object.keys(refused).some((key) => key in values) ? null : sending.error,
     submit,

@@ -1,4 +1,4 @@
-import { LIMITS, foldForSearch } from '@form-approval/core';
+import { LIMITS, searchFor } from '@form-approval/core';
 import type { ListedUser } from '@form-approval/core/api';
 import { useQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
@@ -32,11 +32,9 @@ export function usePeopleSearch(search: string): PeopleSearch {
   const asksServer = typed !== '' && !knowsEveryone;
   const answer = asksServer && q === typed ? found.data : undefined;
   const source = asksServer ? found : known;
-  const wanted = foldForSearch(typed);
+  const { matches } = searchFor(typed);
   return {
-    people:
-      answer?.items ??
-      known.data?.items.filter(({ name, email }) => foldForSearch(`${name} ${email}`).includes(wanted)),
+    people: answer?.items ?? known.data?.items.filter(({ name, email }) => matches(`${name} ${email}`)),
     partial: answer ? answer.nextCursor !== null : !knowsEveryone,
     searching: asksServer && !answer && !found.error,
     error: source.error,

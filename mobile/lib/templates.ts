@@ -1,4 +1,4 @@
-import { CATEGORY_LABELS, foldForSearch, type Template, type TemplateDefinition } from '@form-approval/core';
+import { CATEGORY_LABELS, searchFor, type Template, type TemplateDefinition } from '@form-approval/core';
 
 import { apiQuery } from './queries';
 import { queryClient } from './query-client';
@@ -17,11 +17,7 @@ export async function findTemplate(id: string): Promise<Template> {
 
 /** The templates that hold every word. Those with all of them in the name come first; otherwise the order is kept. */
 export function searchTemplates<T extends TemplateDefinition>(templates: readonly T[], search: string): T[] {
-  const words = foldForSearch(search).split(/\s+/);
-  function holdsAll(text: string): boolean {
-    const folded = foldForSearch(text);
-    return words.every((word) => folded.includes(word));
-  }
-  const found = templates.filter((one) => holdsAll(`${one.name} ${one.description} ${CATEGORY_LABELS[one.category]}`));
-  return [...new Set([...found.filter(({ name }) => holdsAll(name)), ...found])];
+  const { matches } = searchFor(search);
+  const found = templates.filter((one) => matches(`${one.name} ${one.description} ${CATEGORY_LABELS[one.category]}`));
+  return [...new Set([...found.filter(({ name }) => matches(name)), ...found])];
 }

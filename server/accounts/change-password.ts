@@ -14,7 +14,7 @@ export async function changePassword(
   { currentPassword, newPassword }: Parsed<'POST /auth/password', 'body'>,
 ): Promise<void> {
   await refuseCommonPassword('newPassword', newPassword);
-  const passwordHash = await hashPassword(newPassword);
+  const passwordHash = await hashPassword(user.companyId, newPassword);
   const changed = await withRightPassword(
     services,
     { companyId: user.companyId, email: user.email, password: currentPassword },
@@ -23,11 +23,7 @@ export async function changePassword(
         tx.updateTable('users').set({ passwordHash }).where('id', '=', user.id),
         deleteSessions(tx, user.id).where('tokenHash', '!=', tokenHash),
         deleteInvitation(tx, user.id),
-        auditEntry(tx, now, {
-          type: 'password_changed',
-          summary: `Changed the password of ${user.email}.`,
-          actorId: user.id,
-        }),
+        auditEntry(tx, now, { type: 'password_changed', data: { email: user.email }, actorId: user.id }),
       ]);
       return true;
     },

@@ -22,7 +22,7 @@ export async function withRightPassword<Result>(
   options?: { exclusive: boolean },
 ): Promise<Result | undefined> {
   const compared = await findAccount(store.read(companyId), email);
-  const matches = await isPasswordRight(password, compared?.passwordHash);
+  const matches = await isPasswordRight(companyId, password, compared?.passwordHash);
 
   return store.write(
     companyId,
@@ -32,8 +32,8 @@ export async function withRightPassword<Result>(
       // The password may have been changed while this one was being compared.
       const isRight = matches && account?.passwordHash === compared?.passwordHash;
       // People do type their password into the wrong box, and it must not reach the audit trail.
-      const stranger = checkEmail(email) ? 'an unknown address' : `the unknown address ${email}`;
-      await countAttempt(tx, { email, isRight, account: account ? email : stranger }, now);
+      const tried = { email: account || !checkEmail(email) ? email : undefined, isKnown: !!account };
+      await countAttempt(tx, { email, isRight, account: tried }, now);
       return account && isRight ? unit(tx, account, now) : undefined;
     },
     options,

@@ -59,6 +59,15 @@ export function deleteInvitation(tx: Tx, userId: string): DeleteQueryBuilder<Tab
   return tx.deleteFrom('invitations').where('userId', '=', userId);
 }
 
+/** Its code stops working. Unlike a revoked invitation, it is replaced when everyone's are reissued. */
+export async function expireInvitation(tx: Tx, userId: string, now: Date): Promise<void> {
+  await tx
+    .updateTable('invitations')
+    .set({ codeHash: '', expiresAt: now.toISOString() })
+    .where('userId', '=', userId)
+    .execute();
+}
+
 function hashCode(code: string): string {
   return hashSecret(normalizeCode(code));
 }

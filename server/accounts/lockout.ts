@@ -1,6 +1,7 @@
 import { countOf, Refusal } from '@form-approval/core';
 import { milliseconds } from 'date-fns/milliseconds';
 import { auditEntry } from '../audit/audit-entry';
+import type { AuditFact, TriedAccount } from '../audit/wording';
 import type { Tx, UnscopedDb } from '../db';
 
 const MAX_FAILURES = 10;
@@ -11,7 +12,7 @@ export interface PasswordAttempt {
   email: string;
   isRight: boolean;
   /** How the audit trail names the account. */
-  account: string;
+  account: TriedAccount;
 }
 
 /**
@@ -35,13 +36,10 @@ export async function countAttempt(tx: Tx, { email, isRight, account }: Password
   if (isRight) return forgetFailures(tx, email);
 
   const count = failures + 1;
-  const event =
+  const event: AuditFact =
     count < MAX_FAILURES
-      ? { type: 'sign_in_failed', summary: `A wrong password was given for ${account}.` }
-      : {
-          type: 'account_locked',
-          summary: `Locked ${account} for ${LOCK_MINUTES} minutes after ${count} wrong passwords.`,
-        };
+      ? { type: 'sign_in_failed', data: account }
+      : { type: 'account_locked', data: { ...account, minutes: LOCK_MINUTES, failures: count } };
   await tx.applyAll([
     tx.updateTable('signInFailures').set({ count, lastAt }).where('email', '=', email),
     auditEntry(tx, now, event),

@@ -1,5 +1,6 @@
 import { invalidField } from '@form-approval/core';
 import { hash, verify } from '@node-rs/argon2';
+import { queueHashing } from './hashing-queue';
 
 const KEYBOARD_RUNS = [
   '01234567890123456789012345678901234567890',
@@ -11,15 +12,19 @@ const SHORTEST_REPEATED_PART = 5;
 let commonPasswords: Promise<Set<string>> | undefined;
 
 /** Argon2id with the library's defaults, which are OWASP's: 19 MiB and two passes. */
-export function hashPassword(password: string): Promise<string> {
+export function hashPassword(companyId: string, password: string): Promise<string> {
   // Keyboards differ in how they compose accented letters.
-  return hash(password.normalize('NFKC'));
+  return queueHashing(companyId, () => hash(password.normalize('NFKC')));
 }
 
 /** Takes as long without a stored hash, so that the time does not tell who has an account. */
-export async function isPasswordRight(password: string, storedHash: string | null | undefined): Promise<boolean> {
-  if (storedHash) return verify(storedHash, password.normalize('NFKC'));
-  await hashPassword(password);
+export async function isPasswordRight(
+  companyId: string,
+  password: string,
+  storedHash: string | null | undefined,
+): Promise<boolean> {
+  if (storedHash) return queueHashing(companyId, () => verify(storedHash, password.normalize('NFKC')));
+  await hashPassword(companyId, password);
   return false;
 }
 

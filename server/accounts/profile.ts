@@ -1,5 +1,7 @@
 import { checkAway, refuseIfInvalid, type Away, type Directory } from '@form-approval/core';
 import type { Me, NotificationSettings, Parsed, SignedIn } from '@form-approval/core/api';
+import { audited } from '../audit/audit-entry';
+import type { Tx } from '../db';
 import { changePeople, requirePerson } from '../people/change-people';
 import { placeOf } from '../people/list-people';
 import { rerouteTasksOf } from '../records/reroute-tasks';
@@ -9,15 +11,18 @@ import { authenticate, type Caller } from './authenticate';
 const DEFAULT_NOTIFICATION_SETTINGS: NotificationSettings = { tasks: true, results: true, comments: true };
 
 export async function describeMe({ user, company, directory, db }: Caller): Promise<Me> {
-  const row = await db.selectFrom('users').select('notificationSettings').where('id', '=', user.id).executeTakeFirst();
+  const row = await db
+    .selectFrom('users')
+    .select(['notificationSettings', 'standInNotice'])
+    .where('id', '=', user.id)
+    .executeTakeFirstOrThrow();
   return {
     user,
     company,
     ...placeOf(directory, user),
     delegateName: user.away && directory.refTo(user.away.delegateId).name,
-    notificationSettings: row?.notificationSettings
-      ? (JSON.parse(row.notificationSettings) as NotificationSettings)
-      : DEFAULT_NOTIFICATION_SETTINGS,
+    notificationSettings: readNotificationSettings(row.notificationSettings),
+    standInNotice: row.standInNotice === 1,
   };
 }
 
@@ -28,20 +33,38 @@ export async function describeSession(services: Services, token: string): Promis
 export async function updateMe(
   services: Services,
   caller: Caller,
-  { notificationSettings, away }: Parsed<'PATCH /me', 'body'>,
+  { notificationSettings, away, standInNotice }: Parsed<'PATCH /me', 'body'>,
 ): Promise<Me> {
   const { id, companyId } = caller.user;
   const directory = away === undefined ? caller.directory : await setAway(services, caller, away ?? undefined);
   if (notificationSettings) {
+    await services.store.write(companyId, (tx) => changeNotificationSettings(tx, id, notificationSettings));
+  }
+  if (standInNotice === false) {
     await services.store.write(companyId, (tx) =>
-      tx
-        .updateTable('users')
-        .set({ notificationSettings: JSON.stringify(notificationSettings) })
-        .where('id', '=', id)
-        .execute(),
+      tx.updateTable('users').set({ standInNotice: null }).where('id', '=', id).execute(),
     );
   }
   return describeMe({ ...caller, directory, user: requirePerson(directory, id) });
+}
+
+function readNotificationSettings(stored: string | null): NotificationSettings {
+  return stored ? (JSON.parse(stored) as NotificationSettings) : DEFAULT_NOTIFICATION_SETTINGS;
+}
+
+async function changeNotificationSettings(
+  tx: Tx,
+  userId: string,
+  changes: Partial<NotificationSettings>,
+): Promise<void> {
+  const row = await tx
+    .selectFrom('users')
+    .select('notificationSettings')
+    .where('id', '=', userId)
+    .forUpdate()
+    .executeTakeFirstOrThrow();
+  const notificationSettings = JSON.stringify({ ...readNotificationSettings(row.notificationSettings), ...changes });
+  await tx.updateTable('users').set({ notificationSettings }).where('id', '=', userId).execute();
 }
 
 function setAway(services: Services, caller: Caller, away?: Away): Promise<Directory> {
@@ -49,10 +72,8 @@ function setAway(services: Services, caller: Caller, away?: Away): Promise<Direc
     const before = requirePerson(directory, caller.user.id);
     const user = { ...before, away };
     refuseIfInvalid(checkAway(directory, user), 'These away dates cannot be saved.');
-    const state = away
-      ? `is away from ${away.from} to ${away.to}, and ${directory.refTo(away.delegateId).name} stands in`
-      : 'is no longer away';
-    await audit('away_changed', `${user.name} ${state}.`);
+    const absence = away && { from: away.from, to: away.to, delegate: directory.refTo(away.delegateId) };
+    await audit({ type: 'away_changed', data: { person: audited(user), away: absence } });
     const saved = await save({ people: [user] });
     await rerouteTasksOf(services, tx, user.id, before.away);
     return saved;

@@ -1,8 +1,9 @@
 import { invalidField, normalizeEmail } from '@form-approval/core';
 import type { Parsed, SignedIn } from '@form-approval/core/api';
+import { audited } from '../audit/audit-entry';
 import { requireActiveCompany } from '../companies/find-company';
 import type { CompanyDb } from '../db';
-import { changePeople, nameAndAddress, requirePerson } from '../people/change-people';
+import { changePeople, requirePerson } from '../people/change-people';
 import type { Services } from '../services';
 import { deleteInvitation, findInvitation } from './invitations';
 import { forgetFailures } from './lockout';
@@ -17,7 +18,7 @@ export async function register(services: Services, input: Parsed<'POST /auth/reg
   const invitedUser = (db: CompanyDb): Promise<string> =>
     requireInvitation(db, email, input.invitationCode, services.clock());
   const userId = await invitedUser(services.store.read(company.id));
-  const passwordHash = await hashPassword(input.password);
+  const passwordHash = await hashPassword(company.id, input.password);
 
   const token = await changePeople(
     services,
@@ -26,11 +27,11 @@ export async function register(services: Services, input: Parsed<'POST /auth/reg
       // Again under the lock, so that it works once.
       const before = requirePerson(directory, await invitedUser(tx));
       if (before.status === 'active') {
-        await audit('password_reset', `${nameAndAddress(before)} set a new password with an invitation.`);
+        await audit({ type: 'password_reset', data: { person: audited(before) } });
       } else {
         const joined = { ...before, name: input.name ?? before.name, status: 'active' as const };
         await save({ people: [joined] });
-        await audit('user_joined', `${nameAndAddress(joined)} joined.`);
+        await audit({ type: 'user_joined', data: { person: audited(joined) } });
       }
       await forgetFailures(tx, email);
       await tx.applyAll([

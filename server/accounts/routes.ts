@@ -13,9 +13,9 @@ export function accountRoutes(app: App): void {
 
   route(app, 'POST /auth/register', async (call) => {
     await refuseCommonPassword('password', call.body.password);
-    return rateLimits.guardGuessing(call, () => register(services, call.body));
+    return rateLimits.guardSignIn(call, () => register(services, call.body));
   });
-  route(app, 'POST /auth/login', (call) => rateLimits.guardGuessing(call, () => signIn(services, call.body)));
+  route(app, 'POST /auth/login', (call) => rateLimits.guardSignIn(call, () => signIn(services, call.body)));
   route(app, 'POST /auth/logout', ({ caller }) => signOut(services, caller));
   route(app, 'POST /auth/end-session', ({ body }) => endSessionByHash(services, body.tokenSha256));
   route(app, 'POST /auth/logout-others', ({ caller }) => signOutOthers(services, caller));

@@ -16,11 +16,11 @@ export async function signIn(services: Services, input: Parsed<'POST /auth/login
     if (account.status === 'deactivated') {
       await auditEntry(tx, now, {
         type: 'sign_in_failed',
-        summary: `The deactivated account ${email} tried to sign in.`,
+        data: { email, isKnown: true, isDeactivated: true },
       }).execute();
       return new Refusal('account_locked', 'This account is locked. Contact your administrator.');
     }
-    await auditEntry(tx, now, { type: 'signed_in', summary: `Signed in as ${email}.`, actorId: account.id }).execute();
+    await auditEntry(tx, now, { type: 'signed_in', data: { email }, actorId: account.id }).execute();
     return startSession(tx, account.id, now);
   });
   if (typeof outcome !== 'string')

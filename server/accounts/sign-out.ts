@@ -1,4 +1,4 @@
-import { auditEntry } from '../audit/audit-entry';
+import { auditEntry, type AuditEvent } from '../audit/audit-entry';
 import type { Services } from '../services';
 import type { Caller } from './authenticate';
 import { deleteSessions } from './sessions';
@@ -14,11 +14,7 @@ export async function endSessionByHash({ store }: Services, tokenSha256: string)
 }
 
 export function signOutOthers({ store, clock }: Services, { user, tokenHash }: Caller): Promise<void> {
-  const event = {
-    type: 'signed_out_elsewhere',
-    summary: `Signed ${user.email} out of other devices.`,
-    actorId: user.id,
-  };
+  const event: AuditEvent = { type: 'signed_out_elsewhere', data: { email: user.email }, actorId: user.id };
   return store.write(user.companyId, (tx) =>
     tx.applyAll([deleteSessions(tx, user.id).where('tokenHash', '!=', tokenHash), auditEntry(tx, clock(), event)]),
   );

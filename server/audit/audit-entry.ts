@@ -1,14 +1,14 @@
 import type { InsertQueryBuilder, InsertResult } from 'kysely';
 import type { Tables, Tx } from '../db';
 import { orderedId } from '../db/ordered-id';
+import type { AuditedPerson, AuditFact } from './wording';
 
-export interface AuditEvent {
-  type: string;
-  /** One sentence for the company's admins, with no secrets or form values. */
-  summary: string;
+export type AuditEvent = (
+  (AuditFact & { summary?: undefined }) | { type: string; summary?: string; data?: undefined }
+) & {
   /** Absent for the service provider and for strangers. */
   actorId?: string;
-}
+};
 
 type AuditInsert = InsertQueryBuilder<Tables, 'auditEntries', InsertResult>;
 
@@ -19,7 +19,18 @@ export function auditEntry(tx: Tx, now: Date, event: AuditEvent): AuditInsert {
 
 export function auditEntries(tx: Tx, now: Date, events: AuditEvent[]): AuditInsert {
   const at = now.toISOString();
-  return tx
-    .insertInto('auditEntries')
-    .values(events.map(({ type, summary, actorId = null }) => ({ id: orderedId(now), at, type, summary, actorId })));
+  const rows = events.map(({ type, data = {}, summary, actorId = null }) => ({
+    id: orderedId(now),
+    at,
+    type,
+    data: summary ? null : JSON.stringify(data),
+    summary: summary ?? '',
+    actorId,
+  }));
+  return tx.insertInto('auditEntries').values(rows);
+}
+
+/** The part of a person that an entry keeps. */
+export function audited({ id, name, email }: AuditedPerson): AuditedPerson {
+  return { id, name, email };
 }

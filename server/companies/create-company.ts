@@ -16,10 +16,10 @@ export interface CreatedCompany {
   invitationCode: string;
 }
 
-/** A company that works at once: its first admin heads the root department and holds every job role. */
+/** A company that works at once: its first admin heads the root department and stands in for every job role. */
 export async function createCompany(services: Services, input: NewCompany): Promise<CreatedCompany> {
   const { adminEmail, adminName, code = randomCode(2), ...details } = parseInput(newCompanySchema, input);
-  const company: Company = { id: randomUUID(), code, status: 'active', ...details };
+  const company: Company = { id: randomUUID(), code, status: 'active', settingsConfirmed: false, ...details };
 
   try {
     return await changePeople(services, { company }, async ({ tx, now, directory, save, audit }) => {
@@ -40,10 +40,10 @@ export async function createCompany(services: Services, input: NewCompany): Prom
         name: adminName ?? nameFromAddress(adminEmail),
         roles: [ADMIN_ROLE, ...JOB_ROLES],
       };
-      const admin = newUser(directory.withChanges([], [root]), profile, now);
+      const admin = { ...newUser(directory.withChanges([], [root]), profile, now), standsIn: [...JOB_ROLES] };
       await save({ people: [admin], departments: [{ ...root, headId: admin.id }] });
-      await installCatalog(tx, now);
-      await audit('company_created', `The service provider registered ${company.name} and invited ${adminEmail}.`);
+      await installCatalog(tx, company.currency, now);
+      await audit({ type: 'company_created', data: { name: company.name, adminEmail } });
       return { company, admin, invitationCode: (await issueInvitation(tx, admin, now)).invitationCode };
     });
   } catch (error) {

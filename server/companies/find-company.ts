@@ -9,13 +9,15 @@ export const COMPANY_COLUMNS = [
   'status',
   'timeZone',
   'currency',
+  'settingsConfirmedAt',
   'directoryVersion',
 ] as const;
 
 export type CompanyColumns = Omit<CompanyRow, 'codeKey' | 'createdAt'> & { companyId: string };
 
-export function companyFrom({ companyId, code, name, status, timeZone, currency }: CompanyColumns): Company {
-  return { id: companyId, code, name, status, timeZone, currency };
+export function companyFrom(row: CompanyColumns): Company {
+  const { companyId, code, name, status, timeZone, currency, settingsConfirmedAt } = row;
+  return { id: companyId, code, name, status, timeZone, currency, settingsConfirmed: settingsConfirmedAt !== null };
 }
 
 export async function findCompany({ store }: Services, typedCode: string): Promise<Company | undefined> {

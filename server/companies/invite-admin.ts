@@ -1,9 +1,10 @@
-import { ADMIN_ROLE, withEmployeeRole } from '@form-approval/core';
+import { ADMIN_ROLE, changeRoles } from '@form-approval/core';
 import type { Invitation } from '@form-approval/core/api';
 import { issueInvitation } from '../accounts/invitations';
+import { audited } from '../audit/audit-entry';
 import { parseInput } from '../http';
 import { newUser } from '../people/add-user';
-import { changePeople, nameAndAddress } from '../people/change-people';
+import { changePeople } from '../people/change-people';
 import { statusWhenPresent } from '../people/update-user';
 import type { Services } from '../services';
 import { requireCompany } from './find-company';
@@ -21,11 +22,11 @@ export async function inviteAdmin(
     const person = directory.withEmail(email) ?? newUser(directory, { email, name }, now);
     const admin = {
       ...person,
-      roles: withEmployeeRole([...person.roles, ADMIN_ROLE]),
+      ...changeRoles(person, { addRoles: [ADMIN_ROLE] }),
       status: await statusWhenPresent(tx, person.id),
     };
     await save({ people: [admin] });
-    await audit('invitation_issued', `The service provider invited ${nameAndAddress(admin)} as an administrator.`);
+    await audit({ type: 'invitation_issued', data: { person: audited(admin), purpose: 'admin' } });
     return issueInvitation(tx, admin, now);
   });
 }

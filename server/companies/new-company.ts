@@ -4,6 +4,15 @@ import { z } from 'zod';
 
 const person = endpoints['POST /users'].body.shape;
 
+const timeZone = z.string().refine(isTimeZone, 'Use a time zone name, such as Europe/Berlin.');
+const currency = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .refine((code) => Intl.supportedValuesOf('currency').includes(code), 'Use a currency code, such as EUR.');
+
+export const settingsSchema = z.object({ timeZone, currency }).partial();
+
 export const adminSchema = z.object({ email: person.email, name: person.name.optional() });
 
 export const newCompanySchema = z.object({
@@ -19,13 +28,8 @@ export const newCompanySchema = z.object({
       'Use 3 to 32 letters and digits. Spaces and dashes may part them.',
     )
     .optional(),
-  timeZone: z.string().refine(isTimeZone, 'Use a time zone name, such as Europe/Berlin.').default('UTC'),
-  currency: z
-    .string()
-    .trim()
-    .toUpperCase()
-    .refine((currency) => Intl.supportedValuesOf('currency').includes(currency), 'Use a currency code, such as EUR.')
-    .default('USD'),
+  timeZone: timeZone.default('UTC'),
+  currency: currency.default('USD'),
 });
 
 export type NewCompany = z.input<typeof newCompanySchema>;
@@ -35,9 +39,9 @@ export function nameFromAddress(email: string): string {
   return email.slice(0, email.indexOf('@'));
 }
 
-function isTimeZone(timeZone: string): boolean {
+function isTimeZone(name: string): boolean {
   try {
-    new Intl.DateTimeFormat('en', { timeZone });
+    new Intl.DateTimeFormat('en', { timeZone: name });
     return true;
   } catch {
     return false;

@@ -1,5 +1,7 @@
 import { route, type App } from '../http';
 import { findCompany } from './find-company';
+import { listSettingChoices } from './setting-choices';
+import { updateCompany } from './update-company';
 
 export function companyRoutes(app: App): void {
   route(app, 'POST /company/check', (call) =>
@@ -9,4 +11,6 @@ export function companyRoutes(app: App): void {
       ({ active }) => !active,
     ),
   );
+  route(app, 'PATCH /company', ({ caller, body }) => updateCompany(app.services, caller, body));
+  route(app, 'GET /company/choices', listSettingChoices);
 }

@@ -9,8 +9,7 @@ export async function setCompanyStatus(services: Services, code: string, status:
   if (company.status === status) return company;
   await changePeople(services, { company }, async ({ tx, audit }) => {
     await tx.updateTable('companies').set({ status }).execute();
-    const verb = status === 'active' ? 'reactivated' : 'suspended';
-    await audit(`company_${verb}`, `The service provider ${verb} the company.`);
+    await audit({ type: status === 'active' ? 'company_reactivated' : 'company_suspended' });
   });
   return { ...company, status };
 }

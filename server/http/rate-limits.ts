@@ -1,10 +1,13 @@
 import fastifyRateLimit from '@fastify/rate-limit';
 import { countOf, Refusal } from '@form-approval/core';
+import type { SignedIn } from '@form-approval/core/api';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { LRUCache } from 'lru-cache';
 import type { App } from './route';
 
 const MINUTE_MS = 60_000;
-const FAILURES = { max: 100, minutes: 10 };
+/** A network may fail more often for each person who has signed in from it, since a large office mistypes more. */
+const FAILURES = { base: 100, perPerson: 2, most: 2000, minutes: 10 };
 /** How many users or addresses a limiter remembers. */
 const CAPACITY = { cache: 50_000 };
 
@@ -19,6 +22,8 @@ export interface RateLimits {
     attempt: () => Promise<Result>,
     isFailure?: (result: Result) => boolean,
   ): Promise<Result>;
+  /** Guards a call that signs someone in, and counts them among the people of their network. */
+  guardSignIn(exchange: Exchange, attempt: () => Promise<SignedIn>): Promise<SignedIn>;
 }
 
 export async function createRateLimits(app: App, callsPerMinute: number): Promise<RateLimits> {
@@ -29,7 +34,14 @@ export async function createRateLimits(app: App, callsPerMinute: number): Promis
     timeWindow: MINUTE_MS,
     keyGenerator: (request) => request.caller?.user.id ?? '',
   });
-  const failures = app.createRateLimit({ ...CAPACITY, max: FAILURES.max, timeWindow: FAILURES.minutes * MINUTE_MS });
+  const timeWindow = FAILURES.minutes * MINUTE_MS;
+  const peopleByNetwork = new LRUCache<string, Set<string>>({ max: CAPACITY.cache, ttl: timeWindow });
+  const failures = app.createRateLimit({
+    ...CAPACITY,
+    timeWindow,
+    max: (_request, network) =>
+      Math.min(FAILURES.base + FAILURES.perPerson * (peopleByNetwork.get(network)?.size ?? 0), FAILURES.most),
+  });
 
   function refuseIfExceeded(state: Awaited<ReturnType<typeof calls>>, reply: FastifyReply, limit: string): void {
     if (state.isAllowed || !state.isExceeded) return;
@@ -38,8 +50,8 @@ export async function createRateLimits(app: App, callsPerMinute: number): Promis
   }
 
   const callLimit = `The limit is ${countOf(callsPerMinute, 'call')} a minute`;
-  const failureLimit = `Too many failed tries from this network (${FAILURES.max} in ${FAILURES.minutes} minutes)`;
-  return {
+  const failureLimit = `Too many failed tries from this network (at least ${FAILURES.base} in ${FAILURES.minutes} minutes)`;
+  const limits: RateLimits = {
     async countCall(request, reply) {
       if (callsPerMinute > 0) refuseIfExceeded(await calls(request), reply, callLimit);
     },
@@ -50,9 +62,17 @@ export async function createRateLimits(app: App, callsPerMinute: number): Promis
         if (isFailure?.(result)) await failures(request);
         return result;
       } catch (error) {
-        if (error instanceof Refusal) await failures(request);
+        // A try that was turned away because the server is busy has guessed nothing.
+        if (error instanceof Refusal && error.code !== 'rate_limited') await failures(request);
         throw error;
       }
     },
+    async guardSignIn(exchange, attempt) {
+      const signedIn = await limits.guardGuessing(exchange, attempt);
+      const { key: network } = await failures(exchange.request, { increment: false });
+      peopleByNetwork.set(network, (peopleByNetwork.get(network) ?? new Set<string>()).add(signedIn.user.id));
+      return signedIn;
+    },
   };
+  return limits;
 }

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { checkPerson, refuseIfInvalid, withEmployeeRole, type Directory, type User } from '@form-approval/core';
 import type { Parsed, Reply } from '@form-approval/core/api';
 import { issueInvitation } from '../accounts/invitations';
+import { audited } from '../audit/audit-entry';
 import type { Services } from '../services';
-import { changePeople, nameAndAddress, type Actor } from './change-people';
+import { changePeople, type Actor } from './change-people';
 
 type UserInput = Parsed<'POST /users', 'body'>;
 
@@ -12,7 +13,7 @@ export function addUser(services: Services, actor: Actor, input: UserInput): Pro
     const user = newUser(directory, input, now);
     refuseIfInvalid(checkPerson(directory, user), 'This person cannot be added.');
     await save({ people: [user] });
-    await audit('user_added', `Added and invited ${nameAndAddress(user)}, with the roles ${user.roles.join(', ')}.`);
+    await audit({ type: 'user_added', data: { person: audited(user), roles: user.roles } });
     const { invitationCode, expiresAt } = await issueInvitation(tx, user, now);
     return { user, invitationCode, expiresAt };
   });

@@ -1,5 +1,6 @@
-import { notFound, type Directory, type User } from '@form-approval/core';
+import { lapseStandIns, notFound, type Directory, type User } from '@form-approval/core';
 import { auditEntry } from '../audit/audit-entry';
+import type { AuditFact } from '../audit/wording';
 import type { Tx } from '../db';
 import type { Services } from '../services';
 import type { DirectoryRows } from './directory-rows';
@@ -17,7 +18,7 @@ export interface PeopleChange {
   directory: Directory;
   /** Gives the directory with these rows in it. */
   save: (rows: Partial<DirectoryRows>) => Promise<Directory>;
-  audit: (type: string, summary: string) => Promise<unknown>;
+  audit: (fact: AuditFact) => Promise<unknown>;
 }
 
 /**
@@ -25,30 +26,34 @@ export interface PeopleChange {
  * that sends nobody away need not be `exclusive`: it then holds up only other changes to people.
  */
 export function changePeople<Result>(
-  { store, directories, clock }: Services,
+  services: Services,
   { company, user }: Actor,
   change: (change: PeopleChange) => Promise<Result>,
   { exclusive = true } = {},
 ): Promise<Result> {
+  const { store, directories, clock } = services;
   const unit = async (tx: Tx): Promise<Result> => {
     const now = clock();
     return change({
       tx,
       now,
       directory: await directories.lock(tx),
-      save: (rows) => directories.save(tx, rows),
-      audit: (type, summary) => auditEntry(tx, now, { type, summary, actorId: user?.id }).execute(),
+      save: (rows) => saveWithEffects(services, tx, rows),
+      audit: (fact) => auditEntry(tx, now, { ...fact, actorId: user?.id }).execute(),
     });
   };
   return store.write(company.id, unit, { exclusive });
+}
+
+/** Every change to people comes through here, so what follows from one holds for the editor and the import alike. */
+async function saveWithEffects({ directories }: Services, tx: Tx, rows: Partial<DirectoryRows>): Promise<Directory> {
+  const saved = await directories.save(tx, rows);
+  const lapsed = lapseStandIns(saved);
+  return lapsed.length > 0 ? directories.save(tx, { people: lapsed }) : saved;
 }
 
 export function requirePerson(directory: Directory, id: string): User {
   const person = directory.people.get(id);
   if (!person) throw notFound('person');
   return person;
-}
-
-export function nameAndAddress({ name, email }: User): string {
-  return `${name} (${email})`;
 }

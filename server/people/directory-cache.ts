@@ -1,10 +1,14 @@
+import { getHeapStatistics } from 'node:v8';
 import { Directory } from '@form-approval/core';
 import { LRUCache } from 'lru-cache';
 import { Tx, type CompanyDb } from '../db';
 import { loadRowsChangedSince, saveRows, type DirectoryRows } from './directory-rows';
 
-/** People and departments in all. It is about 70 MB. */
-const MAX_CACHED_ENTRIES = 120_000;
+/** What a person takes in memory once they are in every index. */
+const BYTES_PER_ENTRY = 650;
+const SHARE_OF_HEAP = 1 / 3;
+/** People and departments in all. With a heap of 512 MB, it is over 250,000. */
+const MAX_CACHED_ENTRIES = Math.floor((getHeapStatistics().heap_size_limit * SHARE_OF_HEAP) / BYTES_PER_ENTRY);
 
 interface Versioned {
   version: number;

@@ -1,5 +1,8 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Away, Department, User } from '@form-approval/core';
 import type { CompanyDb, Tx } from '../db';
+
+const PAGE_ROWS = 1000;
 
 export interface DirectoryRows {
   people: readonly User[];
@@ -9,32 +12,74 @@ export interface DirectoryRows {
 export async function loadRowsChangedSince(db: CompanyDb, version: number): Promise<DirectoryRows> {
   const { companyId } = db;
   // People first: a department that one of them has just joined is then sure to be read too.
-  const users = await db
-    .selectFrom('users')
-    .select(['id', 'createdAt', 'email', 'name', 'phone', 'departmentId', 'managerId', 'roles', 'status', 'away'])
-    .where('directoryVersion', '>', version)
-    .execute();
+  const people = await loadPeopleChangedSince(db, version);
   const departments = await db
     .selectFrom('departments')
     .select(['id', 'name', 'parentId', 'headId'])
     .where('directoryVersion', '>', version)
     .execute();
   return {
-    people: users.map((row) => ({
-      ...row,
-      companyId,
-      phone: row.phone ?? undefined,
-      managerId: row.managerId ?? undefined,
-      roles: JSON.parse(row.roles) as string[],
-      standsIn: [],
-      away: row.away ? (JSON.parse(row.away) as Away) : undefined,
-    })),
+    people,
     departments: departments.map((row) => ({
       ...row,
       companyId,
       parentId: row.parentId ?? undefined,
       headId: row.headId ?? undefined,
     })),
+  };
+}
+
+/**
+ * Reads a page at a time, so that other companies' calls go on while a large one loads. A person who is changed
+ * meanwhile moves to a later page.
+ */
+async function loadPeopleChangedSince(db: CompanyDb, version: number): Promise<User[]> {
+  const inOrder = db
+    .selectFrom('users')
+    .select(['id', 'createdAt', 'email', 'name', 'phone', 'departmentId', 'managerId'])
+    .select(['roles', 'standsIn', 'status', 'away', 'directoryVersion'])
+    .orderBy('directoryVersion')
+    .orderBy('id')
+    .limit(PAGE_ROWS);
+  // Thousands of people have the same department, roles and status, and can share one copy in memory.
+  const sharedText = sharing((text) => text);
+  const sharedList = sharing((json) => JSON.parse(json) as string[]);
+
+  const people: User[] = [];
+  let query = inOrder.where('directoryVersion', '>', version);
+  for (;;) {
+    const rows = await query.execute();
+    for (const row of rows) {
+      people.push({
+        id: row.id,
+        companyId: db.companyId,
+        name: row.name,
+        email: row.email,
+        phone: row.phone ?? undefined,
+        departmentId: sharedText(row.departmentId),
+        managerId: row.managerId ? sharedText(row.managerId) : undefined,
+        roles: sharedList(row.roles),
+        standsIn: sharedList(row.standsIn ?? '[]'),
+        status: sharedText(row.status) as User['status'],
+        away: row.away ? (JSON.parse(row.away) as Away) : undefined,
+        createdAt: sharedText(row.createdAt),
+      });
+    }
+    const last = rows[PAGE_ROWS - 1];
+    if (!last) return people;
+    query = inOrder.where((eb) =>
+      eb(eb.refTuple('directoryVersion', 'id'), '>', eb.tuple(last.directoryVersion, last.id)),
+    );
+    await nextTurn();
+  }
+}
+
+function sharing<Value>(read: (stored: string) => Value): (stored: string) => Value {
+  const values = new Map<string, Value>();
+  return (stored) => {
+    const value = values.get(stored) ?? read(stored);
+    values.set(stored, value);
+    return value;
   };
 }
 
@@ -66,6 +111,7 @@ export async function saveRows(
       departmentId: person.departmentId,
       managerId: person.managerId ?? null,
       roles: JSON.stringify(person.roles),
+      standsIn: person.standsIn.length > 0 ? JSON.stringify(person.standsIn) : null,
       status: person.status,
       away: person.away ? JSON.stringify(person.away) : null,
       createdAt: person.createdAt,

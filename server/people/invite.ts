@@ -1,28 +1,30 @@
-import { countOf, Refusal } from '@form-approval/core';
+import { Refusal } from '@form-approval/core';
 import type { Invitation } from '@form-approval/core/api';
 import { deleteInvitation, issueInvitation, issueInvitations } from '../accounts/invitations';
+import { audited } from '../audit/audit-entry';
 import type { Services } from '../services';
-import { changePeople, nameAndAddress, requirePerson, type Actor } from './change-people';
+import { changePeople, requirePerson, type Actor } from './change-people';
 
 export function inviteAgain(services: Services, actor: Actor, userId: string): Promise<Invitation> {
   return changePeople(services, actor, async ({ tx, now, directory, audit }) => {
     const person = requirePerson(directory, userId);
     if (person.status === 'deactivated')
       throw new Refusal('conflict', `Reactivate ${person.name} before inviting them.`);
-    const purpose = person.status === 'active' ? 'to set a new password' : 'again';
-    await audit('invitation_issued', `Invited ${nameAndAddress(person)} ${purpose}.`);
+    const purpose = person.status === 'active' ? 'password' : 'join';
+    await audit({ type: 'invitation_issued', data: { person: audited(person), purpose } });
     return issueInvitation(tx, person, now);
   });
 }
 
+/** Someone whose invitation was revoked has none to replace, and is left out. */
 export function inviteAllWaiting(services: Services, actor: Actor): Promise<Invitation[]> {
   return changePeople(services, actor, async ({ tx, now, directory, audit }) => {
-    const waiting = [...directory.people.values()].filter((person) => person.status === 'invited');
-    waiting.sort((a, b) => a.name.localeCompare(b.name));
-    await audit(
-      'invitation_issued',
-      `Issued ${countOf(waiting.length, 'fresh invitation')} to those who have not joined.`,
-    );
+    const invitations = await tx.selectFrom('invitations').select('userId').execute();
+    const waiting = invitations
+      .map(({ userId }) => requirePerson(directory, userId))
+      .filter((person) => person.status === 'invited')
+      .sort((a, b) => a.name.localeCompare(b.name));
+    await audit({ type: 'invitation_issued', data: { purpose: 'all', count: waiting.length } });
     return issueInvitations(tx, waiting, now);
   });
 }
@@ -31,6 +33,6 @@ export function revokeInvitation(services: Services, actor: Actor, userId: strin
   return changePeople(services, actor, async ({ tx, directory, audit }) => {
     const person = requirePerson(directory, userId);
     const { numDeletedRows } = await deleteInvitation(tx, userId).executeTakeFirstOrThrow();
-    if (numDeletedRows > 0) await audit('invitation_revoked', `Revoked the invitation of ${nameAndAddress(person)}.`);
+    if (numDeletedRows > 0) await audit({ type: 'invitation_revoked', data: { person: audited(person) } });
   });
 }

@@ -1,31 +1,19 @@
-import { foldForSearch, isAdmin, type Directory, type User } from '@form-approval/core';
+import { isAdmin, type Directory, type User } from '@form-approval/core';
 import type { ListedDepartment, ListedUser, Page, Parsed } from '@form-approval/core/api';
 import type { Caller } from '../accounts/authenticate';
-
-interface SearchEntry {
-  person: User;
-  /** Orders by name, and serves as the cursor. */
-  position: string;
-  text: string;
-}
-
-// A directory never changes, and shares its unchanged people with the next one.
-const entriesByPerson = new WeakMap<User, SearchEntry>();
-const entriesByDirectory = new WeakMap<Directory, SearchEntry[]>();
+import { findPeople } from './search-people';
 
 export async function listUsers(
   caller: Caller,
   { q = '', status, cursor = '', limit }: Parsed<'GET /users', 'query'>,
 ): Promise<Page<ListedUser>> {
   if (status === 'deactivated' && !isAdmin(caller.user)) return { items: [], nextCursor: null };
-  const words = foldForSearch(q).split(/\s+/);
-  const after = Buffer.from(cursor, 'base64url').toString();
-  const found: SearchEntry[] = [];
-  for (const entry of entriesByName(caller.directory)) {
-    const hasStatus = status ? entry.person.status === status : entry.person.status !== 'deactivated';
-    if (hasStatus && entry.position > after && words.every((word) => entry.text.includes(word))) found.push(entry);
-    if (found.length > limit) break;
-  }
+  const found = findPeople(caller.directory, {
+    typed: q,
+    accepts: (person) => (status ? person.status === status : person.status !== 'deactivated'),
+    after: Buffer.from(cursor, 'base64url').toString(),
+    count: limit + 1,
+  });
   const last = found.length > limit ? found[limit - 1] : undefined;
   return {
     items: await asListed(
@@ -61,27 +49,4 @@ export function listDepartments(directory: Directory): ListedDepartment[] {
   return [...directory.departments.values()]
     .sort((a, b) => Number(!!a.parentId) - Number(!!b.parentId) || a.name.localeCompare(b.name))
     .map((department) => ({ ...department, headName: department.headId && directory.refTo(department.headId).name }));
-}
-
-function entriesByName(directory: Directory): SearchEntry[] {
-  let entries = entriesByDirectory.get(directory);
-  if (!entries) {
-    entries = Array.from(directory.people.values(), entryOf).sort((a, b) => (a.position < b.position ? -1 : 1));
-    entriesByDirectory.set(directory, entries);
-  }
-  return entries;
-}
-
-function entryOf(person: User): SearchEntry {
-  let entry = entriesByPerson.get(person);
-  if (!entry) {
-    const name = foldForSearch(person.name);
-    entry = {
-      person,
-      position: `${Array.from(name).slice(0, 100).join('')}\t${person.id}`,
-      text: `${name} ${foldForSearch(person.email)}`,
-    };
-    entriesByPerson.set(person, entry);
-  }
-  return entry;
 }

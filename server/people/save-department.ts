@@ -44,11 +44,16 @@ async function applyPatch(
   refuseIfInvalid(checkDepartment(directory, department), 'This department cannot be saved.');
   await save({ departments: [department] });
 
-  const parent = department.parentId && directory.departments.get(department.parentId);
-  const head = department.headId ? `headed by ${directory.refTo(department.headId).name}` : 'with no head';
-  const state = `${department.name}, ${parent ? `under ${parent.name}, ` : ''}${head}`;
-  if (directory.departments.has(before.id))
-    await audit('department_changed', `Changed the department ${before.name} to ${state}.`);
-  else await audit('department_added', `Added the department ${state}.`);
+  const data = {
+    id: department.id,
+    name: department.name,
+    parentName: department.parentId && directory.departments.get(department.parentId)?.name,
+    head: department.headId ? directory.refTo(department.headId) : undefined,
+  };
+  await audit(
+    directory.departments.has(before.id)
+      ? { type: 'department_changed', data: { ...data, formerName: before.name } }
+      : { type: 'department_added', data },
+  );
   return department;
 }

@@ -1,23 +1,17 @@
-import {
-  changesBetween,
-  checkPerson,
-  describeChanges,
-  refuseIfInvalid,
-  withEmployeeRole,
-  type User,
-} from '@form-approval/core';
+import { changeRoles, changesBetween, checkPerson, refuseIfInvalid, type User } from '@form-approval/core';
 import type { Parsed } from '@form-approval/core/api';
-import { deleteInvitation } from '../accounts/invitations';
+import { expireInvitation } from '../accounts/invitations';
 import { deleteSessions } from '../accounts/sessions';
+import { audited } from '../audit/audit-entry';
 import type { Tx } from '../db';
 import { rerouteTasksOf } from '../records/reroute-tasks';
 import type { Services } from '../services';
-import { changePeople, nameAndAddress, requirePerson, type Actor } from './change-people';
+import { changePeople, requirePerson, type Actor } from './change-people';
 
 type UserPatch = Parsed<'PATCH /users/:id', 'body'>;
 
 export function updateUser(services: Services, actor: Actor, userId: string, patch: UserPatch): Promise<User> {
-  return changePeople(services, actor, async ({ tx, directory, save, audit }) => {
+  return changePeople(services, actor, async ({ tx, now, directory, save, audit }) => {
     const before = requirePerson(directory, userId);
     const user: User = {
       ...before,
@@ -26,7 +20,7 @@ export function updateUser(services: Services, actor: Actor, userId: string, pat
       phone: patch.phone === undefined ? before.phone : patch.phone || undefined,
       departmentId: patch.departmentId ?? before.departmentId,
       managerId: patch.managerId === undefined ? before.managerId : (patch.managerId ?? undefined),
-      roles: withEmployeeRole(patch.roles ?? before.roles),
+      ...changeRoles(before, patch),
       status: patch.status === 'active' ? await statusWhenPresent(tx, userId) : (patch.status ?? before.status),
     };
     const problems = checkPerson(directory, user);
@@ -36,12 +30,9 @@ export function updateUser(services: Services, actor: Actor, userId: string, pat
 
     const isLeaving = user.status === 'deactivated' && before.status !== 'deactivated';
     await save({ people: [user] });
-    await audit(
-      isLeaving ? 'user_deactivated' : 'user_changed',
-      `Changed ${nameAndAddress(before)}: ${describeChanges(changes)}.`,
-    );
+    await audit({ type: isLeaving ? 'user_deactivated' : 'user_changed', data: { person: audited(before), changes } });
     // An invitation is for one address.
-    if (isLeaving || user.email !== before.email) await deleteInvitation(tx, userId).execute();
+    if (isLeaving || user.email !== before.email) await expireInvitation(tx, userId, now);
     if (isLeaving) await deleteSessions(tx, userId).execute();
     if (user.status !== before.status) await rerouteTasksOf(services, tx, userId);
     return user;

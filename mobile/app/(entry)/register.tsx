@@ -1,4 +1,4 @@
-import { checkEmail, checkPassword, holdsEveryJobRole, normalizeCode } from '@form-approval/core';
+import { checkEmail, checkPassword, isAdmin, normalizeCode, trimText } from '@form-approval/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -30,10 +30,10 @@ export default function RegisterScreen(): ReactElement {
       password: checkPassword(password),
     }),
     async send({ name, ...values }) {
-      const body = { companyCode, ...values, name: name.trim() || undefined };
+      const body = { companyCode, ...values, name: trimText(name) || undefined };
       const session = await api('POST /auth/register', { body });
       // The first admin has a company to set up before there is anything to do.
-      if (holdsEveryJobRole(session.user)) rememberPlace('/admin');
+      if (isAdmin(session.user) && !session.company.settingsConfirmed) rememberPlace('/admin');
       await beginSession(session);
     },
   });

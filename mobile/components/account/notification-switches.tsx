@@ -1,5 +1,5 @@
 import type { NotificationSettings } from '@form-approval/core/api';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useMutationState } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { ErrorNotice } from '@/components/ui/error-notice';
@@ -15,16 +15,25 @@ const SWITCHES: { key: keyof NotificationSettings; label: string; help: string }
   { key: 'comments', label: 'Comments', help: 'On forms that you take part in' },
 ];
 
+const MUTATION = 'notification-settings';
+
+type Change = Partial<NotificationSettings>;
+
 export function NotificationSwitches(): ReactElement {
   const online = useOnline();
   const saved = useMe().notificationSettings;
   const saving = useMutation({
+    mutationKey: [MUTATION],
     // One scope sends quick taps in order.
-    scope: { id: 'notification-settings' },
-    mutationFn: (notificationSettings: NotificationSettings) => api('PATCH /me', { body: { notificationSettings } }),
+    scope: { id: MUTATION },
+    mutationFn: (notificationSettings: Change) => api('PATCH /me', { body: { notificationSettings } }),
     onSuccess: updateMe,
   });
-  const settings = saving.isPending ? saving.variables : saved;
+  const unsaved = useMutationState({
+    filters: { mutationKey: [MUTATION], status: 'pending' },
+    select: ({ state }) => state.variables as Change,
+  });
+  const settings = unsaved.reduce<NotificationSettings>((all, change) => ({ ...all, ...change }), saved);
   return (
     <>
       {SWITCHES.map(({ key, label, help }) => (
@@ -34,7 +43,7 @@ export function NotificationSwitches(): ReactElement {
           help={help}
           value={settings[key]}
           disabled={!online}
-          onChange={(on) => saving.mutate({ ...settings, [key]: on })}
+          onChange={(on) => saving.mutate({ [key]: on })}
         />
       ))}
       <ErrorNotice error={saving.error} onRetry={() => saving.variables && saving.mutate(saving.variables)} />

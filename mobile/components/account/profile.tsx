@@ -1,4 +1,4 @@
-import { EMPLOYEE_ROLE, roleLabel } from '@form-approval/core';
+import { describeRoles, EMPLOYEE_ROLE, heldRoles, standInRoles } from '@form-approval/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +10,8 @@ import { useMe } from '@/stores/session';
 
 export function Profile(): ReactElement {
   const { user, company, departmentName, managerName } = useMe();
-  const roles = user.roles.filter((role) => role !== EMPLOYEE_ROLE).map(roleLabel);
+  const roles = heldRoles(user).filter((role) => role !== EMPLOYEE_ROLE);
+  const covered = standInRoles(user);
   return (
     <View>
       <View style={styles.identity}>
@@ -26,7 +27,14 @@ export function Profile(): ReactElement {
       {!!user.phone && <MenuRow icon="phone" label="Phone" value={user.phone} />}
       <MenuRow icon="apartment" label="Department" value={departmentName} />
       {!!managerName && <MenuRow icon="supervisor-account" label="Manager" value={managerName} />}
-      {roles.length > 0 && <MenuRow icon="badge" label="Roles" value={roles.join(', ')} />}
+      {roles.length > 0 && <MenuRow icon="badge" label="Roles" value={describeRoles(roles)} />}
+      {covered.length > 0 && (
+        <MenuRow
+          icon="swap-horiz"
+          label="Standing in"
+          detail={`For ${describeRoles(covered)}, until someone else holds the role`}
+        />
+      )}
       <MenuRow icon="tag" label="Company code" value={company.code} />
     </View>
   );

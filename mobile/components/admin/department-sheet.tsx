@@ -1,4 +1,4 @@
-import type { Department } from '@form-approval/core';
+import { isBlankText, type Department } from '@form-approval/core';
 import type { ReactElement } from 'react';
 
 import { PersonSelect } from '@/components/people/person-select';
@@ -26,10 +26,10 @@ export function DepartmentSheet({
   const isTop = id !== undefined && parentId === undefined;
   const form = useForm({
     initial: { name, parentId, headId },
-    check: (values) => ({ name: values.name.trim() === '' && 'Enter a name.' }),
-    async send(values) {
-      const body = { ...values, headId: values.headId ?? null };
-      await (id ? api('PATCH /departments/:id', { params: { id }, body }) : api('POST /departments', { body }));
+    check: (values) => ({ name: isBlankText(values.name) && 'Enter a name.' }),
+    async send(values, changes) {
+      if (id) await api('PATCH /departments/:id', { params: { id }, body: changes });
+      else await api('POST /departments', { body: values });
       refreshPeople();
       showToast('Saved.');
       onClose();

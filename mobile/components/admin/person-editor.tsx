@@ -1,4 +1,4 @@
-import { checkEmail } from '@form-approval/core';
+import { checkEmail, isBlankText } from '@form-approval/core';
 import type { Invitation, ListedUser } from '@form-approval/core/api';
 import { useState, type ReactElement } from 'react';
 
@@ -19,23 +19,23 @@ import { DepartmentSelect } from './department-select';
 import { InvitationSheet } from './invitation-sheet';
 import { refreshPeople } from './people-data';
 import { PersonAccess } from './person-access';
-import { RoleChips } from './role-chips';
+import { NO_ROLE_EDITS, RoleChips } from './role-chips';
 
 /** Edits a person, or without one adds and invites a new one. */
 export function PersonEditor({ person }: { person?: ListedUser }): ReactElement {
   const [invitation, setInvitation] = useState<Invitation>();
-  const { name = '', email = '', phone = '', departmentId, managerId, roles = [] } = person ?? {};
+  const { name = '', email = '', phone = '', departmentId, managerId } = person ?? {};
   const form = useForm({
-    initial: { name, email, phone, departmentId, managerId, roles },
-    check: (values) => ({ name: values.name.trim() === '' && 'Enter a name.', email: checkEmail(values.email) }),
-    async send(values) {
-      const body = { ...values, managerId: values.managerId ?? null };
+    initial: { name, email, phone, departmentId, managerId, roles: NO_ROLE_EDITS },
+    check: (values) => ({ name: isBlankText(values.name) && 'Enter a name.', email: checkEmail(values.email) }),
+    async send(values, { roles, ...changes }) {
       if (person) {
+        const body = { ...changes, ...roles, departmentId: changes.departmentId ?? undefined };
         await api('PATCH /users/:id', { params: { id: person.id }, body });
         showToast('Saved.');
         goBack();
       } else {
-        const { user, ...code } = await api('POST /users', { body });
+        const { user, ...code } = await api('POST /users', { body: { ...values, roles: values.roles.addRoles } });
         setInvitation({ userId: user.id, name: user.name, email: user.email, ...code });
       }
       refreshPeople();
@@ -60,7 +60,7 @@ export function PersonEditor({ person }: { person?: ListedUser }): ReactElement 
         excludeIds={person && [person.id]}
         {...form.choice('managerId')}
       />
-      <RoleChips {...form.choice('roles')} />
+      <RoleChips person={person} {...form.choice('roles')} />
       {person && <PersonAccess person={person} />}
       {invitation && <InvitationSheet invitation={invitation} onClose={goBack} />}
       <LeaveGuard when={form.changed && !form.sending && !invitation} />

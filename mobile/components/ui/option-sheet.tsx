@@ -1,4 +1,4 @@
-import { foldForSearch } from '@form-approval/core';
+import { searchFor } from '@form-approval/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,8 +29,8 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
   const { title, options, selected, multiple, onPick, onClear, onClose } = props;
   const [search, setSearch] = useState('');
   const searchable = options.length > SHORT_LIST;
-  const wanted = foldForSearch(search);
-  const matches = options.filter(({ label, detail = '' }) => foldForSearch(`${label} ${detail}`).includes(wanted));
+  const wanted = searchFor(search);
+  const matches = options.filter(({ label, detail = '' }) => wanted.matches(`${label} ${detail}`));
   return (
     <Sheet
       visible

@@ -1,4 +1,5 @@
 import type { Migration } from '../schema';
+import { accountDetails } from './account-details';
 import { accounts } from './accounts';
 import { attachments } from './attachments';
 import { forms } from './forms';
@@ -7,6 +8,7 @@ import { live } from './live';
 import { newestRecords } from './newest-records';
 import { recordSnapshots } from './record-snapshots';
 import { serialSearch } from './serial-search';
+import { standIns } from './stand-ins';
 
 /** Applied in this order and remembered by name. Once released, a migration never changes: add another. */
 export const migrations: Record<string, Migration> = {
@@ -18,4 +20,6 @@ export const migrations: Record<string, Migration> = {
   newestRecords,
   recordSnapshots,
   jobs,
+  accountDetails,
+  standIns,
 };

@@ -8,6 +8,8 @@ export interface CompanyRow {
   status: 'active' | 'suspended';
   timeZone: string;
   currency: string;
+  /** When an admin last saved the time zone and the currency. */
+  settingsConfirmedAt: string | null;
   /** Grows with each change to people or departments, whose rows are stamped with it. */
   directoryVersion: number;
   createdAt: string;
@@ -30,6 +32,10 @@ export interface UserRow {
   managerId: string | null;
   /** JSON. */
   roles: string;
+  /** JSON, or null for none. */
+  standsIn: string | null;
+  /** Set while someone has yet to read that an upgrade made them a stand-in. */
+  standInNotice: 1 | null;
   status: 'invited' | 'active' | 'deactivated';
   /** JSON. */
   away: string | null;
@@ -69,6 +75,9 @@ export interface AuditEntryRow {
   at: string;
   type: string;
   actorId: string | null;
+  /** JSON, which is worded when it is read. Null in an entry written by 0.1.0. */
+  data: string | null;
+  /** The sentence of an entry without `data`, and otherwise empty. */
   summary: string;
 }
 

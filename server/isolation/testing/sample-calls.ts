@@ -79,6 +79,8 @@ export function sampleCalls(ids: Furnished['ids']): Record<SignedInEndpoint, Sam
     'POST /auth/logout': {},
     'POST /auth/logout-others': {},
     'POST /auth/password': { body: { currentPassword: PASSWORD, newPassword: 'another long phrase' } },
+    'PATCH /company': { by, body: { currency: 'EUR' } },
+    'GET /company/choices': { by },
     'GET /me': {},
     'PATCH /me': { body: { away: { from: '2040-01-01', to: '2040-01-02', delegateId: ids.user } } },
 

@@ -1,11 +1,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { countOf, describeChanges, isAdmin, listRoles, type Directory } from '@form-approval/core';
+import { isAdmin, listRoles, type Directory } from '@form-approval/core';
 import type { ImportResult } from '@form-approval/core/api';
 import type { Caller } from '../../accounts/authenticate';
 import { prepareInvitations, type PreparedInvitations } from '../../accounts/invitations';
-import { auditEntries, type AuditEvent } from '../../audit/audit-entry';
+import { audited, auditEntries, type AuditEvent } from '../../audit/audit-entry';
 import type { Services } from '../../services';
-import { changePeople, nameAndAddress, type PeopleChange } from '../change-people';
+import { changePeople, type PeopleChange } from '../change-people';
 import { planImport, type ImportPlan, type PlannedPerson } from './plan-import';
 import type { StaffList } from './read-staff-list';
 
@@ -28,11 +28,8 @@ export async function importPeople(services: Services, caller: Caller, list: Sta
     await invited.save(tx);
     const events = plan.people.flatMap((planned) => auditEventsOf(planned, caller.user.id));
     await tx.inBatches(events, (batch) => auditEntries(tx, now, batch));
-    const departments = countOf(plan.newDepartments.length, 'new department');
-    await audit(
-      'people_imported',
-      `Imported a staff list: ${result.created} invited, ${result.updated} changed, ${departments}.`,
-    );
+    const { created, updated } = result;
+    await audit({ type: 'people_imported', data: { created, updated, newDepartments: plan.newDepartments.length } });
     return { ...result, invitations: invited.invitations };
   };
   return changePeople(services, caller, apply, { exclusive: false });
@@ -51,11 +48,9 @@ async function prepare(
 
 /** Plain newcomers are only counted, or they would bury the rest of the trail. */
 function auditEventsOf({ person, isNew, changes }: PlannedPerson, actorId: string): AuditEvent[] {
-  const who = nameAndAddress(person);
-  if (!isNew)
-    return [{ type: 'user_changed', summary: `An import changed ${who}: ${describeChanges(changes)}.`, actorId }];
-  const summary = `An import added ${who}, with the roles ${person.roles.join(', ')}.`;
-  return person.roles.length > 1 ? [{ type: 'user_added', summary, actorId }] : [];
+  const about = { person: audited(person), imported: true };
+  if (!isNew) return [{ type: 'user_changed', data: { ...about, changes }, actorId }];
+  return person.roles.length > 1 ? [{ type: 'user_added', data: { ...about, roles: person.roles }, actorId }] : [];
 }
 
 function summarize(

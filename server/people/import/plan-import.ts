@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import {
   ADMIN_ROLE,
+  changeRoles,
   changesBetween,
   departmentKey,
+  EMPLOYEE_ROLE,
   findLoops,
   isAdmin,
   managerLoopMessage,
-  withEmployeeRole,
   type Department,
   type Directory,
   type PersonChange,
@@ -49,6 +50,13 @@ export function planImport(directory: Directory, rows: StaffRow[], now: Date): I
   return planner.finish();
 }
 
+/** The listed job roles replace a person's own, and are really held. An admin listed with none goes on standing in. */
+function importedRoles(before: User, listed: string[] = []): Pick<User, 'roles' | 'standsIn'> {
+  if (listed.length === 0) return { roles: before.roles, standsIn: before.standsIn };
+  const kept = listed.every((role) => role === ADMIN_ROLE || role === EMPLOYEE_ROLE) ? before.standsIn : [];
+  return changeRoles(before, { roles: isAdmin(before) ? [ADMIN_ROLE, ...kept] : kept, addRoles: listed });
+}
+
 class Planner {
   readonly #directory: Directory;
   readonly #now: Date;
@@ -84,9 +92,7 @@ class Planner {
       name: input.name,
       phone: input.phone || before.phone,
       departmentId: input.department ? this.#departmentNamed(input.department, row, before) : before.departmentId,
-      roles: input.roles?.length
-        ? withEmployeeRole(isAdmin(before) ? [ADMIN_ROLE, ...input.roles] : input.roles)
-        : before.roles,
+      ...importedRoles(before, input.roles),
     };
     if (!earlier) this.#listed.set(input.email, { row, person });
   }
@@ -113,7 +119,10 @@ class Planner {
       listed.map(({ person }) => person),
       this.#newDepartments,
     );
-    const looping = findLoops(after.people.keys(), (id) => after.people.get(id)?.managerId);
+    const looping = findLoops(
+      listed.map(({ person }) => person.id),
+      (id) => after.people.get(id)?.managerId,
+    );
     for (const { row, person } of listed) if (looping.has(person.id)) this.#report(row, managerLoopMessage(person));
     if (this.#problems.length > 0) throw rowsRefusal(this.#problems);
 

@@ -1,6 +1,7 @@
 import { isAdmin } from '@form-approval/core';
 import type { ReactElement } from 'react';
 
+import { AdminNotices } from '@/components/admin/admin-notices';
 import { ListActions } from '@/components/live/list-actions';
 import { AwayNotice } from '@/components/records/away-notice';
 import { RecordRow } from '@/components/records/record-row';
@@ -22,6 +23,7 @@ export default function TodoScreen(): ReactElement {
           <>
             <AwayNotice />
             {isAdmin(user) && <StuckNotice />}
+            {isAdmin(user) && <AdminNotices />}
           </>
         }
         renderItem={(record) => <RecordRow record={record} view="todo" />}

@@ -4,6 +4,7 @@ import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AdminNotices } from '@/components/admin/admin-notices';
 import { Card } from '@/components/ui/card';
 import { Header } from '@/components/ui/header';
 import type { IconName } from '@/components/ui/icon';
@@ -65,10 +66,12 @@ export default function AdminScreen(): ReactElement {
       icon: 'hourglass-top',
       href: '/admin/waiting',
     },
+    { title: 'Company', detail: 'Time zone and currency', icon: 'public', href: '/admin/company' },
     { title: 'Audit trail', detail: 'Sign-ins and changes', icon: 'history', href: '/admin/audit' },
   ];
   return (
     <Screen header={<Header title="Administration" subtitle={company.name} />}>
+      <AdminNotices />
       {isAlone && (
         <Notice
           icon="waving-hand"

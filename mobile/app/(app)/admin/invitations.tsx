@@ -55,7 +55,7 @@ export default function InvitationsScreen(): ReactElement {
       {asking && (
         <ActionDialog
           title="Issue new invitations?"
-          message="Everyone who has not joined gets a new code, to print or to save. Those that you handed out before stop working."
+          message="Everyone who has not joined gets a new code, to print or to save, unless their invitation was revoked. Codes that you handed out before stop working."
           confirmLabel="Issue"
           action={issueAll}
           onClose={() => setAsking(false)}

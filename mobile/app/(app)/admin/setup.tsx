@@ -1,4 +1,4 @@
-import { roleLabel } from '@form-approval/core';
+import { describeRoles } from '@form-approval/core';
 import type { Setup } from '@form-approval/core/api';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -60,9 +60,9 @@ function Checks({ withoutManager, rolesWithoutHolder, rolesOnlyWithFirstAdmin, n
       />
       <RolesCheck
         roles={rolesOnlyWithFirstAdmin}
-        passed="No role rests on the first admin alone"
-        failed="Roles held only by the first admin"
-        consequence="Every form that needs one of them goes to that admin."
+        passed="Nobody is standing in for a role"
+        failed="Roles that the first admin stands in for"
+        consequence="That admin approves for each until someone holds it. Until then, nobody browses by it or gets its confidential forms."
       />
       <Check
         count={notJoined}
@@ -93,7 +93,7 @@ interface CheckProps {
 function RolesCheck({ roles, ...words }: Omit<CheckProps, 'count' | 'children'> & { roles: string[] }): ReactElement {
   return (
     <Check count={roles.length} {...words}>
-      <Text>{roles.map(roleLabel).join(', ')}</Text>
+      <Text>{describeRoles(roles)}</Text>
       <Button label="Give roles to people" variant="tinted" size="small" onPress={() => router.push('/admin/people')} />
     </Check>
   );

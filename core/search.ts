@@ -1,0 +1,43 @@
+const APOSTROPHES = /['`´ʻʼ‘’′＇]/g;
+/** Accents, the vowel signs of Hebrew and Arabic, and characters that show nothing. */
+const MARKS = /[\u0300-\u036f]|[\u05b0-\u05bd]|[\u064b-\u0652]|\p{Cf}/gu;
+
+/** Letters that Unicode does not split into a plain letter and an accent. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  ð: 'd',
+  ø: 'o',
+  þ: 'th',
+  đ: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ł: 'l',
+  œ: 'oe',
+  ς: 'σ',
+};
+const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+
+/** The form in which text is compared when searching: letter case, accents and apostrophes do not count. */
+export function foldForSearch(text: string): string {
+  return text
+    .replace(APOSTROPHES, '')
+    .normalize('NFKD')
+    .replace(MARKS, '')
+    .toLowerCase()
+    .replace(SPECIAL_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .trim();
+}
+
+export interface TextSearch {
+  matches: (text: string) => boolean;
+  /** For text that is searched often, and so is kept as `foldForSearch` gave it. */
+  matchesFolded: (folded: string) => boolean;
+}
+
+/** A text matches when it holds each of the typed words, whole or as part of a longer one, in any order. */
+export function searchFor(typed: string): TextSearch {
+  const words = foldForSearch(typed).split(/[\s,\-\u2010-\u2015]+/);
+  const matchesFolded = (folded: string): boolean => words.every((word) => folded.includes(word));
+  return { matchesFolded, matches: (text) => matchesFolded(foldForSearch(text)) };
+}
