@@ -1,22 +1,6 @@
 import { decide, expect, publishTemplate, PURCHASE, submitForm, test } from './support';
+import { addField, choose, openPart, publish, rows } from './support/building';
 import { button, input, landedRecordId, shown, startForm } from './support/filling';
-
-const openPart = (page, name) => page.getByRole('tab', { name, exact: true }).tap();
-const rows = (page) => page.getByRole('listitem').filter({ visible: true });
-const choose = (page, label, option) => input(page, label).selectOption({ label: option });
-
-async function addField(page, label, type = 'Text', noun = 'field') {
-  await button(page, `Add ${noun}`).tap();
-  const dialog = page.getByRole('dialog');
-  await input(dialog, 'Label').fill(label);
-  await choose(dialog, 'Type', type);
-  await button(dialog, 'Add').tap();
-}
-
-async function publish(page, version) {
-  await button(page, 'Publish').tap();
-  await expect(shown(page, `Version ${version} is published.`)).toBeVisible();
-}
 
 const handles = (page) => page.getByTestId('drag-handle').filter({ visible: true });
 

@@ -60,7 +60,15 @@ export const templateEndpoints = {
     summary: 'Publish the working copy. A stale `revision` is a 409',
     access: 'admin',
     params: byId,
-    body: z.object({ revision: z.int().optional() }).optional(),
+    body: z
+      .object({
+        revision: z.int().optional(),
+        /** Brings a retired template's last version back, and leaves the working copy's changes unpublished. */
+        withoutChanges: z.boolean().optional(),
+        /** Refuses to bring into use a name that another published template has. */
+        uniqueName: z.boolean().optional(),
+      })
+      .optional(),
     reply: workingCopySchema,
   },
   'POST /templates/:id/retire': {

@@ -1,6 +1,8 @@
-import { inputsOf, type Condition, type Field, type FieldType } from '../forms';
+import { inputsOf, type Condition, type Field, type FieldType, type Rewording } from '../forms';
+import { LIMITS } from '../limits';
 import { renumber } from './ordering';
 import type { RouteStep, TemplateDefinition } from './schema';
+import { removeFromSection } from './sections';
 
 /** Names a field, or with `table`, one of that table's columns. */
 export interface FieldPlace {
@@ -10,8 +12,8 @@ export interface FieldPlace {
 
 /** The field as another type, without the settings that no longer apply. */
 export function withType(field: Field, type: FieldType): Field {
-  const { options = [], columns = [], min, max, computed, multiline, ...common } = field;
-  if (type === 'select' || type === 'multiselect') return { ...common, type, options };
+  const { options = [], rewordings, columns = [], min, max, computed, multiline, ...common } = field;
+  if (type === 'select' || type === 'multiselect') return { ...common, type, options, rewordings };
   if (type === 'number' || type === 'money') return { ...common, type, min, max, computed };
   if (type === 'table') return { ...common, type, columns };
   return type === 'text' ? { ...common, type, multiline } : { ...common, type };
@@ -63,8 +65,8 @@ export function withoutField(definition: TemplateDefinition, place: FieldPlace):
     fields: definition.fields.map(release),
     route: definition.route.map((step) => (steps.includes(step) ? { ...step, when: undefined } : step)),
   };
-  const kept = fieldsIn(definition, place.table).filter(({ key }) => key !== place.key);
-  return withFields(released, kept.map(release), place.table);
+  const kept = removeFromSection(fieldsIn(definition, place.table).map(release), place.key);
+  return withFields(released, kept, place.table);
 }
 
 /** Makes the conditions that compare a field with one of its options compare it with the option's new wording. */
@@ -86,4 +88,19 @@ export function followOption(
   );
   const route = definition.route.map((step) => (steps.includes(step) ? { ...step, when: follow(step.when) } : step));
   return withFields({ ...definition, route }, list, place.table);
+}
+
+/**
+ * Notes an option's new wording, so that drafts can follow it. Each key press is a rewording, so only wordings that
+ * were saved are remembered: no draft can hold another.
+ */
+export function withRewording(field: Field, { from, to }: Rewording, savedOptions: readonly string[]): Field {
+  const earlier = field.rewordings ?? [];
+  // On its way, one option's text may pass through the saved wording of another.
+  const isPassingThrough = earlier.some((one) => one.to === from && savedOptions.includes(one.from));
+  const wordings = new Map(earlier.map((one) => [one.from, one.to === from ? to : one.to]));
+  if (savedOptions.includes(from) && !isPassingThrough) wordings.set(from, to);
+
+  const rewordings = [...wordings].flatMap(([old, now]) => (old === now ? [] : { from: old, to: now }));
+  return { ...field, rewordings: rewordings.length > 0 ? rewordings.slice(-LIMITS.optionsPerField) : undefined };
 }

@@ -5,3 +5,4 @@ export * from './edit-fields';
 export * from './field-keys';
 export * from './ordering';
 export type * from './schema';
+export { moveField } from './sections';

@@ -1,4 +1,5 @@
-import { EVERYONE, NOBODY, type TemplateDefinition } from '@form-approval/core';
+import { EVERYONE, NOBODY, type FieldPlace, type TemplateDefinition, type UnreadableNumber } from '@form-approval/core';
+import { hashKey } from '@tanstack/react-query';
 import { create } from 'zustand';
 
 import { deviceMemory } from '@/lib/device-memory';
@@ -6,11 +7,21 @@ import { newId } from '@/lib/ids';
 
 import { currentOwner, ownerKey, useMe } from './session';
 
+/** A minimum or a maximum that was typed and is no number, which a definition cannot hold. */
+export interface UnreadableLimit extends FieldPlace {
+  bound: 'min' | 'max';
+  value: UnreadableNumber;
+}
+
 /** An admin's changes that the server does not have yet. */
 export interface TemplateEdit {
   definition: TemplateDefinition;
   /** The working copy that they build on: 0 for a template that was never saved. */
   revision: number;
+  /** Nothing is saved while there is one, or its field would have no limit. */
+  unreadableLimits?: UnreadableLimit[];
+  /** A save that was sent and has had no reply, so the server may or may not have it. */
+  unanswered?: TemplateDefinition;
 }
 
 type EditsById = Record<string, TemplateEdit>;
@@ -49,8 +60,22 @@ export function setEdit(id: string, edit: TemplateEdit | undefined): void {
   void memory.update(() => useEdits.getState());
 }
 
+/** Does nothing if the template has no edit. */
+export function updateEdit(id: string, changes: Partial<TemplateEdit>): void {
+  const edit = editOf(id);
+  if (edit) setEdit(id, { ...edit, ...changes });
+}
+
+/** A blank template that nothing was put in is not listed, and is dropped when the next template is started. */
+export function isUntouched({ definition, revision }: TemplateEdit): boolean {
+  return revision === 0 && hashKey([definition]) === hashKey([BLANK_TEMPLATE]);
+}
+
 /** Gives the new template's id. */
 export function startTemplate(source?: TemplateDefinition): string {
+  const edits = Object.entries(useEdits.getState()[currentOwner()] ?? NONE);
+  for (const [abandonedId] of edits.filter(([, edit]) => isUntouched(edit))) setEdit(abandonedId, undefined);
+
   const id = newId();
   const definition = source ? { ...source, name: `${source.name} (copy)` } : BLANK_TEMPLATE;
   setEdit(id, { definition, revision: 0 });

@@ -30,7 +30,7 @@ export async function findCurrent(services: Services, db: CompanyDb, id: string)
   return head?.version ? latestVersion(services, db, head) : undefined;
 }
 
-async function listCurrent(services: Services, db: CompanyDb): Promise<Template[]> {
+export async function listCurrent(services: Services, db: CompanyDb): Promise<Template[]> {
   const heads = await db.selectFrom('templates').select(['id', 'status', 'version']).where('version', '>', 0).execute();
   return Promise.all(heads.map((head) => latestVersion(services, db, head)));
 }

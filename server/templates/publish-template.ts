@@ -2,16 +2,22 @@ import {
   checkKeyReuse,
   checkTemplate,
   extendFieldHistory,
+  invalidField,
+  isSameText,
   Refusal,
   refuseIfInvalid,
   type WorkingCopy,
 } from '@form-approval/core';
+import type { Parsed } from '@form-approval/core/api';
 import type { Caller } from '../accounts/authenticate';
 import { auditEntry, type AuditEvent } from '../audit/audit-entry';
 import type { Tx } from '../db';
 import type { TemplateRow } from '../db/tables/forms';
 import type { Services } from '../services';
+import { listCurrent } from './find-templates';
 import { definitionOf, loadWorkingCopy, requireRevision } from './working-copy';
+
+const NEVER_PUBLISHED = 'This template has never been published.';
 
 type StatusChange = Pick<AuditEvent, 'type' | 'summary'> & { set: Partial<TemplateRow> };
 
@@ -53,22 +59,34 @@ async function addVersion({ templates, clock }: Services, tx: Tx, workingCopy: W
   await tx.insertInto('templateVersions').values({ templateId, version, publishedAt, definition }).execute();
 }
 
+/** Two templates that share a name already may each go on being published. */
+async function requireUniqueName(services: Services, tx: Tx, id: string, name: string): Promise<void> {
+  const current = await listCurrent(services, tx);
+  const namesakes = current.filter((one) => one.status === 'published' && isSameText(one.name, name));
+  if (namesakes.length > 0 && !namesakes.some((one) => one.id === id)) {
+    throw invalidField('name', `Another template is called “${name}”. Give this one a name of its own.`);
+  }
+}
+
 /** Adds exactly 1 to the version. With nothing changed, it only brings a retired template back. */
 export function publishTemplate(
   services: Services,
   caller: Caller,
   id: string,
-  revision?: number,
+  { revision, withoutChanges, uniqueName }: Parsed<'POST /templates/:id/publish', 'body'> = {},
 ): Promise<WorkingCopy> {
   return changeStatus(services, caller, id, async (before, tx) => {
     requireRevision(before, revision);
-    const { hasUnpublishedChanges, name, status } = before;
-    if (!hasUnpublishedChanges && status === 'published') return undefined;
+    if (withoutChanges && before.status === 'draft') throw new Refusal('conflict', NEVER_PUBLISHED);
+    const addsVersion = before.hasUnpublishedChanges && !withoutChanges;
+    if (!addsVersion && before.status === 'published') return undefined;
 
-    const version = before.version + Number(hasUnpublishedChanges);
-    if (hasUnpublishedChanges) await addVersion(services, tx, before);
+    const version = before.version + Number(addsVersion);
+    const { name } = addsVersion ? before : await services.templates.version(tx, id, version);
+    if (uniqueName) await requireUniqueName(services, tx, id, name);
+    if (addsVersion) await addVersion(services, tx, before);
     return {
-      set: { status: 'published', version, workingCopy: null },
+      set: { status: 'published', version, ...(addsVersion && { workingCopy: null }) },
       type: 'template_published',
       summary: `Published version ${version} of “${name}”.`,
     };
@@ -78,7 +96,7 @@ export function publishTemplate(
 /** Forms in flight go on, and returned ones can still be resubmitted. */
 export function retireTemplate(services: Services, caller: Caller, id: string): Promise<WorkingCopy> {
   return changeStatus(services, caller, id, ({ status, name }) => {
-    if (status === 'draft') throw new Refusal('conflict', 'This template has never been published.');
+    if (status === 'draft') throw new Refusal('conflict', NEVER_PUBLISHED);
     if (status === 'retired') return undefined;
     return { set: { status: 'retired' }, type: 'template_retired', summary: `Retired “${name}”.` };
   });

@@ -31,7 +31,7 @@ export function templateRoutes(app: App): void {
   route(app, 'PUT /templates/:id', ({ caller, params, body }) => saveTemplate(services, caller, params.id, body));
   route(app, 'DELETE /templates/:id', ({ caller, params }) => deleteTemplate(services, caller, params.id));
   route(app, 'POST /templates/:id/publish', ({ caller, params, body }) =>
-    publishTemplate(services, caller, params.id, body?.revision),
+    publishTemplate(services, caller, params.id, body),
   );
   route(app, 'POST /templates/:id/retire', ({ caller, params }) => retireTemplate(services, caller, params.id));
   route(app, 'POST /templates/:id/route-preview', ({ caller, params, body }) =>

@@ -1,4 +1,4 @@
-import { EMPLOYEE_ROLE, NOBODY, type Scope } from '@form-approval/core';
+import { EMPLOYEE_ROLE, type Scope } from '@form-approval/core';
 import { useState, type ReactElement } from 'react';
 
 import { useDepartmentOptions } from '@/components/admin/use-choices';
@@ -31,7 +31,7 @@ export function AccessSettings({ editing: { definition, problems, change } }: Ed
         label="Confidential"
         help="Nobody may browse its records, and they are never passed to the applicant’s manager."
         value={definition.confidential}
-        onChange={(confidential) => change({ confidential, ...(confidential && { browseScope: NOBODY }) })}
+        onChange={(confidential) => change({ confidential })}
       />
       {!definition.confidential && (
         <ScopeEditor

@@ -16,7 +16,8 @@ import { showToast } from '@/components/ui/toast';
 import { column, size, space } from '@/constants/theme';
 import { useOnline } from '@/hooks/use-online';
 import { fieldErrors, hasCode } from '@/lib/api-error';
-import { publishTemplate, saveTemplate, showProblems } from '@/lib/builder/save-template';
+import { limitProblems } from '@/lib/builder/problems';
+import { publishTemplate, restoreTemplate, saveTemplate, showProblems } from '@/lib/builder/save-template';
 import { nameOfTemplate, problemAt, statusOf } from '@/lib/builder/words';
 
 import { AccessSettings } from './access-settings';
@@ -27,6 +28,7 @@ import { FieldList } from './field-list';
 import type { Editing, EditingProps } from './open-template';
 import { StepList } from './step-list';
 import { TemplateMenu } from './template-menu';
+import { WhichVersionDialog } from './which-version-dialog';
 
 const PARTS = [
   { value: 'details', label: 'Details', paths: ['name', 'description'], Content: Details },
@@ -36,6 +38,8 @@ const PARTS = [
 ] as const;
 
 type Part = (typeof PARTS)[number];
+
+const ACTIONS = { save: saveTemplate, publish: publishTemplate, restore: restoreTemplate };
 
 function partsWith(problems: FieldErrors): Part[] {
   return PARTS.filter(({ paths }) => paths.some((path) => problemAt(problems, path)));
@@ -48,8 +52,9 @@ function describeState({ saved, isChanged }: Editing): string {
 }
 
 export function BuilderScreen({ editing }: EditingProps): ReactElement {
-  const { id, definition, saved, isChanged, problems } = editing;
+  const { id, definition, saved, isChanged, problems, unreadableLimits } = editing;
   const [part, setPart] = useState<Part>(PARTS[definition.name ? 1 : 0]);
+  const [askingVersion, setAskingVersion] = useState(false);
   const scroller = useRef<ScrollView>(null);
   const online = useOnline();
 
@@ -59,14 +64,14 @@ export function BuilderScreen({ editing }: EditingProps): ReactElement {
   }
 
   const sending = useMutation({
-    mutationFn: (action: 'save' | 'publish') => (action === 'save' ? saveTemplate : publishTemplate)(id, editing),
+    mutationFn: (action: keyof typeof ACTIONS) => ACTIONS[action](id, editing),
     onSuccess: ({ version }, action) =>
       showToast(action === 'save' ? 'Saved. It is not published yet.' : `Version ${version} is published.`),
     onError: (error) => show(partsWith(fieldErrors(error))[0]),
   });
 
   function publish(): void {
-    const [firstFaulty] = partsWith(checkTemplate(definition));
+    const [firstFaulty] = partsWith({ ...checkTemplate(definition), ...limitProblems(definition, unreadableLimits) });
     if (firstFaulty) {
       showProblems(id, definition);
       show(firstFaulty);
@@ -76,7 +81,9 @@ export function BuilderScreen({ editing }: EditingProps): ReactElement {
   const overtaken = isOvertaken(editing);
   const faulty = partsWith(problems).map(({ label }) => label);
   const blocked = !online || overtaken || sending.isPending;
-  const isLive = !isChanged && saved?.status === 'published' && !saved.hasUnpublishedChanges;
+  const canSave = unreadableLimits.length === 0;
+  const hasChanges = isChanged || !!saved?.hasUnpublishedChanges;
+  const isLive = saved?.status === 'published' && !hasChanges;
   const isShownInPlace = hasCode(sending.error, 'stale_revision', 'invalid');
   const running = sending.isPending && sending.variables;
 
@@ -103,7 +110,7 @@ export function BuilderScreen({ editing }: EditingProps): ReactElement {
     <>
       {faulty.length > 0 && (
         <Text role="alert" variant="small" color="danger">
-          To publish, fix what is marked in {faulty.join(', ')}.
+          To {canSave ? 'publish' : 'save or publish'}, fix what is marked in {faulty.join(', ')}.
         </Text>
       )}
       {!online && (
@@ -120,7 +127,7 @@ export function BuilderScreen({ editing }: EditingProps): ReactElement {
           size="large"
           variant="outline"
           label="Save"
-          disabled={blocked || !isChanged}
+          disabled={blocked || !isChanged || !canSave}
           loading={running === 'save'}
           onPress={() => sending.mutate('save')}
         />
@@ -128,8 +135,8 @@ export function BuilderScreen({ editing }: EditingProps): ReactElement {
           size="large"
           label="Publish"
           disabled={blocked || isLive}
-          loading={running === 'publish'}
-          onPress={publish}
+          loading={running === 'publish' || running === 'restore'}
+          onPress={saved?.status === 'retired' && hasChanges ? () => setAskingVersion(true) : publish}
         />
       </ButtonRow>
     </>
@@ -140,6 +147,14 @@ export function BuilderScreen({ editing }: EditingProps): ReactElement {
       <ScrollerContext value={scroller}>
         <part.Content editing={editing} />
       </ScrollerContext>
+      {askingVersion && saved && (
+        <WhichVersionDialog
+          version={saved.version}
+          onRestore={() => sending.mutate('restore')}
+          onPublishChanges={publish}
+          onClose={() => setAskingVersion(false)}
+        />
+      )}
     </Screen>
   );
 }

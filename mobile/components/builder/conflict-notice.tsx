@@ -3,23 +3,26 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { setEdit, startTemplate } from '@/stores/template-edits';
+import { setEdit, startTemplate, updateEdit } from '@/stores/template-edits';
 
 import type { Editing, EditingProps } from './open-template';
 
 /** Carries on in a new template, taking this device's changes along. */
-function continueAsCopy({ id, definition }: Editing): void {
-  router.replace(`/admin/templates/${startTemplate(definition)}`);
+function continueAsCopy({ id, definition, unreadableLimits }: Editing): void {
+  const copyId = startTemplate(definition);
+  updateEdit(copyId, { unreadableLimits });
+  router.replace(`/admin/templates/${copyId}`);
   setEdit(id, undefined);
 }
 
-export function isOvertaken({ saved, revision }: Editing): boolean {
-  return !!saved && saved.revision > revision;
+/** While a save is unanswered, a newer working copy may be this device's own. The next save finds out. */
+export function isOvertaken({ saved, revision, unanswered }: Editing): boolean {
+  return !!saved && saved.revision > revision && !unanswered;
 }
 
 /** Shown to the second of two admins, who chooses whose work stands. */
 export function ConflictNotice({ editing }: EditingProps): ReactElement {
-  const { id, definition, saved } = editing;
+  const { id, saved } = editing;
   return (
     <Notice
       tone="warning"
@@ -36,7 +39,7 @@ export function ConflictNotice({ editing }: EditingProps): ReactElement {
         size="small"
         variant="outline"
         label="Keep mine in place of theirs"
-        onPress={() => setEdit(id, { definition, revision: saved?.revision ?? 0 })}
+        onPress={() => updateEdit(id, { revision: saved?.revision ?? 0 })}
       />
       <Button
         size="small"

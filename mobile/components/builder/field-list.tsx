@@ -1,4 +1,14 @@
-import { fieldsIn, keyFromLabel, LIMITS, moveItem, withFields, withType, type FieldType } from '@form-approval/core';
+import {
+  columnKey,
+  fieldsByKey,
+  fieldsIn,
+  keyFromLabel,
+  LIMITS,
+  moveField,
+  withFields,
+  withType,
+  type FieldType,
+} from '@form-approval/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
@@ -6,6 +16,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useDisplayContext } from '@/hooks/use-display-context';
+import { listPath } from '@/lib/builder/problems';
 import { describeCondition, describeField, nameOfField, problemAt } from '@/lib/builder/words';
 
 import { ItemSummary } from './item-summary';
@@ -15,25 +26,27 @@ import { Reorderable } from './reorderable';
 
 const NEED_SETTINGS: readonly FieldType[] = ['select', 'multiselect', 'table'];
 
-/** Where the problems of the form's fields, or of one table's columns, are found. */
-export function listPath({ definition }: Editing, table: string | undefined): string {
-  return table === undefined ? 'fields' : `fields.${definition.fields.findIndex(({ key }) => key === table)}.columns`;
-}
-
 /** The form's fields, or with `table`, that table's columns. */
 export function FieldList({ editing, table }: EditingProps & { table?: string }): ReactElement {
   const { id, definition, saved, problems, change } = editing;
   const context = useDisplayContext();
   const [adding, setAdding] = useState(false);
   const fields = fieldsIn(definition, table);
-  const path = listPath(editing, table);
+  const path = listPath(definition, table);
   const [noun, limit] = table ? ['column', LIMITS.tableColumns] : ['field', LIMITS.fieldsPerTemplate];
   const open = (field: string): void =>
     router.push({ pathname: '/admin/templates/[id]/field', params: { id, field, ...(table && { table }) } });
 
   function add(label: string, type: FieldType): void {
-    // The key of a field that was just removed is not used again, or drafts would hand its values to the new one.
-    const taken = [...fields, ...(saved ? fieldsIn(saved, table) : [])].map(({ key }) => key);
+    // A key that was ever published stays its field's, or that field's values would pass to the new one.
+    const used = [
+      ...fieldsByKey([...definition.fields, ...(saved?.fields ?? [])]).keys(),
+      ...(saved?.retiredKeys ?? []),
+    ];
+    const prefix = table === undefined ? '' : columnKey(table, '');
+    const taken = used
+      .filter((fieldKey) => fieldKey.startsWith(prefix))
+      .map((fieldKey) => fieldKey.slice(prefix.length));
     const field = withType(
       { key: keyFromLabel(label, taken), label, type, required: type !== 'checkbox', order: 0 },
       type,
@@ -70,7 +83,7 @@ export function FieldList({ editing, table }: EditingProps & { table?: string })
       ) : (
         <Reorderable
           rows={rows}
-          onMove={(from, to) => change(withFields(definition, moveItem(fields, from, to), table))}
+          onMove={(from, to) => change(withFields(definition, moveField(fields, from, to), table))}
         />
       )}
       <Button

@@ -6,9 +6,10 @@ import {
   stepAt,
   withField,
   withoutField,
-  withType,
+  withRewording,
   type Field,
   type FieldPlace,
+  type Rewording,
   type TemplateDefinition,
 } from '@form-approval/core';
 import { useLocalSearchParams } from 'expo-router';
@@ -17,16 +18,17 @@ import type { ReactElement } from 'react';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TextField } from '@/components/ui/text-field';
+import { fieldPath } from '@/lib/builder/problems';
 import { nameOfField, nameOfTemplate, problemAt } from '@/lib/builder/words';
 
 import { CalculationEditor } from './calculation-editor';
 import { ConditionEditor } from './condition-editor';
-import { FieldList, listPath } from './field-list';
+import { FieldList } from './field-list';
 import { ItemScreen, MissingItem } from './item-screen';
-import { NumberSetting } from './number-setting';
+import { LimitSetting } from './limit-setting';
 import type { EditingProps } from './open-template';
-import { OptionsEditor, type Rewording } from './options-editor';
-import { TypeSelect } from './type-select';
+import { OptionsEditor } from './options-editor';
+import { TypeSetting } from './type-setting';
 
 function describeRemoval(definition: TemplateDefinition, place: FieldPlace): string {
   const { conditional, calculated, steps } = dependentsOf(definition, place);
@@ -40,19 +42,21 @@ function describeRemoval(definition: TemplateDefinition, place: FieldPlace): str
 
 export function FieldScreen({ editing }: EditingProps): ReactElement {
   const { field: key, table } = useLocalSearchParams<{ field: string; table?: string }>();
-  const { definition, problems, change } = editing;
+  const { definition, saved, problems, change } = editing;
   const siblings = fieldsIn(definition, table);
   const field = siblings.find((one) => one.key === key);
   if (!field) return <MissingItem title="This field was removed" />;
 
   const others = siblings.filter((one) => one !== field);
   const errorOf = (setting: keyof Field): string | undefined =>
-    problemAt(problems, `${listPath(editing, table)}.${siblings.indexOf(field)}.${setting}`);
+    problemAt(problems, `${fieldPath(definition, { key, table })}.${setting}`);
   const replace = (next: Field): void => change(withField(definition, next, table));
   const set = (changes: Partial<Field>): void => replace({ ...field, ...changes });
   const setOptions = (options: string[], rewording?: Rewording): void => {
-    const next = withField(definition, { ...field, options }, table);
-    change(rewording ? followOption(next, { key, table }, rewording.from, rewording.to) : next);
+    if (!rewording) return set({ options });
+    const savedOptions = saved && fieldsIn(saved, table).find((one) => one.key === key)?.options;
+    const reworded = withRewording({ ...field, options }, rewording, savedOptions ?? []);
+    change(followOption(withField(definition, reworded, table), { key, table }, rewording.from, rewording.to));
   };
   const { type } = field;
 
@@ -70,7 +74,7 @@ export function FieldScreen({ editing }: EditingProps): ReactElement {
         error={errorOf('label')}
         onChangeText={(label) => set({ label })}
       />
-      <TypeSelect value={type} inTable={!!table} onChange={(next) => replace(withType(field, next))} />
+      <TypeSetting field={field} inTable={!!table} onChange={replace} />
       {!field.computed && (
         <SwitchRow
           label="Required"
@@ -87,8 +91,8 @@ export function FieldScreen({ editing }: EditingProps): ReactElement {
       )}
       {(type === 'number' || type === 'money') && (
         <>
-          <NumberSetting label="Minimum" initial={field.min} error={errorOf('min')} onChange={(min) => set({ min })} />
-          <NumberSetting label="Maximum" initial={field.max} error={errorOf('max')} onChange={(max) => set({ max })} />
+          <LimitSetting editing={editing} field={field} table={table} bound="min" />
+          <LimitSetting editing={editing} field={field} table={table} bound="max" />
           <CalculationEditor
             fields={others}
             value={field.computed}

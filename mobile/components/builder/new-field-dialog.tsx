@@ -1,4 +1,4 @@
-import { LIMITS, type FieldType } from '@form-approval/core';
+import { isBlankText, LIMITS, type FieldType } from '@form-approval/core';
 import { useState, type ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
@@ -17,7 +17,7 @@ export function NewFieldDialog({ title, inTable, onAdd, onClose }: NewFieldDialo
   const [label, setLabel] = useState('');
   const [type, setType] = useState<FieldType>('text');
   const [tried, setTried] = useState(false);
-  const confirm = (): void => (label.trim() ? onAdd(label.trim(), type) : setTried(true));
+  const confirm = (): void => (isBlankText(label) ? setTried(true) : onAdd(label.trim(), type));
   return (
     <ConfirmDialog visible holdsInput title={title} confirmLabel="Add" onConfirm={confirm} onClose={onClose}>
       <TextField
@@ -26,7 +26,7 @@ export function NewFieldDialog({ title, inTable, onAdd, onClose }: NewFieldDialo
         maxLength={LIMITS.nameLength}
         value={label}
         onChangeText={setLabel}
-        error={tried && !label.trim() ? 'Enter a label.' : undefined}
+        error={tried && isBlankText(label) ? 'Enter a label.' : undefined}
       />
       <TypeSelect value={type} inTable={inTable} onChange={setType} />
     </ConfirmDialog>

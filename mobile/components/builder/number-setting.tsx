@@ -1,4 +1,10 @@
-import { checkValue, type Field } from '@form-approval/core';
+import {
+  checkValue,
+  isUnreadableNumber,
+  type Field,
+  type TypedNumber,
+  type UnreadableNumber,
+} from '@form-approval/core';
 import { useState, type ReactElement } from 'react';
 
 import { NumberInput } from '@/components/fields/number';
@@ -7,8 +13,9 @@ import type { FieldProps } from '@/components/ui/field-frame';
 const ANY_NUMBER: Field = { key: 'setting', label: '', type: 'number', required: false, order: 1 };
 
 interface NumberSettingProps extends FieldProps {
-  initial: number | undefined;
-  onChange: (value: number | undefined) => void;
+  initial: TypedNumber;
+  /** Text that is no number gives no value, and comes as `unreadable`. */
+  onChange: (value: number | undefined, unreadable?: UnreadableNumber) => void;
 }
 
 /** A bound or a threshold, read by the device's locale as a form's numbers are. */
@@ -21,7 +28,7 @@ export function NumberSetting({ initial, onChange, error, ...frame }: NumberSett
       frame={{ ...frame, error: checkValue(ANY_NUMBER, typed) ?? error }}
       onChange={(value) => {
         setTyped(value);
-        onChange(typeof value === 'number' ? value : undefined);
+        onChange(typeof value === 'number' ? value : undefined, isUnreadableNumber(value) ? value : undefined);
       }}
       onDone={() => undefined}
     />

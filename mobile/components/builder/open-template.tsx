@@ -6,8 +6,16 @@ import type { ComponentType, ReactElement } from 'react';
 import { Header } from '@/components/ui/header';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
+import { limitProblems, takesLimits } from '@/lib/builder/problems';
 import { useProblems, workingCopyQuery } from '@/lib/builder/save-template';
-import { BLANK_TEMPLATE, setEdit, useTemplateEdits, type TemplateEdit } from '@/stores/template-edits';
+import {
+  BLANK_TEMPLATE,
+  editOf,
+  setEdit,
+  useTemplateEdits,
+  type TemplateEdit,
+  type UnreadableLimit,
+} from '@/stores/template-edits';
 
 /** The template that the builder's screens are working on. */
 export interface Editing extends TemplateEdit {
@@ -16,7 +24,8 @@ export interface Editing extends TemplateEdit {
   saved: WorkingCopy | undefined;
   isChanged: boolean;
   problems: FieldErrors;
-  change: (changes: Partial<TemplateDefinition>) => void;
+  unreadableLimits: UnreadableLimit[];
+  change: (changes: Partial<TemplateDefinition>, unreadableLimits?: UnreadableLimit[]) => void;
 }
 
 export interface EditingProps {
@@ -31,7 +40,8 @@ export function OpenTemplate({ screen: Content }: { screen: ComponentType<Editin
   const saved = query.data;
   const definition = edit?.definition ?? saved ?? BLANK_TEMPLATE;
   const revision = edit?.revision ?? saved?.revision ?? 0;
-  const problems = useProblems(id, definition);
+  const unreadableLimits = edit?.unreadableLimits ?? [];
+  const problems = { ...useProblems(id, definition), ...limitProblems(definition, unreadableLimits) };
 
   if (!edit && !saved) {
     return (
@@ -40,6 +50,13 @@ export function OpenTemplate({ screen: Content }: { screen: ComponentType<Editin
       </Screen>
     );
   }
-  const change: Editing['change'] = (changes) => setEdit(id, { definition: { ...definition, ...changes }, revision });
-  return <Content editing={{ id, definition, revision, saved, isChanged: !!edit, problems, change }} />;
+
+  function change(changes: Partial<TemplateDefinition>, limits?: UnreadableLimit[]): void {
+    const changed = { ...definition, ...changes };
+    const stillUnreadable = (limits ?? unreadableLimits).filter((limit) => takesLimits(changed, limit));
+    setEdit(id, { revision, ...editOf(id), definition: changed, unreadableLimits: stillUnreadable });
+  }
+
+  const editing = { ...edit, id, definition, revision, saved, isChanged: !!edit, problems, unreadableLimits, change };
+  return <Content editing={editing} />;
 }

@@ -1,13 +1,8 @@
-import { countOf } from '@form-approval/core';
+import { countOf, trimText, type Rewording } from '@form-approval/core';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TextField } from '@/components/ui/text-field';
-
-export interface Rewording {
-  from: string;
-  to: string;
-}
 
 interface OptionsEditorProps {
   initial: string[];
@@ -15,7 +10,7 @@ interface OptionsEditorProps {
   onChange: (options: string[], rewording?: Rewording) => void;
 }
 
-const linesOf = (text: string): string[] => text.split('\n').map((line) => line.trim());
+const linesOf = (text: string): string[] => text.split('\n').map(trimText);
 
 const isDistinctOption = (lines: string[], line: string): boolean =>
   line !== '' && lines.indexOf(line) === lines.lastIndexOf(line);

@@ -2,10 +2,10 @@ import { checkTemplate, type FieldErrors, type TemplateDefinition, type WorkingC
 import { create } from 'zustand';
 
 import { api } from '@/lib/api';
-import { fieldErrors, hasCode } from '@/lib/api-error';
+import { fieldErrors, hasCode, isUnreachable } from '@/lib/api-error';
 import { apiQuery, refresh } from '@/lib/queries';
 import { queryClient } from '@/lib/query-client';
-import { editOf, setEdit, type TemplateEdit } from '@/stores/template-edits';
+import { editOf, setEdit, updateEdit, type TemplateEdit } from '@/stores/template-edits';
 
 /** The last try that failed. Problems show from then on, and not while a template is first being written. */
 interface FailedTry {
@@ -30,13 +30,14 @@ export function showProblems(id: string, definition: TemplateDefinition, serverE
   useFailedTries.setState({ [id]: { definition, serverErrors } });
 }
 
+/** Gives the very object that the screens will show, since the server's problems are tied to it. */
 async function accept(saved: WorkingCopy): Promise<WorkingCopy> {
   const { queryKey } = workingCopyQuery(saved.id);
   // A read that set out before this write would put the older copy back.
   await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(queryKey, saved);
+  const cached = queryClient.setQueryData<WorkingCopy>(queryKey, saved);
   refresh('GET /templates', 'GET /templates/:id', 'GET /templates/browsable');
-  return saved;
+  return cached ?? saved;
 }
 
 async function send(id: string, definition: TemplateDefinition, call: Promise<WorkingCopy>): Promise<WorkingCopy> {
@@ -49,21 +50,51 @@ async function send(id: string, definition: TemplateDefinition, call: Promise<Wo
   }
 }
 
-export async function saveTemplate(id: string, { definition, revision }: TemplateEdit): Promise<WorkingCopy> {
-  const body = { ...definition, revision };
-  const saved = await send(id, definition, api('PUT /templates/:id', { params: { id }, body }));
+async function putWorkingCopy(id: string, definition: TemplateDefinition, revision: number): Promise<WorkingCopy> {
+  updateEdit(id, { unanswered: definition });
+  try {
+    const body = { ...definition, revision };
+    const saved = await send(id, definition, api('PUT /templates/:id', { params: { id }, body }));
+    updateEdit(id, { revision: saved.revision, unanswered: undefined });
+    return saved;
+  } catch (error) {
+    if (!isUnreachable(error)) updateEdit(id, { unanswered: undefined });
+    throw error;
+  }
+}
+
+/**
+ * The revision to build on. A save whose reply was lost is sent again first, which the server answers without a
+ * conflict. The admin's own save would otherwise pass for someone else's.
+ */
+async function settledRevision(id: string, { unanswered, revision }: TemplateEdit): Promise<number> {
+  try {
+    return unanswered ? (await putWorkingCopy(id, unanswered, revision)).revision : revision;
+  } catch (error) {
+    if (hasCode(error, 'invalid', 'too_large')) return revision;
+    throw error;
+  }
+}
+
+export async function saveTemplate(id: string, edit: TemplateEdit): Promise<WorkingCopy> {
+  const saved = await putWorkingCopy(id, edit.definition, await settledRevision(id, edit));
   // What was typed while the save was on its way stays, and builds on it.
-  const latest = editOf(id)?.definition ?? definition;
-  setEdit(id, latest === definition ? undefined : { definition: latest, revision: saved.revision });
+  if (editOf(id)?.definition === edit.definition) setEdit(id, undefined);
   return saved;
 }
 
 export async function publishTemplate(id: string, edit: TemplateEdit): Promise<WorkingCopy> {
-  const { revision } = await saveTemplate(id, edit);
-  const call = api('POST /templates/:id/publish', { params: { id }, body: { revision } });
-  const published = await send(id, edit.definition, call);
+  const saved = await saveTemplate(id, edit);
+  const body = { revision: saved.revision, uniqueName: true };
+  const published = await send(id, saved, api('POST /templates/:id/publish', { params: { id }, body }));
   useFailedTries.setState({ [id]: undefined });
   return published;
+}
+
+/** Brings a retired template's last version back. The changes made since stay as they are, saved or not. */
+export function restoreTemplate(id: string, { definition }: TemplateEdit): Promise<WorkingCopy> {
+  const body = { withoutChanges: true, uniqueName: true };
+  return send(id, definition, api('POST /templates/:id/publish', { params: { id }, body }));
 }
 
 /** Drops every change since the last publish, saved or not. */

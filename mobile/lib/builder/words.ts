@@ -3,6 +3,7 @@ import {
   displayValue,
   EMPLOYEE_ROLE,
   roleLabel,
+  trimText,
   type Condition,
   type ConditionOp,
   type DisplayContext,
@@ -47,11 +48,11 @@ export function opWords(op: ConditionOp, type: FieldType): string {
 }
 
 export function nameOfField({ label }: Field): string {
-  return label.trim() || 'Untitled field';
+  return trimText(label) || 'Untitled field';
 }
 
 export function nameOfTemplate({ name }: { name: string }): string {
-  return name.trim() || 'Untitled template';
+  return trimText(name) || 'Untitled template';
 }
 
 /** A role as a scope or a step names it. */

@@ -14,7 +14,7 @@ import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { apiPages } from '@/lib/queries';
 import { searchTemplates } from '@/lib/templates';
-import { startTemplate, useTemplateEdits } from '@/stores/template-edits';
+import { isUntouched, startTemplate, useTemplateEdits } from '@/stores/template-edits';
 
 /** Unfinished work comes first, and retired templates last. */
 function rankOf({ isChanged, saved }: ListedTemplate): number {
@@ -39,7 +39,7 @@ export default function TemplatesScreen(): ReactElement {
   });
   const stored = query.data?.pages.flatMap(({ items }) => items) ?? [];
   const unsaved = Object.entries(edits)
-    .filter(([id]) => !stored.some((one) => one.id === id))
+    .filter(([id, edit]) => !isUntouched(edit) && !stored.some((one) => one.id === id))
     .map(([id, { definition }]): ListedTemplate => ({ ...definition, id, isChanged: true }));
   const templates = [...unsaved, ...stored].sort((a, b) => rankOf(a) - rankOf(b) || a.name.localeCompare(b.name));
 
