@@ -1,4 +1,4 @@
-import { normalizeCode, NOT_REGISTERED } from '@form-approval/core';
+import { checkLength, normalizeCode, NOT_REGISTERED } from '@form-approval/core';
 import { useState, type ReactElement } from 'react';
 
 import { CheckFailure } from '@/components/account/check-failure';
@@ -23,7 +23,9 @@ export default function CompanyCheckScreen(): ReactElement {
   const [invitation, setInvitation] = useState<InvitationLink>();
   const form = useForm({
     initial: { code: suspendedCode ?? '' },
-    check: ({ code }) => ({ code: normalizeCode(code) === '' && 'Enter your company code.' }),
+    check: ({ code }) => ({
+      code: normalizeCode(code) === '' ? 'Enter your company code.' : checkLength(code, LONGEST_CODE),
+    }),
     async send({ code }) {
       await requireActiveCompany(code);
       setCompany(code.trim().toUpperCase());
@@ -35,7 +37,7 @@ export default function CompanyCheckScreen(): ReactElement {
   function takeCodeOrLink(text: string): void {
     const pasted = readInvitationUrl(text);
     if (pasted) setInvitation(pasted);
-    else field.onChangeText(text.slice(0, LONGEST_CODE));
+    else field.onChangeText(text);
   }
 
   if (invitation) return <Invited invitation={invitation} onLeave={() => setInvitation(undefined)} />;
