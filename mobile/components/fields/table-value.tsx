@@ -2,6 +2,7 @@ import {
   changedFields,
   compareRows,
   displayValue,
+  resolveRow,
   rowsOf,
   type ComparedRow,
   type Field,
@@ -57,6 +58,9 @@ const RowCard = memo(function RowCard(props: RowCardProps): ReactElement {
   const { table, context, index, cells, change, old } = props;
   const styles = useStyles();
   const { title, amount, rest } = summarizeRow(table.columns ?? [], cells);
+  // An unticked box is an answer too, whether or not the row holds a value for it.
+  const boxes = resolveRow(table, cells).shown.filter(({ type }) => type === 'checkbox');
+  const listed = (table.columns ?? []).filter((column) => rest.includes(column) || boxes.includes(column));
   const textOf = (column: Field | undefined): string | undefined =>
     column && displayValue(column.type, cells[column.key], context);
   return (
@@ -72,7 +76,7 @@ const RowCard = memo(function RowCard(props: RowCardProps): ReactElement {
           </Text>
         </View>
       </RowHeading>
-      {rest.length > 0 && <Cells columns={rest} cells={cells} context={context} />}
+      {listed.length > 0 && <Cells columns={listed} cells={cells} context={context} />}
       {old && (
         <View style={styles.old}>
           <Text variant="captionStrong" color="warning">
