@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { eventSchema } from '../approval/schema';
+import type { RecordEvent } from '../approval/event-schema';
 import { NOTIFICATION_TYPES } from '../approval/vocabulary';
 import { id, instant } from '../schema-parts';
 import { pageOf, pageQuery, type Endpoint } from './endpoint';
@@ -25,10 +25,10 @@ export type Notification = z.infer<typeof notificationSchema>;
  * The `data` of a message. A record's stream has one for each event. The user's stream has one for each action, with
  * the `type` of its first event and the `seq` of its last.
  */
-export interface StreamMessage extends Pick<z.infer<typeof eventSchema>, 'seq' | 'status' | 'currentStep'> {
+export interface StreamMessage extends Pick<RecordEvent, 'seq' | 'status' | 'currentStep'> {
   recordId: string;
   /** `saved` and `deleted` are in no timeline. They reach only a user's stream that asks for draft events. */
-  type: z.infer<typeof eventSchema>['type'] | 'saved' | 'deleted';
+  type: RecordEvent['type'] | 'saved' | 'deleted';
   /** On the user's stream, when the change comes with a notification for them. */
   notification?: Notification;
 }

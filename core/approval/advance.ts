@@ -1,27 +1,29 @@
 import { fallbackReviewerOf } from './approvers';
-import type { PlannedStep } from './plan-route';
-import { rerouteIn } from './reroute';
+import { planStep, type PlannedStep } from './plan-route';
+import { rerouteStep } from './reroute';
+import { onStep, upcomingSteps } from './steps';
 import type { Transition } from './transition';
 
-/** Opens the first of these steps that has anyone to ask. With none left, the form is approved. */
-export function advance(transition: Transition, remaining: readonly PlannedStep[]): void {
-  for (const step of remaining) {
-    if (step.outcome !== 'skipped') {
-      open(transition, step);
+/** Opens the next step that is not skipped. With none left, the form is approved. */
+export function advance(transition: Transition): void {
+  for (const step of upcomingSteps(transition.flow)) {
+    const planned = planStep(step, transition.context);
+    if (planned.outcome !== 'skipped') {
+      open(transition, planned);
       return;
     }
-    transition.log({ type: 'step_skipped', step: step.order });
+    transition.closeStep(step, 'skipped');
+    transition.log({ type: 'step_skipped', ...onStep(step) });
   }
   transition.endRound('approved');
 }
 
-function open(transition: Transition, { order, approvers }: PlannedStep): void {
-  const { flow, context } = transition;
-  flow.currentStep = order;
-  transition.log({ type: 'step_opened', step: order });
+function open(transition: Transition, { step, approvers }: PlannedStep): void {
+  const { context } = transition;
+  transition.openStep(step);
 
   // With no fallback reviewer either, the step stays open and empty until an admin gives it someone.
   const asked = approvers.length > 0 ? approvers : [fallbackReviewerOf(context.applicant, context) ?? []].flat();
-  for (const { id } of asked) transition.ask(id);
-  rerouteIn(transition);
+  for (const { id } of asked) transition.ask(step, id);
+  rerouteStep(transition, step);
 }

@@ -1,11 +1,19 @@
-import { ADMIN_ROLE, roleLabel, type Directory, type User } from '../people';
+import { ADMIN_ROLE, type Directory, type User } from '../people';
+import { notFound } from '../refusal';
 import type { RouteStep, TemplateDefinition } from '../templates';
+import type { Flow } from './schema';
 
 /** What it takes to say who signs one applicant's form. */
 export interface Routing {
   template: Pick<TemplateDefinition, 'fields' | 'route' | 'confidential'>;
   directory: Directory;
   applicant: User;
+}
+
+export function routingOf({ applicantId }: Flow, template: Routing['template'], directory: Directory): Routing {
+  const applicant = directory.people.get(applicantId);
+  if (!applicant) throw notFound('person');
+  return { template, directory, applicant };
 }
 
 /** Everyone whom the step names, the applicant included. A manager step never climbs to a parent department. */
@@ -33,12 +41,4 @@ export function fallbackReviewerOf(person: User, routing: Routing): User | undef
       candidate.id !== applicant.id &&
       !isKeptFrom(candidate.id, routing),
   );
-}
-
-/** The step with this number. One past the route's end is the step added when nobody else would sign. */
-export function stepAt(route: readonly RouteStep[], order: number): Required<Pick<RouteStep, 'name' | 'rule'>> {
-  const step = route[order - 1];
-  if (!step) return { name: 'Review', rule: 'any' };
-  const byType = { manager: 'Manager', role: roleLabel(step.approverRef ?? ''), user: 'Approver' };
-  return { name: step.name || byType[step.approverType], rule: step.rule };
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits';
 import { invalidField } from '../refusal';
 import { checkLength } from '../text';
-import { requireAction } from './actions';
+import { actorIdOf } from './flow';
 import type { Flow } from './schema';
 import { Transition, unchanged, type FlowContext, type Outcome } from './transition';
 
@@ -21,14 +21,13 @@ interface AddComment {
 }
 
 export function addComment(before: Flow, { actorId, commentId, body }: AddComment, context: FlowContext): Outcome {
-  const isRetry = before.timeline.some((event) => event.commentId === commentId && event.actorId === actorId);
-  if (isRetry) return unchanged(before);
-  requireAction('comment', before, actorId, context.now);
-  if (before.timeline.some((event) => event.commentId === commentId)) throw invalidField('id', 'That id is taken.');
+  const earlier = before.timeline.find((event) => event.type === 'commented' && event.commentId === commentId);
+  if (earlier && actorIdOf(earlier) === actorId) return unchanged(before);
+
+  const transition = Transition.ofCommand('comment', before, { actorId }, context);
+  if (earlier) throw invalidField('id', 'That id is taken.');
   const problem = checkComment(body);
   if (problem) throw invalidField('body', problem);
-
-  const transition = new Transition(before, context);
   transition.log({ type: 'commented', actorId, commentId, comment: body.trim() });
   return transition.finish();
 }

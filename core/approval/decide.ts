@@ -1,13 +1,13 @@
-import { invalidField, notFound, Refusal } from '../refusal';
+import { invalidField } from '../refusal';
 import { advance } from './advance';
-import { stepAt } from './approvers';
 import { checkReason } from './comments';
-import { leftOutStepsOf, pendingApprovals } from './flow';
-import { requireOpenTask } from './move-task';
-import { planSteps } from './plan-route';
+import { requireApproval } from './flow';
 import type { Flow } from './schema';
+import { onStep, pendingApprovalsOn, stepOf } from './steps';
 import { Transition, unchanged, type FlowContext, type Outcome } from './transition';
-import type { Decision } from './vocabulary';
+import type { Decision, RecordAction } from './vocabulary';
+
+const ACTION_OF: Record<Decision, RecordAction> = { approved: 'approve', rejected: 'reject', returned: 'return' };
 
 interface Decide {
   actorId: string;
@@ -19,27 +19,24 @@ interface Decide {
 
 export function decide(before: Flow, command: Decide, context: FlowContext): Outcome {
   const { actorId, approvalId, decision } = command;
-  const comment = command.comment?.trim() || undefined;
-  const transition = new Transition(before, context);
-  const { flow } = transition;
+  const task = requireApproval(before, approvalId);
+  if (task.approverId === actorId && task.decision === decision) return unchanged(before);
 
-  const approval = transition.approval(approvalId);
-  if (!approval) throw notFound('approval');
-  if (approval.approverId !== actorId) throw new Refusal('forbidden', 'That approval is not yours to decide.');
-  if (approval.decision === decision) return unchanged(before);
-  requireOpenTask(before, approval);
+  const transition = Transition.ofCommand(ACTION_OF[decision], before, { actorId, task }, context);
+  const comment = command.comment?.trim() || undefined;
   const problem = decision !== 'approved' && checkReason(comment ?? '');
   if (problem) throw invalidField('comment', problem);
 
-  const { step, onBehalfOfId } = approval;
-  Object.assign(approval, { decision, comment, decidedAt: context.now });
-  transition.log({ type: decision, step, actorId, onBehalfOfId, approvalId, comment });
+  const { flow } = transition;
+  const step = stepOf(flow, task);
+  Object.assign(requireApproval(flow, approvalId), { decision, comment, decidedAt: context.now });
+  transition.log({ type: decision, ...onStep(step), actorId, onBehalfOfId: task.onBehalfOfId, approvalId, comment });
 
   if (decision !== 'approved') {
     transition.endRound(decision);
-  } else if (stepAt(context.template.route, step).rule === 'any' || pendingApprovals(flow).length === 0) {
-    transition.cancelPending();
-    advance(transition, planSteps(context, leftOutStepsOf(flow), step));
+  } else if (step.rule === 'any' || pendingApprovalsOn(flow, step.id).length === 0) {
+    transition.closeStep(step, 'approved');
+    advance(transition);
   }
   return transition.finish();
 }

@@ -1,8 +1,10 @@
-import type { Approval, Flow, RecordEvent } from './schema';
+import { notFound } from '../refusal';
+import type { EventOfType, RecordEvent } from './event-schema';
+import type { Approval, Flow } from './schema';
 import { SEGMENT_OF } from './vocabulary';
 
 export function newFlow(id: string, applicantId: string): Flow {
-  return { id, applicantId, status: 'draft', round: 0, currentStep: 0, approvals: [], timeline: [] };
+  return { id, applicantId, status: 'draft', round: 0, currentStep: 0, steps: [], approvals: [], timeline: [] };
 }
 
 export function isClosed({ status }: Pick<Flow, 'status'>): boolean {
@@ -11,6 +13,12 @@ export function isClosed({ status }: Pick<Flow, 'status'>): boolean {
 
 export function isEditable({ status }: Pick<Flow, 'status'>): boolean {
   return status === 'draft' || status === 'returned';
+}
+
+export function requireApproval({ approvals }: Flow, id: string): Approval {
+  const approval = approvals.find((candidate) => candidate.id === id);
+  if (!approval) throw notFound('approval');
+  return approval;
 }
 
 export function pendingApprovals({ approvals }: Flow): Approval[] {
@@ -22,20 +30,15 @@ export function pendingApprovalOf(flow: Flow, userId: string): Approval | undefi
   return pendingApprovals(flow).find(({ approverId }) => approverId === userId);
 }
 
-/** The approvals of one step that count: waiting or decided, and not cancelled. */
-export function liveApprovalsAt(flow: Flow, step = flow.currentStep, round = flow.round): Approval[] {
-  return flow.approvals.filter((one) => one.round === round && one.step === step && one.decision !== 'cancelled');
+export function lastEvent<Type extends RecordEvent['type']>(
+  flow: Flow,
+  type: Type,
+  round = flow.round,
+): EventOfType<Type> | undefined {
+  return flow.timeline.findLast((event): event is EventOfType<Type> => event.type === type && event.round === round);
 }
 
-export function lastEvent(flow: Flow, type: RecordEvent['type'], round = flow.round): RecordEvent | undefined {
-  return flow.timeline.filter((event) => event.type === type && event.round === round).at(-1);
-}
-
-export function leftOutStepsOf(flow: Flow, round = flow.round): number[] {
-  return lastEvent(flow, 'submitted', round)?.leftOutSteps ?? [];
-}
-
-/** When the current step opened, while the form is in review. */
-export function waitingSince(flow: Flow): string | undefined {
-  return flow.status === 'in_review' ? lastEvent(flow, 'step_opened')?.at : undefined;
+/** Who caused an event. Nobody did when the rules moved the form by themselves. */
+export function actorIdOf(event: RecordEvent): string | undefined {
+  return 'actorId' in event ? event.actorId : undefined;
 }

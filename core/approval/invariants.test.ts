@@ -16,6 +16,7 @@ import {
   rerouteTasks,
   submit,
   withdraw,
+  withSteps,
 } from '..';
 import { directoryOf, fieldsOf } from '../testing/fixtures';
 
@@ -87,7 +88,7 @@ function checkInvariants(before, flow, { template, directory, applicant }) {
     flow.approvals.map(({ approverId }) => approverId),
     'no self-approval',
   ).not.toContain('ann');
-  expect(allowedActions(flow, 'ann', NOW)).not.toContain('approve');
+  expect(allowedActions(flow, 'ann', NOW, { template, directory, applicant })).not.toContain('approve');
   expect(flow.timeline.slice(0, before.timeline.length), 'history only grows').toEqual(before.timeline);
   expect(
     flow.timeline.every(({ seq }, index) => seq === index + 1),
@@ -95,8 +96,9 @@ function checkInvariants(before, flow, { template, directory, applicant }) {
   ).toBe(true);
   if (flow.status !== 'in_review') expect(pending, 'nothing waits on a form that is not in review').toEqual([]);
   expect(pending.every((one) => one.round === flow.round && one.step === flow.currentStep)).toBe(true);
+  expect(withSteps(flow, template.route).steps, 'the steps agree with the events').toEqual(flow.steps);
 
-  const steps = flow.round > 0 ? describeRound(flow, template.route) : [];
+  const steps = describeRound(flow);
   for (const { approvals, state, rule } of steps) {
     const people = approvals.flatMap((one) => [one.approverId, one.onBehalfOfId ?? []].flat());
     if (rule === 'all') expect(new Set(people).size, 'nobody counts twice').toBe(people.length);
@@ -113,7 +115,7 @@ function checkInvariants(before, flow, { template, directory, applicant }) {
   const wasOpen = before.status === 'in_review' && pendingApprovals(before).length > 0;
   const current = steps[before.currentStep - 1];
   if (wasOpen && current.rule === 'all' && ['current', 'approved'].includes(current.state)) {
-    const needed = describeRound(before, template.route)[before.currentStep - 1].approvals.length;
+    const needed = describeRound(before)[before.currentStep - 1].approvals.length;
     expect(current.approvals, 'an "all" step keeps its number of signatures').toHaveLength(needed);
   }
   if (template.confidential) {

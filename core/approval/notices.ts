@@ -1,4 +1,4 @@
-import { pendingApprovals } from './flow';
+import { actorIdOf, pendingApprovals } from './flow';
 import type { Flow } from './schema';
 import type { Outcome } from './transition';
 import type { NotificationType } from './vocabulary';
@@ -15,7 +15,7 @@ export function noticesFor(before: Flow, { flow, events }: Outcome): Notice[] {
   const [event] = events;
   if (!event) return [];
   const { applicantId, status } = flow;
-  const actorId = event.actorId ?? applicantId;
+  const actorId = actorIdOf(event) ?? applicantId;
   const tell = (userIds: string[], type: NotificationType): Notice[] =>
     [...new Set(userIds)].filter((userId) => userId !== actorId).map((userId) => ({ userId, type, actorId }));
   const holderIds = pendingApprovals(flow).map(({ approverId }) => approverId);
@@ -23,7 +23,7 @@ export function noticesFor(before: Flow, { flow, events }: Outcome): Notice[] {
   if (event.type === 'reminded') return tell(holderIds, 'reminder');
   if (event.type === 'commented') {
     const speakerIds = flow.timeline.flatMap((earlier) =>
-      earlier.comment && earlier.actorId ? [earlier.actorId] : [],
+      'comment' in earlier && earlier.comment && earlier.actorId ? [earlier.actorId] : [],
     );
     return tell([applicantId, ...holderIds, ...speakerIds], 'commented');
   }

@@ -1,43 +1,32 @@
-import type { RouteStep } from '../templates';
-import { stepAt } from './approvers';
-import { leftOutStepsOf, liveApprovalsAt } from './flow';
-import type { Approval, Flow, RecordEvent } from './schema';
-import type { StepState } from './vocabulary';
+import type { EventOfType, RecordEvent } from './event-schema';
+import { lastEvent } from './flow';
+import type { Approval, Flow, Step } from './schema';
+import { liveApprovalsOn, stepsOfRound } from './steps';
+import type { Decision } from './vocabulary';
 
-export interface StepProgress {
-  order: number;
-  name: string;
-  rule: RouteStep['rule'];
-  state: StepState;
-  openedAt: string | undefined;
+export type StepEvent = Extract<RecordEvent, { stepId: string }>;
+export type EndingEvent = EventOfType<Decision | 'withdrawn'>;
+
+export interface StepProgress extends Step {
   /** Waiting and decided ones. Cancelled ones are left out. */
   approvals: Approval[];
   /** What happened on this step, in order. */
-  events: RecordEvent[];
+  events: StepEvent[];
 }
 
-/** Every step of one round, with where it stands. */
-export function describeRound(flow: Flow, route: readonly RouteStep[], round = flow.round): StepProgress[] {
-  const roundEvents = flow.timeline.filter((event) => event.round === round);
-  const leftOut = leftOutStepsOf(flow, round);
-  const isRunning = round === flow.round && flow.status === 'in_review';
-  const stepCount = roundEvents.reduce((most, { step = 0 }) => Math.max(most, step), route.length);
+/** Every step of one round, with the approvals and events that name it. */
+export function describeRound(flow: Flow, round = flow.round): StepProgress[] {
+  const stepEvents = flow.timeline.filter((event) => 'stepId' in event);
+  return stepsOfRound(flow, round).map((step) => ({
+    ...step,
+    approvals: liveApprovalsOn(flow, step.id),
+    events: stepEvents.filter(({ stepId }) => stepId === step.id),
+  }));
+}
 
-  return Array.from({ length: stepCount }, (_, index) => {
-    const order = index + 1;
-    const events = roundEvents.filter(({ step }) => step === order);
-    const openedAt = events.find(({ type }) => type === 'step_opened')?.at;
-
-    function state(): StepState {
-      if (leftOut.includes(order)) return 'left_out';
-      if (events.some(({ type }) => type === 'step_skipped')) return 'skipped';
-      if (!openedAt) return isRunning ? 'upcoming' : 'not_reached';
-      if (isRunning && order === flow.currentStep) return 'current';
-      const ending = events.at(-1)?.type;
-      return ending === 'rejected' || ending === 'returned' || ending === 'withdrawn' ? ending : 'approved';
-    }
-
-    const approvals = liveApprovalsAt(flow, order, round);
-    return { order, ...stepAt(route, order), state: state(), openedAt, approvals, events };
-  });
+/** The decision or withdrawal that ended a round, if it has ended. Only a return lets another round follow. */
+export function endingOf(flow: Flow, round = flow.round): EndingEvent | undefined {
+  const status = round < flow.round ? 'returned' : flow.status;
+  const isUnderWay = status === 'draft' || status === 'submitted' || status === 'in_review';
+  return isUnderWay ? undefined : lastEvent(flow, status, round);
 }

@@ -35,7 +35,7 @@ function submitted(route, people, { departments = {}, confidential = false, fiel
     now: '2027-01-05T09:00:00.000Z',
     notices: [],
     holders: () => pendingApprovals(form.flow).map(({ approverId }) => approverId),
-    states: () => describeRound(form.flow, template.route).map(({ state }) => state),
+    states: () => describeRound(form.flow).map(({ state }) => state),
     run(action, ...command) {
       const directory = directoryOf(staff, departments);
       const context = {
@@ -102,6 +102,7 @@ describe('who is asked', () => {
     expect(covered.change('cat', gone).approve('bob').holders()).toEqual(['head']);
 
     const vacant = submitted(route, { bob: {}, cat: {}, dan: {} }).change('cat', gone).approve('bob');
+    vacant.change('bob', { roles: ['admin'] });
     expect([vacant.flow.status, vacant.holders()]).toEqual(['in_review', []]);
     expect(vacant.run(reassignTask, { actorId: 'bob', toId: 'dan' }).approve('dan').flow.status).toBe('approved');
   });

@@ -1,11 +1,30 @@
 import { z } from 'zod';
 import { id, instant } from '../schema-parts';
-import { DECISIONS, EVENT_TYPES, RECORD_STATUSES } from './vocabulary';
+import { routeStepSchema } from '../templates/schema';
+import { eventSchema } from './event-schema';
+import { DECISIONS, RECORD_STATUSES, STEP_STATES } from './vocabulary';
 
-export const approvalSchema = z.object({
+/** One step of one round. A submit makes the round's steps from the template's route, and they then live on their own. */
+const stepSchema = z.object({
+  /** Unique within the record. */
+  id,
+  round: z.int(),
+  /** The step's number. One past the route's end is the step that is added when nobody else would sign. */
+  order: z.int(),
+  name: z.string(),
+  rule: routeStepSchema.shape.rule,
+  state: z.enum(STEP_STATES),
+  openedAt: instant.optional(),
+  /** When it was decided, withdrawn or skipped. */
+  closedAt: instant.optional(),
+});
+
+const approvalSchema = z.object({
   id,
   recordId: id,
   round: z.int(),
+  stepId: id,
+  /** The step's number. */
   step: z.int(),
   approverId: id,
   /** Set when the approver stands in for someone who is away. */
@@ -15,33 +34,6 @@ export const approvalSchema = z.object({
   assignedAt: instant,
   viewedAt: instant.optional(),
   decidedAt: instant.optional(),
-});
-
-export const eventSchema = z.object({
-  /** Counts from 1, without gaps. */
-  seq: z.int(),
-  type: z.enum(EVENT_TYPES),
-  round: z.int(),
-  at: instant,
-  /** Where the record stood once the action behind this event had finished. */
-  status: z.enum(RECORD_STATUSES),
-  currentStep: z.int(),
-  step: z.int().optional(),
-  actorId: id.optional(),
-  onBehalfOfId: id.optional(),
-  /** The names that those two had at the time. */
-  actorName: z.string().optional(),
-  onBehalfOfName: z.string().optional(),
-  approvalId: id.optional(),
-  comment: z.string().optional(),
-  commentId: id.optional(),
-  /** On `submitted`: the steps whose conditions were false. */
-  leftOutSteps: z.array(z.int()).optional(),
-  /** On `reassigned`. There is no `fromId` when the step had nobody. */
-  fromId: id.optional(),
-  toId: id.optional(),
-  /** `back`: a delegated task went back to its owner. */
-  reason: z.enum(['passed', 'delegated', 'back', 'deactivated', 'admin']).optional(),
 });
 
 /** What was true when a record was submitted, whatever becomes of the company and its people afterwards. */
@@ -67,11 +59,13 @@ export const flowSchema = z.object({
   closedAt: instant.optional(),
   /** A draft has none. */
   snapshot: snapshotSchema.optional(),
+  /** The steps, approvals and events of every round, oldest first. */
+  steps: z.array(stepSchema),
   approvals: z.array(approvalSchema),
   timeline: z.array(eventSchema),
 });
 
 export type Approval = z.infer<typeof approvalSchema>;
-export type RecordEvent = z.infer<typeof eventSchema>;
+export type Step = z.infer<typeof stepSchema>;
 export type Snapshot = z.infer<typeof snapshotSchema>;
 export type Flow = z.infer<typeof flowSchema>;

@@ -23,9 +23,11 @@ export function takeSnapshot(before: Flow, values: Values, currency: string, rou
 /** The names that a record keeps, by id. Someone who acted under two names has the later one here. */
 export function keptNames({ timeline, snapshot }: Pick<Flow, 'timeline' | 'snapshot'>): Record<string, string> {
   const names: Record<string, string> = {};
-  for (const { actorId, actorName, onBehalfOfId, onBehalfOfName } of timeline) {
-    if (actorId && actorName) names[actorId] = actorName;
-    if (onBehalfOfId && onBehalfOfName) names[onBehalfOfId] = onBehalfOfName;
+  for (const event of timeline) {
+    if ('actorId' in event && event.actorId && event.actorName) names[event.actorId] = event.actorName;
+    if ('onBehalfOfId' in event && event.onBehalfOfId && event.onBehalfOfName) {
+      names[event.onBehalfOfId] = event.onBehalfOfName;
+    }
   }
   return { ...names, ...snapshot?.names };
 }

@@ -1,10 +1,11 @@
 import { checkValues, type Values } from '../forms';
 import { Refusal, refuseIfInvalid } from '../refusal';
-import { movedOn, requireAction, requireActor } from './actions';
 import { advance } from './advance';
-import { findLeftOutSteps, planRoute } from './plan-route';
+import { addRound } from './plan-route';
+import { movedOn, requireActor } from './policy';
 import type { Flow } from './schema';
 import { takeSnapshot } from './snapshot';
+import { stepsOfRound } from './steps';
 import { Transition, unchanged, type FlowContext, type Outcome } from './transition';
 
 interface Submit {
@@ -24,21 +25,19 @@ export function isSubmitRetry(flow: Flow, round: number | undefined): boolean {
 export function submit(before: Flow, { actorId, values, currency, round }: Submit, context: FlowContext): Outcome {
   requireActor('submit', before, actorId);
   if (isSubmitRetry(before, round)) return unchanged(before);
-  requireAction(before.round === 0 ? 'submit' : 'resubmit', before, actorId, context.now);
+  const transition = Transition.ofCommand(before.round === 0 ? 'submit' : 'resubmit', before, { actorId }, context);
   if (round !== undefined && round !== before.round + 1) throw movedOn(before);
 
   refuseIfInvalid(checkValues(context.template.fields, values), 'Some fields need your attention.');
-  const leftOutSteps = findLeftOutSteps(context.template, values);
-  const { steps, problem } = planRoute(context, leftOutSteps);
+  const { flow } = transition;
+  const { problem } = addRound(flow, values, context);
   if (problem) throw new Refusal('no_approver', problem);
 
-  const transition = new Transition(before, context);
-  const { flow } = transition;
   flow.status = 'in_review';
-  flow.round += 1;
   flow.submittedAt ??= context.now;
   flow.snapshot = takeSnapshot(before, values, currency, context);
+  const leftOutSteps = stepsOfRound(flow).flatMap(({ state, order }) => (state === 'left_out' ? [order] : []));
   transition.log({ type: 'submitted', actorId, leftOutSteps });
-  advance(transition, steps);
+  advance(transition);
   return transition.finish();
 }

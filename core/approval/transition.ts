@@ -1,6 +1,9 @@
 import type { Routing } from './approvers';
-import { pendingApprovals } from './flow';
-import type { Approval, Flow, RecordEvent } from './schema';
+import type { EventDetails, RecordEvent } from './event-schema';
+import { requireAllowed, type Command } from './policy';
+import type { Approval, Flow, Step } from './schema';
+import { currentStepOf, onStep, openSteps, pendingApprovalsOn, upcomingSteps } from './steps';
+import type { Decision } from './vocabulary';
 
 export interface FlowContext extends Routing {
   now: string;
@@ -14,7 +17,7 @@ export interface Outcome {
   events: RecordEvent[];
 }
 
-type EventDetails = Omit<RecordEvent, 'seq' | 'round' | 'at' | 'status' | 'currentStep'>;
+type Ending = Decision | 'withdrawn';
 
 /** One action at work on a copy of a flow. */
 export class Transition {
@@ -22,29 +25,48 @@ export class Transition {
   readonly context: FlowContext;
   private readonly logged: EventDetails[] = [];
 
-  constructor(before: Flow, context: FlowContext) {
-    this.flow = { ...before, approvals: before.approvals.map((approval) => ({ ...approval })) };
+  private constructor(before: Flow, context: FlowContext) {
+    this.flow = {
+      ...before,
+      steps: before.steps.map((step) => ({ ...step })),
+      approvals: before.approvals.map((approval) => ({ ...approval })),
+    };
     this.context = context;
   }
 
+  /** Starts someone's command if the policy allows it. A command has no other way to change a flow. */
+  static ofCommand(
+    command: Command,
+    before: Flow,
+    { actorId, task }: { actorId: string; task?: Approval },
+    context: FlowContext,
+  ): Transition {
+    requireAllowed(command, { flow: before, actorId, task, routing: context }, context.now);
+    return new Transition(before, context);
+  }
+
+  /** Starts a change that nobody commands, because it follows from the rules. */
+  static automatic(before: Flow, context: FlowContext): Transition {
+    return new Transition(before, context);
+  }
+
   log(event: EventDetails): void {
-    const { actorId, onBehalfOfId } = event;
-    const { directory } = this.context;
+    const nameOf = (id: string): string => this.context.directory.refTo(id).name;
     this.logged.push({
       ...event,
-      ...(actorId && { actorName: directory.refTo(actorId).name }),
-      ...(onBehalfOfId && { onBehalfOfName: directory.refTo(onBehalfOfId).name }),
+      ...('actorId' in event && event.actorId && { actorName: nameOf(event.actorId) }),
+      ...('onBehalfOfId' in event && event.onBehalfOfId && { onBehalfOfName: nameOf(event.onBehalfOfId) }),
     });
   }
 
-  /** Gives someone a task on the current step. */
-  ask(approverId: string, onBehalfOfId?: string): void {
-    const { id, round, currentStep, approvals } = this.flow;
+  /** Gives someone a task on an open step. */
+  ask(step: Step, approverId: string, { onBehalfOfId }: Pick<Approval, 'onBehalfOfId'> = {}): void {
+    const { id, round, approvals } = this.flow;
     approvals.push({
       id: `${id}_${approvals.length + 1}`,
       recordId: id,
       round,
-      step: currentStep,
+      ...onStep(step),
       approverId,
       ...(onBehalfOfId && { onBehalfOfId }),
       decision: 'pending',
@@ -52,16 +74,22 @@ export class Transition {
     });
   }
 
-  approval(id: string | undefined): Approval | undefined {
-    return this.flow.approvals.find((approval) => approval.id === id);
+  openStep(step: Step): void {
+    step.state = 'current';
+    step.openedAt = this.context.now;
+    this.flow.currentStep = currentStepOf(this.flow).order;
+    this.log({ type: 'step_opened', ...onStep(step) });
   }
 
-  cancelPending(): void {
-    for (const approval of pendingApprovals(this.flow)) approval.decision = 'cancelled';
+  closeStep(step: Step, state: Ending | 'skipped'): void {
+    for (const approval of pendingApprovalsOn(this.flow, step.id)) approval.decision = 'cancelled';
+    step.state = state;
+    step.closedAt = this.context.now;
   }
 
-  endRound(status: 'approved' | 'rejected' | 'returned' | 'withdrawn'): void {
-    this.cancelPending();
+  endRound(status: Ending): void {
+    for (const step of openSteps(this.flow)) this.closeStep(step, status);
+    for (const step of upcomingSteps(this.flow)) step.state = 'not_reached';
     this.flow.status = status;
     if (status !== 'returned') this.flow.closedAt = this.context.now;
   }

@@ -10,17 +10,8 @@ export const RECORD_STATUSES = [
 export const SEGMENTS = ['draft', 'in_progress', 'done', 'returned'] as const;
 export const DECISIONS = ['approved', 'rejected', 'returned'] as const;
 
-export const EVENT_TYPES = [
-  'submitted',
-  'step_opened',
-  'step_skipped',
-  'viewed',
-  ...DECISIONS,
-  'withdrawn',
-  'commented',
-  'reminded',
-  'reassigned',
-] as const;
+/** Why a task changed hands. `back` means that a delegated task went back to its owner. */
+export const MOVE_REASONS = ['passed', 'delegated', 'back', 'deactivated', 'admin'] as const;
 
 export const RECORD_ACTIONS = [
   'edit',

@@ -20,7 +20,8 @@ export interface Task {
 function endOf({ approvals, timeline }: FormRecord, taskId: string): TaskEnd {
   const decision = approvals.find(({ id }) => id === taskId)?.decision;
   if (decision && decision !== 'pending' && decision !== 'cancelled') return decision;
-  return timeline.some(({ approvalId, reason }) => approvalId === taskId && reason === 'passed') ? 'passed' : 'gone';
+  const moves = timeline.filter((event) => event.type === 'reassigned');
+  return moves.some(({ approvalId, reason }) => approvalId === taskId && reason === 'passed') ? 'passed' : 'gone';
 }
 
 /** The user's task on a live form. Values change only with a new round, and a new round always brings a new task. */

@@ -1,4 +1,11 @@
-import { STATUS_LABELS, type Approval, type RecordEvent, type StepProgress } from '@form-approval/core';
+import {
+  endingOf,
+  STATUS_LABELS,
+  type Approval,
+  type EndingEvent,
+  type EventOfType,
+  type StepProgress,
+} from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 
 import type { TaskEnd } from '@/hooks/use-task';
@@ -26,15 +33,8 @@ export function isWaiting({ decision }: Approval): boolean {
   return decision === 'pending';
 }
 
-/** The decision or withdrawal that ended a round, if it has ended. */
-export function endingOf({ timeline }: FormRecord, round: number): RecordEvent | undefined {
-  return timeline
-    .filter((event) => event.round === round && event.type === event.status && event.status !== 'submitted')
-    .at(-1);
-}
-
 /** "Returned by Marco Manager". */
-export function describeEnding(reading: Reading, ending: RecordEvent): string {
+export function describeEnding(reading: Reading, ending: EndingEvent): string {
   // The last approver did not approve it alone.
   return ending.status === 'approved'
     ? 'Fully approved'
@@ -58,7 +58,7 @@ export function headlineOf(reading: Reading, steps: readonly StepProgress[]): { 
   const { record, userId, now } = reading;
   const current = steps.find(({ state }) => state === 'current');
   if (!current?.openedAt) {
-    const ending = endingOf(record, record.round);
+    const ending = endingOf(record);
     if (!ending) return { lead: STATUS_LABELS[record.status], time: '' };
     return { lead: describeEnding(reading, ending), time: describeMoment(ending.at, now) };
   }
@@ -103,13 +103,25 @@ export function describeOutlook(reading: Reading, { order, state, rule }: StepPr
 }
 
 /** Why a task changed hands. */
-export function describeMove(reading: Reading, { reason, actorId, fromId, toId, onBehalfOfId }: RecordEvent): string {
+export function describeMove(reading: Reading, move: EventOfType<'reassigned'>): string {
+  const { reason, actorId, fromId, toId, onBehalfOfId } = move;
   const [from, to, actor] = [nameOf(reading, fromId), mention(reading, toId), nameOf(reading, actorId)];
-  if (reason === 'passed') return `${from} passed it to ${to}`;
-  if (reason === 'delegated') return `${nameOf(reading, onBehalfOfId ?? fromId)} is away, so it went to ${to}`;
-  if (reason === 'back') return `${from} no longer stands in, so it went back to ${to}`;
-  if (reason === 'deactivated') return `${from} has left, so it went to ${to}`;
-  return fromId ? `${actor} moved it from ${from} to ${to}` : `${actor} gave it to ${to}`;
+  switch (reason) {
+    case 'passed':
+      return `${from} passed it to ${to}`;
+    case 'delegated':
+      return `${nameOf(reading, onBehalfOfId ?? fromId)} is away, so it went to ${to}`;
+    case 'back':
+      return `${from} no longer stands in, so it went back to ${to}`;
+    case 'deactivated':
+      return `${from} has left, so it went to ${to}`;
+    case 'admin':
+      return fromId ? `${actor} moved it from ${from} to ${to}` : `${actor} gave it to ${to}`;
+    default:
+      // Only a newer server can give another reason.
+      reason satisfies never;
+      return `It went to ${to}`;
+  }
 }
 
 /** The estimate rounds up, so that it stays true. */

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { InfiniteData, Query, QueryKey } from '@tanstack/react-query';
 
 import { queryClient } from './query-client';
+import { upgradeCachedAnswer } from './upgrade-cached-answer';
 
 const PREFIX = 'cache/';
 /** In characters. The whole storage holds 2.5 million in Safari, and drafts need their share. */
@@ -72,7 +73,7 @@ export async function openQueryStorage(owner: string): Promise<void> {
   const entries = pairs.flatMap(([key, json]) => (json ? [{ key, json, ...(JSON.parse(json) as Entry) }] : []));
   for (const { key, json, queryKey, data, updatedAt } of entries.sort((a, b) => a.updatedAt - b.updatedAt)) {
     track(key, json, queryKey);
-    queryClient.setQueryData(queryKey, data, { updatedAt });
+    queryClient.setQueryData(queryKey, upgradeCachedAnswer(queryKey, data), { updatedAt });
   }
 
   stopSaving?.();

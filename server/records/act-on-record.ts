@@ -1,8 +1,14 @@
-import type { Company, Directory, Flow, FlowContext, Outcome } from '@form-approval/core';
+import {
+  routingOf,
+  type Company,
+  type Directory,
+  type Flow,
+  type FlowContext,
+  type Outcome,
+} from '@form-approval/core';
 import type { Caller } from '../accounts/authenticate';
 import { companyDay } from '../companies/company-day';
 import type { Tx } from '../db';
-import { requirePerson } from '../people/change-people';
 import type { Services } from '../services';
 import { storeOutcome } from './store-outcome';
 import { loadVisibleRecord, type StoredRecord } from './stored-record';
@@ -16,8 +22,7 @@ export function contextFor(
   { flow, template }: StoredRecord,
 ): FlowContext {
   const now = clock();
-  const applicant = requirePerson(directory, flow.applicantId);
-  return { template, directory, applicant, now: now.toISOString(), today: companyDay(company, now) };
+  return { ...routingOf(flow, template, directory), now: now.toISOString(), today: companyDay(company, now) };
 }
 
 /** Runs `unit` in a transaction that holds the record, if the caller may see it. */

@@ -1,9 +1,10 @@
 import {
+  actorIdOf,
   allowedActions,
   keptNames,
-  leftOutStepsOf,
-  planSteps,
+  planUpcomingSteps,
   referencesIn,
+  routingOf,
   type Directory,
   type Flow,
   type Values,
@@ -20,11 +21,7 @@ export async function presentRecord(services: Services, caller: Caller, record: 
   const { flow, template, serialNo, urgent, revision, createdAt, edits, rounds } = record;
   const { user, directory } = caller;
   const values = (user.id === flow.applicantId ? edits : undefined) ?? rounds.at(-1) ?? {};
-  const applicant = directory.people.get(flow.applicantId);
-  const upcoming =
-    applicant && flow.status === 'in_review'
-      ? planSteps({ template, directory, applicant }, leftOutStepsOf(flow), flow.currentStep)
-      : [];
+  const routing = routingOf(flow, template, directory);
 
   return {
     ...flow,
@@ -42,25 +39,30 @@ export async function presentRecord(services: Services, caller: Caller, record: 
     })),
     attachments: await listAttachments(caller.db, record, user.id),
     comments: commentsOf(flow),
-    upcoming: presentSteps(template, upcoming),
+    upcoming: presentSteps(planUpcomingSteps(flow, routing)),
     people: namesIn(record, values, directory),
-    actions: allowedActions(flow, user.id, services.clock().toISOString()),
+    actions: allowedActions(flow, user.id, services.clock().toISOString(), routing),
   };
 }
 
 export function commentsOf({ id: recordId, timeline }: Flow): Comment[] {
-  return timeline.flatMap(({ commentId, actorId = '', actorName = '', comment = '', at }) =>
-    commentId
-      ? [{ id: commentId, recordId, authorId: actorId, authorName: actorName, body: comment, createdAt: at }]
-      : [],
-  );
+  return timeline
+    .filter((event) => event.type === 'commented')
+    .map(({ commentId, actorId, actorName = '', comment, at }) => ({
+      id: commentId,
+      recordId,
+      authorId: actorId,
+      authorName: actorName,
+      body: comment,
+      createdAt: at,
+    }));
 }
 
 function namesIn({ flow, template, rounds }: StoredRecord, values: Values, directory: Directory): FormRecord['people'] {
   const ids = [
     flow.applicantId,
     ...flow.approvals.map(({ approverId }) => approverId),
-    ...flow.timeline.map(({ actorId }) => actorId),
+    ...flow.timeline.map(actorIdOf),
     ...[values, ...rounds].flatMap((some) => referencesIn(template.fields, some, 'user').map(({ id }) => id)),
   ];
   const names: FormRecord['people'] = {};

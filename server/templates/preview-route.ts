@@ -1,14 +1,15 @@
-import { findLeftOutSteps, notFound, planRoute, stepAt, type PlannedStep, type Template } from '@form-approval/core';
+import { newFlow, notFound, planNextRound, routingOf, type PlannedStep } from '@form-approval/core';
 import type { Parsed, PreviewStep, RoutePreview } from '@form-approval/core/api';
 import type { Caller } from '../accounts/authenticate';
 import { findRecord } from '../records/stored-record';
 import type { Services } from '../services';
 import { getTemplate } from './find-templates';
 
-export function presentSteps({ route }: Template, steps: PlannedStep[]): PreviewStep[] {
-  return steps.map(({ order, outcome, approvers }) => ({
+export function presentSteps(steps: PlannedStep[]): PreviewStep[] {
+  return steps.map(({ step: { order, name, rule }, outcome, approvers }) => ({
     order,
-    ...stepAt(route, order),
+    name,
+    rule,
     outcome,
     approvers: approvers.map(({ id, name }) => ({ id, name })),
   }));
@@ -25,7 +26,7 @@ export async function previewRoute(
   const template = isOwnResubmit ? record.template : await getTemplate(services, caller, templateId);
   if (template.id !== templateId) throw notFound('template');
 
-  const routing = { template, directory: caller.directory, applicant: caller.user };
-  const { steps, problem } = planRoute(routing, findLeftOutSteps(template, values));
-  return { steps: presentSteps(template, steps), problem };
+  const flow = isOwnResubmit ? record.flow : newFlow('preview', caller.user.id);
+  const { steps, problem } = planNextRound(flow, values, routingOf(flow, template, caller.directory));
+  return { steps: presentSteps(steps), problem };
 }

@@ -1,4 +1,4 @@
-import { liveApprovalsAt, type Approval } from '@form-approval/core';
+import { liveApprovalsOn, type Approval } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 import type { ReactElement } from 'react';
 
@@ -29,7 +29,7 @@ export function PassDialog({ record, task, onClose }: PassDialogProps): ReactEle
       title="Pass to a colleague"
       message="They decide this step in your place."
       confirmLabel="Pass on"
-      excludeIds={[applicantId, ...liveApprovalsAt(record).map(({ approverId }) => approverId)]}
+      excludeIds={[applicantId, ...liveApprovalsOn(record, task.stepId).map(({ approverId }) => approverId)]}
       move={pass}
       onClose={onClose}
     >

@@ -1,3 +1,4 @@
+import { endingOf } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
-import { describeEnding, endingOf, type Reading } from '@/lib/progress-words';
+import { describeEnding, type Reading } from '@/lib/progress-words';
 import { describeMoment } from '@/lib/time-words';
 
 import { Timeline } from './timeline';

@@ -1,4 +1,4 @@
-import { countOf, describeRound, isClosed } from '@form-approval/core';
+import { countOf, describeRound, endingOf, isClosed } from '@form-approval/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, size, space } from '@/constants/theme';
 import type { StreamState } from '@/lib/event-stream';
-import { describeTally, endingOf, headlineOf, mention, type Reading } from '@/lib/progress-words';
+import { describeTally, headlineOf, mention, type Reading } from '@/lib/progress-words';
 
 import { Announced } from './announced';
 import { Appear } from './appear';
@@ -26,13 +26,13 @@ interface ProgressCardProps {
 /** The answer to "where is my form?". */
 export function ProgressCard({ reading, stream, onShowComments }: ProgressCardProps): ReactElement {
   const { record } = reading;
-  const steps = describeRound(record, record.template.route).filter(({ state }) => state !== 'left_out');
+  const steps = describeRound(record).filter(({ state }) => state !== 'left_out');
   const { lead, time } = headlineOf(reading, steps);
   const current = steps.find(({ state }) => state === 'current');
   const tally = current?.rule === 'all' ? describeTally(current) : undefined;
   const detail = tally ? `${time} · ${tally}` : time;
-  const ending = endingOf(record, record.round);
-  const reason = ending?.status !== 'approved' && ending?.comment;
+  const ending = endingOf(record);
+  const reason = (ending?.type === 'rejected' || ending?.type === 'returned') && ending.comment;
   const lastComment = record.comments.at(-1);
   return (
     <Card style={styles.card}>

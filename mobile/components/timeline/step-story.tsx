@@ -1,4 +1,4 @@
-import { STATUS_LABELS, type RecordEvent, type StepProgress } from '@form-approval/core';
+import { STATUS_LABELS, type EventOfType, type StepEvent, type StepProgress } from '@form-approval/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -20,7 +20,7 @@ interface StoryProps {
 
 function onBehalf(
   reading: Reading,
-  { onBehalfOfId, onBehalfOfName }: Pick<RecordEvent, 'onBehalfOfId' | 'onBehalfOfName'>,
+  { onBehalfOfId, onBehalfOfName }: Pick<EventOfType<'approved'>, 'onBehalfOfId' | 'onBehalfOfName'>,
 ): string | undefined {
   return onBehalfOfId && `On behalf of ${onBehalfOfName ?? nameOf(reading, onBehalfOfId)}`;
 }
@@ -45,25 +45,26 @@ export function StepStory({ reading, step }: StoryProps): ReactElement {
   );
 }
 
-function EventEntry({ reading, step, event }: StoryProps & { event: RecordEvent }): ReactElement | null {
-  const { type, actorId, actorName = nameOf(reading, actorId), approvalId, comment } = event;
+function EventEntry({ reading, step, event }: StoryProps & { event: StepEvent }): ReactElement | null {
   const moment = describeMoment(event.at, reading.now);
-  switch (type) {
+  const actorName = 'actorId' in event ? (event.actorName ?? nameOf(reading, event.actorId)) : '';
+  switch (event.type) {
     case 'approved':
     case 'rejected':
-    case 'returned':
-    case 'withdrawn': {
-      const viewedAt = step.approvals.find(({ id }) => id === approvalId)?.viewedAt;
+    case 'returned': {
+      const viewedAt = step.approvals.find(({ id }) => id === event.approvalId)?.viewedAt;
       const opened = viewedAt && describeMoment(viewedAt, reading.now);
       const details = [
         onBehalf(reading, event),
         opened && opened !== moment && `Opened ${opened}`,
-        `${STATUS_LABELS[type]} ${moment}`,
+        `${STATUS_LABELS[event.type]} ${moment}`,
       ];
-      return <Entry title={actorName} details={details} quote={comment} />;
+      return <Entry title={actorName} details={details} quote={event.comment} />;
     }
+    case 'withdrawn':
+      return <Entry title={actorName} details={[`${STATUS_LABELS.withdrawn} ${moment}`]} />;
     case 'reassigned':
-      return <Entry icon="swap-horiz" title={describeMove(reading, event)} details={[moment]} quote={comment} />;
+      return <Entry icon="swap-horiz" title={describeMove(reading, event)} details={[moment]} quote={event.comment} />;
     case 'reminded': {
       // One may go out every hour, so only the latest is listed.
       const reminders = step.events.filter((other) => other.type === 'reminded');
@@ -72,8 +73,15 @@ function EventEntry({ reading, step, event }: StoryProps & { event: RecordEvent 
       const title = `${actorName} sent ${several ? `${reminders.length} reminders` : 'a reminder'}`;
       return <Entry icon="notifications-none" title={title} details={[several ? `the last ${moment}` : moment]} />;
     }
-    default:
+    // The step's own line and its list of holders show these three.
+    case 'step_opened':
+    case 'step_skipped':
+    case 'viewed':
       return null;
+    default:
+      // Only a newer server can send another type.
+      event satisfies never;
+      return <Entry icon="history" title="The form was updated" details={[moment]} />;
   }
 }
 

@@ -1,10 +1,10 @@
-import { describeRound, lastEvent } from '@form-approval/core';
+import { describeRound, endingOf, lastEvent } from '@form-approval/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { STEP_LOOKS, type StepLook } from '@/constants/progress';
-import { endingOf, nameOf, type Reading } from '@/lib/progress-words';
+import { nameOf, type Reading } from '@/lib/progress-words';
 import { describeMoment } from '@/lib/time-words';
 
 import { Entry } from './entry';
@@ -18,7 +18,7 @@ const FINISH_AHEAD: StepLook = { label: '', tone: 'neutral', icon: 'outlined-fla
 /** One round, stop by stop, from its submit to its end. */
 export function Timeline({ reading, round }: { reading: Reading; round: number }): ReactElement {
   const { record, now } = reading;
-  const steps = describeRound(record, record.template.route, round);
+  const steps = describeRound(record, round);
   const submitted = lastEvent(record, 'submitted', round);
   const ending = endingOf(record, round);
   const approvedAt = ending?.status === 'approved' ? ending.at : undefined;
@@ -34,11 +34,11 @@ export function Timeline({ reading, round }: { reading: Reading; round: number }
         />
       </Stop>
       {steps.map((step) => {
-        const { order, name, state } = step;
-        const isLast = order === steps.length && !canFinish;
+        const { id, order, name, state } = step;
+        const isLast = step === steps.at(-1) && !canFinish;
         return (
           <Stop
-            key={order}
+            key={id}
             title={name}
             name={`Step ${order}, ${name}`}
             number={order}

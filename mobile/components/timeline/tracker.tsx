@@ -26,11 +26,11 @@ export function Tracker({ steps }: { steps: readonly StepProgress[] }): ReactEle
   return (
     <View aria-hidden style={styles.row}>
       {steps.map((step) => {
-        const { order, name, state } = step;
+        const { id, name, state } = step;
         const { bar } = STEP_LOOKS[state];
         const isCurrent = state === 'current';
         return (
-          <View key={order} style={styles.step}>
+          <View key={id} style={styles.step}>
             <View style={styles.track}>
               {bar && (
                 <Appear

@@ -9,7 +9,6 @@ import {
   valueAs,
   type DisplayContext,
   type Field,
-  type RecordEvent,
 } from '@form-approval/core';
 import type { FormRecord, Me } from '@form-approval/core/api';
 
@@ -18,19 +17,10 @@ import { locale } from '@/lib/locale';
 import { SIGNATURE_BOX, SIGNATURE_VIEW_BOX, signaturePath } from '@/lib/signature-path';
 import { useSession } from '@/stores/session';
 
+import { historyEntryOf } from './history-entry';
 import { html, type Html } from './html';
 import { printHtml } from './print-html';
 import { RECORD_STYLE } from './record-style';
-
-const HISTORY_WORDS: Partial<Record<RecordEvent['type'], string>> = {
-  submitted: 'Submitted',
-  step_skipped: 'Skipped: the applicant is the approver',
-  approved: 'Approved',
-  rejected: 'Rejected',
-  returned: 'Returned',
-  withdrawn: 'Withdrawn',
-  reassigned: 'Handed on',
-};
 
 /** Isolated, so that right-to-left text does not reorder what stands beside it. */
 const typed = (text: string | undefined): Html => html`<bdi>${text}</bdi>`;
@@ -84,24 +74,20 @@ function printFields({ template: { fields }, values: own }: FormRecord, display:
 }
 
 function printHistory(record: FormRecord): Html {
-  const { timeline, people, template } = record;
-  const nameOf = (id: string | undefined): string => people[id ?? ''] ?? '';
+  const { timeline, people } = record;
   const row = (...cells: (string | undefined)[]): Html =>
     html`<tr>
       ${cells.map((cell) => html`<td>${typed(cell)}</td>`)}
     </tr>`;
 
-  const past = timeline.flatMap(({ type, round, step, at, actorId, onBehalfOfId, toId, comment }) => {
-    const words = type === 'submitted' && round > 1 ? 'Resubmitted' : HISTORY_WORDS[type];
-    if (!words) return [];
-    const stepName = describeRound(record, template.route, round).find(({ order }) => order === step)?.name;
-    const who = nameOf(actorId) + (onBehalfOfId ? ` for ${nameOf(onBehalfOfId)}` : '');
-    return row(formatInstant(at), stepName, who, toId ? `${words} to ${nameOf(toId)}` : words, comment);
+  const past = timeline.flatMap((event) => {
+    const entry = historyEntryOf(record, event);
+    return entry ? row(formatInstant(event.at), entry.stepName, entry.who, entry.action, entry.comment) : [];
   });
-  const waiting = describeRound(record, template.route).flatMap(({ name, approvals }) =>
+  const waiting = describeRound(record).flatMap(({ name, approvals }) =>
     approvals
       .filter(({ decision }) => decision === 'pending')
-      .map(({ approverId }) => row('', name, nameOf(approverId), 'Pending', '')),
+      .map(({ approverId }) => row('', name, people[approverId], 'Pending', '')),
   );
   const headings = ['When', 'Step', 'Who', 'Action', 'Comment'].map((heading) => html`<th>${heading}</th>`);
   return html`<h2>Sign-off history</h2>

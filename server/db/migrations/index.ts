@@ -7,6 +7,7 @@ import { jobs } from './jobs';
 import { live } from './live';
 import { newestRecords } from './newest-records';
 import { recordSnapshots } from './record-snapshots';
+import { recordSteps } from './record-steps';
 import { serialSearch } from './serial-search';
 import { standIns } from './stand-ins';
 
@@ -22,4 +23,5 @@ export const migrations: Record<string, Migration> = {
   jobs,
   accountDetails,
   standIns,
+  recordSteps,
 };

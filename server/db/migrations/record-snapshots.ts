@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { BackfillDb } from '../backfill';
 import type { Migration } from '../schema';
+import { templateReader } from './template-reader';
 
 // These types describe the data as it stood before this migration, so they do not follow core's.
 interface Row {
@@ -29,12 +30,11 @@ interface Company {
   currency: string;
   people: Map<string | undefined, Record<'id' | 'name' | 'email' | 'departmentId', string>>;
   departmentNames: Map<string | undefined, string>;
-  /** The fields that can name a person, by template and version. */
-  personFields: Map<string, Field[]>;
 }
 
 /** Gives each submitted record the names, the department and the currency that hold at the upgrade. */
 export const recordSnapshots: Migration = (schema) => {
+  const templateOf = templateReader();
   let company: Company | undefined;
   return schema.backfill<Row>(
     'records',
@@ -43,7 +43,8 @@ export const recordSnapshots: Migration = (schema) => {
       if (company?.id !== db.companyId) company = await loadCompany(db);
       const changed = [];
       for (const row of rows) {
-        changed.push({ id: row.id, flow: withSnapshot(row, company, await personFieldsOf(db, company, row)) });
+        const { fields } = await templateOf(db, row);
+        changed.push({ id: row.id, flow: withSnapshot(row, company, fields.filter(namesPeople)) });
       }
       await db.updateAll('records', ['id'], changed);
     },
@@ -61,27 +62,10 @@ async function loadCompany(db: BackfillDb): Promise<Company> {
     currency: company?.currency ?? '',
     people: new Map(people.map((person) => [person.id, person])),
     departmentNames: new Map(departments.map(({ id, name }) => [id, name])),
-    personFields: new Map(),
   };
 }
 
 const namesPeople = ({ type, columns = [] }: Field): boolean => type === 'user' || columns.some(namesPeople);
-
-async function personFieldsOf(db: BackfillDb, { personFields }: Company, row: Row): Promise<Field[]> {
-  const key = `${row.templateId} ${row.templateVersion}`;
-  let fields = personFields.get(key);
-  if (!fields) {
-    const { definition } = await db
-      .selectFrom('templateVersions')
-      .select('definition')
-      .where('templateId', '=', row.templateId)
-      .where('version', '=', row.templateVersion)
-      .executeTakeFirstOrThrow();
-    fields = (JSON.parse(String(definition)) as { fields: Field[] }).fields.filter(namesPeople);
-    personFields.set(key, fields);
-  }
-  return fields;
-}
 
 function peopleIn(fields: Field[], values: Values): string[] {
   return fields.flatMap(({ key, type, columns = [] }) => {

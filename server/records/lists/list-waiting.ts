@@ -1,4 +1,4 @@
-import { pendingApprovals, stepAt, waitingSince } from '@form-approval/core';
+import { openSteps, pendingApprovals, waitingSince } from '@form-approval/core';
 import type { Page, Parsed, WaitingForm } from '@form-approval/core/api';
 import type { Caller } from '../../accounts/authenticate';
 import type { Services } from '../../services';
@@ -26,7 +26,7 @@ export async function listWaiting(
     category: template.category,
     icon: template.icon,
     currentStep: flow.currentStep,
-    stepName: stepAt(template.route, flow.currentStep).name,
+    stepName: openSteps(flow)[0]?.name ?? '',
     waitingSince: waitingSince(flow) ?? row.updatedAt,
     tasks: pendingApprovals(flow).map(({ id, approverId }) => ({
       approvalId: id,

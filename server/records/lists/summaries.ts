@@ -1,10 +1,9 @@
-import { describeRound, pendingApprovals, waitingSince, type Directory, type KeyValue } from '@form-approval/core';
+import { pendingApprovals, stepsOfRound, waitingSince, type Directory, type KeyValue } from '@form-approval/core';
 import type { RecordSummary } from '@form-approval/core/api';
 import type { ListedRecord } from './page';
 
 export function summarize({ row, flow, template }: ListedRecord, directory: Directory): RecordSummary {
   const { id, status, round, currentStep, submittedAt, closedAt, applicantId, snapshot } = flow;
-  const steps = round === 0 ? [] : describeRound(flow, template.route);
   return {
     id,
     status,
@@ -23,7 +22,9 @@ export function summarize({ row, flow, template }: ListedRecord, directory: Dire
     keyValues: JSON.parse(row.keyValues) as KeyValue[],
     currency: snapshot?.currency,
     applicant: { id: applicantId, name: snapshot?.names[applicantId] ?? directory.refTo(applicantId).name },
-    steps: steps.map(({ state }) => state).filter((state) => state !== 'left_out'),
+    steps: stepsOfRound(flow)
+      .map(({ state }) => state)
+      .filter((state) => state !== 'left_out'),
     holders: pendingApprovals(flow).map(({ approverId }) => directory.refTo(approverId)),
     waitingSince: waitingSince(flow),
     seq: flow.timeline.length,

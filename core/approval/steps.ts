@@ -1,0 +1,64 @@
+import { roleLabel } from '../people';
+import type { RouteStep } from '../templates';
+import type { Approval, Flow, Step } from './schema';
+
+/** The name and rule that a route gives a step. One past its end is the step added when nobody else would sign. */
+export function stepAt(route: readonly RouteStep[], order: number): Pick<Step, 'name' | 'rule'> {
+  const step = route[order - 1];
+  if (!step) return { name: 'Review', rule: 'any' };
+  const byType = { manager: 'Manager', role: roleLabel(step.approverRef ?? ''), user: 'Approver' };
+  return { name: step.name || byType[step.approverType], rule: step.rule };
+}
+
+export function stepIdOf(round: number, order: number): string {
+  return `${round}.${order}`;
+}
+
+export function newStep(route: readonly RouteStep[], round: number, order: number): Step {
+  return { id: stepIdOf(round, order), round, order, ...stepAt(route, order), state: 'upcoming' };
+}
+
+export function stepsOfRound(flow: Flow, round = flow.round): Step[] {
+  return flow.steps.filter((step) => step.round === round);
+}
+
+/** The steps that wait for a decision, lowest first. */
+export function openSteps({ steps }: Flow): Step[] {
+  return steps.filter(({ state }) => state === 'current');
+}
+
+export function upcomingSteps({ steps }: Flow): Step[] {
+  return steps.filter(({ state }) => state === 'upcoming');
+}
+
+/** The lowest open step of a form that is in review. */
+export function currentStepOf(flow: Flow): Step {
+  const [step] = openSteps(flow);
+  if (!step) throw new Error(`Record ${flow.id} has no open step`);
+  return step;
+}
+
+export function stepOf(flow: Flow, { stepId }: Approval): Step {
+  const step = flow.steps.find(({ id }) => id === stepId);
+  if (!step) throw new Error(`Record ${flow.id} has no step ${stepId}`);
+  return step;
+}
+
+/** The keys by which an approval or an event names its step. */
+export function onStep({ id, order }: Step): Pick<Approval, 'stepId' | 'step'> {
+  return { stepId: id, step: order };
+}
+
+/** The approvals of one step that count: waiting and decided ones, but not cancelled ones. */
+export function liveApprovalsOn({ approvals }: Flow, stepId: string): Approval[] {
+  return approvals.filter((approval) => approval.stepId === stepId && approval.decision !== 'cancelled');
+}
+
+export function pendingApprovalsOn({ approvals }: Flow, stepId: string): Approval[] {
+  return approvals.filter((approval) => approval.stepId === stepId && approval.decision === 'pending');
+}
+
+/** When the current step opened, while the form is in review. */
+export function waitingSince(flow: Flow): string | undefined {
+  return openSteps(flow)[0]?.openedAt;
+}

@@ -1,0 +1,49 @@
+import { STATUS_LABELS, type RecordEvent } from '@form-approval/core';
+import type { FormRecord } from '@form-approval/core/api';
+
+interface HistoryEntry {
+  stepName: string | undefined;
+  who: string;
+  action: string;
+  comment: string | undefined;
+}
+
+/** Gives nothing for an event that is no part of the sign-off. */
+function describeAction(event: RecordEvent, people: FormRecord['people']): string | undefined {
+  switch (event.type) {
+    case 'submitted':
+      return event.round > 1 ? 'Resubmitted' : 'Submitted';
+    case 'step_skipped':
+      return 'Skipped: the applicant is the approver';
+    case 'approved':
+    case 'rejected':
+    case 'returned':
+    case 'withdrawn':
+      return STATUS_LABELS[event.type];
+    case 'reassigned':
+      return `Handed on to ${people[event.toId] ?? ''}`;
+    case 'step_opened':
+    case 'viewed':
+    case 'reminded':
+    case 'commented':
+      return undefined;
+    default:
+      // Only a newer server can send another type.
+      event satisfies never;
+      return 'Updated';
+  }
+}
+
+/** An event's line in the printed sign-off history, if it has one. */
+export function historyEntryOf({ steps, people }: FormRecord, event: RecordEvent): HistoryEntry | undefined {
+  const action = describeAction(event, people);
+  if (!action) return undefined;
+  const actor = 'actorId' in event && event.actorId && (event.actorName ?? people[event.actorId]);
+  const owner = 'onBehalfOfId' in event && event.onBehalfOfId && (event.onBehalfOfName ?? people[event.onBehalfOfId]);
+  return {
+    stepName: 'stepId' in event ? steps.find(({ id }) => id === event.stepId)?.name : undefined,
+    who: [actor, owner].filter(Boolean).join(' for '),
+    action,
+    comment: 'comment' in event ? event.comment : undefined,
+  };
+}
