@@ -29,5 +29,11 @@ export const attachmentEndpoints = {
     }),
     reply: attachmentSchema,
   },
-  'GET /attachments/:id': { summary: 'Download a file', access: 'user', params: byId, produces: '*/*' },
+  'GET /attachments/:id': {
+    summary: "Download a file, or a picture's thumbnail",
+    access: 'user',
+    params: byId,
+    query: z.object({ size: z.enum(['full', 'thumbnail']).optional() }),
+    produces: '*/*',
+  },
 } as const satisfies Record<string, Endpoint>;

@@ -12,7 +12,7 @@ export async function buildServer(): Promise<void> {
   await rm(join(DIST, 'server'), { recursive: true, force: true });
   await build({
     absWorkingDir: ROOT,
-    entryPoints: { cli: 'server/cli/main.ts' },
+    entryPoints: { cli: 'server/cli/main.ts', 'server/thumbnail-worker': 'server/attachments/thumbnail-worker.js' },
     outdir: DIST,
     chunkNames: 'server/[name]-[hash]',
     bundle: true,

@@ -10,24 +10,41 @@ import type { Services } from '../services';
 import { pathOfFile } from './files';
 import { isShownInline, OPAQUE_TYPE } from './media-types';
 import { isShownTo } from './record-attachments';
+import { thumbnailOf } from './thumbnails';
 
 export interface Download {
   headers: Record<string, string | number>;
-  content: Readable;
+  content: Readable | Buffer;
 }
 
 export async function downloadAttachment(services: Services, caller: Caller, id: string): Promise<Download> {
-  const { db, user, company } = caller;
+  const row = await findVisibleAttachment(services, caller, id);
+  const file = await open(pathOfFile(services, caller.company.id, row.storedAs));
+  return { headers: headersFor(row), content: file.createReadStream() };
+}
+
+export async function downloadThumbnail(services: Services, caller: Caller, id: string): Promise<Download> {
+  const content = await thumbnailOf(services, caller.company.id, await findVisibleAttachment(services, caller, id));
+  if (!content) throw notFound('thumbnail');
+  const headers = headersFor({ fileName: 'thumbnail.webp', mime: 'image/webp', sizeBytes: content.length });
+  return { headers, content };
+}
+
+async function findVisibleAttachment(services: Services, caller: Caller, id: string): Promise<AttachmentRow> {
+  const { db, user } = caller;
   const row = await db.selectFrom('attachments').selectAll().where('id', '=', id).executeTakeFirst();
   const record = row && (await findRecord(services, db, row.recordId));
   if (!record || !isShownTo(user.id, record, row) || !(await isVisible(services, db, caller, record))) {
     throw notFound('file');
   }
-  const file = await open(pathOfFile(services, company.id, row.storedAs));
-  return { headers: headersFor(row), content: file.createReadStream() };
+  return row;
 }
 
-function headersFor({ fileName, mime, sizeBytes }: AttachmentRow): Download['headers'] {
+function headersFor({
+  fileName,
+  mime,
+  sizeBytes,
+}: Pick<AttachmentRow, 'fileName' | 'mime' | 'sizeBytes'>): Download['headers'] {
   const isInline = isShownInline(mime);
   return {
     'content-type': isInline ? mime : OPAQUE_TYPE,

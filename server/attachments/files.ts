@@ -12,8 +12,13 @@ export function pathOfFile({ filesFolder }: Services, companyId: string, storedA
   return join(filesFolder, companyId, storedAs);
 }
 
+/** A picture's thumbnail lies beside it, and is made again whenever it is missing. */
+export function pathOfThumbnail(path: string): string {
+  return `${path}.thumbnail`;
+}
+
 /** Resolves once both the content and the name would survive a power cut. */
-export async function writeDurably(path: string, content: AsyncIterable<Buffer>): Promise<void> {
+export async function writeDurably(path: string, content: Buffer | AsyncIterable<Buffer>): Promise<void> {
   const folder = dirname(path);
   await mkdir(folder, { recursive: true, mode: 0o700 });
   await writeFile(path + ARRIVING, content, { flag: 'wx', mode: 0o600 });
@@ -22,6 +27,8 @@ export async function writeDurably(path: string, content: AsyncIterable<Buffer>)
   await Promise.all([syncToDisk(folder), syncToDisk(dirname(folder))]);
 }
 
+/** Removes a file and its thumbnail, whole or half written. */
 export async function removeFile(path: string): Promise<void> {
-  await Promise.all([path, path + ARRIVING].map((name) => rm(name, { force: true })));
+  const names = [path, pathOfThumbnail(path)].flatMap((name) => [name, name + ARRIVING]);
+  await Promise.all(names.map((name) => rm(name, { force: true })));
 }

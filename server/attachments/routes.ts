@@ -1,5 +1,5 @@
 import { route, runHourly, type App } from '../http';
-import { downloadAttachment } from './download-attachment';
+import { downloadAttachment, downloadThumbnail } from './download-attachment';
 import { receiveUpload } from './receive-upload';
 import { presentAttachment } from './record-attachments';
 import { sweepAttachments } from './sweep';
@@ -11,8 +11,9 @@ export function attachmentRoutes(app: App): void {
   route(app, 'POST /attachments', async ({ caller, request }) =>
     presentAttachment(await receiveUpload(request, (upload) => uploadAttachment(services, caller, upload))),
   );
-  route(app, 'GET /attachments/:id', async ({ caller, params, reply }) => {
-    const { headers, content } = await downloadAttachment(services, caller, params.id);
+  route(app, 'GET /attachments/:id', async ({ caller, params, query, reply }) => {
+    const download = query.size === 'thumbnail' ? downloadThumbnail : downloadAttachment;
+    const { headers, content } = await download(services, caller, params.id);
     void reply.headers(headers);
     return content;
   });
