@@ -76,7 +76,7 @@ function SigningDialog({ title, start, onChange, onClose }: SigningDialogProps):
   }
 
   return (
-    <Dialog visible holdsInput title={title} message="Sign with your finger." onClose={onClose}>
+    <Dialog visible holdsInput pinned title={title} message="Sign with your finger." onClose={onClose}>
       <SignaturePad strokes={strokes} onStroke={(stroke) => change([...strokes, stroke])} />
       <ButtonRow>
         <Button label="Clear" variant="grey" disabled={strokes.length === 0} onPress={() => change([])} />

@@ -12,6 +12,9 @@ export const InputContext = createContext<ComponentType<BareInputProps>>(TextInp
 /** What Enter does in a one-line input that names nothing else, such as a dialog's main action. */
 export const EnterContext = createContext<(() => void) | undefined>(undefined);
 
+/** Where the system leaves a multi-line input under the keyboard, this scrolls the page to the focused one. */
+export const RevealInputContext = createContext<(() => void) | undefined>(undefined);
+
 /**
  * True in Paper's Portal, which hands down a new `value` one render late. A phone would put the old text back
  * meanwhile, which moves the cursor and breaks off a Chinese word half typed. So the input shows its own until then.
@@ -22,6 +25,7 @@ export const LateValueContext = createContext(false);
 export function BareInput({ style, value, onChangeText, onSubmitEditing, ...rest }: BareInputProps): ReactElement {
   const colors = usePalette();
   const styles = useStyles();
+  const reveal = rest.multiline ? use(RevealInputContext) : undefined;
   const valueIsLate = use(LateValueContext) && value !== undefined;
   const [typed, setTyped] = useState<{ text: string; over: string | undefined }>();
   if (typed && typed.over !== value) setTyped(undefined);
@@ -34,8 +38,13 @@ export function BareInput({ style, value, onChangeText, onSubmitEditing, ...rest
       if (valueIsLate) setTyped({ text, over: value });
       onChangeText?.(text);
     },
+    onFocus(event) {
+      reveal?.();
+      rest.onFocus?.(event);
+    },
+    onLayout: rest.onLayout ?? reveal,
     onSubmitEditing: onSubmitEditing ?? use(EnterContext),
-    style: [styles.input, style],
+    style: [styles.input, reveal && styles.revealed, style],
   });
 }
 
@@ -52,4 +61,6 @@ const useStyles = themedStyles((colors) => ({
     // The box around the input shows the focus.
     ...Platform.select({ web: { outlineStyle: 'solid', outlineWidth: 0 } as const }),
   },
+  // Longer text scrolls inside the input, so the whole input fits above the keyboard of a small phone.
+  revealed: { maxHeight: 200 },
 }));

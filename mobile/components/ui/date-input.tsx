@@ -61,6 +61,7 @@ export function DateInput({ value, onChange, onBlur, min, ...field }: DateInputP
       {marked && (
         <Sheet
           visible
+          draggable={false}
           title={field.label}
           onClose={() => setMarked(undefined)}
           footer={

@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, size, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 
+import { AboveKeyboard } from './above-keyboard';
+import { FormScrollView } from './form-scroll-view';
 import { Overlay } from './overlay';
 import { Scrim } from './scrim';
 import { Text } from './text';
@@ -18,6 +20,8 @@ export interface DialogProps {
   emblem?: ReactNode;
   /** Ignores taps outside, so that a slip of the thumb loses nothing typed. */
   holdsInput?: boolean;
+  /** Keeps the children out of the part that scrolls, which on iOS takes an upright stroke away from them. */
+  pinned?: boolean;
   children: ReactNode;
 }
 
@@ -28,6 +32,7 @@ export function Dialog({
   onClose,
   emblem,
   holdsInput,
+  pinned,
   children,
 }: DialogProps): ReactElement | null {
   const styles = useStyles();
@@ -36,9 +41,9 @@ export function Dialog({
   return (
     <Overlay label={title} onClose={onClose}>
       <Scrim onPress={holdsInput ? undefined : onClose} />
-      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.stage}>
+      <AboveKeyboard bottomInset={insets.bottom} pointerEvents="box-none" style={styles.stage}>
         <View style={[styles.box, { marginTop: insets.top + space.lg, marginBottom: insets.bottom + space.lg }]}>
-          <ScrollView
+          <FormScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}
@@ -54,10 +59,11 @@ export function Dialog({
                 </Text>
               )}
             </View>
-            {children}
-          </ScrollView>
+            {!pinned && children}
+          </FormScrollView>
+          {pinned && <View style={[styles.content, styles.pinned]}>{children}</View>}
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Overlay>
   );
 }
@@ -72,5 +78,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   content: { gap: space.lg, padding: space.xl },
+  pinned: { paddingTop: 0 },
   words: { gap: space.sm },
 }));

@@ -1,11 +1,13 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, use, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { Platform, View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { column, size, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 
+import { AboveKeyboard } from './above-keyboard';
+import { FormScrollView } from './form-scroll-view';
 import { keyboardScroll } from './keyboard-scroll';
 import { OfflineBanner } from './offline-banner';
 
@@ -41,11 +43,9 @@ export function Screen({
   const focused = useIsFocused();
   const bottomInset = use(AboveTabBarContext) ? 0 : insets.bottom;
   return (
-    <KeyboardAvoidingView
+    <AboveKeyboard
       role="main"
-      behavior="padding"
-      // The keyboard covers the home bar's inset, so that much needs no lifting.
-      keyboardVerticalOffset={-bottomInset}
+      bottomInset={bottomInset}
       // On the web a tab that was left stays in the page, where the Tab key would still reach it.
       style={[styles.page, Platform.OS === 'web' && !focused && styles.left]}
     >
@@ -58,7 +58,7 @@ export function Screen({
         <OfflineBanner />
         {header}
         {scroll ? (
-          <ScrollView
+          <FormScrollView
             {...keyboardScroll}
             ref={scrollRef}
             onScroll={onScroll}
@@ -67,7 +67,7 @@ export function Screen({
             contentContainerStyle={[styles.content, centered && styles.centered]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.fill, column]}>{children}</View>
         )}
@@ -77,7 +77,7 @@ export function Screen({
           </View>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

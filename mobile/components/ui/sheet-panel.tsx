@@ -15,6 +15,7 @@ import { useSheetStyles } from './sheet-styles';
 
 export interface SheetPanelProps {
   tall?: boolean;
+  draggable?: boolean;
   onClose: () => void;
   top: ReactNode;
   bottom: ReactNode;
@@ -25,7 +26,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
 }
 
-export function SheetPanel({ tall, onClose, top, bottom, children }: SheetPanelProps): ReactElement {
+export function SheetPanel({ tall, draggable = true, onClose, top, bottom, children }: SheetPanelProps): ReactElement {
   const styles = useSheetStyles();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
@@ -41,6 +42,7 @@ export function SheetPanel({ tall, onClose, top, bottom, children }: SheetPanelP
       snapPoints={[height]}
       enableDynamicSizing={false}
       enablePanDownToClose
+      enableContentPanningGesture={draggable}
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
       topInset={insets.top}

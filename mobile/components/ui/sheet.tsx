@@ -15,6 +15,8 @@ interface SheetProps {
   onClose: () => void;
   /** Keeps one height whatever it holds, for lists that change as the user searches. */
   tall?: boolean;
+  /** False for children that are dragged themselves, such as a wheel, whose spin the sheet would take. */
+  draggable?: boolean;
   /** Pinned under the title. */
   header?: ReactNode;
   /** Pinned at the bottom. */
@@ -29,6 +31,7 @@ export function Sheet({
   subtitle,
   onClose,
   tall,
+  draggable,
   header,
   footer,
   children,
@@ -56,6 +59,7 @@ export function Sheet({
     <Overlay label={title} onClose={onClose}>
       <SheetPanel
         tall={tall}
+        draggable={draggable}
         onClose={onClose}
         top={top}
         bottom={footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -12,6 +12,8 @@ import type { Option } from './option-row';
 import { SelectTrigger } from './select-trigger';
 import { Sheet } from './sheet';
 
+const PLACEHOLDER = 'Choose';
+
 export interface SelectProps<Value extends string> extends FieldProps {
   options: readonly Option<Value>[];
   value: Value | undefined;
@@ -21,19 +23,15 @@ export interface SelectProps<Value extends string> extends FieldProps {
   clearable?: boolean;
 }
 
-/** Picker is a drop-down on Android and the web. On iOS it is a wheel, which opens in a sheet. */
-export function ShortSelect<Value extends string>(props: SelectProps<Value>): ReactElement {
-  const { options, value, onChange, clearable, placeholder = 'Choose', ...field } = props;
+function SystemPicker<Value extends string>(props: SelectProps<Value>): ReactElement {
+  const { label, options, value, onChange, clearable, placeholder = PLACEHOLDER } = props;
   const colors = usePalette();
-  const control = useControlStyles();
   const styles = useStyles();
-  const [wheelOpen, setWheelOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
-
-  const picker = (
+  return (
     <Picker<Value | ''>
       // The phones' pickers do not read `aria-label`.
-      accessibilityLabel={field.label}
+      accessibilityLabel={label}
       mode="dropdown"
       selectedValue={chosen?.value ?? ''}
       onValueChange={(choice) => onChange(choice === '' ? undefined : choice)}
@@ -47,14 +45,43 @@ export function ShortSelect<Value extends string>(props: SelectProps<Value>): Re
       ))}
     </Picker>
   );
+}
+
+/**
+ * A sheet hands down a new `value` one render late, and the picker would spin back to the old one meanwhile. So the wheel
+ * keeps its own while it is open. It keeps its first rows too, since losing the blank one would shift them under the finger.
+ */
+function Wheel<Value extends string>({ value, onChange, clearable, ...rest }: SelectProps<Value>): ReactElement {
+  const [shown, setShown] = useState(value);
+  const [openedBlank] = useState(!rest.options.some((option) => option.value === value));
+  function choose(choice: Value | undefined): void {
+    setShown(choice);
+    onChange(choice);
+  }
+  return <SystemPicker {...rest} value={shown} onChange={choose} clearable={clearable || openedBlank} />;
+}
+
+/** Picker is a drop-down on Android and the web. On iOS it is a wheel, which opens in a sheet. */
+export function ShortSelect<Value extends string>(props: SelectProps<Value>): ReactElement {
+  const { options, value, onChange: _onChange, clearable: _clearable, placeholder = PLACEHOLDER, ...field } = props;
+  const control = useControlStyles();
+  const styles = useStyles();
+  const [wheelOpen, setWheelOpen] = useState(false);
 
   if (Platform.OS === 'ios') {
     const close = (): void => setWheelOpen(false);
+    const text = options.find((option) => option.value === value)?.label;
     return (
       <>
-        <SelectTrigger {...field} text={chosen?.label} placeholder={placeholder} onPress={() => setWheelOpen(true)} />
-        <Sheet visible={wheelOpen} title={field.label} onClose={close} footer={<Button label="Done" onPress={close} />}>
-          {picker}
+        <SelectTrigger {...field} text={text} placeholder={placeholder} onPress={() => setWheelOpen(true)} />
+        <Sheet
+          visible={wheelOpen}
+          draggable={false}
+          title={field.label}
+          onClose={close}
+          footer={<Button label="Done" onPress={close} />}
+        >
+          <Wheel {...props} />
         </Sheet>
       </>
     );
@@ -62,7 +89,7 @@ export function ShortSelect<Value extends string>(props: SelectProps<Value>): Re
   return (
     <FieldFrame {...field}>
       <View style={[control.box, !!field.error && control.invalid]}>
-        {picker}
+        <SystemPicker {...props} />
         {Platform.OS === 'web' && (
           <View style={styles.chevron}>
             <Icon name="expand-more" size={22} color="muted" />
