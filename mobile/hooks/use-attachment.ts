@@ -2,28 +2,34 @@ import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-quer
 
 import { showToast } from '@/components/ui/toast';
 import { describeError } from '@/lib/api-error';
-import { attachmentUri, shareAttachment } from '@/lib/files/attachments';
+import { attachmentUri, readAttachment, thumbnailUri } from '@/lib/files/attachments';
 import { isPicture, type FileInfo } from '@/lib/files/file-info';
+import type { SharedFile } from '@/lib/share-file';
 
 export interface AttachedFile extends FileInfo {
   id: string;
 }
 
-/** Where a picture can be drawn from. Other files are not fetched until they are asked for. */
+/** Where a picture can be drawn from at its full size. */
 export function usePictureUri(file: AttachedFile): UseQueryResult<string> {
-  return useQuery({
-    queryKey: ['picture', file.id],
-    queryFn: () => attachmentUri(file.id, file),
-    enabled: isPicture(file),
-  });
+  return useQuery({ queryKey: ['picture', file.id], queryFn: () => attachmentUri(file.id, file) });
 }
 
-export function useShareFile(file: AttachedFile): { share: () => void; sharing: boolean } {
+/** Where a picture's tile can be drawn from. Other files are not fetched until they are asked for. */
+export function useThumbnailUri(file: AttachedFile): UseQueryResult<string> {
+  return useQuery({ queryKey: ['thumbnail', file.id], queryFn: () => thumbnailUri(file.id), enabled: isPicture(file) });
+}
+
+/** Fetches the file and gives it to `openFile` or `shareFile`. */
+export function useHandOver(
+  file: AttachedFile,
+  receive: (file: SharedFile) => Promise<void>,
+): { handOver: () => void; busy: boolean } {
   const { mutate, isPending } = useMutation({
-    mutationFn: () => shareAttachment(file.id, file),
+    mutationFn: async () => receive(await readAttachment(file.id, file)),
     onError: (error) => showToast(describeError(error), { tone: 'danger' }),
   });
-  return { share: () => mutate(), sharing: isPending };
+  return { handOver: () => mutate(), busy: isPending };
 }
 
 /** The files that a value names. One that another device has not uploaded yet has no name. */

@@ -52,11 +52,3 @@ export function api<Name extends EndpointName>(
 ): Promise<Reply<Name>> {
   return send(name, input as UntypedInput);
 }
-
-/** Calls an endpoint that answers with a file. */
-export function download<Name extends EndpointName>(
-  name: Name,
-  ...[input]: CallArguments<Name, CallOptions>
-): Promise<ArrayBuffer> {
-  return send(name, input as UntypedInput, 'arraybuffer');
-}

@@ -6,7 +6,7 @@ import { endSession, useSession } from '@/stores/session';
 import { ApiError, unreachable } from './api-error';
 import { serverOrigin } from './server-address';
 
-const TIMEOUT_MS = 30_000;
+export const TIMEOUT_MS = 30_000;
 
 /** The full address of a path from the server's root, such as an attachment's `url`. */
 export function serverUrl(path: string): string {
@@ -46,6 +46,12 @@ export function failureOf(body: unknown, sentHeaders: Record<string, string>): A
 
 function isCurrentSession(sentHeaders: Record<string, string>): boolean {
   return sentHeaders.Authorization === authHeaders().Authorization;
+}
+
+/** A reply meant for the last user must never reach the next one. */
+export function requireSameSession(sentHeaders: Record<string, string>): void {
+  if (isCurrentSession(sentHeaders)) return;
+  throw new ApiError({ error: 'unauthenticated', message: 'You have been signed out.' });
 }
 
 /**
@@ -88,9 +94,7 @@ export async function request<Data>(config: AxiosRequestConfig & { url: string }
   settled = true;
   clearTimeout(timer);
 
-  // A reply meant for the last user must never reach the next one.
-  if (!isCurrentSession(headers))
-    throw new ApiError({ error: 'unauthenticated', message: 'You have been signed out.' });
+  requireSameSession(headers);
   if (!response) throw unreachable();
   if (response.status >= 300) throw failureOf(response.data, headers);
   // The API never sends pages, but a Wi-Fi portal does.

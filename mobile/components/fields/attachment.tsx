@@ -53,15 +53,14 @@ function AttachmentEditor({ field, address, value, frame }: EditorProps): ReactE
               invalid={!!frame.error}
               onPress={openCamera}
             />
-            {pickFromLibrary && (
-              <AddTile
-                icon="photo-library"
-                caption="Library"
-                label={`Choose photos for ${field.label}`}
-                invalid={!!frame.error}
-                onPress={pickWith(pickFromLibrary)}
-              />
-            )}
+
+            <AddTile
+              icon="photo-library"
+              caption="Library"
+              label={`Choose photos for ${field.label}`}
+              invalid={!!frame.error}
+              onPress={pickWith(pickFromLibrary)}
+            />
             <AddTile
               icon="attach-file"
               caption="File"

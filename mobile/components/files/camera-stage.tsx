@@ -30,7 +30,12 @@ export function CameraStage({ onTake, onClose }: CameraStageProps): ReactElement
     setState('taking');
     camera.current?.takePictureAsync({ imageType: 'jpg', quality: 0.9 }).then(
       ({ uri }) =>
-        onTake({ uri, mime: 'image/jpeg', fileName: `Photo ${format(new Date(), 'yyyy-MM-dd HH.mm.ss')}.jpg` }),
+        onTake({
+          uri,
+          source: 'camera',
+          mime: 'image/jpeg',
+          fileName: `Photo ${format(new Date(), 'yyyy-MM-dd HH.mm.ss')}.jpg`,
+        }),
       () => {
         setState('ready');
         showToast('The photo could not be taken. Try again.', { tone: 'danger' });

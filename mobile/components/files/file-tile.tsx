@@ -6,9 +6,10 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, space } from '@/constants/theme';
-import { usePictureUri, useShareFile, type AttachedFile } from '@/hooks/use-attachment';
+import { useHandOver, useThumbnailUri, type AttachedFile } from '@/hooks/use-attachment';
 import { themedStyles, usePalette } from '@/hooks/use-theme';
 import { formatSize, isPicture } from '@/lib/files/file-info';
+import { openFile } from '@/lib/share-file';
 
 interface FileTileProps {
   file: AttachedFile;
@@ -16,17 +17,17 @@ interface FileTileProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** A picture's thumbnail, which opens it full screen, or a document's name, which hands it to another app. */
+/** A picture's thumbnail, which opens it full screen, or a document's name, which opens it for reading. */
 export function FileTile({ file, onPreview, style }: FileTileProps): ReactElement {
   const styles = useStyles();
   const colors = usePalette();
-  const { data: uri, isFetching } = usePictureUri(file);
-  const { share, sharing } = useShareFile(file);
+  const { data: uri, isFetching } = useThumbnailUri(file);
+  const { handOver, busy } = useHandOver(file, openFile);
   const documentIcon = file.mime === 'application/pdf' ? 'picture-as-pdf' : 'insert-drive-file';
   return (
     <Touchable
       aria-label={`Open ${file.fileName}, ${formatSize(file.sizeBytes)}`}
-      onPress={isPicture(file) ? () => onPreview(file) : share}
+      onPress={isPicture(file) ? () => onPreview(file) : handOver}
       style={[styles.tile, style]}
     >
       {uri ? (
@@ -38,7 +39,7 @@ export function FileTile({ file, onPreview, style }: FileTileProps): ReactElemen
         />
       ) : (
         <View style={styles.document}>
-          {sharing || isFetching ? (
+          {busy || isFetching ? (
             <ActivityIndicator aria-hidden color={colors.accentMark} />
           ) : (
             <Icon name={isPicture(file) ? 'image' : documentIcon} color="secondary" />

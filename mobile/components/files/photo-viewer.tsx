@@ -5,11 +5,20 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Text } from '@/components/ui/text';
-import { usePictureUri, useShareFile, type AttachedFile } from '@/hooks/use-attachment';
+import { useHandOver, usePictureUri, type AttachedFile } from '@/hooks/use-attachment';
+import type { Size } from '@/lib/files/photo-size';
+import { shareFile } from '@/lib/share-file';
 
 import { DarkStage } from './dark-stage';
 
 const ZOOM = 2.5;
+
+/** A long receipt is a sliver when it is shown whole, so zooming goes on until the photo fills the frame both ways. */
+function zoomedSize(photo: Size, frame: Size): Size {
+  const fits = [frame.width / photo.width, frame.height / photo.height];
+  const scale = Math.max(Math.min(...fits) * ZOOM, ...fits);
+  return { width: photo.width * scale, height: photo.height * scale };
+}
 
 interface PhotoViewerProps {
   photos: AttachedFile[];
@@ -19,13 +28,13 @@ interface PhotoViewerProps {
 
 export function PhotoViewer({ photos, current, onShow }: PhotoViewerProps): ReactElement {
   const picture = usePictureUri(current);
-  const { share, sharing } = useShareFile(current);
+  const { handOver, busy } = useHandOver(current, shareFile);
   const [zoomed, setZoomed] = useState(false);
   const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const [photoSize, setPhotoSize] = useState<Size>();
   // Zooming keeps the middle of the photo in the middle.
   const down = useRef<ScrollView>(null);
   const across = useRef<ScrollView>(null);
-  const scale = zoomed ? ZOOM : 1;
   const index = photos.findIndex(({ id }) => id === current.id);
   const [previous, next] = [photos[index - 1], photos[index + 1]];
 
@@ -40,7 +49,7 @@ export function PhotoViewer({ photos, current, onShow }: PhotoViewerProps): Reac
             label={zoomed ? 'Zoom out' : 'Zoom in'}
             onPress={() => setZoomed(!zoomed)}
           />
-          <IconButton icon="ios-share" label="Share or save" disabled={sharing} onPress={share} />
+          <IconButton icon="ios-share" label="Share or save" disabled={busy} onPress={handOver} />
         </>
       }
       controls={
@@ -80,7 +89,8 @@ export function PhotoViewer({ photos, current, onShow }: PhotoViewerProps): Reac
                   accessibilityLabel={current.fileName}
                   contentFit="contain"
                   cachePolicy="memory"
-                  style={{ width: frame.width * scale, height: frame.height * scale }}
+                  onLoad={({ source }) => setPhotoSize(source)}
+                  style={zoomed ? zoomedSize(photoSize ?? frame, frame) : { width: frame.width, height: frame.height }}
                 />
               </ScrollView>
             </ScrollView>

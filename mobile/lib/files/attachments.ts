@@ -1,17 +1,24 @@
-import { download } from '@/lib/api';
-import { shareFile } from '@/lib/share-file';
+import { apiPath } from '@/lib/api';
+import type { SharedFile } from '@/lib/share-file';
 
 import { deviceFiles } from './device-files';
 import type { FileInfo } from './file-info';
 
+const pathOf = (id: string): string => apiPath('GET /attachments/:id', { id });
+
 /** Where the file is on this device. If it is not here yet, it is fetched. */
 export async function attachmentUri(id: string, info: FileInfo): Promise<string> {
-  const uri = await deviceFiles.uriOf(id);
-  return uri ?? deviceFiles.hold(id, await download('GET /attachments/:id', { params: { id } }), info);
+  return (await deviceFiles.uriOf(id)) ?? deviceFiles.download(id, pathOf(id), info);
 }
 
-/** Hands the file, under its own name, to whichever app can open it. */
-export async function shareAttachment(id: string, info: FileInfo): Promise<void> {
-  const content = await deviceFiles.read(await attachmentUri(id, info));
-  await shareFile({ name: info.fileName, mime: info.mime, content });
+/** The picture itself if this device has it, and otherwise the server's thumbnail of it. */
+export async function thumbnailUri(id: string): Promise<string> {
+  const thumbnailId = `${id}.thumbnail`;
+  const uri = (await deviceFiles.uriOf(thumbnailId)) ?? (await deviceFiles.uriOf(id));
+  return uri ?? deviceFiles.download(thumbnailId, `${pathOf(id)}?size=thumbnail`, { mime: 'image/webp' });
+}
+
+/** The file under its own name, ready to be handed to another app. */
+export async function readAttachment(id: string, info: FileInfo): Promise<SharedFile> {
+  return { name: info.fileName, mime: info.mime, content: await deviceFiles.read(await attachmentUri(id, info)) };
 }

@@ -1,13 +1,15 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { newId } from '@/lib/ids';
 import { currentOwner } from '@/stores/session';
 
+import { downloadTo } from './download-to';
 import type { FileInfo } from './file-info';
-import { placeIn, sessionFolder } from './session-folder';
+import { placeIn, sessionFolder, writeFile } from './session-folder';
 
 /**
  * Drafts' files are documents, which the system never clears to make room. A draft names them by id alone, since iOS
- * moves the folder when the app is updated.
+ * moves the folder when the app is updated. plugins/exclude-drafts-from-backup.js keeps it out of iCloud.
  */
 function keptFolder(): Directory {
   return new Directory(Paths.document, 'drafts', currentOwner());
@@ -28,16 +30,20 @@ export const deviceFiles = {
     await new File(uri).copy(placeIn(keptFolder(), id));
   },
 
-  /** Removes the copy that a picker, the camera or the shrinking made for the app. */
-  async dropTemporary(uri: string): Promise<void> {
-    new File(uri).delete();
+  /** Gives the address of a file that lasts until `dropTemporary`. */
+  writeTemporary(content: ArrayBuffer, _mime: string): string {
+    return writeFile(placeIn(sessionFolder(), newId()), content).uri;
   },
 
-  /** Holds a download until the session ends. Gives its address. */
-  async hold(id: string, content: ArrayBuffer, _info: FileInfo): Promise<string> {
+  /** Removes a copy that was made for the app. A `content://` address on Android is the user's own file. */
+  async dropTemporary(uri: string): Promise<void> {
+    if (uri.startsWith('file:')) new File(uri).delete();
+  },
+
+  /** Fetches a path from the server's root, and holds the file until the session ends. Gives its address. */
+  async download(id: string, path: string, _info: Pick<FileInfo, 'mime'>): Promise<string> {
     const file = placeIn(sessionFolder(), id);
-    file.create({ overwrite: true });
-    file.write(new Uint8Array(content));
+    await downloadTo(file, path);
     return file.uri;
   },
 

@@ -1,5 +1,6 @@
 import { delMany, get, keys, set } from 'idb-keyval';
 
+import { request } from '@/lib/http';
 import { currentOwner } from '@/stores/session';
 
 import type { deviceFiles as onPhone } from './device-files';
@@ -36,9 +37,12 @@ export const deviceFiles: typeof onPhone = {
     await set(keyOf(id), { bytes: await picked.arrayBuffer(), type: picked.type } satisfies KeptFile);
   },
 
+  writeTemporary: (content, type) => URL.createObjectURL(new Blob([content], { type })),
+
   dropTemporary: async (uri) => URL.revokeObjectURL(uri),
 
-  async hold(id, content, info) {
+  async download(id, path, info) {
+    const content = await request<ArrayBuffer>({ url: path, responseType: 'arraybuffer' });
     const blob = new Blob([content], { type: isPicture(info) ? info.mime : 'application/octet-stream' });
     downloads.set(id, blob);
     return addressFor(id, blob);

@@ -9,7 +9,7 @@ export function filesById(attachments: readonly Attachment[]): Record<string, Fi
 }
 
 /** The pictures that every platform can draw. SVG is not one: it can carry scripts. */
-export function isPicture({ mime }: FileInfo): boolean {
+export function isPicture({ mime }: Pick<FileInfo, 'mime'>): boolean {
   return /^image\/(jpeg|png|gif|webp|avif)$/.test(mime);
 }
 

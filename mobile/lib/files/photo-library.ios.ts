@@ -12,6 +12,7 @@ export async function pickFromLibrary(): Promise<PickedFile[]> {
   });
   return (assets ?? []).map(({ uri, fileName, mimeType }) => ({
     uri,
+    source: 'library',
     fileName: fileName ?? 'Photo.jpg',
     mime: mimeType ?? 'image/jpeg',
   }));

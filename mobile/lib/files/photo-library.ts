@@ -1,4 +1,6 @@
-import type { PickedFile } from './take-in-file';
+import { pickFiles, type PickedFile } from './take-in-file';
 
-/** Only iOS needs this: everywhere else the file picker offers the photo library too. */
-export const pickFromLibrary: (() => Promise<PickedFile[]>) | undefined = undefined;
+/** Asked for pictures, the file picker of Android or of a browser opens on the user's photos. */
+export async function pickFromLibrary(): Promise<PickedFile[]> {
+  return (await pickFiles('image/*')).map((picked) => ({ ...picked, source: 'library' }));
+}

@@ -10,3 +10,9 @@ export function placeIn(folder: Directory, name: string): File {
   folder.create({ intermediates: true, idempotent: true });
   return new File(folder, name);
 }
+
+export function writeFile(file: File, content: string | ArrayBuffer): File {
+  file.create({ overwrite: true });
+  file.write(typeof content === 'string' ? content : new Uint8Array(content));
+  return file;
+}
