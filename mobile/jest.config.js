@@ -8,7 +8,7 @@ function project(platform) {
     ...preset,
     transform: { ...preset.transform, [SCRIPTS]: ['<rootDir>/testing/transform.js', babelOptions] },
     setupFiles: ['<rootDir>/testing/before-expo.js', ...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/testing/device.ts'],
+    setupFilesAfterEnv: ['<rootDir>/testing/native-modules.ts', '<rootDir>/testing/each-file.ts'],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       '^@/(.*)$': '<rootDir>/$1',

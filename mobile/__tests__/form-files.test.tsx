@@ -1,40 +1,32 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
-import { useCameraPermissions } from 'expo-camera';
-import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import { ImageManipulator } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
-import { openSettings } from 'expo-linking';
-import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import PhoneFormData from 'react-native/Libraries/Network/FormData';
 
+import { attachmentUri } from '@/lib/files/attachments';
+import { safeFileName } from '@/lib/files/safe-file-name';
 import { currentOwner } from '@/stores/session';
-import { createCompany, openApp, pressBack, publishTemplate, tap } from '@/testing';
+import { createCompany, nativeView, openApp, pressBack, publishTemplate, tap } from '@/testing';
+import { native, permission } from '@/testing/native-modules';
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
-  ImageManipulator: { manipulate: jest.fn() },
-}));
-jest.mock('expo-camera', () => {
-  const { useEffect, useImperativeHandle } = require('react');
-  return {
-    useCameraPermissions: jest.fn(),
-    CameraView: function CameraView({ ref, onCameraReady }) {
-      useImperativeHandle(ref, () => ({ takePictureAsync: async () => ({ uri: 'file:///camera/full-size.jpg' }) }));
-      // eslint-disable-next-line react-hooks/exhaustive-deps -- the camera says so once
-      useEffect(() => onCameraReady(), []);
-      return null;
-    },
-  };
-});
+const { getDocumentAsync } = native.ExpoDocumentPicker;
+const { launchImageLibraryAsync } = native.ExponentImagePicker;
+const { viewDocument } = native.RNDocumentViewer;
+const { shareAsync } = native.ExpoSharing;
 
 const PDF = '%PDF-1.4\n%%EOF\n';
-const SMALL_JPEG = new Uint8Array([0xff, 0xd8, 0xff, 0xe0, 1, 2, 3]);
+const SMALL_JPEG = new Uint8Array([0xff, 0xd8, 0xff, 0xda, 0, 2, 7, 0xff, 0xd9]);
+const JPEG_WITH_POSITION = new Uint8Array([
+  0xff,
+  0xd8,
+  0xff,
+  0xe1,
+  0,
+  5,
+  ...Buffer.from('GPS'),
+  ...SMALL_JPEG.slice(2),
+]);
 
 // On a phone, the networking layer reads each `{ uri }` part from disk. Here the same is done for Node's.
 const NodeFormData = FormData;
@@ -76,7 +68,7 @@ async function pick(...files) {
   await tap('Attach a file to Proof');
 }
 
-test('a photo is shrunk, files outlive the cache, and an approver can share them under their own names', async () => {
+test('a photo is shrunk, files outlive the cache, and an approver can read them under their own names', async () => {
   const { employee, manager, id } = await openForm();
   const context = {
     size: { width: 3024, height: 4032 },
@@ -88,13 +80,15 @@ test('a photo is shrunk, files outlive the cache, and an approver can share them
     }),
     release: jest.fn(),
   };
-  ImageManipulator.manipulate.mockReturnValue(context);
-  useCameraPermissions.mockReturnValue([{ granted: true }]);
+  native.ExpoImageManipulator.manipulate.mockReturnValue(context);
+  native.ExpoCamera.ViewPrototypes.ExpoCamera.takePicture.mockResolvedValue(cached('full.jpg', JPEG_WITH_POSITION));
 
   await tap('Take a photo for Proof');
   await screen.findByRole('button', { name: 'Take photo' });
   await pressBack();
   await tap('Take a photo for Proof');
+  await screen.findByRole('button', { name: 'Take photo' });
+  fireEvent(nativeView(/ExpoCamera/), 'cameraReady');
   await tap('Take photo');
   await tap(/^Open Photo .*\.jpg/);
   await screen.findByRole('button', { name: 'Zoom in' });
@@ -119,10 +113,43 @@ test('a photo is shrunk, files outlive the cache, and an approver can share them
 
   await openApp(manager, `/records/${id}`);
   await tap(/^Open 發票/);
-  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
-  const [uri, options] = shareAsync.mock.lastCall;
-  expect(options).toEqual({ mimeType: 'application/pdf', dialogTitle: '發票 "A" 100%.pdf' });
+  await waitFor(() => expect(viewDocument).toHaveBeenCalled());
+  const [uri, ...options] = viewDocument.mock.lastCall;
+  expect(options.slice(0, 3)).toEqual(['read', 'application/pdf', '發票 "A" 100%.pdf']);
   expect(new File(uri).textSync()).toBe(PDF);
+  expect(shareAsync).not.toHaveBeenCalled();
+
+  viewDocument.mockRejectedValueOnce({ code: 'UNABLE_TO_OPEN_FILE_TYPE' });
+  await tap(/^Open 發票/);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(uri, expect.anything()));
+  await expect(attachmentUri(crypto.randomUUID(), attachments[0])).rejects.toMatchObject({ code: 'not_found' });
+});
+
+test('a picture picked as a file keeps its pixels and loses its position, and the user’s own file stays', async () => {
+  await openForm();
+  const original = new File('content://documents/scan');
+  original.create({ intermediates: true });
+  original.write(JPEG_WITH_POSITION);
+  native.ExpoImageManipulator.manipulate.mockClear();
+  getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: original.uri, name: 'scan.jpg', mimeType: 'image/jpeg' }] });
+  await tap('Attach a file to Proof');
+  await screen.findByRole('button', { name: 'Remove scan.jpg' });
+
+  const [kept] = new Directory(Paths.document, 'drafts', currentOwner()).list();
+  expect([...kept.bytesSync()]).toEqual([...SMALL_JPEG]);
+  expect(native.ExpoImageManipulator.manipulate).not.toHaveBeenCalled();
+  expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(Platform.OS === 'ios');
+  expect([...original.bytesSync()]).toEqual([...JPEG_WITH_POSITION]);
+});
+
+test.each([
+  ['scan[1].pdf', 'scan_1_.pdf'],
+  ['a^b{c}\n.pdf', 'a_b_c__.pdf'],
+  ['Größe (2) 😀.pdf', 'Größe (2) 😀.pdf'],
+  [`${'發'.repeat(100)}.pdf`, `${'發'.repeat(80)}.pdf`],
+  ['..', '_.'],
+])('a file is handed over under a name that the phone accepts (%#)', (name, expected) => {
+  expect(safeFileName(name)).toBe(expected);
 });
 
 test('files past the limits are named and left out, and a refused camera leads to settings', async () => {
@@ -146,9 +173,9 @@ test('files past the limits are named and left out, and a refused camera leads t
     await tap('Remove IMG_0001.png');
     await tap('Remove');
   }
-  useCameraPermissions.mockReturnValue([{ granted: false }]);
+  native.ExpoCamera.requestCameraPermissionsAsync.mockResolvedValue(permission('denied'));
   await tap('Take a photo for Proof');
   await screen.findByText('Camera access is off');
   await tap('Open settings');
-  expect(openSettings).toHaveBeenCalled();
+  expect(Linking.openSettings).toHaveBeenCalled();
 });

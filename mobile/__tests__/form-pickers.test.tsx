@@ -1,22 +1,24 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openSettings } from 'expo-linking';
-import * as Location from 'expo-location';
-import { printAsync } from 'expo-print';
-import { AppState, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, Linking, Platform, ScrollView, TextInput } from 'react-native';
 
+import { AboveKeyboard } from '@/components/ui/above-keyboard';
+import { findPosition } from '@/lib/find-position';
 import { printRecord } from '@/lib/print/print-record';
-import { createCompany, openApp, pressBack, publishTemplate, signIn, submitForm, tap, type } from '@/testing';
+import {
+  createCompany,
+  nativeView,
+  openApp,
+  pressBack,
+  publishTemplate,
+  signIn,
+  submitForm,
+  tap,
+  type,
+} from '@/testing';
+import { native, permission } from '@/testing/native-modules';
 
-jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
-jest.mock('expo-location', () => ({
-  ...jest.requireActual('expo-location'),
-  getForegroundPermissionsAsync: jest.fn(),
-  requestForegroundPermissionsAsync: jest.fn(),
-  getCurrentPositionAsync: jest.fn(),
-}));
-
+const Location = native.ExpoLocation;
+const printAsync = native.ExpoPrint.print;
 const isIos = Platform.OS === 'ios';
 
 async function openForm(fields) {
@@ -33,18 +35,31 @@ async function openForm(fields) {
 
 /** Gives the earliest date that the picker allowed. */
 async function pickDate(label, date) {
+  const choice = { action: 'dateSetAction', timestamp: date.getTime(), utcOffset: 0 };
+  native.RNCDatePicker.open.mockResolvedValue(choice);
   await tap(`${label}: Choose a date`);
-  const picker = isIos ? screen.UNSAFE_getByType(DateTimePicker).props : DateTimePickerAndroid.open.mock.lastCall[0];
-  act(() => picker.onValueChange({ nativeEvent: { timestamp: date.getTime() } }, date));
-  if (isIos) await tap('Done');
-  return picker.minimumDate;
+  const { minimumDate } = isIos ? nativeView(/RNDateTimePicker/).props : native.RNCDatePicker.open.mock.lastCall[0];
+  if (isIos) {
+    fireEvent(nativeView(/RNDateTimePicker/), 'change', { nativeEvent: choice });
+    await tap('Done');
+  }
+  await waitFor(() => expect(screen.queryByRole('button', { name: `${label}: Choose a date` })).toBeNull());
+  return new Date(minimumDate);
+}
+
+function pickOption(newValue, index) {
+  const [name, nativeEvent] = isIos ? ['change', { newValue, newIndex: index }] : ['select', { position: index }];
+  fireEvent(nativeView(/^RNC\w*Picker/), name, { nativeEvent });
 }
 
 function setLocationPermission(status) {
-  const permission = { status, granted: status === 'granted', canAskAgain: status !== 'denied', expires: 'never' };
-  Location.getForegroundPermissionsAsync.mockResolvedValue(permission);
-  Location.requestForegroundPermissionsAsync.mockResolvedValue(permission);
+  Location.getForegroundPermissionsAsync.mockResolvedValue(permission(status));
+  Location.requestForegroundPermissionsAsync.mockResolvedValue(permission(status));
 }
+
+const layOut = (view, height) =>
+  fireEvent(view, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });
+const reportKeyboard = (name) => act(() => void DeviceEventEmitter.emit(name, { endCoordinates: { screenY: 544 } }));
 
 test('the phone’s own pickers, keypads and touches fill in dates, choices, numbers and a signature', async () => {
   const submit = await openForm([
@@ -59,7 +74,7 @@ test('the phone’s own pickers, keypads and touches fill in dates, choices, num
   await pickDate('Stay, from', new Date(2027, 0, 5, 23, 59));
   expect(await pickDate('Stay, to', new Date(2027, 0, 7, 0, 1))).toEqual(new Date(2027, 0, 5));
   if (isIos) await tap('Travel: Choose');
-  act(() => screen.UNSAFE_getByType(Picker).props.onValueChange('Car', 2));
+  pickOption('Car', 2);
   if (isIos) await tap('Done');
 
   expect(screen.getByLabelText('Cost')).toHaveProp('inputMode', 'decimal');
@@ -69,6 +84,8 @@ test('the phone’s own pickers, keypads and touches fill in dates, choices, num
 
   await tap('Mark: Tap to sign');
   const pad = screen.getByLabelText('Signature pad');
+  // A scroll view around the pad would take its upright strokes.
+  for (let view = pad; view; view = view.parent) expect(view.type).not.toBe('RCTScrollView');
   fireEvent(pad, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 300, height: 150 } } });
   act(() => {
     pad.props.onResponderGrant({ nativeEvent: { pageX: 70, pageY: 375, locationX: 30, locationY: 75 } });
@@ -95,6 +112,71 @@ test('the phone’s own pickers, keypads and touches fill in dates, choices, num
   });
 });
 
+if (isIos) {
+  test('the wheel stays where it was turned to', async () => {
+    const submit = await openForm([{ key: 'travel', label: 'Travel', type: 'select', options: ['Train', 'Plane'] }]);
+    await tap('Travel: Choose');
+    const turnWheel = nativeView(/^RNCPicker/).parent.instance.setNativeProps;
+    pickOption('Train', 1);
+    pickOption('Plane', 2);
+
+    expect(turnWheel).not.toHaveBeenCalledWith({ selectedIndex: expect.any(Number) });
+    expect(nativeView(/^RNCPicker/)).toHaveProp('selectedIndex', 2);
+    await tap('Done');
+    expect(await submit()).toEqual({ travel: 'Plane' });
+  });
+
+  test('the page scrolls to a multi-line input that the keyboard would cover', async () => {
+    await openForm([{ key: 'notes', label: 'Notes', type: 'text', multiline: true }]);
+    const input = await screen.findByLabelText('Notes');
+    let page = input;
+    while (page.type !== ScrollView) page = page.parent;
+    page.props.innerViewRef.current = {};
+    let inputHeight = 96;
+    const measureLayout = (_content, report) => report(0, 500, 358, inputHeight);
+    const focused = jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({ measureLayout });
+    const { scrollTo } = page.instance;
+    scrollTo.mockClear();
+
+    layOut(page, 700);
+    fireEvent(input, 'focus');
+    expect(scrollTo).not.toHaveBeenCalled();
+    layOut(page, 400);
+    expect(scrollTo).toHaveBeenLastCalledWith({ y: 212 });
+    layOut(input, (inputHeight += 24));
+    expect(scrollTo).toHaveBeenLastCalledWith({ y: 236 });
+    focused.mockRestore();
+  });
+}
+
+test('a dialog that opens while the keyboard is up is lifted above it', async () => {
+  await openForm([{ key: 'mark', label: 'Mark', type: 'signature' }]);
+  reportKeyboard('keyboardDidShow');
+  await tap('Mark: Tap to sign');
+  const stage = screen.UNSAFE_getAllByType(AboveKeyboard).at(-1).findByType('View');
+  layOut(stage, 844);
+  expect(stage).toHaveStyle({ paddingBottom: 300 });
+
+  reportKeyboard('keyboardDidHide');
+  expect(stage).toHaveStyle({ paddingBottom: 0 });
+});
+
+test('the wait for a position starts once the user has answered the prompt', async () => {
+  jest.useFakeTimers();
+  const after = (ms, value) => () => new Promise((resolve) => setTimeout(resolve, ms, value));
+  const fix = { coords: { latitude: 1, longitude: 2 }, timestamp: 0 };
+  setLocationPermission('undetermined');
+  Location.requestForegroundPermissionsAsync.mockImplementation(after(60_000, permission('granted')));
+  Location.getCurrentPositionAsync
+    .mockImplementationOnce(after(15_000, fix))
+    .mockImplementationOnce(after(25_000, fix));
+
+  const outcomes = Promise.all([findPosition(), findPosition()]);
+  await jest.advanceTimersByTimeAsync(90_000);
+  jest.useRealTimers();
+  expect(await outcomes).toMatchObject([{ lat: 1, lng: 2 }, 'not_found']);
+});
+
 test('a refused location blocks a required field until it is allowed in settings', async () => {
   setLocationPermission('denied');
   const submit = await openForm([{ key: 'place', label: 'Place', type: 'location', required: true }]);
@@ -103,7 +185,7 @@ test('a refused location blocks a required field until it is allowed in settings
   await screen.findByText('This field is required.');
 
   await tap('Open settings');
-  expect(openSettings).toHaveBeenCalled();
+  expect(Linking.openSettings).toHaveBeenCalled();
   setLocationPermission('granted');
   await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
   await waitFor(() => expect(screen.queryByText('Location access is off')).toBeNull());

@@ -1,21 +1,15 @@
 // The notification library's own JavaScript runs here, with its checks. Only its native half is stood in for.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import * as BackgroundTask from 'expo-background-task';
-import * as TaskManager from 'expo-task-manager';
-import { AppRegistry, AppState, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { BackgroundTaskResult } from 'expo-background-task';
+import { AppRegistry, AppState, DeviceEventEmitter, Linking, NativeModules, Platform } from 'react-native';
 
 import { pushGateway } from '@/lib/notifications/push-gateway';
 import { useSession } from '@/stores/session';
 import { createCompany, openApp, publishTemplate, signIn, submitForm, tap, type } from '@/testing';
+import { native as phone } from '@/testing/native-modules';
 
 jest.unmock('react-native-notify-kit');
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-background-task', () => ({
-  BackgroundTaskResult: { Success: 1, Failed: 2 },
-  registerTaskAsync: jest.fn(async () => undefined),
-  unregisterTaskAsync: jest.fn(async () => undefined),
-}));
 
 const [PRESS, DENIED, AUTHORIZED] = [1, 0, 1];
 const done = () => jest.fn(async (..._args: any[]): Promise<any> => undefined);
@@ -134,8 +128,15 @@ test('in the background the system notifies with no form values, and a tap opens
 test('the background check tells of each new form once, and stops when nobody is signed in', async () => {
   const { admin, employee, manager } = await createCompany();
   const template = await publishTemplate(admin);
-  require('@/lib/notifications/background-check');
-  const [name, check] = jest.mocked(TaskManager.defineTask).mock.calls[0]! as [string, () => Promise<number>];
+  await require('@/lib/notifications/background-check').scheduleBackgroundCheck();
+  const [name] = phone.ExpoBackgroundTask.registerTaskAsync.mock.lastCall!;
+  const check = () =>
+    new Promise((resolve) => {
+      phone.ExpoTaskManager.notifyTaskFinishedAsync.mockImplementationOnce(async (_name, { result }) =>
+        resolve(result),
+      );
+      phone.ExpoTaskManager.emit(phone.ExpoTaskManager.EVENT_NAME, { executionInfo: { taskName: name, eventId: '1' } });
+    });
   await submitForm(employee, template);
   await signIn(manager);
   await pushGateway.register(manager.id);
@@ -143,13 +144,13 @@ test('the background check tells of each new form once, and stops when nobody is
   AppState.currentState = 'background';
 
   const record = await submitForm(employee, template);
-  expect(await check()).toBe(BackgroundTask.BackgroundTaskResult.Success);
+  expect(await check()).toBe(BackgroundTaskResult.Success);
   await check();
   expect(displayed()).toMatchObject([{ data: { recordId: record.id } }]);
 
   useSession.setState({ token: undefined });
   await check();
-  expect(BackgroundTask.unregisterTaskAsync).toHaveBeenCalledWith(name);
+  expect(phone.ExpoBackgroundTask.unregisterTaskAsync).toHaveBeenCalledWith(name);
 });
 
 test('with permission denied the badge still counts, and the list says how to turn notifications on', async () => {
@@ -158,9 +159,19 @@ test('with permission denied the badge still counts, and the list says how to tu
   setPermission(DENIED);
   await openApp(manager);
   await screen.findByRole('tab', { name: 'To Do, 1 waiting' });
-  expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith(expect.any(String), { minimumInterval: 15 });
+  expect(phone.ExpoBackgroundTask.registerTaskAsync).toHaveBeenCalledWith(expect.any(String), { minimumInterval: 15 });
 
   await tap('Notifications, some unread');
   await tap('Open settings');
-  expect(require('expo-linking').openSettings).toHaveBeenCalled();
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('a process with no screen hears notification events as soon as the entry file has run', () => {
+  const onBackgroundEvent = jest.fn();
+  jest.isolateModules(() => {
+    jest.doMock('expo-router/entry', () => ({}));
+    jest.doMock('react-native-notify-kit', () => ({ onBackgroundEvent, AndroidImportance: {} }));
+    require('@/lib/launch/entry');
+  });
+  expect(onBackgroundEvent).toHaveBeenCalled();
 });

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { useLinkingURL } from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 
 import { useSession } from '@/stores/session';
 import { createCompany, openApp, provider, tap, type } from '@/testing';
+import { native } from '@/testing/native-modules';
 
 async function everythingStored() {
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
@@ -21,7 +21,7 @@ test('signing in keeps the token in the secure store alone, and signing out eras
   await screen.findByText(employee.name);
 
   const token = useSession.getState().token!;
-  expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith('session-token', token, {
+  expect(native.ExpoSecureStore.setValueWithKeyAsync).toHaveBeenLastCalledWith(token, 'session-token', {
     keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   });
   expect(await everythingStored()).not.toContain(token);
@@ -46,9 +46,9 @@ test("an invitation link in the app's own scheme asks only for a password", asyn
   const { code, admin } = await createCompany();
   const email = 'noor+plant@example.com';
   const { invitationCode } = await admin.api.call('POST /users', { body: { name: 'Noor New', email } });
-  jest
-    .mocked(useLinkingURL)
-    .mockReturnValue(`formapproval://join#${new URLSearchParams({ company: code, email, code: invitationCode })}`);
+  native.ExpoLinking.getLinkingURL.mockReturnValue(
+    `formapproval://join#${new URLSearchParams({ company: code, email, code: invitationCode })}`,
+  );
   await openApp(null, '/join');
   await type('Password', 'four quiet green rivers');
   await tap('Join');

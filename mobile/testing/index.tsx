@@ -74,3 +74,8 @@ export async function pressBack() {
 export function goTo(href: Href) {
   act(() => router.navigate(href));
 }
+
+/** The native view under a library's component, to which a test sends the events that the phone would. */
+export function nativeView(name: RegExp) {
+  return screen.UNSAFE_root.find(({ type }) => typeof type === 'string' && name.test(type));
+}

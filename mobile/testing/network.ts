@@ -1,16 +1,7 @@
-// Takes the place of expo-network.
-const listeners = new Set<(state: { isConnected: boolean }) => void>();
-let isConnected = true;
+import { native } from './native-modules';
 
 /** Changes what the phone reports. Calls still reach the server. */
-export function setOnline(online: boolean) {
-  isConnected = online;
-  for (const listener of listeners) listener({ isConnected });
-}
-
-export const getNetworkStateAsync = async () => ({ isConnected });
-
-export function addNetworkStateListener(listener: (state: { isConnected: boolean }) => void) {
-  listeners.add(listener);
-  return { remove: () => listeners.delete(listener) };
+export function setOnline(isConnected: boolean) {
+  native.ExpoNetwork.getNetworkStateAsync.mockResolvedValue({ isConnected });
+  native.ExpoNetwork.emit('onNetworkStateChanged', { isConnected });
 }
