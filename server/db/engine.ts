@@ -21,11 +21,16 @@ export interface OpenTransaction {
 export interface Engine {
   readonly flavor: SqlFlavor;
   readonly broadcast: Broadcast;
-  /** Sees committed data only. */
-  read: RunQuery;
+  /** Names this process in `listServers`. A database that allows only one server has none. */
+  readonly serverId?: string;
+  /** Sees committed data only. The company decides whose turn it takes. */
+  read(query: CompiledQuery, companyId?: string): Promise<QueryResult<unknown>>;
   /** Resolves once the commit is durable. Without a company, it excludes the other company-less transactions. */
   transact<Result>(lock: CompanyLock | null, unit: (transaction: OpenTransaction) => Promise<Result>): Promise<Result>;
   snapshot<Result>(reader: (run: RunQuery) => Promise<Result>): Promise<Result>;
+  /** Makes this process one of the database's servers. It refuses where the servers would miss each other's events. */
+  startServing(): void | Promise<void>;
+  listServers(): Promise<string[]>;
   close(): Promise<void>;
 }
 

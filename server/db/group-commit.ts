@@ -1,20 +1,24 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { DEADLINES } from './deadlines';
 import { StoreUnavailableError } from './engine';
+import { FairQueue, type Waiter } from './fair-queue';
 import type { SqliteConnection } from './sqlite-connection';
 
-interface WaitingUnit {
+/** A batch takes no further unit after this long, so that a crowd of writes holds up neither replies nor reads. */
+const BATCH_MS = 10;
+
+interface WaitingUnit extends Waiter {
   /** Does the work, and gives back how to hand its result over. */
   perform(): Promise<() => void>;
-  reject(error: unknown): void;
 }
 
 /**
  * Lets the units that arrive in one turn of the event loop share a transaction, and so one sync to disk. They run in
- * turn, each in its own savepoint, and none hears its outcome before the commit.
+ * turn, each in its own savepoint, and none hears its outcome before the commit. Companies take turns.
  */
 export class GroupCommit {
   readonly #connection: SqliteConnection;
-  #waiting: WaitingUnit[] = [];
+  readonly #waiting = new FairQueue<WaitingUnit>(DEADLINES.turn);
   #draining?: Promise<void>;
   #openBatch?: Promise<void>;
 
@@ -27,9 +31,9 @@ export class GroupCommit {
     return this.#openBatch;
   }
 
-  submit<Result>(unit: () => Promise<Result>): Promise<Result> {
+  submit<Result>(companyId: string, unit: () => Promise<Result>): Promise<Result> {
     return new Promise((resolve, reject) => {
-      this.#waiting.push({ perform: () => unit().then((result) => () => resolve(result)), reject });
+      this.#waiting.add(companyId, { perform: () => unit().then((result) => () => resolve(result)), reject });
       this.#draining ??= this.#drain();
     });
   }
@@ -39,19 +43,26 @@ export class GroupCommit {
   }
 
   async #drain(): Promise<void> {
-    while (this.#waiting.length > 0) {
+    while (!this.#waiting.isEmpty) {
       await nextTurn();
-      await (this.#openBatch = this.#commit(this.#waiting.splice(0)).finally(() => (this.#openBatch = undefined)));
+      const first = this.#waiting.take();
+      if (first) await (this.#openBatch = this.#commit(first).finally(() => (this.#openBatch = undefined)));
     }
     this.#draining = undefined;
   }
 
-  async #commit(batch: WaitingUnit[]): Promise<void> {
+  async #commit(first: WaitingUnit): Promise<void> {
+    const batch = [first];
+    const closesAt = performance.now() + BATCH_MS;
     const connection = this.#connection;
     try {
       connection.command('begin immediate');
       const outcomes = [];
-      for (const unit of batch) outcomes.push(await this.#attempt(unit));
+      for (const unit of batch) {
+        outcomes.push(await this.#attempt(unit));
+        const next = performance.now() < closesAt && this.#waiting.take();
+        if (next) batch.push(next);
+      }
       connection.command('commit');
       for (const announce of outcomes) announce();
     } catch (error) {

@@ -1,84 +1,106 @@
 import { crc32 } from 'node:zlib';
-import type { CompiledQuery, QueryResult } from 'kysely';
+import { CompiledQuery, type QueryResult } from 'kysely';
 import pg from 'pg';
-import type { CompanyLock, Engine, OpenTransaction, RunQuery } from './engine';
-import { PostgresBroadcast } from './postgres-broadcast';
-import { connectionConfig, LOCK_SPACE } from './postgres-config';
-import { ignore, rethrowAsOutage, rethrowClassified } from './postgres-errors';
+import { StoreSetupError, type CompanyLock, type Engine, type OpenTransaction, type RunQuery } from './engine';
+import { PostgresBroadcast, SERVER_NAME_PREFIX } from './postgres-broadcast';
+import { LOCK_SPACE } from './postgres-config';
+import { PostgresConnections } from './postgres-connections';
+import { ignore } from './postgres-errors';
 
-const POOL_SIZE = 16;
 const MAX_NAMED_STATEMENTS = 500;
 const MAX_NAMED_PARAMETERS = 200;
+/** A snapshot holds up no write, and a backup leaves it idle while it copies the files. */
+const BEGIN_SNAPSHOT =
+  'begin isolation level repeatable read read only; set local idle_in_transaction_session_timeout = 0';
 
 export class PostgresEngine implements Engine {
   readonly flavor = 'postgres';
   readonly broadcast: PostgresBroadcast;
-  readonly #pool: pg.Pool;
+  readonly serverId: string;
+  readonly #connections: PostgresConnections;
   readonly #statementNames = new Map<string, string>();
 
   constructor(url: string) {
-    const config = connectionConfig(url);
-    // Idle connections stay, since they hold the prepared statements.
-    this.#pool = new pg.Pool({ ...config, max: POOL_SIZE, idleTimeoutMillis: 0, pipeline: true });
-    // A lost connection fails its queries and leaves the pool. Unheard, the event would end the process too.
-    this.#pool.on('error', ignore);
-    this.#pool.on('connect', (client) => client.on('error', ignore));
-    this.broadcast = new PostgresBroadcast(config, this.#pool);
+    this.#connections = new PostgresConnections(url);
+    this.broadcast = new PostgresBroadcast(this.#connections);
+    this.serverId = this.broadcast.origin;
   }
 
-  read: RunQuery = async (query) => {
-    const client = await this.#pool.connect().catch(rethrowAsOutage);
-    try {
-      return await this.#run(client, query);
-    } finally {
-      client.release();
-    }
-  };
+  // A company's reads have a lane apart from its writes, so its people can read while its writes are stuck.
+  read(query: CompiledQuery, companyId = ''): Promise<QueryResult<unknown>> {
+    return this.#connections.use(
+      `read ${companyId}`,
+      (client) => this.#run(client, query),
+      () => true,
+    );
+  }
 
   transact<Result>(lock: CompanyLock | null, unit: (transaction: OpenTransaction) => Promise<Result>): Promise<Result> {
-    return this.#inTransaction(`begin; ${lockStatements(lock)}`, unit);
+    let hasUnitStarted = false;
+    const attempt = (client: pg.PoolClient): Promise<Result> =>
+      this.#inTransaction(client, `begin; ${lockStatements(lock)}`, (transaction) => {
+        hasUnitStarted = true;
+        return unit(transaction);
+      });
+    return this.#connections.use(`write ${lock?.companyId ?? ''}`, attempt, () => !hasUnitStarted);
   }
 
   snapshot<Result>(reader: (run: RunQuery) => Promise<Result>): Promise<Result> {
-    return this.#inTransaction('begin isolation level repeatable read read only', ({ run }) => reader(run));
+    return this.#connections.use('snapshot', (client) =>
+      this.#inTransaction(client, BEGIN_SNAPSHOT, ({ run }) => reader(run)),
+    );
+  }
+
+  async startServing(): Promise<void> {
+    if (await this.broadcast.hearsItself()) return;
+    throw new StoreSetupError(
+      'LISTEN does not work through this --database-url, so live updates would be lost. ' +
+        'Connect to PostgreSQL directly, or put the pooler in session mode.',
+    );
+  }
+
+  async listServers(): Promise<string[]> {
+    const text = `select application_name as name from pg_stat_activity
+      where datname = current_database() and starts_with(application_name, '${SERVER_NAME_PREFIX}')`;
+    const { rows } = await this.read(CompiledQuery.raw(text));
+    return (rows as { name: string }[]).map(({ name }) => name.slice(SERVER_NAME_PREFIX.length));
   }
 
   async close(): Promise<void> {
     await this.broadcast.close();
-    await this.#pool.end();
+    await this.#connections.close();
   }
 
   async #inTransaction<Result>(
+    client: pg.PoolClient,
     begin: string,
     unit: (transaction: OpenTransaction) => Promise<Result>,
   ): Promise<Result> {
-    const client = await this.#pool.connect().catch(rethrowAsOutage);
     const run = (query: CompiledQuery): Promise<QueryResult<unknown>> => this.#run(client, query);
+    const control = (text: string): Promise<pg.QueryResult<{ directoryVersion?: number }>> =>
+      this.#connections.answer(client.query(text));
     let sendFailure: unknown;
-    let isBroken = false;
     const send = (query: CompiledQuery): void => {
       holdWrites(client);
       run(query).catch((error: unknown) => (sendFailure ??= error));
     };
     try {
-      const opened = [await client.query<{ directoryVersion?: number }>(begin).catch(rethrowClassified)].flat();
+      const opened = [await control(begin)].flat();
       const result = await unit({ run, send, directoryVersion: opened[2]?.rows[0]?.directoryVersion ?? 0 });
       // After a failed statement, PostgreSQL answers a commit by rolling back.
-      const { command } = await client.query('commit').catch(rethrowClassified);
+      const { command } = await control('commit');
       if (command !== 'COMMIT') throw new Error('The transaction was rolled back after a failed statement');
       return result;
     } catch (error) {
-      await client.query('rollback').catch(() => (isBroken = true));
+      await control('rollback').catch(ignore);
       throw sendFailure ?? error;
-    } finally {
-      client.release(isBroken);
     }
   }
 
   async #run(client: pg.PoolClient, query: CompiledQuery): Promise<QueryResult<unknown>> {
-    const { rows, rowCount, command } = await client
-      .query({ name: this.#nameOf(query), text: query.sql, values: query.parameters as unknown[] })
-      .catch(rethrowClassified);
+    const { rows, rowCount, command } = await this.#connections.answer(
+      client.query({ name: this.#nameOf(query), text: query.sql, values: query.parameters as unknown[] }),
+    );
     return { rows, numAffectedRows: command === 'SELECT' ? undefined : BigInt(rowCount ?? 0) };
   }
 

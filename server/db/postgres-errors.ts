@@ -17,3 +17,8 @@ export function rethrowClassified(error: unknown): never {
   const isStatementAtFault = error instanceof pg.DatabaseError && !OUTAGE_CODES.test(error.code ?? '');
   throw isStatementAtFault ? error : new StoreUnavailableError(error);
 }
+
+/** Whether an error from `rethrowClassified` means that PostgreSQL gave no answer at all. */
+export function isConnectionLoss(error: unknown): boolean {
+  return error instanceof StoreUnavailableError && !(error.cause instanceof pg.DatabaseError);
+}

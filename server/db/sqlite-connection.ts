@@ -1,10 +1,9 @@
 import Database from 'better-sqlite3';
 import type { CompiledQuery, QueryResult } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { DEADLINES } from './deadlines';
 import { StoreUnavailableError } from './engine';
 
-/** How long to wait for another process's write, such as the command line's. */
-const BUSY_TIMEOUT_MS = 10_000;
 const MAX_CACHED_SQL_LENGTH = 500_000;
 const OUTAGE_CODES = /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|NOMEM|READONLY)/;
 
@@ -16,7 +15,7 @@ export class SqliteConnection {
   });
 
   constructor(file: string) {
-    this.#database = new Database(file, { timeout: BUSY_TIMEOUT_MS });
+    this.#database = new Database(file, { timeout: DEADLINES.lock });
     this.#database.pragma('journal_mode = WAL');
     this.#database.pragma('synchronous = FULL');
     this.#database.pragma('temp_store = MEMORY');

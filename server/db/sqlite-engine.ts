@@ -1,6 +1,14 @@
 import type { CompiledQuery, QueryResult } from 'kysely';
 import { Broadcast } from './broadcast';
-import { StoreUnavailableError, type CompanyLock, type Engine, type OpenTransaction, type RunQuery } from './engine';
+import {
+  StoreSetupError,
+  StoreUnavailableError,
+  type CompanyLock,
+  type Engine,
+  type OpenTransaction,
+  type RunQuery,
+} from './engine';
+import { tryLockFile } from './file-lock';
 import { GroupCommit } from './group-commit';
 import { SqliteConnection } from './sqlite-connection';
 
@@ -13,6 +21,7 @@ export class SqliteEngine implements Engine {
   readonly #main: SqliteConnection;
   readonly #writes: GroupCommit;
   #spareReader?: SqliteConnection;
+  #stopServing?: () => void;
 
   constructor(file: string, main = new SqliteConnection(file)) {
     this.#file = file;
@@ -21,16 +30,16 @@ export class SqliteEngine implements Engine {
   }
 
   // The main connection has the warm page cache, but would show an open transaction's changes.
-  read: RunQuery = async (query) => {
+  async read(query: CompiledQuery): Promise<QueryResult<unknown>> {
     if (this.#main.inTransaction && this.#file !== IN_MEMORY) {
       return (this.#spareReader ??= new SqliteConnection(this.#file)).run(query);
     }
     while (this.#main.inTransaction) await this.#writes.openBatch;
     return this.#main.run(query);
-  };
+  }
 
   transact<Result>(lock: CompanyLock | null, unit: (transaction: OpenTransaction) => Promise<Result>): Promise<Result> {
-    return this.#writes.submit(async () =>
+    return this.#writes.submit(lock?.companyId ?? '', async () =>
       unit({
         run: this.#runInTransaction,
         send: this.#runInTransaction,
@@ -50,10 +59,25 @@ export class SqliteEngine implements Engine {
     }
   }
 
+  startServing(): void {
+    if (this.#file === IN_MEMORY) return;
+    this.#stopServing = tryLockFile(`${this.#file}-serve.lock`);
+    if (this.#stopServing) return;
+    throw new StoreSetupError(
+      `Another server is already using ${this.#file}. Stop it, or give this one another --data folder. ` +
+        'Several servers need PostgreSQL.',
+    );
+  }
+
+  listServers(): Promise<string[]> {
+    return Promise.resolve([]);
+  }
+
   async close(): Promise<void> {
     await this.#writes.idle();
     this.#spareReader?.close();
     this.#main.close();
+    this.#stopServing?.();
   }
 
   #runInTransaction = (query: CompiledQuery): QueryResult<unknown> => {

@@ -18,6 +18,8 @@ export interface WriteOptions {
 export class Store {
   readonly flavor: SqlFlavor;
   readonly broadcast: Broadcast;
+  /** Names this process in `listServers`, where the database allows several servers. */
+  readonly serverId?: string;
   /** For reads. */
   readonly unscoped: UnscopedDb;
   readonly #engine: Engine;
@@ -26,12 +28,13 @@ export class Store {
     this.#engine = engine;
     this.flavor = engine.flavor;
     this.broadcast = engine.broadcast;
-    this.unscoped = this.#unscopedOver(engine.read);
+    this.serverId = engine.serverId;
+    this.unscoped = this.#unscopedOver((query) => engine.read(query));
   }
 
   /** For reads. Inside a write unit use its `tx`: this handle would wait for the unit to end. */
   read(companyId: string, directoryVersion?: number): CompanyDb {
-    return new CompanyDb(this.flavor, this.#engine.read, companyId, directoryVersion);
+    return new CompanyDb(this.flavor, (query) => this.#engine.read(query, companyId), companyId, directoryVersion);
   }
 
   /** Commits all of `unit` or none. On SQLite every other write waits for it, so await nothing in it but `tx`. */
@@ -60,6 +63,15 @@ export class Store {
 
   isAmong(column: string, values: readonly string[]): RawBuilder<boolean> {
     return isAmong(this.flavor, column, values);
+  }
+
+  /** Makes this process one of the database's servers, or says why it cannot be. */
+  async startServing(): Promise<void> {
+    await this.#engine.startServing();
+  }
+
+  listServers(): Promise<string[]> {
+    return this.#engine.listServers();
   }
 
   close(): Promise<void> {

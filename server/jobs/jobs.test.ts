@@ -3,6 +3,7 @@ import { expect, test, vi } from 'vitest';
 import { enqueue, JobWorker, recurringJob, type Job } from '.';
 import type { Tx } from '../db';
 import { startServer } from '../testing';
+import { gate } from '../testing/gate';
 
 const { services, clock } = await startServer();
 const { store } = services;
@@ -37,12 +38,6 @@ function setUp(before: (run: Parameters<Job<string>['run']>[0]) => unknown = () 
       return Object.fromEntries(rows.map((row) => [row.series, row.count]));
     },
   };
-}
-
-function gate() {
-  let open = () => {};
-  const opened = new Promise<void>((resolve) => (open = resolve));
-  return { open, opened };
 }
 
 test('a job runs once it is due, and only if its unit committed', async () => {
