@@ -24,6 +24,8 @@ async function copyWhole(from: string, to: string): Promise<void> {
 export async function copyMissingFiles(from: string, to: string): Promise<void> {
   await mkdir(to, { recursive: true });
   for await (const entry of (await opendir(from).catch(ignoreMissing)) ?? []) {
+    // Hidden entries, such as the running servers' marks, are not stored files.
+    if (entry.name.startsWith('.')) continue;
     const [source, target] = [join(from, entry.name), join(to, entry.name)];
     if (entry.isDirectory()) await copyMissingFiles(source, target);
     else if (!existsSync(target)) await copyWhole(source, target).catch(ignoreMissing);

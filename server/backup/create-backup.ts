@@ -2,13 +2,14 @@ import { existsSync, readdirSync } from 'node:fs';
 import { mkdir, rename, rm } from 'node:fs/promises';
 import { join, sep } from 'node:path';
 import { Refusal } from '@form-approval/core';
-import { copyDatabase, openStore } from '../db';
+import { copyDatabase, openStore, type Store } from '../db';
 import type { Services } from '../services';
 import { copyMissingFiles, syncToDisk } from './copy-files';
 import { BACKUP_DATABASE, BACKUP_FILES } from './layout';
+import { describeMissingFiles, findMissingFiles, type OnMissingFiles, type StoredFile } from './missing-files';
 
 /** Copies everything as of one moment, while servers go on writing. `folder` must be new or empty. */
-export async function createBackup(services: Services, folder: string): Promise<void> {
+export async function createBackup(services: Services, folder: string, onMissingFiles: OnMissingFiles): Promise<void> {
   if (existsSync(folder) && readdirSync(folder).length > 0) {
     throw new Refusal('conflict', `${folder} is not empty. A backup needs a folder of its own.`);
   }
@@ -21,7 +22,8 @@ export async function createBackup(services: Services, folder: string): Promise<
   const unfinished = join(folder, 'unfinished');
   try {
     await mkdir(unfinished);
-    await copyInto(services, join(unfinished, BACKUP_DATABASE), join(folder, BACKUP_FILES));
+    const missing = await copyInto(services, join(unfinished, BACKUP_DATABASE), join(folder, BACKUP_FILES));
+    if (missing.length > 0) onMissingFiles(describeMissingFiles(missing, services.filesFolder));
     await rename(join(unfinished, BACKUP_DATABASE), join(folder, BACKUP_DATABASE));
     await rm(unfinished, { recursive: true });
     await syncToDisk(folder);
@@ -31,7 +33,8 @@ export async function createBackup(services: Services, folder: string): Promise<
   }
 }
 
-async function copyInto({ store, filesFolder }: Services, databaseFile: string, files: string): Promise<void> {
+/** Gives the stored files that it could not copy. */
+async function copyInto({ store, filesFolder }: Services, databaseFile: string, files: string): Promise<StoredFile[]> {
   // Files are copied on both sides of the snapshot's moment, to have those just added and those about to be deleted.
   await copyMissingFiles(filesFolder, files);
   const copy = await openStore({ kind: 'sqlite', file: databaseFile });
@@ -42,7 +45,25 @@ async function copyInto({ store, filesFolder }: Services, databaseFile: string, 
       await copyMissingFiles(filesFolder, files);
       await copy.writeUnscoped((target) => copyDatabase(source, target));
     });
+    return await withoutDeleted(await findMissingFiles(copy.unscoped, files), store, copy);
   } finally {
     await copy.close();
   }
+}
+
+/** A file that its owner deleted during the backup is not lost, so its attachment leaves the copy too. */
+async function withoutDeleted(missing: StoredFile[], live: Store, copy: Store): Promise<StoredFile[]> {
+  const lost: StoredFile[] = [];
+  for (const file of missing) {
+    const { companyId, id, storedAs } = file;
+    const current = await live
+      .read(companyId)
+      .selectFrom('attachments')
+      .select('storedAs')
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (current?.storedAs === storedAs) lost.push(file);
+    else await copy.write(companyId, (tx) => tx.deleteFrom('attachments').where('id', '=', id).execute());
+  }
+  return lost;
 }

@@ -46,7 +46,11 @@ export async function makeSelfSignedCertificate(host: string): Promise<Certifica
 function stillServes(pem: string, host: string): boolean {
   const certificate = new X509Certificate(pem);
   const matchedName = isIP(host) ? certificate.checkIP(host) : certificate.checkHost(host);
-  return matchedName !== undefined && Date.parse(certificate.validTo) - Date.now() > RENEW_DAYS_EARLY * DAY_MS;
+  // One that was made while the clock was ahead is not valid yet.
+  const hasBegun = Date.parse(certificate.validFrom) <= Date.now();
+  return (
+    matchedName !== undefined && hasBegun && Date.parse(certificate.validTo) - Date.now() > RENEW_DAYS_EARLY * DAY_MS
+  );
 }
 
 /** Keeps the certificate between starts, so that a browser warns only once. One file holds it and its key. */

@@ -84,14 +84,19 @@ company
     (await companies()).invite(code, command.optsWithGlobals()),
   );
 
+const allowMissingFiles = option('--allow-missing-files', 'go on although stored files are lost, and list them');
 program
   .command('backup <dest>')
   .description('copy the database and the files to a new folder, also while serving')
-  .action(async (dest: string) => (await backups()).backUp(dest, storage()));
+  .addOption(allowMissingFiles)
+  .action(async (dest: string, _options, command: Command) =>
+    (await backups()).backUp(dest, command.optsWithGlobals()),
+  );
 program
   .command('restore <src>')
   .description('load a backup into an empty database of either kind')
-  .action(async (src: string) => (await backups()).restore(src, storage()));
+  .addOption(allowMissingFiles)
+  .action(async (src: string, _options, command: Command) => (await backups()).restore(src, command.optsWithGlobals()));
 
 // The database, the files and their backups are for this user's eyes only.
 process.umask(0o077);

@@ -1,5 +1,6 @@
+import { once } from 'node:events';
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
-import { isIPv4, isIPv6, type AddressInfo } from 'node:net';
+import { createServer, isIPv6, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { areaJobs } from '../area-jobs';
@@ -7,10 +8,12 @@ import { openStore } from '../db';
 import type { App } from '../http';
 import { buildServer, type ServerOptions } from '../http/build-server';
 import { JobWorker } from '../jobs';
+import { isLoopback } from '../loopback';
 import { createServices, type Services } from '../services';
 import { keptSelfSignedCertificate, readCertificate, type Certificate } from './certificate';
 import { CommandError } from './command-error';
 import { dataFolderAt, openServices, type DataFolder, type StorageOptions } from './data-folder';
+import { joinServers } from './join-servers';
 
 export interface ServeOptions extends StorageOptions, Pick<ServerOptions, 'behindProxy' | 'rateLimit' | 'logLevel'> {
   port: number;
@@ -30,9 +33,11 @@ const LISTEN_ADVICE: Record<string, string> = {
 
 export async function serve(options: ServeOptions, webRoot: string): Promise<void> {
   refuseContradictions(options);
+  await refuseUnusablePort(options);
   const folder = dataFolderAt(options.memory ? folderForThisRun() : options.data);
   const services = options.memory ? await servicesInMemory(folder) : await openServices(options);
   const tls = await certificateFor(options, folder);
+  await joinServers(services);
   const sample = options.demo ? await (await import('./sample')).provideSample(services, folder) : undefined;
 
   const app = await buildServer(services, { ...options, tls, webRoot: existsSync(webRoot) ? webRoot : undefined });
@@ -48,10 +53,21 @@ export async function serve(options: ServeOptions, webRoot: string): Promise<voi
 function refuseContradictions({ tlsCert, tlsKey, behindProxy, host, memory, databaseUrl }: ServeOptions): void {
   if ((tlsCert === undefined) !== (tlsKey === undefined)) throw new CommandError('Give both --tls-cert and --tls-key.');
   if (memory && databaseUrl !== undefined) throw new CommandError('Give either --memory or --database-url.');
-  const isLoopback = host === 'localhost' || host === '::1' || (isIPv4(host) && host.startsWith('127.'));
-  if (behindProxy && !isLoopback) {
+  if (behindProxy && !isLoopback(host)) {
     throw new CommandError(`--behind-proxy serves without TLS, so it listens only on loopback and not on ${host}.`);
   }
+}
+
+/** Asked first, since an upgrade of the database may take minutes and cannot be undone. */
+async function refuseUnusablePort({ host, port }: ServeOptions): Promise<void> {
+  const probe = createServer((socket) => socket.destroy());
+  try {
+    await once(probe.listen(port, host), 'listening');
+  } catch (error) {
+    const { code = '', message } = error as NodeJS.ErrnoException;
+    throw new CommandError(`Cannot listen on ${host}, port ${port}. ${LISTEN_ADVICE[code] ?? message}`);
+  }
+  await once(probe.close(), 'close');
 }
 
 function folderForThisRun(): string {
@@ -80,12 +96,7 @@ async function listen(app: App, { host, port, behindProxy }: ServeOptions): Prom
   // The address is announced in words below, so Fastify's own line about it is left out.
   const level = app.log.level;
   app.log.level = 'error';
-  try {
-    await app.listen({ host, port });
-  } catch (error) {
-    const { code = '', message } = error as NodeJS.ErrnoException;
-    throw new CommandError(`Cannot listen on ${host}, port ${port}. ${LISTEN_ADVICE[code] ?? message}`);
-  }
+  await app.listen({ host, port });
   app.log.level = level;
   const name = nameToVisit(host);
   const { port: actualPort } = app.server.address() as AddressInfo;
