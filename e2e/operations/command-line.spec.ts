@@ -119,7 +119,7 @@ test('a database from a newer version is refused and left as it is', async () =>
   const data = temporaryFolder();
   await runCli(['company', 'create', '--data', data, '--name', 'Acme', '--admin-email', 'a@example.com']);
   const file = join(data, 'database.sqlite');
-  new Database(file).exec("insert into migrations values ('from-the-future')").close();
+  new Database(file).exec("insert into migrations (name) values ('from-the-future')").close();
   const before = readFileSync(file);
 
   for (const args of [
