@@ -22,6 +22,8 @@ const recordFilterSchema = z.object({
 
 export type RecordFilter = z.infer<typeof recordFilterSchema>;
 
+const exportFilterSchema = recordFilterSchema.extend({ templateId: id });
+
 const onRecord = { access: 'user', params: byRecordId, reply: recordSchema } as const;
 
 export const recordEndpoints = {
@@ -43,8 +45,14 @@ export const recordEndpoints = {
   'GET /records/export': {
     summary: "One template's browsable records as CSV",
     access: 'user',
-    query: recordFilterSchema.extend({ templateId: id }),
+    query: exportFilterSchema,
     produces: 'text/csv',
+  },
+  'GET /records/export/count': {
+    summary: 'How many records that export would hold. Counting stops at 10,000, and `more` is then true',
+    access: 'user',
+    query: exportFilterSchema,
+    reply: z.object({ count: z.int(), more: z.boolean() }),
   },
   'GET /records/waiting': {
     summary: 'Forms in review: those with nobody to act first, then the longest waiting',

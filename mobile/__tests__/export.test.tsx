@@ -23,6 +23,7 @@ test('an export goes straight to a file, which is erased when a later export fin
   await tap(/^Template:/);
   await type('Search options', 'In/out');
   await tap(/^In\/out/, 'radio');
+  await screen.findByText('1 record');
   await tap('Export CSV');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   const file = new File(jest.mocked(shareAsync).mock.lastCall![0]);
@@ -35,6 +36,8 @@ test('an export goes straight to a file, which is erased when a later export fin
     return download(...call);
   });
   await tap('Export');
+  await screen.findByText('1 record');
+  await tap('Export CSV');
   await screen.findByText(/Its service is suspended/);
   expect(file.exists).toBe(false);
   expect(shareAsync).toHaveBeenCalledTimes(1);

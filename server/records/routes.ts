@@ -9,7 +9,7 @@ import { actOnRecord, type Action } from './act-on-record';
 import { watchAwayDays } from './away-days';
 import { deleteDraft } from './delete-draft';
 import { estimateFor } from './estimate';
-import { exportRecords } from './export/export-records';
+import { countExport, exportRecords } from './export/export-records';
 import { countRecords, listRecords } from './lists/list-records';
 import { listWaiting } from './lists/list-waiting';
 import { commentsOf, presentRecord } from './present-record';
@@ -37,6 +37,7 @@ function listRoutes(app: App): void {
       .header('content-disposition', contentDisposition(fileName.replace(/[/\\]/g, '-')));
     return csv;
   });
+  route(app, 'GET /records/export/count', ({ caller, query }) => countExport(services, caller, query));
   route(app, 'GET /records/:id', async ({ caller, params }) =>
     presentRecord(services, caller, await loadVisibleRecord(services, caller.db, caller, params.id)),
   );

@@ -1,5 +1,6 @@
 import type { FormRecord } from '@form-approval/core/api';
 import { expect } from '@playwright/test';
+import { parse } from 'csv-parse/sync';
 import { Client } from '../../../server/testing/client';
 import { PASSWORD, signIn } from '../company';
 import type { Server } from '../server';
@@ -105,11 +106,21 @@ async function expectNamesToBeKept(upgraded: Upgraded): Promise<void> {
   expect(await upgraded.read('approved')).toEqual(signed);
 }
 
+async function expectSharedKeyToExportApart(upgraded: Upgraded): Promise<void> {
+  const { templateId } = await upgraded.read('firstUseOfKey');
+  const file = await upgraded.as('fiona').send('GET /records/export', { query: { templateId } });
+  expect(parse(await file.text(), { columns: true })).toMatchObject([
+    { 'VAT 20%': '20', 'VAT 5%': '' },
+    { 'VAT 20%': '', 'VAT 5%': '5' },
+  ]);
+}
+
 /** Checks a server that has been started on the old data. */
 export async function expectUpgraded(server: Server, old: OldAnswers): Promise<void> {
   expect(await unintendedChanges(server, old)).toEqual([]);
   for (const person of Object.values(old.people)) await signIn(server.url, { ...person, password: PASSWORD });
   const upgraded = new Upgraded(server, old);
+  await expectSharedKeyToExportApart(upgraded);
   await expectNamesToBeKept(upgraded);
   await expectFormsToFinish(upgraded);
 }

@@ -1,28 +1,19 @@
-import { formatDay, STATUS_LABELS } from '@form-approval/core';
 import type { RecordFilter } from '@form-approval/core/api';
 import type { ReactElement } from 'react';
 
 import { Chip, ChipGroup } from '@/components/ui/chip';
 
+import { describeFilters } from './filter-words';
+
 interface FilterChipsProps {
   filter: RecordFilter;
-  templateName: string | undefined;
+  templateName?: string;
   onChange: (filter: RecordFilter) => void;
 }
 
 /** The filters in force. A tap takes one off. */
-export function FilterChips({
-  filter,
-  templateName = 'One template',
-  onChange,
-}: FilterChipsProps): ReactElement | null {
-  const { templateId, status, from, to } = filter;
-  const labels = Object.entries({
-    templateId: templateId && templateName,
-    status: status && STATUS_LABELS[status],
-    from: from && `From ${formatDay(from)}`,
-    to: to && `To ${formatDay(to)}`,
-  }).filter((entry): entry is [string, string] => !!entry[1]);
+export function FilterChips({ filter, templateName, onChange }: FilterChipsProps): ReactElement | null {
+  const labels = describeFilters(filter, templateName);
   if (labels.length === 0) return null;
   return (
     <ChipGroup label="Filters in force">

@@ -1,36 +1,41 @@
 import { pipeline, Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { notFound, STATUS_LABELS, type DisplayContext, type Field, type Template } from '@form-approval/core';
-import type { Parsed } from '@form-approval/core/api';
+import { notFound, type Template } from '@form-approval/core';
+import type { Parsed, Reply } from '@form-approval/core/api';
 import { stringify } from 'csv-stringify';
 import type { Caller } from '../../accounts/authenticate';
-import { companyTime } from '../../companies/company-day';
 import type { Services } from '../../services';
 import { findCurrent, mayBrowse } from '../../templates/find-templates';
 import { browsePositions } from '../lists/browse';
 import { readFilter, type Search } from '../lists/filters';
 import { rowsAt } from '../lists/page';
 import { RECORD_COLUMNS, recordFrom, type StoredRecord } from '../stored-record';
-import { cellFor, keepAsText, type Cell } from './cells';
+import type { Cell } from './cells';
+import { ExportLayout } from './layout';
 
 /** Small enough that other calls hardly wait on one batch. */
 const BATCH_RECORDS = 200;
-const HEADINGS = ['Serial number', 'Status', 'Applicant', 'Department', 'Submitted', 'Closed'];
+/** Counting stops here, for the same reason. */
+const MOST_COUNTED = 10_000;
+
+type ExportFilter = Parsed<'GET /records/export', 'query'>;
 
 /** One row a record, newest first, read only as fast as the client takes it. */
 export async function exportRecords(
   services: Services,
   caller: Caller,
-  filter: Parsed<'GET /records/export', 'query'>,
+  filter: ExportFilter,
 ): Promise<{ fileName: string; csv: Readable }> {
-  const template = await findCurrent(services, caller.db, filter.templateId);
-  if (!template || !mayBrowse(template, caller.user, caller.directory)) throw notFound('template');
-  const fields = await fieldsOfEveryVersion(services, caller, template);
+  const template = await requireBrowsable(services, caller, filter.templateId);
+  const layout = new ExportLayout();
+  for (let version = template.version; version > 0; version--) {
+    layout.addVersion(await services.templates.version(caller.db, template.id, version));
+  }
 
-  async function* lines(current: Template): AsyncGenerator<Cell[]> {
-    yield [...HEADINGS, ...fields.map(({ label }) => keepAsText(label))];
-    for await (const record of matchingRecords(services, caller, current, readFilter(filter, caller.directory))) {
-      yield lineFor(caller, record, fields);
+  async function* lines(): AsyncGenerator<Cell[]> {
+    yield layout.headings();
+    for await (const record of matchingRecords(services, caller, template, readFilter(filter, caller.directory))) {
+      yield layout.rowFor(record, caller.company);
     }
   }
 
@@ -42,18 +47,25 @@ export async function exportRecords(
     quoted_match: /[\n\r;\t]/,
   });
   // A failure destroys the writer, which the reply then reports.
-  return { fileName: `${template.name}.csv`, csv: pipeline(Readable.from(lines(template)), writer, () => undefined) };
+  return { fileName: `${template.name}.csv`, csv: pipeline(Readable.from(lines()), writer, () => undefined) };
 }
 
-/** Today's fields, then those that only older versions had. */
-async function fieldsOfEveryVersion({ templates }: Services, { db }: Caller, current: Template): Promise<Field[]> {
-  const fields = new Map<string, Field>();
-  for (let version = current.version; version > 0; version--) {
-    for (const field of (await templates.version(db, current.id, version)).fields) {
-      if (!fields.has(field.key)) fields.set(field.key, field);
-    }
-  }
-  return [...fields.values()];
+/** How many rows the export would have. */
+export async function countExport(
+  services: Services,
+  caller: Caller,
+  filter: ExportFilter,
+): Promise<Reply<'GET /records/export/count'>> {
+  const template = await requireBrowsable(services, caller, filter.templateId);
+  const search = readFilter(filter, caller.directory);
+  const { length } = await browsePositions(caller.db, [template], search, MOST_COUNTED + 1);
+  return { count: Math.min(length, MOST_COUNTED), more: length > MOST_COUNTED };
+}
+
+async function requireBrowsable(services: Services, { db, user, directory }: Caller, id: string): Promise<Template> {
+  const template = await findCurrent(services, db, id);
+  if (!template || !mayBrowse(template, user, directory)) throw notFound('template');
+  return template;
 }
 
 async function* matchingRecords(
@@ -69,29 +81,4 @@ async function* matchingRecords(
     ceiling = positions[BATCH_RECORDS - 1];
     await nextTurn();
   }
-}
-
-function lineFor({ company }: Caller, record: StoredRecord, fields: Field[]): Cell[] {
-  const { flow, template, serialNo = '', rounds } = record;
-  const { names = {}, currency = company.currency, departmentName = '' } = flow.snapshot ?? {};
-  const context: DisplayContext = {
-    locale: 'en',
-    currency,
-    nameOf: (id) => names[id],
-  };
-  const localTime = (instant?: string): string =>
-    instant ? companyTime(company, new Date(instant)).replace('T', ' ') : '';
-
-  return [
-    serialNo,
-    STATUS_LABELS[flow.status],
-    keepAsText(names[flow.applicantId] ?? ''),
-    keepAsText(departmentName),
-    localTime(flow.submittedAt),
-    localTime(flow.closedAt),
-    ...fields.map(({ key }) => {
-      const field = template.fields.find((own) => own.key === key);
-      return field ? keepAsText(cellFor(field, rounds.at(-1)?.[key], context), field) : '';
-    }),
-  ];
 }

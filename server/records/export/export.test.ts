@@ -57,6 +57,8 @@ test('text stays text and numbers stay numbers, in any script', async () => {
       'account',
       'day',
       'items',
+      'Applicant e-mail',
+      'Currency',
     ],
     [
       'FIN-20270106-0001',
@@ -72,9 +74,13 @@ test('text stays text and numbers stay numbers, in any script', async () => {
       "'00123",
       '2027-01-05',
       'What: Taxi\nWhat: Hotel',
+      'ann@example.com',
+      'USD',
     ],
   ]);
-  expect((await ann.refusal('GET /records/export', { query: { templateId: template.id } })).status).toBe(404);
+  for (const name of ['GET /records/export', 'GET /records/export/count']) {
+    expect((await ann.refusal(name, { query: { templateId: template.id } })).status).toBe(404);
+  }
 });
 
 test("every matching record is there once, with older versions' fields too", async () => {
@@ -84,11 +90,75 @@ test("every matching record is there once, with older versions' fields too", asy
   await submitForm(ann, template, { reason: 'New' });
 
   const [headings, ...rows] = (await exported({ templateId: template.id })).rows;
-  expect([headings, rows[0], rows[201]].map((row) => row.slice(-2))).toEqual([
+  expect([headings, rows[0], rows[201]].map((row) => row.slice(6, 8))).toEqual([
     ['reason', 'amount'],
     ['New', ''],
     ['', '100'],
   ]);
   expect([rows.length, new Set(rows.map(([serialNo]) => serialNo)).size]).toEqual([202, 202]);
+  const count = (filter) => admin.call('GET /records/export/count', { query: { templateId: template.id, ...filter } });
+  expect(await count()).toEqual({ count: 202, more: false });
+  expect(await count({ q: 'Nobody' })).toEqual({ count: 0, more: false });
   expect((await exported({ templateId: template.id, status: 'approved' })).rows).toHaveLength(1);
+});
+
+/** The export without the six columns that come before the fields. */
+const fieldColumns = async ({ id }) => (await exported({ templateId: id })).rows.map((row) => row.slice(6));
+
+test('a reworded field keeps its column, and one that replaces another has its own', async () => {
+  const version = (fields, id?) => publishForm(admin, { fields, browseScope }, id);
+  const net = { key: 'net', type: 'number', label: 'Net' };
+  const template = await version([net, { key: 'vat', type: 'number', label: 'VAT 5%' }]);
+  await submitForm(ann, template, { net: 100, vat: 5 });
+  await version([net], template.id);
+  await version(
+    [
+      { ...net, label: 'Before tax' },
+      { key: 'vat_2', type: 'number', label: 'VAT 20%' },
+    ],
+    template.id,
+  );
+  await submitForm(ann, template, { net: 200, vat_2: 40 });
+
+  expect(await fieldColumns(template)).toEqual([
+    ['Before tax', 'VAT 20%', 'VAT 5%', 'Applicant e-mail'],
+    ['200', '40', '', 'ann@example.com'],
+    ['100', '', '5', 'ann@example.com'],
+  ]);
+});
+
+test('no two columns have the same heading', async () => {
+  const fields = [
+    { label: 'Status' },
+    { label: 'Status (2)' },
+    { label: 'Name', section: 'Home' },
+    { label: 'Phone' },
+    { label: 'Phone', section: 'Work' },
+    { label: 'Note' },
+    { label: 'note' },
+  ].map((field, index) => ({ key: `f${index}`, type: 'text', ...field }));
+  expect(await fieldColumns(await publishForm(admin, { fields, browseScope }))).toEqual([
+    ['Status (3)', 'Status (2)', 'Name', 'Phone (Home)', 'Phone (Work)', 'Note', 'note (2)', 'Applicant e-mail'],
+  ]);
+});
+
+test('namesakes, and answers that hold a separator, are told apart', async () => {
+  const columns = [
+    { key: 'what', label: 'What', type: 'text', order: 1 },
+    { key: 'size', label: 'Size', type: 'text', order: 2 },
+    { key: 'worn', label: 'Worn', type: 'checkbox', order: 3 },
+  ];
+  const fields = [
+    { key: 'kit', type: 'multiselect', options: ['Gloves', 'boots', 'Gloves, boots'] },
+    { key: 'items', type: 'table', columns },
+  ];
+  const template = await publishForm(admin, { fields, browseScope });
+  const namesake = await company.addPerson('Other Ann', { name: '@Ann' });
+  await submitForm(ann, template, { kit: ['Gloves', 'boots'], items: [{ what: 'Hat', size: 'L' }] });
+  await submitForm(namesake, template, { kit: ['Gloves, boots'], items: [{ what: 'Hat; Size: L' }] });
+
+  expect((await fieldColumns(template)).slice(1)).toEqual([
+    ['"Gloves, boots"', 'What: "Hat; Size: L"; Worn: No', 'other.ann@example.com'],
+    ['Gloves, boots', 'What: Hat; Size: L; Worn: No', 'ann@example.com'],
+  ]);
 });

@@ -5,8 +5,10 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
+import { ExportSheet } from '@/components/browse/export-sheet';
 import { FilterChips } from '@/components/browse/filter-chips';
 import { FilterSheet } from '@/components/browse/filter-sheet';
+import { exportTitle } from '@/components/browse/filter-words';
 import { RecordRow } from '@/components/records/record-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorNotice } from '@/components/ui/error-notice';
@@ -22,21 +24,12 @@ import { useRecordList } from '@/hooks/use-record-list';
 import { apiQuery } from '@/lib/queries';
 import { saveDownload } from '@/lib/save-download';
 
-/** In any script, this leaves room for the dates in the 255 bytes of a file's name. */
-const NAME_IN_TITLE = 50;
-
-function exportTitle(templateName: string | undefined, { from, to }: RecordFilter): string {
-  const name = Array.from(templateName ?? 'Records')
-    .slice(0, NAME_IN_TITLE)
-    .join('');
-  return [name, from && `from ${from}`, to && `to ${to}`].filter(Boolean).join(' ');
-}
-
 export default function BrowseScreen(): ReactElement {
   const [filter, setFilter] = useState<RecordFilter>({});
   const [search, setSearch] = useState('');
   const [sheet, setSheet] = useState<'filter' | 'export'>();
-  const [q] = useDebounce(search.trim().slice(0, LIMITS.nameLength) || undefined, SEARCH_DELAY_MS);
+  const typedSearch = search.trim().slice(0, LIMITS.nameLength) || undefined;
+  const [q] = useDebounce(typedSearch, SEARCH_DELAY_MS);
   const online = useOnline();
   const records = useRecordList({ view: 'browse', ...filter, q });
   const browsable = useQuery(apiQuery('GET /templates/browsable'));
@@ -44,8 +37,9 @@ export default function BrowseScreen(): ReactElement {
   const nameOf = (templateId?: string): string | undefined => templates.find(({ id }) => id === templateId)?.name;
 
   const exporting = useMutation({
-    mutationFn({ templateId = '', ...rest }: RecordFilter) {
-      return saveDownload('GET /records/export', { ...rest, templateId, q }, exportTitle(nameOf(templateId), rest));
+    mutationFn(chosen: RecordFilter) {
+      const { templateId = '' } = chosen;
+      return saveDownload('GET /records/export', { ...chosen, templateId }, exportTitle(chosen, nameOf(templateId)));
     },
   });
 
@@ -55,15 +49,19 @@ export default function BrowseScreen(): ReactElement {
     void browsable.refetch();
   }
 
-  function startExport(): void {
-    if (filter.templateId) exporting.mutate(filter);
-    else open('export');
+  const closeSheet = (): void => setSheet(undefined);
+
+  function applyFilter(chosen: RecordFilter): void {
+    setFilter(chosen);
+    closeSheet();
   }
 
-  function apply(chosen: RecordFilter): void {
-    setFilter(chosen);
-    setSheet(undefined);
-    if (sheet === 'export') exporting.mutate(chosen);
+  // The list then shows what the file holds.
+  function startExport(chosen: RecordFilter): void {
+    const { q: keptSearch = '', ...rest } = chosen;
+    setSearch(keptSearch);
+    applyFilter(rest);
+    exporting.mutate(chosen);
   }
 
   function clear(): void {
@@ -94,7 +92,7 @@ export default function BrowseScreen(): ReactElement {
         icon="file-download"
         label="Export"
         disabled={!online || exporting.isPending || templates.length === 0}
-        onPress={startExport}
+        onPress={() => open('export')}
       />
       <IconButton icon="tune" label="Filters" onPress={() => open('filter')} />
     </>
@@ -104,7 +102,10 @@ export default function BrowseScreen(): ReactElement {
       <SearchBox label="Serial number or applicant" value={search} onChange={setSearch} />
       <FilterChips filter={filter} templateName={nameOf(filter.templateId)} onChange={setFilter} />
       {exporting.isPending && <Notice icon="file-download" message="Preparing the file…" />}
-      <ErrorNotice error={exporting.error} onRetry={startExport} />
+      <ErrorNotice
+        error={exporting.error}
+        onRetry={() => exporting.variables && exporting.mutate(exporting.variables)}
+      />
     </TabTitle>
   );
   return (
@@ -114,13 +115,15 @@ export default function BrowseScreen(): ReactElement {
         renderItem={(record) => <RecordRow record={record} view="browse" />}
         empty={emptyState()}
       />
-      {sheet && (
-        <FilterSheet
-          purpose={sheet}
-          initial={filter}
+      {sheet === 'filter' && (
+        <FilterSheet initial={filter} templates={templates} onApply={applyFilter} onClose={closeSheet} />
+      )}
+      {sheet === 'export' && (
+        <ExportSheet
+          initial={{ ...filter, q: typedSearch }}
           templates={templates}
-          onApply={apply}
-          onClose={() => setSheet(undefined)}
+          onApply={startExport}
+          onClose={closeSheet}
         />
       )}
     </Screen>

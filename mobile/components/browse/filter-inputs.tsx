@@ -1,0 +1,67 @@
+import { CATEGORY_LABELS, RECORD_STATUSES, STATUS_LABELS } from '@form-approval/core';
+import type { RecordFilter, Reply } from '@form-approval/core/api';
+import type { ReactElement } from 'react';
+
+import { DateInput } from '@/components/ui/date-input';
+import { Select } from '@/components/ui/select';
+
+import { MonthChips } from './month-chips';
+
+/** Drafts are private, and a submitted form is in review at once. */
+const STATUSES = RECORD_STATUSES.filter((status) => status !== 'draft' && status !== 'submitted').map((value) => ({
+  value,
+  label: STATUS_LABELS[value],
+}));
+
+export type BrowsableTemplates = Reply<'GET /templates/browsable'>['items'];
+
+interface FilterInputsProps {
+  filter: RecordFilter;
+  templates: BrowsableTemplates;
+  needsTemplate?: boolean;
+  onChange: (filter: RecordFilter) => void;
+}
+
+export function endsBeforeStart({ from, to }: RecordFilter): boolean {
+  return !!from && !!to && to < from;
+}
+
+export function FilterInputs({ filter, templates, needsTemplate, onChange }: FilterInputsProps): ReactElement {
+  const set = (changes: RecordFilter): void => onChange({ ...filter, ...changes });
+  const { templateId, status, from, to } = filter;
+  const options = templates.map(({ id, name, category }) => ({
+    value: id,
+    label: name,
+    detail: CATEGORY_LABELS[category],
+  }));
+  return (
+    <>
+      <Select
+        label="Template"
+        required={needsTemplate}
+        clearable={!needsTemplate}
+        placeholder={needsTemplate ? 'Choose a template' : 'Any template'}
+        options={options}
+        value={templateId}
+        onChange={(id) => set({ templateId: id })}
+      />
+      <Select
+        label="Status"
+        clearable
+        placeholder="Any status"
+        options={STATUSES}
+        value={status}
+        onChange={(chosen) => set({ status: chosen })}
+      />
+      <MonthChips value={filter} onChange={set} />
+      <DateInput label="Submitted from" value={from} onChange={(day) => set({ from: day })} />
+      <DateInput
+        label="Submitted to"
+        min={from}
+        value={to}
+        error={endsBeforeStart(filter) ? 'The end is before the start.' : undefined}
+        onChange={(day) => set({ to: day })}
+      />
+    </>
+  );
+}

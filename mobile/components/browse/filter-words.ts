@@ -1,0 +1,31 @@
+import { formatDay, STATUS_LABELS } from '@form-approval/core';
+import type { RecordFilter } from '@form-approval/core/api';
+
+/** In any script, these leave room for the status and the dates in the 255 bytes of a file's name. */
+const NAME_IN_TITLE = 36;
+const SEARCH_IN_TITLE = 14;
+
+/** Each filter that is in force, with its key. */
+export function describeFilters(filter: RecordFilter, templateName = 'One template'): [key: string, words: string][] {
+  const { templateId, status, from, to, q } = filter;
+  return Object.entries({
+    templateId: templateId && templateName,
+    status: status && STATUS_LABELS[status],
+    from: from && `From ${formatDay(from)}`,
+    to: to && `To ${formatDay(to)}`,
+    q: q && `Matching “${q}”`,
+  } satisfies Record<keyof RecordFilter, unknown>).filter((entry): entry is [string, string] => !!entry[1]);
+}
+
+/** A file's name has every filter in it, so that a part of a month never passes for the whole. */
+export function exportTitle({ status, from, to, q }: RecordFilter, templateName = 'Records'): string {
+  const cut = (text: string, length: number): string => Array.from(text).slice(0, length).join('');
+  const parts = [
+    cut(templateName, NAME_IN_TITLE),
+    status && STATUS_LABELS[status].toLowerCase(),
+    from && `from ${from}`,
+    to && `to ${to}`,
+    q && `matching ${cut(q, SEARCH_IN_TITLE)}`,
+  ];
+  return parts.filter(Boolean).join(' ');
+}
