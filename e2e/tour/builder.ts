@@ -116,6 +116,22 @@ const browse: Stop[] = [
       await shown(page, 'No record matches.').waitFor();
     },
   },
+  {
+    name: 'Export, with no match',
+    async steps(page) {
+      await taps(['Export', /^Template:/], 'Template')(page);
+      await page.getByRole('searchbox', { name: 'Search options' }).fill('Expense claim');
+      await page.getByRole('radio', { name: /^Expense claim/ }).tap();
+      await shown(page, 'Nothing to export').waitFor();
+    },
+  },
+  {
+    name: 'Export',
+    async steps(page) {
+      await page.getByRole('checkbox', { name: 'Last month' }).tap();
+      await taps([/^Remove filter: Matching/], /^\d+ records$/)(page);
+    },
+  },
 ];
 
 export const builderStops: Stop[] = [...entry, ...people, ...templates, ...browse];

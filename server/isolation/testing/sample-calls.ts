@@ -125,6 +125,7 @@ export function sampleCalls(ids: Furnished['ids']): Record<SignedInEndpoint, Sam
     'GET /records': { by, query: { view: 'browse', templateId: ids.template }, mayBeForeign: ['template'] },
     'GET /records/counts': {},
     'GET /records/export': { by, query: { templateId: ids.template } },
+    'GET /records/export/count': { by, query: { templateId: ids.template } },
     'GET /records/waiting': { by },
     'POST /records': {
       body: { id: ids.draft, templateId: ids.template, values },
