@@ -8,7 +8,7 @@ server.clock.set('2027-01-05T23:30:00Z');
 const company = await server.addCompany({ timeZone: 'Asia/Taipei' });
 const { admin } = company;
 const ann = await company.addPerson('Ann', { name: '@Ann' });
-const browseScope = { ...NOBODY, roles: ['finance'] };
+const browseScope = { ...NOBODY, roles: ['admin'] };
 
 async function exported(query) {
   const response = await admin.send('GET /records/export', { query });
