@@ -42,7 +42,7 @@ export const templateSchema = templateDefinitionSchema.extend({
 });
 
 /** A template's working copy, as admins see it. */
-export const workingCopySchema = templateSchema.extend({
+export const workingCopySchema = templateSchema.omit({ fieldHistory: true }).extend({
   /** Goes up by 1 with each save, so that a second editor is told of the first. */
   revision: z.int(),
   hasUnpublishedChanges: z.boolean(),

@@ -10,7 +10,8 @@ import {
 } from '@form-approval/core';
 import type { Parsed } from '@form-approval/core/api';
 import type { Caller } from '../accounts/authenticate';
-import { auditEntry, type AuditEvent } from '../audit/audit-entry';
+import { auditEntry } from '../audit/audit-entry';
+import type { AuditFact } from '../audit/wording';
 import type { Tx } from '../db';
 import type { TemplateRow } from '../db/tables/forms';
 import type { Services } from '../services';
@@ -19,7 +20,7 @@ import { definitionOf, loadWorkingCopy, requireRevision } from './working-copy';
 
 const NEVER_PUBLISHED = 'This template has never been published.';
 
-type StatusChange = Pick<AuditEvent, 'type' | 'summary'> & { set: Partial<TemplateRow> };
+type StatusChange = AuditFact & { set: Partial<TemplateRow> };
 
 /** With the company to itself, so that no form is submitted on a version that is being replaced. */
 function changeStatus(
@@ -88,7 +89,7 @@ export function publishTemplate(
     return {
       set: { status: 'published', version, ...(addsVersion && { workingCopy: null }) },
       type: 'template_published',
-      summary: `Published version ${version} of “${name}”.`,
+      data: { id, name, version },
     };
   });
 }
@@ -98,6 +99,6 @@ export function retireTemplate(services: Services, caller: Caller, id: string): 
   return changeStatus(services, caller, id, ({ status, name }) => {
     if (status === 'draft') throw new Refusal('conflict', NEVER_PUBLISHED);
     if (status === 'retired') return undefined;
-    return { set: { status: 'retired' }, type: 'template_retired', summary: `Retired “${name}”.` };
+    return { set: { status: 'retired' }, type: 'template_retired', data: { id, name } };
   });
 }

@@ -1,5 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
-import { findRetiredKeys, notFound, Refusal, type TemplateDefinition, type WorkingCopy } from '@form-approval/core';
+import {
+  findRetiredKeys,
+  notFound,
+  Refusal,
+  type FormVersion,
+  type TemplateDefinition,
+  type WorkingCopy,
+} from '@form-approval/core';
 import { templateDefinitionSchema } from '@form-approval/core/api';
 import { z } from 'zod';
 import type { CompanyDb } from '../db';
@@ -8,7 +15,7 @@ import type { Services } from '../services';
 
 export async function workingCopyFrom({ templates }: Services, db: CompanyDb, row: TemplateRow): Promise<WorkingCopy> {
   const { id, status, version, revision, updatedAt, workingCopy } = row;
-  const definition = workingCopy
+  const { fieldHistory: _ofVersion, ...definition }: TemplateDefinition & FormVersion = workingCopy
     ? (JSON.parse(workingCopy) as TemplateDefinition)
     : await templates.version(db, id, version);
   const hasUnpublishedChanges = workingCopy !== null;
