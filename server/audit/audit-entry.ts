@@ -3,9 +3,7 @@ import type { Tables, Tx } from '../db';
 import { orderedId } from '../db/ordered-id';
 import type { AuditedPerson, AuditFact } from './wording';
 
-export type AuditEvent = (
-  (AuditFact & { summary?: undefined }) | { type: string; summary?: string; data?: undefined }
-) & {
+export type AuditEvent = AuditFact & {
   /** Absent for the service provider and for strangers. */
   actorId?: string;
 };
@@ -19,12 +17,12 @@ export function auditEntry(tx: Tx, now: Date, event: AuditEvent): AuditInsert {
 
 export function auditEntries(tx: Tx, now: Date, events: AuditEvent[]): AuditInsert {
   const at = now.toISOString();
-  const rows = events.map(({ type, data = {}, summary, actorId = null }) => ({
+  const rows = events.map(({ type, data = {}, actorId = null }) => ({
     id: orderedId(now),
     at,
     type,
-    data: summary ? null : JSON.stringify(data),
-    summary: summary ?? '',
+    data: JSON.stringify(data),
+    summary: '',
     actorId,
   }));
   return tx.insertInto('auditEntries').values(rows);

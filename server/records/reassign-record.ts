@@ -23,7 +23,7 @@ export function reassignRecord(
       reassignTask(flow, { ...move, actorId: user.id }, context),
     );
     if (moved === record) return;
-    const summary = `Reassigned ${record.serialNo} to ${directory.refTo(move.toId).name}.`;
-    await auditEntry(tx, services.clock(), { type: 'form_reassigned', summary, actorId: user.id }).execute();
+    const data = { serialNo: record.serialNo, to: directory.refTo(move.toId) };
+    await auditEntry(tx, services.clock(), { type: 'form_reassigned', data, actorId: user.id }).execute();
   });
 }
