@@ -53,6 +53,19 @@ export default defineConfig(
     // Metro takes pictures and fonts by require().
     rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|jpg|ttf|otf)$'] }] },
   },
+  {
+    files: ['{core,mobile}/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/*.web.*'],
+    // TypeScript's libraries cannot leave these out, as mobile/tsconfig.json does the rest of what Hermes lacks.
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter', 'supportedValuesOf'].map(
+          (property) => ({ object: 'Intl', property, message: "Hermes, the phones' engine, lacks it." }),
+        ),
+      ],
+    },
+  },
 
   importRules,
 

@@ -9,27 +9,27 @@ const PICTURES_AT_ONCE = 2;
 
 export interface ThumbnailReply {
   path: string;
-  content: Buffer;
+  /** Undefined if another try may work. */
+  content: Buffer | undefined;
 }
 
 let worker: ChildProcess | undefined;
 let idleTimer: NodeJS.Timeout | undefined;
-const waiting = new Map<string, { resolve: (content: Buffer) => void; reject: (error: Error) => void }>();
+const waiting = new Map<string, (content: Buffer | undefined) => void>();
 
 /** Gives a WebP picture, or no bytes for a picture that cannot be drawn. One path may not be asked for twice at once. */
 export async function drawThumbnail(path: string): Promise<Buffer> {
   // A file that is missing may yet be restored, so it must not be taken for a broken picture.
   await access(path);
   clearTimeout(idleTimer);
-  try {
-    return await new Promise((resolve, reject) => {
-      waiting.set(path, { resolve, reject });
-      (worker ??= startWorker()).send(path);
-    });
-  } finally {
-    waiting.delete(path);
-    if (waiting.size === 0) idleTimer = setTimeout(stopWorker, IDLE_MS, worker).unref();
-  }
+  const content = await new Promise<Buffer | undefined>((resolve) => {
+    (worker ??= startWorker()).send(path);
+    waiting.set(path, resolve);
+  });
+  waiting.delete(path);
+  if (waiting.size === 0) idleTimer = setTimeout(stopWorker, IDLE_MS, worker).unref();
+  if (!content) throw new Refusal('unavailable', 'The thumbnail could not be made. Try again.');
+  return content;
 }
 
 function startWorker(): ChildProcess {
@@ -40,7 +40,7 @@ function startWorker(): ChildProcess {
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
-  child.on('message', ({ path, content }: ThumbnailReply) => waiting.get(path)?.resolve(content));
+  child.on('message', ({ path, content }: ThumbnailReply) => waiting.get(path)?.(content));
   child.on('error', () => stopWorker(child)).on('exit', () => stopWorker(child));
   // It does not keep the server running, and ends by itself once the server has.
   child.unref();
@@ -52,6 +52,5 @@ function stopWorker(child: ChildProcess | undefined): void {
   if (child !== worker) return;
   worker = undefined;
   child?.kill();
-  for (const { reject } of waiting.values())
-    reject(new Refusal('unavailable', 'The thumbnail could not be made. Try again.'));
+  for (const answer of waiting.values()) answer(undefined);
 }

@@ -33,8 +33,11 @@ async function draw(path) {
     .toBuffer();
 }
 
+/** Running out of time may be the busy machine's fault, and not the picture's. @type {(error: Error) => Buffer | undefined} */
+const contentAfter = (error) => (error.message.includes('timeout') ? undefined : Buffer.alloc(0));
+
 process.on('message', async (/** @type {string} */ path) => {
   /** @type {import('./thumbnail-process').ThumbnailReply} */
-  const reply = { path, content: await draw(path).catch(() => Buffer.alloc(0)) };
+  const reply = { path, content: await draw(path).catch(contentAfter) };
   if (process.connected) process.send?.(reply);
 });
