@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, type ReactElement, type Ref, type RefObject } from 'react';
-import { ScrollView, TextInput, type ScrollViewProps, type View } from 'react-native';
+import { ScrollView, TextInput, type HostInstance, type ScrollViewProps, type View } from 'react-native';
 
 import { space } from '@/constants/theme';
 
@@ -15,8 +15,10 @@ export function FormScrollView({ ref, onScroll, children, ...props }: FormScroll
   useImperativeHandle(ref, () => scroller.current as ScrollView, []);
 
   function revealFocusedInput(): void {
-    if (!content.current) return;
-    TextInput.State.currentlyFocusedInput()?.measureLayout(
+    // Its type leaves out the null that it gives when no input has the focus.
+    const input = TextInput.State.currentlyFocusedInput() as HostInstance | null;
+    if (!input || !content.current) return;
+    input.measureLayout(
       content.current,
       (_left, top, _width, height) => {
         const y = top + height + space.lg - visible.current.height;
