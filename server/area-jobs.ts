@@ -1,4 +1,15 @@
-import type { Job } from './jobs';
+import { sweepAccounts } from './accounts/sweep';
+import { sweepAttachments } from './attachments/sweep';
+import { sweepJob, type Job } from './jobs';
+import { sweepNotifications } from './live/notifications';
+import { settleAwayDay, sweepEndedAbsences, watchAwayDays } from './records/away-days';
 
 /** Every job that a server runs. */
-export const areaJobs: Job<unknown>[] = [];
+export const areaJobs: Job<unknown>[] = [
+  watchAwayDays,
+  settleAwayDay,
+  sweepJob('sweep-absences', sweepEndedAbsences),
+  sweepJob('sweep-accounts', sweepAccounts),
+  sweepJob('sweep-attachments', sweepAttachments),
+  sweepJob('sweep-notifications', sweepNotifications),
+];

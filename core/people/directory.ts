@@ -94,3 +94,8 @@ export class Directory {
 export function isAway(person: Pick<User, 'away'>, today: string): boolean {
   return person.away !== undefined && person.away.from <= today && today <= person.away.to;
 }
+
+/** Whether the person has away dates, and they are over. */
+export function hasReturned(person: Pick<User, 'away'>, today: string): boolean {
+  return person.away !== undefined && person.away.to < today;
+}

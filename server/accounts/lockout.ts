@@ -28,7 +28,8 @@ export async function countAttempt(tx: Tx, { email, isRight, account }: Password
     .returning(['count', 'lastAt'])
     .executeTakeFirstOrThrow();
   const remainingMs = Date.parse(earlier.lastAt) + LOCK_MS - now.getTime();
-  const failures = remainingMs > 0 ? earlier.count : 0;
+  // Failures that were counted while the clock was ahead must not lock the account until it catches up.
+  const failures = remainingMs > 0 && remainingMs < 2 * LOCK_MS ? earlier.count : 0;
   if (failures >= MAX_FAILURES) {
     const wait = countOf(Math.min(Math.ceil(remainingMs / 60_000), LOCK_MINUTES), 'minute');
     throw new Refusal('account_locked', `This account is locked after too many failed tries. Try again in ${wait}.`);

@@ -1,6 +1,7 @@
-import { checkAway, refuseIfInvalid, type Away, type Directory } from '@form-approval/core';
+import { checkAway, hasReturned, refuseIfInvalid, type Away, type Directory } from '@form-approval/core';
 import type { Me, NotificationSettings, Parsed, SignedIn } from '@form-approval/core/api';
 import { audited } from '../audit/audit-entry';
+import { companyDay } from '../companies/company-day';
 import type { Tx } from '../db';
 import { changePeople, requirePerson } from '../people/change-people';
 import { placeOf } from '../people/list-people';
@@ -10,7 +11,9 @@ import { authenticate, type Caller } from './authenticate';
 
 const DEFAULT_NOTIFICATION_SETTINGS: NotificationSettings = { tasks: true, results: true, comments: true };
 
-export async function describeMe({ user, company, directory, db }: Caller): Promise<Me> {
+export async function describeMe({ clock }: Services, { user: stored, company, directory, db }: Caller): Promise<Me> {
+  // Away dates that are over stay stored until a sweep is sure of the time.
+  const user = hasReturned(stored, companyDay(company, clock())) ? { ...stored, away: undefined } : stored;
   const row = await db
     .selectFrom('users')
     .select(['notificationSettings', 'standInNotice'])
@@ -27,7 +30,7 @@ export async function describeMe({ user, company, directory, db }: Caller): Prom
 }
 
 export async function describeSession(services: Services, token: string): Promise<SignedIn> {
-  return { token, ...(await describeMe(await authenticate(services, token))) };
+  return { token, ...(await describeMe(services, await authenticate(services, token))) };
 }
 
 export async function updateMe(
@@ -45,7 +48,7 @@ export async function updateMe(
       tx.updateTable('users').set({ standInNotice: null }).where('id', '=', id).execute(),
     );
   }
-  return describeMe({ ...caller, directory, user: requirePerson(directory, id) });
+  return describeMe(services, { ...caller, directory, user: requirePerson(directory, id) });
 }
 
 function readNotificationSettings(stored: string | null): NotificationSettings {

@@ -1,10 +1,8 @@
-import { route, runHourly, type App } from '../http';
+import { route, type App } from '../http';
 import { changePassword } from './change-password';
-import { sweepFailures } from './lockout';
 import { refuseCommonPassword } from './passwords';
 import { describeMe, updateMe } from './profile';
 import { register } from './register';
-import { sweepSessions } from './sessions';
 import { signIn } from './sign-in';
 import { endSessionByHash, signOut, signOutOthers } from './sign-out';
 
@@ -20,13 +18,6 @@ export function accountRoutes(app: App): void {
   route(app, 'POST /auth/end-session', ({ body }) => endSessionByHash(services, body.tokenSha256));
   route(app, 'POST /auth/logout-others', ({ caller }) => signOutOthers(services, caller));
   route(app, 'POST /auth/password', ({ caller, body }) => changePassword(services, caller, body));
-  route(app, 'GET /me', ({ caller }) => describeMe(caller));
+  route(app, 'GET /me', ({ caller }) => describeMe(services, caller));
   route(app, 'PATCH /me', ({ caller, body }) => updateMe(services, caller, body));
-
-  runHourly(app, 'sweeping ended sessions', () =>
-    services.store.writeUnscoped(async (db) => {
-      await sweepSessions(db, services.clock());
-      await sweepFailures(db, services.clock());
-    }),
-  );
 }

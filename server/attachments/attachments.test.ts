@@ -219,7 +219,7 @@ describe('the life of a file', () => {
     const recent = await attach();
     server.clock.advance({ hours: 2 });
 
-    await sweepAttachments(server.services);
+    await sweepAttachments(server.services, server.clock.now());
     await expectStored(2);
     expect(idsOf(await reread(ann, draft))).toEqual([named, recent.id].sort());
   });

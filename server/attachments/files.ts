@@ -1,6 +1,5 @@
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { syncToDisk } from '../backup/copy-files';
 import type { Services } from '../services';
 
 // The files folder holds COMPANY_ID/GENERATED_NAME. A file has its name only once it is whole, and then never
@@ -8,13 +7,23 @@ import type { Services } from '../services';
 
 const ARRIVING = '.part';
 
-export function pathOfFile({ filesFolder }: Services, companyId: string, storedAs: string): string {
+export function pathOfFile(
+  { filesFolder }: Pick<Services, 'filesFolder'>,
+  companyId: string,
+  storedAs: string,
+): string {
   return join(filesFolder, companyId, storedAs);
 }
 
 /** A picture's thumbnail lies beside it, and is made again whenever it is missing. */
 export function pathOfThumbnail(path: string): string {
   return `${path}.thumbnail`;
+}
+
+/** Waits until a file, or a folder's list of names, is on the disk. */
+export async function syncToDisk(path: string): Promise<void> {
+  const handle = await open(path);
+  await handle.sync().finally(() => handle.close());
 }
 
 /** Resolves once both the content and the name would survive a power cut. */

@@ -1,8 +1,7 @@
-import { route, runHourly, type App } from '../http';
+import { route, type App } from '../http';
 import { downloadAttachment, downloadThumbnail } from './download-attachment';
 import { receiveUpload } from './receive-upload';
 import { presentAttachment } from './record-attachments';
-import { sweepAttachments } from './sweep';
 import { uploadAttachment } from './upload-attachment';
 
 export function attachmentRoutes(app: App): void {
@@ -17,5 +16,4 @@ export function attachmentRoutes(app: App): void {
     void reply.headers(headers);
     return content;
   });
-  runHourly(app, 'sweeping unused files', () => sweepAttachments(services));
 }

@@ -8,8 +8,8 @@ import { forgetStray, releaseAttachments } from './stray-files';
 const GRACE_MS = milliseconds({ days: 1 });
 
 /** Removes uploads that no save has named within a day, and the files that a crash left behind. */
-export async function sweepAttachments(services: Services): Promise<void> {
-  const cutoff = new Date(services.clock().getTime() - GRACE_MS).toISOString();
+export async function sweepAttachments(services: Services, asOf: Date): Promise<void> {
+  const cutoff = new Date(asOf.getTime() - GRACE_MS).toISOString();
   await releaseUnheld(services, cutoff);
   await removeStrays(services, cutoff);
 }

@@ -1,12 +1,7 @@
 import { existsSync } from 'node:fs';
-import { copyFile, mkdir, open, opendir, rename } from 'node:fs/promises';
+import { copyFile, mkdir, opendir, rename } from 'node:fs/promises';
 import { join } from 'node:path';
-
-/** Waits until a file, or a folder's list of names, is on the disk. */
-export async function syncToDisk(path: string): Promise<void> {
-  const handle = await open(path);
-  await handle.sync().finally(() => handle.close());
-}
+import { syncToDisk } from '../attachments/files';
 
 /** A running server deletes files, with their drafts, at any moment. */
 function ignoreMissing(error: NodeJS.ErrnoException): undefined {

@@ -2,9 +2,10 @@ import { existsSync, readdirSync } from 'node:fs';
 import { mkdir, rename, rm } from 'node:fs/promises';
 import { join, sep } from 'node:path';
 import { Refusal } from '@form-approval/core';
+import { syncToDisk } from '../attachments/files';
 import { copyDatabase, openStore, type Store } from '../db';
 import type { Services } from '../services';
-import { copyMissingFiles, syncToDisk } from './copy-files';
+import { copyMissingFiles } from './copy-files';
 import { BACKUP_DATABASE, BACKUP_FILES } from './layout';
 import { describeMissingFiles, findMissingFiles, type OnMissingFiles, type StoredFile } from './missing-files';
 

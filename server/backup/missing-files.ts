@@ -2,6 +2,7 @@ import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { countOf } from '@form-approval/core';
 import type { Kysely } from 'kysely';
+import { pathOfFile } from '../attachments/files';
 import type { UnscopedDb } from '../db';
 import type { PlainTables } from '../db/bulk-sql';
 import { pagesOf } from '../db/pages';
@@ -22,7 +23,9 @@ export async function findMissingFiles(db: UnscopedDb, folder: string): Promise<
   const missing: StoredFile[] = [];
   for await (const page of pagesOf(attachments, ['companyId', 'id'])) {
     for (const file of page as (StoredFile & { sizeBytes: number })[]) {
-      const found = statSync(join(folder, file.companyId, file.storedAs), { throwIfNoEntry: false });
+      const found = statSync(pathOfFile({ filesFolder: folder }, file.companyId, file.storedAs), {
+        throwIfNoEntry: false,
+      });
       if (found?.size !== file.sizeBytes) missing.push(file);
     }
   }

@@ -1,4 +1,3 @@
-export { runHourly } from './background';
 export { storableText } from './request-text';
 export { route, type App } from './route';
 export { parseInput } from './validation';

@@ -14,16 +14,19 @@ interface TrustedTime {
 }
 
 /**
- * An hourly job that deletes what has grown old. Deleting cannot be undone, so the clock that `sweep` gets does not
+ * An hourly job that deletes what has grown old. Deleting cannot be undone, so the time that `sweep` gets does not
  * follow a leap ahead. A long stop looks like such a leap, which only keeps old rows for a week longer.
  */
-export function sweepJob(name: string, sweep: (services: Services) => Promise<void>): Job<TrustedTime | null> {
+export function sweepJob(
+  name: string,
+  sweep: (services: Services, asOf: Date) => Promise<void>,
+): Job<TrustedTime | null> {
   return recurringJob<TrustedTime>(name, PERIOD, async (services, previous) => {
     const now = services.clock().getTime();
     // The first run has nothing to check the clock against.
     if (!previous) return { at: now, doubtedRuns: 0 };
     const trusted = advance(previous, now);
-    await sweep({ ...services, clock: () => new Date(trusted.at) });
+    await sweep(services, new Date(trusted.at));
     return trusted;
   });
 }

@@ -67,7 +67,7 @@ describe('notifications', () => {
     server.clock.advance({ days: 2 });
     const newer = await submitForm(ann, template);
     server.clock.advance({ days: 89 });
-    await sweepNotifications(server.services);
+    await sweepNotifications(server.services, server.clock.now());
     expect(await listOf(await company.signIn(boss))).toMatchObject([{ recordId: newer.id }]);
   });
 });

@@ -32,8 +32,8 @@ export async function markNotificationsRead({ store }: Services, { user }: Calle
   });
 }
 
-export async function sweepNotifications({ store, clock }: Services): Promise<void> {
-  const oldestKept = firstIdAt(new Date(clock().getTime() - KEPT_FOR_MS));
+export async function sweepNotifications({ store }: Services, asOf: Date): Promise<void> {
+  const oldestKept = firstIdAt(new Date(asOf.getTime() - KEPT_FOR_MS));
   for (const { companyId } of await store.unscoped.selectFrom('companies').select('companyId').execute()) {
     await inTurns(await peopleWithOlder(store.read(companyId), oldestKept), (userIds) =>
       store.write(companyId, (tx) =>

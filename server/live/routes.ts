@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { parseInput, route, runHourly, type App } from '../http';
+import { parseInput, route, type App } from '../http';
 import { loadVisibleRecord } from '../records/stored-record';
 import { forgetDevice, listDevices, registerDevice } from './devices';
 import { LiveHub } from './live-hub';
-import { listNotifications, markNotificationsRead, sweepNotifications } from './notifications';
+import { listNotifications, markNotificationsRead } from './notifications';
 
 const resumeHeader = z.object({ 'last-event-id': z.coerce.number().int().min(0).optional() });
 
@@ -13,7 +13,6 @@ export async function liveRoutes(app: App): Promise<void> {
 
   route(app, 'GET /notifications', ({ caller, query }) => listNotifications(caller, query));
   route(app, 'POST /notifications/read', ({ caller, body }) => markNotificationsRead(services, caller, body?.recordId));
-  runHourly(app, 'sweeping old notifications', () => sweepNotifications(services));
 
   route(app, 'GET /devices', ({ caller }) => listDevices(services, caller));
   route(app, 'POST /devices', ({ caller, body }) => registerDevice(services, caller, body));

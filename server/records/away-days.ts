@@ -1,37 +1,66 @@
-import { isAway, type Away } from '@form-approval/core';
+import { hasReturned, type Away } from '@form-approval/core';
 import { companyDay } from '../companies/company-day';
+import { enqueue, recurringJob, type Job } from '../jobs';
 import { changePeople, requirePerson } from '../people/change-people';
 import type { Services } from '../services';
 import { rerouteTasksOf } from './reroute-tasks';
 
-/** Gives a job to run every minute. Once a day for each person with away dates, it sees whether they begin or end. */
-export function watchAwayDays(services: Services): () => Promise<void> {
-  const settledDays = new Map<string, string>();
-  return async () => {
-    const people = await services.store.unscoped
-      .selectFrom('users')
-      .innerJoin('companies', 'companies.companyId', 'users.companyId')
-      .select(['users.companyId', 'users.id', 'away', 'timeZone'])
-      .where('away', 'is not', null)
-      .where('companies.status', '=', 'active')
-      .execute();
-    for (const { companyId, id, ...person } of people) {
-      const today = companyDay(person, services.clock());
-      if (settledDays.get(id) === today) continue;
-      const away = JSON.parse(person.away ?? 'null') as Away;
-      if (away.to < today) await endAbsence(services, companyId, id, today);
-      else if (isAway({ away }, today)) await services.store.write(companyId, (tx) => rerouteTasksOf(services, tx, id));
-      settledDays.set(id, today);
-    }
-  };
+interface Absence {
+  companyId: string;
+  userId: string;
+  away: Away;
+  /** The company's day. */
+  today: string;
 }
 
-function endAbsence(services: Services, companyId: string, userId: string, today: string): Promise<void> {
-  return changePeople(services, { company: { id: companyId } }, async ({ tx, directory, save }) => {
-    const { away, ...returned } = requirePerson(directory, userId);
-    // Another server may have come first, or the person may have set new dates.
-    if (!away || away.to >= today) return;
-    await save({ people: [returned] });
-    await rerouteTasksOf(services, tx, userId, away);
-  });
+type DayByCompany = Partial<Record<string, string>>;
+
+/** Puts a person's tasks where their away dates want them today. */
+export const settleAwayDay: Job<{ userId: string }> = {
+  name: 'settle-away-day',
+  run: ({ services, payload, commit }) => commit((tx) => rerouteTasksOf(services, tx, payload.userId)),
+};
+
+/** When a company's day has changed, it adds a job for each of its people who has away dates. */
+export const watchAwayDays = recurringJob<DayByCompany>(
+  'watch-away-days',
+  { minutes: 1 },
+  async (services, settled) => {
+    const absences = await findAbsences(services, services.clock());
+    for (const { companyId, userId, today } of absences) {
+      if (settled?.[companyId] === today) continue;
+      await services.store.write(companyId, (tx) =>
+        enqueue(tx, settleAwayDay, { userId }, { now: services.clock(), key: userId }),
+      );
+    }
+    return Object.fromEntries(absences.map(({ companyId, today }) => [companyId, today]));
+  },
+);
+
+export async function sweepEndedAbsences(services: Services, asOf: Date): Promise<void> {
+  for (const { companyId, userId, today, ...found } of await findAbsences(services, asOf)) {
+    if (!hasReturned(found, today)) continue;
+    await changePeople(services, { company: { id: companyId } }, async ({ tx, directory, save }) => {
+      const { away, ...returned } = requirePerson(directory, userId);
+      // The person may have set new dates just now.
+      if (!hasReturned({ away }, today)) return;
+      await save({ people: [returned] });
+      await rerouteTasksOf(services, tx, userId, away);
+    });
+  }
+}
+
+async function findAbsences({ store }: Services, now: Date): Promise<Absence[]> {
+  const people = await store.unscoped
+    .selectFrom('users')
+    .innerJoin('companies', 'companies.companyId', 'users.companyId')
+    .select(['users.companyId', 'users.id as userId', 'away', 'timeZone'])
+    .where('away', 'is not', null)
+    .where('companies.status', '=', 'active')
+    .execute();
+  return people.map(({ away, timeZone, ...ids }) => ({
+    ...ids,
+    away: JSON.parse(away ?? 'null') as Away,
+    today: companyDay({ timeZone }, now),
+  }));
 }

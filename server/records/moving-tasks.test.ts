@@ -11,7 +11,6 @@ import {
   submitForm,
   userStep,
 } from '../testing';
-import { watchAwayDays } from './away-days';
 
 const server = await startServer();
 server.clock.set('2027-03-01T09:00:00Z');
@@ -88,19 +87,18 @@ test('away dates set in advance hand waiting tasks over when they begin, and bac
   const { admin, director, boss, ann } = await office();
   const template = await publishForm(admin, { route: [userStep(boss)] });
   const [record, undecided] = [await submitForm(ann, template), await submitForm(ann, template)];
-  const checkDay = watchAwayDays(server.services);
   await boss.call('PATCH /me', { body: { away: { from: '2027-03-02', to: '2027-03-03', delegateId: director.id } } });
-  await checkDay();
+  await server.runDueJobs();
   expect(holdersOf(await reread(ann, record))).toEqual([boss.id]);
 
   server.clock.advance({ days: 1 });
-  await checkDay();
+  await server.runDueJobs();
   const approved = await decideOn(await reread(director, record), director);
   expect(approved.timeline.at(-1)).toMatchObject({ type: 'approved', actorId: director.id, onBehalfOfId: boss.id });
 
   server.clock.advance({ days: 2 });
   expect(holdersOf(await submitForm(ann, template))).toEqual([boss.id]);
-  await checkDay();
+  await server.runDueJobs();
   expect((await reread(ann, undecided)).timeline.at(-1)).toMatchObject({ reason: 'back', toId: boss.id });
   expect(await listedIds(director, { view: 'todo' })).toEqual([]);
   expect((await boss.call('GET /me')).user.away).toBeUndefined();

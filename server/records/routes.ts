@@ -4,9 +4,7 @@ import type { FormRecord } from '@form-approval/core/api';
 import contentDisposition from 'content-disposition';
 import type { Caller } from '../accounts/authenticate';
 import { route, type App } from '../http';
-import { runEvery } from '../http/background';
 import { actOnRecord, type Action } from './act-on-record';
-import { watchAwayDays } from './away-days';
 import { deleteDraft } from './delete-draft';
 import { estimateFor } from './estimate';
 import { countExport, exportRecords } from './export/export-records';
@@ -22,7 +20,6 @@ export function recordRoutes(app: App): void {
   listRoutes(app);
   applicantRoutes(app);
   actionRoutes(app);
-  runEvery({ minutes: 1 }, app, 'following away dates', watchAwayDays(app.services));
 }
 
 function listRoutes(app: App): void {
