@@ -2,9 +2,9 @@ import { checkFileCount, valueAs } from '@form-approval/core';
 import { useState } from 'react';
 
 import { takeInFile, type PickedFile } from '@/lib/files/take-in-file';
-import { valueAt, type Address } from '@/stores/form';
+import { nameOf, valueAt, type Address } from '@/stores/form';
 
-import { useFormStore } from './use-open-form';
+import { useFormStore, useOpenForm } from './use-open-form';
 
 interface Attaching {
   attach: (picked: PickedFile[]) => Promise<void>;
@@ -19,8 +19,8 @@ const idsIn = (value: unknown): string[] => valueAs('attachment', value) ?? [];
 /** Adds files to an attachment field one by one, so that each is in the draft as soon as it is on the device. */
 export function useAttaching(address: Address): Attaching {
   const store = useFormStore();
-  const { change, visit, countArrivals } = store.getState();
-  const [busy, setBusy] = useState(false);
+  const { change, visit, awaitValue } = store.getState();
+  const busy = useOpenForm(({ pending }) => nameOf(address) in pending);
   const [problem, setProblem] = useState<string>();
 
   async function attachOne(picked: PickedFile): Promise<string | undefined> {
@@ -32,14 +32,17 @@ export function useAttaching(address: Address): Attaching {
     return undefined;
   }
 
-  async function attach(batch: PickedFile[]): Promise<void> {
-    setBusy(true);
-    countArrivals(1);
+  async function attachAll(batch: PickedFile[]): Promise<boolean> {
     const problems = [];
     for (const picked of batch) problems.push(await attachOne(picked));
-    countArrivals(-1);
-    setBusy(false);
     setProblem(problems.filter(Boolean).join('\n') || undefined);
+    return !problems.some(Boolean);
+  }
+
+  async function attach(batch: PickedFile[]): Promise<void> {
+    const arrival = attachAll(batch);
+    awaitValue(address, arrival);
+    await arrival;
   }
 
   function detach(id: string): void {

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { endSession, ownerKey, useSession } from '@/stores/session';
 
 import { api } from './api';
+import { confirmEndedSessions, rememberEndedSession, watchEndedSessions } from './ended-sessions';
 import { closeQueryStorage, openQueryStorage, writeWithPriority } from './query-storage';
 import { tokenVault } from './token-vault';
 
@@ -47,6 +48,7 @@ export function restoreSession(): Promise<void> {
   restoring ??= ignoreFailure(readDevice()).then(() => {
     useSession.setState({ restored: true });
     keepDeviceInStep();
+    watchEndedSessions();
   });
   return restoring;
 }
@@ -67,10 +69,13 @@ export function beforeSignOut(task: () => Promise<unknown>): () => void {
   return () => signOutTasks.delete(task);
 }
 
-/** Signs out of this device even if the server cannot be told. */
+/** Signs out of this device at once. A server that is out of reach is told as soon as it can be. */
 export async function signOut(): Promise<void> {
+  const { token } = useSession.getState();
   const patience = new Promise((resolve) => setTimeout(resolve, PATIENCE_AT_SIGN_OUT_MS));
   await Promise.race([Promise.allSettled([...signOutTasks].map((task) => task())), patience]);
-  void ignoreFailure(api('POST /auth/logout'));
+  if (token) await ignoreFailure(rememberEndedSession(token));
+  // A reply that comes after its session has ended is never read, so a second call confirms it.
+  void ignoreFailure(api('POST /auth/logout')).then(confirmEndedSessions);
   endSession('signed_out');
 }

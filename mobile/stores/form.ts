@@ -1,6 +1,8 @@
 import {
   checkValue,
   checkValues,
+  columnKey,
+  findField,
   resolveForm,
   valueAs,
   type Field,
@@ -29,7 +31,15 @@ export interface Address {
   row?: { table: string; id: number };
 }
 
-export interface FormState {
+/** A value that is still on its way to a field, such as a position or a batch of files. */
+interface PendingValue {
+  label: string;
+  /** Whether all of it arrived. */
+  arrival: Promise<boolean>;
+}
+
+/** What a form shows of one content. It starts afresh when another is loaded. */
+interface FormView {
   fields: readonly Field[];
   content: FormContent;
   resolved: ResolvedForm;
@@ -42,15 +52,22 @@ export interface FormState {
   refused: Record<string, string>;
   /** The input to scroll to. A new object asks again. */
   target?: { name: string };
-  /** How many batches of files are still being attached. Submit waits for them. */
-  arrivals: number;
+}
+
+export interface FormState extends FormView {
+  /** Goes up when the content is replaced from outside, so that the inputs start afresh. */
+  edition: number;
+  /** By `nameOf`. Submit waits for these. */
+  pending: Record<string, PendingValue>;
   /** While the form is being submitted it takes no changes, so that what is sent is what shows. */
   locked: boolean;
 
   change: (address: Address, next: (current: unknown) => unknown, named?: Partial<FormContent>) => void;
   visit: (address: Address) => void;
   setUrgent: (urgent: boolean) => void;
-  countArrivals: (step: 1 | -1) => void;
+  awaitValue: (address: Address, arrival: PendingValue['arrival']) => void;
+  /** Shows content that was not entered here, such as another device's. */
+  load: (fields: readonly Field[], content: FormContent) => void;
   openRow: (table: string, id: number | undefined) => void;
   insertRow: (table: string, index: number, row: Values) => void;
   removeRow: (table: string, id: number) => void;
@@ -69,6 +86,10 @@ export function nameOf({ key, row }: Address): string {
 /** The names of the row's cells all begin with this. */
 export function nameOfRow(table: string, id: number): string {
   return nameOf({ key: '', row: { table, id } });
+}
+
+function fieldAt({ fields }: FormState, { key, row }: Address): Field | undefined {
+  return findField(fields, row ? columnKey(row.table, key) : key);
 }
 
 function rowsAt(values: Values, table: string): Values[] {
@@ -95,21 +116,49 @@ function withFirstRows(fields: readonly Field[], values: Values): Values {
   return { ...Object.fromEntries(needRow.map(({ key }) => [key, [{}]])), ...values };
 }
 
-export function createFormStore(fields: readonly Field[], start: FormContent = EMPTY_CONTENT): FormStore {
-  const content = { ...start, values: withFirstRows(fields, start.values) };
-  const tables = fields.filter(({ type }) => type === 'table').map(({ key }) => key);
+/** `onEdit` hears of each change that the user makes. */
+export function createFormStore(
+  startFields: readonly Field[],
+  start: FormContent = EMPTY_CONTENT,
+  onEdit?: (content: FormContent) => void,
+): FormStore {
   let lastRowId = 0;
-  const rowIds = Object.fromEntries(tables.map((key) => [key, rowsAt(content.values, key).map(() => ++lastRowId)]));
+
+  function viewOf(fields: readonly Field[], loaded: FormContent, earlierIds: FormView['rowIds'] = {}): FormView {
+    const values = withFirstRows(fields, loaded.values);
+    const tables = fields.filter(({ type }) => type === 'table').map(({ key }) => key);
+    // A table that keeps its length keeps its ids, so that a pending value still finds its row.
+    function idsOf(table: string): number[] {
+      const [rows, earlier] = [rowsAt(values, table), earlierIds[table]];
+      return earlier?.length === rows.length ? earlier : rows.map(() => ++lastRowId);
+    }
+    const rowIds = Object.fromEntries(tables.map((key) => [key, idsOf(key)]));
+    return {
+      fields,
+      content: { ...loaded, values },
+      resolved: resolveForm(fields, values),
+      rowIds,
+      openRows: Object.fromEntries(tables.map((key) => [key, rowIds[key]?.length === 1 ? rowIds[key][0] : undefined])),
+      visited: {},
+      refused: {},
+      target: undefined,
+    };
+  }
 
   return createStore<FormState>((set, get) => {
+    function edit(content: FormContent, also?: Partial<FormState>): void {
+      if (get().locked) return;
+      set({ ...also, content });
+      onEdit?.(content);
+    }
+
     function setValue(key: string, value: unknown, also: Partial<FormState>, named?: Partial<FormContent>): void {
-      const { content, locked } = get();
-      if (locked) return;
+      const { fields, content } = get();
       const { [key]: _old, ...others } = content.values;
       const values = value === undefined ? others : { ...content.values, [key]: value };
       const files = named?.files ? { ...content.files, ...named.files } : content.files;
       const people = named?.people ? { ...content.people, ...named.people } : content.people;
-      set({ ...also, content: { ...content, values, files, people }, resolved: resolveForm(fields, values) });
+      edit({ ...content, values, files, people }, { ...also, resolved: resolveForm(fields, values) });
     }
 
     /** Errors name a cell by its row's position. */
@@ -129,18 +178,15 @@ export function createFormStore(fields: readonly Field[], start: FormContent = E
     }
 
     return {
-      fields,
-      content,
-      resolved: resolveForm(fields, content.values),
-      rowIds,
-      openRows: Object.fromEntries(tables.map((key) => [key, rowIds[key]?.length === 1 ? rowIds[key][0] : undefined])),
-      visited: {},
-      refused: {},
-      arrivals: 0,
+      ...viewOf(startFields, start),
+      edition: 0,
+      pending: {},
       locked: false,
 
       change(address, next, named) {
         const state = get();
+        // A pending value may arrive after a new version of the template has removed its field.
+        if (!fieldAt(state, address)) return;
         const { key, row } = address;
         const value = next(valueAt(state, state.content.values, address));
         const { [nameOf(address)]: _mended, [row?.table ?? key]: _ofTable, ...refused } = state.refused;
@@ -153,9 +199,17 @@ export function createFormStore(fields: readonly Field[], start: FormContent = E
 
       visit: (address) => set(({ visited }) => ({ visited: { ...visited, [nameOf(address)]: true } })),
 
-      setUrgent: (urgent) => set(({ content, locked }) => (locked ? {} : { content: { ...content, urgent } })),
+      setUrgent: (urgent) => edit({ ...get().content, urgent }),
 
-      countArrivals: (step) => set(({ arrivals }) => ({ arrivals: arrivals + step })),
+      awaitValue(address, arrival) {
+        const name = nameOf(address);
+        const label = fieldAt(get(), address)?.label ?? '';
+        set(({ pending }) => ({ pending: { ...pending, [name]: { label, arrival } } }));
+        void arrival.finally(() => set(({ pending: { [name]: _settled, ...pending } }) => ({ pending })));
+      },
+
+      load: (fields, content) =>
+        set(({ rowIds, edition }) => ({ ...viewOf(fields, content, rowIds), edition: edition + 1 })),
 
       openRow: (table, id) => set(({ openRows }) => ({ openRows: { ...openRows, [table]: id }, target: undefined })),
 
@@ -182,7 +236,7 @@ export function createFormStore(fields: readonly Field[], start: FormContent = E
       },
 
       validate() {
-        const errors = checkValues(fields, get().content.values);
+        const errors = checkValues(get().fields, get().content.values);
         showErrors(errors);
         return Object.keys(errors).length === 0;
       },

@@ -33,3 +33,9 @@ export function noteTemplateUse(id: string): void {
   const ids = useRecent.getState()[owner] ?? [];
   if (ids[0] !== id) void useRecent.setState({ [owner]: [...new Set([id, ...ids])].slice(0, KEPT) });
 }
+
+export async function forgetRecentTemplates(): Promise<void> {
+  const owner = currentOwner();
+  await useRecent.persist.rehydrate();
+  await useRecent.setState({ [owner]: undefined });
+}

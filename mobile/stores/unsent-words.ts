@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { deviceMemory } from '@/lib/device-memory';
 import { newId } from '@/lib/ids';
 
-import { ownerKey, useMe } from './session';
+import { currentOwner, ownerKey, useMe } from './session';
 
 interface Words {
   text: string;
@@ -18,7 +18,7 @@ const MOST_KEPT = 50;
 
 const memory = deviceMemory<WordsByPlace>('unsent-words', {});
 const useWords = create<WordsByPlace>(() => ({}));
-void memory.read().then((kept) => useWords.setState((typedSince) => ({ ...kept, ...typedSince }), true));
+const restored = memory.read().then((kept) => useWords.setState((typedSince) => ({ ...kept, ...typedSince }), true));
 
 function keep(place: string, text: string): void {
   const others = Object.entries(useWords.getState()).filter(([key]) => key !== place);
@@ -27,13 +27,21 @@ function keep(place: string, text: string): void {
   void memory.update(() => useWords.getState());
 }
 
+export async function eraseUnsentWords(): Promise<void> {
+  const prefix = `${currentOwner()}/`;
+  await restored;
+  const others = Object.entries(useWords.getState()).filter(([place]) => !place.startsWith(prefix));
+  useWords.setState(Object.fromEntries(others), true);
+  await memory.update(() => useWords.getState());
+}
+
 export interface UnsentWords extends Words {
   setText: (text: string) => void;
   /** Forgets the words as they are now, but not what is typed while they are on their way. */
   markSent: () => void;
 }
 
-/** What the user has typed on a form and not sent. Like a draft, it outlasts the screen, the process and the session. */
+/** What the user has typed on a form and not sent. It outlasts the screen, the process and an expired session. */
 export function useUnsentWords(recordId: string, purpose: 'comment' | 'reason'): UnsentWords {
   const place = `${ownerKey(useMe())}/${recordId}/${purpose}`;
   const { text = '', id = '' } = useWords((words) => words[place]) ?? {};

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { useForm } from '@/hooks/use-form';
-import { beginSession, signOut } from '@/lib/account';
+import { beginSession } from '@/lib/account';
 import { api } from '@/lib/api';
 import { setCompany } from '@/lib/company-check';
 import type { InvitationLink } from '@/lib/invitation-link';
@@ -14,6 +14,7 @@ import { useSession } from '@/stores/session';
 
 import { EmailField, PasswordField } from './credential-fields';
 import { EntryFrame } from './entry-frame';
+import { SignOutButton } from './sign-out-button';
 
 export function JoinForm({ invitation }: { invitation: InvitationLink }): ReactElement {
   const signedInAs = useSession((state) => (state.token ? state.me?.user.email : undefined));
@@ -41,7 +42,7 @@ export function JoinForm({ invitation }: { invitation: InvitationLink }): ReactE
         subtitle={`Your account is ${signedInAs}. ${isOwn ? 'You need this link only if your password was just reset.' : `This invitation is for ${invitation.email}.`}`}
       >
         <Button label="Stay signed in" variant={isOwn ? 'filled' : 'grey'} onPress={() => startAfreshAt('/todo')} />
-        <Button label="Sign out and use this link" variant={isOwn ? 'grey' : 'filled'} onPress={() => void signOut()} />
+        <SignOutButton label="Sign out and use this link" variant={isOwn ? 'grey' : 'filled'} />
       </EntryFrame>
     );
   }

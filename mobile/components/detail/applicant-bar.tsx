@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { startFromRecord } from '@/components/drafts/open-draft';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { ConnectHint } from '@/components/ui/connect-hint';
@@ -13,7 +14,6 @@ import { useNow } from '@/hooks/use-now';
 import { useOnline } from '@/hooks/use-online';
 import { api } from '@/lib/api';
 import { describeError } from '@/lib/api-error';
-import { startFromRecord } from '@/lib/drafts/open-draft';
 import { applyAction } from '@/lib/record-actions';
 import { describeMoment } from '@/lib/time-words';
 

@@ -2,12 +2,12 @@ import type { FormRecord } from '@form-approval/core/api';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { startFromRecord } from '@/components/drafts/open-draft';
 import { ConnectHint } from '@/components/ui/connect-hint';
 import { MenuRow } from '@/components/ui/menu-row';
 import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
 import { useOnline } from '@/hooks/use-online';
-import { startFromRecord } from '@/lib/drafts/open-draft';
 import { printRecord } from '@/lib/print/print-record';
 
 interface MoreSheetProps {

@@ -10,15 +10,18 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 import { useDisplayContext } from '@/hooks/use-display-context';
+import { useFormStore, useOpenForm } from '@/hooks/use-open-form';
 import { formatInstant } from '@/lib/dates';
 import { findPosition, isLocationDenied, type PositionProblem } from '@/lib/find-position';
 import { openSettings } from '@/lib/open-settings';
+import { nameOf } from '@/stores/form';
 
 import type { EditorProps, FieldParts } from './parts';
 
-function LocationEditor({ field, value, frame, onChange, onDone }: EditorProps): ReactElement {
+function LocationEditor({ field, address, value, frame, onChange, onDone }: EditorProps): ReactElement {
   const control = useControlStyles();
-  const [searching, setSearching] = useState(false);
+  const { awaitValue } = useFormStore().getState();
+  const searching = useOpenForm(({ pending }) => nameOf(address) in pending);
   const [problem, setProblem] = useState<PositionProblem>();
 
   useEffect(() => {
@@ -34,14 +37,13 @@ function LocationEditor({ field, value, frame, onChange, onDone }: EditorProps):
     return () => backFromSettings.remove();
   }, []);
 
-  async function capture(): Promise<void> {
-    setSearching(true);
+  async function capture(): Promise<boolean> {
     setProblem(undefined);
     const found = await findPosition();
-    setSearching(false);
     if (typeof found === 'string') setProblem(found);
     else onChange(found);
     onDone();
+    return typeof found !== 'string';
   }
 
   if (valueAs('location', value)) {
@@ -80,7 +82,7 @@ function LocationEditor({ field, value, frame, onChange, onDone }: EditorProps):
         label={searching ? 'Finding your position…' : 'Use my location'}
         accessibilityLabel={searching ? undefined : `Use my location for ${field.label}`}
         loading={searching}
-        onPress={() => void capture()}
+        onPress={() => awaitValue(address, capture())}
       />
     </FieldFrame>
   );

@@ -2,12 +2,12 @@ import type { Template } from '@form-approval/core';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { startForm } from '@/components/drafts/open-draft';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { templateLook } from '@/constants/categories';
 import { space } from '@/constants/theme';
-import { startForm } from '@/lib/drafts/open-draft';
 
 export const TemplateCard = memo(function TemplateCard({ template }: { template: Template }): ReactElement {
   return (

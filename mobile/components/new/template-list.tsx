@@ -5,7 +5,6 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FormRehearsal } from '@/components/fill/rehearsal';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListCell } from '@/components/ui/list-cell';
@@ -89,7 +88,6 @@ export function TemplateList({ search }: { search: string }): ReactElement {
           />
         )}
       </QueryView>
-      {templates.data && <FormRehearsal />}
     </View>
   );
 }

@@ -2,7 +2,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { useFreshProfile } from '@/hooks/use-fresh-profile';
 import { useLiveUpdates } from '@/hooks/use-live-updates';
-import { useOfflineKit } from '@/hooks/use-offline-kit';
+
+import { useOfflineKit } from './use-offline-kit';
 
 /** The first screen gets the processor and the network to itself for this long. */
 const HEAD_START_MS = 200;

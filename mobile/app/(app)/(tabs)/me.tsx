@@ -1,5 +1,4 @@
 import { isAdmin } from '@form-approval/core';
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,14 +6,13 @@ import { View } from 'react-native';
 import { ChangePasswordDialog } from '@/components/account/change-password-dialog';
 import { NotificationSwitches } from '@/components/account/notification-switches';
 import { Profile } from '@/components/account/profile';
+import { SignOutButton } from '@/components/account/sign-out-button';
 import { ActionDialog } from '@/components/ui/action-dialog';
-import { Button } from '@/components/ui/button';
 import { MenuRow } from '@/components/ui/menu-row';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { TabTitle } from '@/components/ui/tab-title';
 import { showToast } from '@/components/ui/toast';
-import { signOut } from '@/lib/account';
 import { api } from '@/lib/api';
 import { formatDay } from '@/lib/dates';
 import { useMe } from '@/stores/session';
@@ -27,7 +25,6 @@ async function signOutOtherDevices(): Promise<void> {
 export default function MeScreen(): ReactElement {
   const { user } = useMe();
   const [dialog, setDialog] = useState<'password' | 'devices'>();
-  const signingOut = useMutation({ mutationFn: signOut });
   const close = (): void => setDialog(undefined);
   const away = user.away && `${formatDay(user.away.from)} to ${formatDay(user.away.to)}`;
   return (
@@ -61,7 +58,7 @@ export default function MeScreen(): ReactElement {
           <MenuRow icon="devices" label="Sign out other devices" onPress={() => setDialog('devices')} />
         </View>
       </Section>
-      <Button label="Sign out" variant="grey" loading={signingOut.isPending} onPress={() => signingOut.mutate()} />
+      <SignOutButton label="Sign out" variant="grey" />
 
       {dialog === 'password' && <ChangePasswordDialog onClose={close} />}
       {dialog === 'devices' && (

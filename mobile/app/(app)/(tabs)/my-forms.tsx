@@ -2,7 +2,7 @@ import { SEGMENTS, type Segment } from '@form-approval/core';
 import { router } from 'expo-router';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 
-import { DraftList } from '@/components/fill/draft-list';
+import { DraftList } from '@/components/drafts/draft-list';
 import { ListActions } from '@/components/live/list-actions';
 import { RecordRow } from '@/components/records/record-row';
 import { EmptyState } from '@/components/ui/empty-state';

@@ -11,18 +11,17 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { templateLook } from '@/constants/categories';
 import { space } from '@/constants/theme';
-import { useDraftRows, type DraftRow } from '@/hooks/use-draft-rows';
 import { useKeyValues } from '@/hooks/use-key-values';
 import { useNow } from '@/hooks/use-now';
 import { useOnline } from '@/hooks/use-online';
 import { themedStyles } from '@/hooks/use-theme';
-import { resumeDraft } from '@/lib/drafts/open-draft';
 import { prefetchRecord } from '@/lib/record-cache';
 import { describeMoment } from '@/lib/time-words';
-import { findDraft } from '@/stores/drafts';
 
 import { DeleteDraftDialog } from './delete-draft-dialog';
-import { FormRehearsal } from './rehearsal';
+import { findDraft } from './draft-store';
+import { resumeDraft } from './open-draft';
+import { useDraftRows, type DraftRow } from './use-draft-rows';
 
 /** The Draft segment of My Forms. */
 export function DraftList(): ReactElement {
@@ -45,7 +44,6 @@ export function DraftList(): ReactElement {
           />
         }
       />
-      {rows.length > 0 && <FormRehearsal />}
       {deleting && <DeleteDraftDialog id={deleting.id} title={deleting.title} onClose={() => setDeleting(undefined)} />}
     </>
   );

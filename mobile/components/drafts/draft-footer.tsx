@@ -8,24 +8,26 @@ import { ConnectHint } from '@/components/ui/connect-hint';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import type { DraftActions } from '@/hooks/use-draft-actions';
 import { useOnline } from '@/hooks/use-online';
-import { useDraft } from '@/stores/drafts';
 import type { FormStore } from '@/stores/form';
 import { useUploads } from '@/stores/uploads';
 
-interface FillFooterProps {
+import { hasUnsavedWork } from './draft';
+import { useDraft } from './draft-store';
+import type { DraftActions } from './use-draft-actions';
+
+interface DraftFooterProps {
   id: string;
   store: FormStore;
   actions: DraftActions;
 }
 
-export function FillFooter({ id, store, actions }: FillFooterProps): ReactElement {
-  const { save, submit, saving, submitting, error, retry } = actions;
+export function DraftFooter({ id, store, actions }: DraftFooterProps): ReactElement {
+  const { save, submit, saving, error, retry } = actions;
   const online = useOnline();
-  const isAttaching = useStore(store, ({ arrivals }) => arrivals > 0);
+  const submitting = useStore(store, ({ locked }) => locked);
   const isResubmit = useDraft(id, (draft) => !!draft?.round);
-  const isAtRisk = useDraft(id, (draft, writeFailed) => writeFailed && draft?.state === 'changed');
+  const isAtRisk = useDraft(id, (draft, writeFailed) => writeFailed && !!draft && hasUnsavedWork(draft));
   return (
     <>
       {isAtRisk && (
@@ -43,7 +45,7 @@ export function FillFooter({ id, store, actions }: FillFooterProps): ReactElemen
           size="large"
           label={isResubmit ? 'Resubmit' : 'Submit'}
           loading={submitting}
-          disabled={!online || isAttaching}
+          disabled={!online}
           onPress={submit}
         />
       </ButtonRow>

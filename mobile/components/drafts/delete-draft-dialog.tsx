@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { showToast } from '@/components/ui/toast';
-import { deleteDraft } from '@/lib/drafts/open-draft';
+
+import { deleteDraft } from './draft-sync';
 
 interface DeleteDraftDialogProps {
   id: string;

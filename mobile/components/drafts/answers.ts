@@ -1,0 +1,31 @@
+import { isBlank, kindOf, rowsOf, type Field, type Values } from '@form-approval/core';
+import { hashKey } from '@tanstack/react-query';
+
+/** The part of a form's content that the server stores. */
+export interface Answers {
+  values: Values;
+  urgent: boolean;
+}
+
+/** What the user has said in a field. Totals, blanks, empty rows and the spelling of an amount say nothing. */
+function meaningOf(field: Field, value: unknown): unknown {
+  if (field.computed || isBlank(field.type, value)) return undefined;
+  if (field.type === 'table') {
+    const rows = rowsOf(field, value)
+      .map((row) => (field.columns ?? []).map((column) => meaningOf(column, row[column.key])))
+      .filter((cells) => cells.some((cell) => cell !== undefined));
+    return rows.length > 0 ? rows : undefined;
+  }
+  const kind = kindOf(field.type);
+  return kind.normalize && kind.accepts(value) ? kind.normalize(value) : value;
+}
+
+/** The fields that two sets of values, as typed, answer differently. */
+export function differingFields(fields: readonly Field[], one: Values, other: Values): Field[] {
+  const hashOf = (field: Field, values: Values): string => hashKey([meaningOf(field, values[field.key])]);
+  return fields.filter((field) => one[field.key] !== other[field.key] && hashOf(field, one) !== hashOf(field, other));
+}
+
+export function areSameAnswers(fields: readonly Field[], one: Answers, other: Answers | undefined): boolean {
+  return one.urgent === other?.urgent && differingFields(fields, one.values, other.values).length === 0;
+}

@@ -1,0 +1,87 @@
+import type { Template } from '@form-approval/core';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { FormScreen } from '@/components/fill/form-screen';
+import { RoutePreview, useRoutePreview } from '@/components/fill/route-preview';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { Text } from '@/components/ui/text';
+import { FormCurrency } from '@/hooks/use-display-context';
+import { hasCode } from '@/lib/api-error';
+import { templateQuery } from '@/lib/templates';
+
+import { onLatestVersion } from './draft';
+import { DraftFooter } from './draft-footer';
+import { DraftHeader } from './draft-header';
+import { DraftNotices } from './draft-notices';
+import { formOf, updateDraft, useDraft } from './draft-store';
+import { PendingDialog } from './pending-dialog';
+import { useDraftActions } from './use-draft-actions';
+import { VersionsDialog } from './versions-dialog';
+
+const UNAVAILABLE = 'This form is no longer available to you, so it cannot be submitted. Your draft is kept.';
+const RETIRED = 'This form has been retired, so it cannot be submitted. Your draft is kept.';
+
+/** Moves a draft to its template's latest version. Gives the reason, if the template can no longer be submitted. */
+function useLatestTemplate(id: string, template: Template, isReturned: boolean): string | undefined {
+  const { data, error } = useQuery({ ...templateQuery(template.id), enabled: !isReturned, meta: { persist: false } });
+  useEffect(() => {
+    if (data) updateDraft(id, (draft) => onLatestVersion(draft, data));
+  }, [id, data]);
+
+  // A returned form keeps its version, even a retired one.
+  if (isReturned) return undefined;
+  if (hasCode(error, 'not_found', 'template_unavailable')) return UNAVAILABLE;
+  return data?.status === 'retired' ? RETIRED : undefined;
+}
+
+export function DraftForm({ id, template }: { id: string; template: Template }): ReactElement {
+  const [store] = useState(() => formOf(id));
+  const isReturned = useDraft(id, (draft) => !!draft?.round);
+  const currency = useDraft(id, (draft) => draft?.currency);
+  const edition = useStore(store, (state) => state.edition);
+  const urgent = useStore(store, ({ content }) => content.urgent);
+  const actions = useDraftActions(id, store);
+  const preview = useRoutePreview(store, template, isReturned ? id : undefined);
+  const unavailable = useLatestTemplate(id, template, isReturned);
+  const closeDialog = (): void => actions.showDialog(undefined);
+
+  const intro = (
+    <>
+      <DraftNotices
+        id={id}
+        obstacle={unavailable ?? preview.data?.problem}
+        onCompare={() => actions.showDialog('versions')}
+      />
+      {!!template.description && (
+        <Text variant="callout" color="secondary">
+          {template.description}
+        </Text>
+      )}
+    </>
+  );
+  return (
+    <FormCurrency value={currency}>
+      <FormScreen
+        key={edition}
+        store={store}
+        intro={intro}
+        header={<DraftHeader id={id} title={template.name} />}
+        footer={<DraftFooter id={id} store={store} actions={actions} />}
+      >
+        <SwitchRow
+          label="Urgent"
+          help="Goes to the top of the approvers’ lists."
+          value={urgent}
+          onChange={store.getState().setUrgent}
+        />
+        {!unavailable && <RoutePreview preview={preview} />}
+      </FormScreen>
+      {actions.dialog === 'pending' && (
+        <PendingDialog store={store} onSubmit={actions.submitNow} onClose={closeDialog} />
+      )}
+      {actions.dialog === 'versions' && <VersionsDialog id={id} onKeepBoth={actions.keepBoth} onClose={closeDialog} />}
+    </FormCurrency>
+  );
+}

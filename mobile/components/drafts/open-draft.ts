@@ -1,0 +1,53 @@
+import { copyValues, type Template } from '@form-approval/core';
+import type { FormRecord } from '@form-approval/core/api';
+import { router } from 'expo-router';
+
+import { newId } from '@/lib/ids';
+import { queryClient } from '@/lib/query-client';
+import { cachedRecord, recordQuery } from '@/lib/record-cache';
+import { findTemplate } from '@/lib/templates';
+import { EMPTY_CONTENT } from '@/stores/form';
+
+import { draftOf, newDraft, type Draft } from './draft';
+import { findDraft, loadDrafts, putDraft } from './draft-store';
+
+/** Opens Form Fill on a blank form. Nothing is stored until the user fills something in. */
+export function startForm(template: Template): void {
+  const draft = newDraft(newId(), template);
+  putDraft(draft);
+  // With the template in it, the address survives a reload.
+  router.push(`/fill/${draft.id}?template=${template.id}`);
+}
+
+/** "Use as a new form": opens Form Fill on a new draft with the values of one of the user's own records. */
+export function startFromRecord({ template, values, people, serialNo }: FormRecord): void {
+  const draft = newDraft(newId(), template, { ...EMPTY_CONTENT, people, values: copyValues(template.fields, values) });
+  const notes = [
+    `Copied from ${serialNo ?? 'a draft'}`,
+    'Check each answer. Files, signatures, locations and declarations are not copied.',
+  ];
+  putDraft({ ...draft, isKept: true, notes });
+  router.push(`/fill/${draft.id}`);
+}
+
+/** Opens Form Fill on a listed draft. If the device has its record, no loading screen comes first. */
+export function resumeDraft(id: string): void {
+  const record = cachedRecord(id);
+  if (!findDraft(id) && record?.actions.includes('edit')) putDraft(draftOf(record));
+  router.push(`/fill/${id}`);
+}
+
+/** Makes the draft ready: the device's own, a blank one of that template, or the server's, if the user may edit it. */
+export async function openDraft(id: string, templateId: string | undefined): Promise<void> {
+  await loadDrafts(id);
+  if (findDraft(id)) return;
+  const draft = templateId ? newDraft(id, await findTemplate(templateId)) : await fetchDraft(id);
+  // Another screen may have opened it meanwhile.
+  if (draft && !findDraft(id)) putDraft(draft);
+}
+
+async function fetchDraft(id: string): Promise<Draft | undefined> {
+  const cached = cachedRecord(id);
+  const record = cached?.actions.includes('edit') ? cached : await queryClient.query(recordQuery(id));
+  return record.actions.includes('edit') ? draftOf(record) : undefined;
+}

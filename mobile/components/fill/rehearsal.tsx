@@ -1,4 +1,0 @@
-/** A phone runs precompiled code, so its first form needs no rehearsal. */
-export function FormRehearsal(): null {
-  return null;
-}

@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+
+import { sweepDraftFiles } from '@/components/drafts/draft-files';
+import { colleaguesQuery } from '@/hooks/use-people';
+import { deviceFiles } from '@/lib/files/device-files';
+import { queryClient } from '@/lib/query-client';
+import { templatesQuery } from '@/lib/templates';
+
+/** For the length of a session, keeps on the device what it takes to fill in a form with no network. */
+export function useOfflineKit(): void {
+  useEffect(() => {
+    // Whatever fails here is tried again by the screen that needs it.
+    void Promise.allSettled([queryClient.query(templatesQuery), queryClient.query(colleaguesQuery), sweepDraftFiles()]);
+    return () => deviceFiles.forgetDownloads();
+  }, []);
+}
