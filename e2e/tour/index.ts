@@ -1,7 +1,14 @@
 import { builderStops } from './builder';
+import { draftsStops } from './drafts';
 import { formsStops } from './forms';
 import { progressStops } from './progress';
 import { shellStops } from './shell';
 
 /** Every screen and state of the app, by area. */
-export const TOUR = { forms: formsStops, progress: progressStops, builder: builderStops, shell: shellStops };
+export const TOUR = {
+  forms: formsStops,
+  drafts: draftsStops,
+  progress: progressStops,
+  builder: builderStops,
+  shell: shellStops,
+};

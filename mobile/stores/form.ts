@@ -2,6 +2,7 @@ import {
   checkValue,
   checkValues,
   columnKey,
+  emptyRowIndexes,
   findField,
   resolveForm,
   valueAs,
@@ -71,7 +72,7 @@ export interface FormState extends FormView {
   openRow: (table: string, id: number | undefined) => void;
   insertRow: (table: string, index: number, row: Values) => void;
   removeRow: (table: string, id: number) => void;
-  /** Shows every error and scrolls to the first. True if there is none. */
+  /** Drops empty rows, shows every error and scrolls to the first. True if there is none. */
   validate: () => boolean;
   showRefusals: (errors: FieldErrors) => void;
 }
@@ -161,6 +162,14 @@ export function createFormStore(
       edit({ ...content, values, files, people }, { ...also, resolved: resolveForm(fields, values) });
     }
 
+    function removeEmptyRows(): void {
+      const { fields, content, rowIds, removeRow } = get();
+      for (const table of fields) {
+        const empty = emptyRowIndexes(table, content.values[table.key]);
+        for (const id of rowIds[table.key]?.filter((_, index) => empty.includes(index)) ?? []) removeRow(table.key, id);
+      }
+    }
+
     /** Errors name a cell by its row's position. */
     function addressOf(path: string): Address {
       const [table = '', index, key] = path.split('.');
@@ -236,6 +245,7 @@ export function createFormStore(
       },
 
       validate() {
+        removeEmptyRows();
         const errors = checkValues(get().fields, get().content.values);
         showErrors(errors);
         return Object.keys(errors).length === 0;

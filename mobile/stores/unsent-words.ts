@@ -42,7 +42,7 @@ export interface UnsentWords extends Words {
 }
 
 /** What the user has typed on a form and not sent. It outlasts the screen, the process and an expired session. */
-export function useUnsentWords(recordId: string, purpose: 'comment' | 'reason'): UnsentWords {
+export function useUnsentWords(recordId: string, purpose: 'comment' | 'reason' | 'approval' | 'pass'): UnsentWords {
   const place = `${ownerKey(useMe())}/${recordId}/${purpose}`;
   const { text = '', id = '' } = useWords((words) => words[place]) ?? {};
   return {
