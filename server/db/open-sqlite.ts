@@ -15,6 +15,8 @@ export async function openSqlite(file: string, options: MigrateOptions): Promise
     const connection = new SqliteConnection(file);
     // Building an index sorts the whole table, which may not fit in memory.
     connection.command('pragma temp_store = FILE');
+    // A power cut may then undo the latest batches, but each with its place, so they are done again.
+    connection.command('pragma synchronous = NORMAL');
     await migrate(forMigrating(connection), options).finally(() => connection.close());
     return new SqliteEngine(file);
   } finally {
