@@ -1,6 +1,6 @@
 // To Do, My Forms, Form Detail, notifications and absence.
 import type { Page } from '@playwright/test';
-import { button, shown } from '../support/filling';
+import { button, input, shown } from '../support/filling';
 import { decide, publishTemplate, submitForm } from '../support/forms';
 import { pathOfForm, type Stage, type Stop } from './harness';
 
@@ -62,6 +62,7 @@ export const progressStops: Stop[] = [
 
   { name: 'A resubmitted form, with long names', who: 'long manager', path: resubmitted },
   { name: 'Its history and comments', steps: (page) => tapAll(page, /^Round 1/, 'Go to comments') },
+  { name: 'A comment not sent yet', steps: (page) => input(page, 'Write a comment').fill('请在本月底前完成采购。') },
   { name: 'Rejecting', steps: (page) => tapAll(page, 'Reject') },
   { name: 'More actions', steps: (page) => tapAll(page, 'Cancel', 'More actions') },
   { name: 'Passing on', steps: (page) => tapAll(page, 'Pass to a colleague') },

@@ -20,13 +20,10 @@ export async function applyAction(id: string, reply: Promise<FormRecord>): Promi
   }
 }
 
-export function decideTask(
+export function postDecision(
   { id: approvalId, recordId: id }: Approval,
   decision: Decision,
   comment?: string,
-): Promise<void> {
-  return applyAction(
-    id,
-    api('POST /records/:id/decision', { params: { id }, body: { approvalId, decision, comment } }),
-  );
+): Promise<FormRecord> {
+  return api('POST /records/:id/decision', { params: { id }, body: { approvalId, decision, comment } });
 }

@@ -1,4 +1,4 @@
-import { checkComment } from '@form-approval/core';
+import { checkComment, isBlankText } from '@form-approval/core';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -14,11 +14,12 @@ import { TextField } from '@/components/ui/text-field';
 import { space } from '@/constants/theme';
 import { useKeyboardOpen } from '@/hooks/use-keyboard-open';
 import { useOnline } from '@/hooks/use-online';
-import { api } from '@/lib/api';
 import { nameOf, type Reading } from '@/lib/progress-words';
 import { fetchAgain, recordQuery } from '@/lib/record-cache';
 import { describeMoment } from '@/lib/time-words';
 import { useUnsentWords, type UnsentWords } from '@/stores/unsent-words';
+
+import { postComment } from './unsent-comment';
 
 export function Comments({ reading, scrollToEnd }: { reading: Reading; scrollToEnd: () => void }): ReactElement {
   const { id, comments, actions } = reading.record;
@@ -45,9 +46,8 @@ export function Comments({ reading, scrollToEnd }: { reading: Reading; scrollToE
   );
 }
 
-async function sendComment(recordId: string, { text, id, markSent }: UnsentWords): Promise<void> {
-  await api('POST /records/:id/comments', { params: { id: recordId }, body: { id, body: text } });
-  markSent();
+async function sendComment(recordId: string, words: UnsentWords): Promise<void> {
+  await postComment(recordId, words);
   await fetchAgain(recordQuery(recordId).queryKey);
 }
 
@@ -78,7 +78,7 @@ function Composer({ recordId, keepInSight }: { recordId: string; keepInSight: ()
             placeholder="Write a comment"
             multiline
             value={words.text}
-            error={words.text.trim() ? problem : undefined}
+            error={isBlankText(words.text) ? undefined : problem}
             onChangeText={words.setText}
             onFocus={() => setFocused(true)}
             onContentSizeChange={() => focused && keyboardOpen && keepInSight()}
@@ -103,7 +103,7 @@ function Composer({ recordId, keepInSight }: { recordId: string; keepInSight: ()
 /** What the user was writing when the form closed. */
 function Stranded({ recordId }: { recordId: string }): ReactElement | null {
   const { text, setText } = useUnsentWords(recordId, 'comment');
-  if (!text.trim()) return null;
+  if (isBlankText(text)) return null;
   return (
     <Notice
       tone="warning"

@@ -7,10 +7,13 @@ import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { ConnectHint } from '@/components/ui/connect-hint';
 import { ErrorNotice } from '@/components/ui/error-notice';
+import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { useOnline } from '@/hooks/use-online';
 import { describeError, isUnreachable } from '@/lib/api-error';
-import { decideTask } from '@/lib/record-actions';
+import { postDecision } from '@/lib/record-actions';
+
+import { useCommentFirst } from './unsent-comment';
 
 /** Longer than the gap in a double tap, and shorter than anyone takes to read a form. */
 const ARMING_MS = 400;
@@ -24,8 +27,9 @@ interface DecisionBarProps {
 export function DecisionBar({ task, onAskReason }: DecisionBarProps): ReactElement {
   const online = useOnline();
   const [armed, setArmed] = useState(false);
+  const { hasComment, act } = useCommentFirst(task.recordId);
   const approving = useMutation({
-    mutationFn: () => decideTask(task, 'approved'),
+    mutationFn: () => act(() => postDecision(task, 'approved')),
     // A refusal takes this bar away with it.
     onError(error) {
       if (!isUnreachable(error)) showToast(describeError(error), { tone: 'danger', title: 'Not approved' });
@@ -41,6 +45,11 @@ export function DecisionBar({ task, onAskReason }: DecisionBarProps): ReactEleme
   return (
     <>
       <ConnectHint />
+      {online && hasComment && (
+        <Text variant="small" color="muted" centered>
+          Your comment will be sent with your decision.
+        </Text>
+      )}
       {online && isUnreachable(approving.error) && (
         <ErrorNotice error={approving.error} onRetry={() => approving.mutate()} />
       )}

@@ -1,12 +1,14 @@
-import { checkReason, type Approval, type Decision } from '@form-approval/core';
+import { checkReason, isBlankText, type Approval, type Decision } from '@form-approval/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { TextField } from '@/components/ui/text-field';
-import { decideTask } from '@/lib/record-actions';
+import { postDecision } from '@/lib/record-actions';
 import { useUnsentWords } from '@/stores/unsent-words';
+
+import { useCommentFirst } from './unsent-comment';
 
 const WORDING: Record<Decision, Record<'title' | 'message' | 'confirmLabel', string>> = {
   approved: { title: 'Approve with a comment', message: 'The comment shows on the timeline.', confirmLabel: 'Approve' },
@@ -30,14 +32,16 @@ interface DecisionDialogProps {
 
 /** Asks for the words that go with a decision. They are kept until they are sent, even if the dialog is closed. */
 export function DecisionDialog({ task, decision, onClose }: DecisionDialogProps): ReactElement {
-  const { text, setText, markSent } = useUnsentWords(task.recordId, 'reason');
+  const needsReason = decision !== 'approved';
+  // A reason against a form serves to reject or return it, and must never go out with an approval.
+  const { text, setText, markSent } = useUnsentWords(task.recordId, needsReason ? 'reason' : 'approval');
+  const { act } = useCommentFirst(task.recordId);
   const [tried, setTried] = useState(false);
   const sending = useMutation({
-    mutationFn: (comment: string) => decideTask(task, decision, comment).then(markSent),
+    mutationFn: (comment: string) => act(() => postDecision(task, decision, comment)).then(markSent),
     onSuccess: onClose,
   });
-  const needsReason = decision !== 'approved';
-  const problem = needsReason || text.trim() ? checkReason(text) : undefined;
+  const problem = needsReason || !isBlankText(text) ? checkReason(text) : undefined;
 
   function confirm(): void {
     setTried(true);

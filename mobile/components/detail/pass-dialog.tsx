@@ -5,8 +5,9 @@ import type { ReactElement } from 'react';
 import { MoveTaskDialog } from '@/components/records/move-task-dialog';
 import { TextField } from '@/components/ui/text-field';
 import { api } from '@/lib/api';
-import { applyAction } from '@/lib/record-actions';
 import { useUnsentWords } from '@/stores/unsent-words';
+
+import { useCommentFirst } from './unsent-comment';
 
 interface PassDialogProps {
   record: FormRecord;
@@ -16,11 +17,12 @@ interface PassDialogProps {
 
 export function PassDialog({ record, task, onClose }: PassDialogProps): ReactElement {
   const { id, applicantId } = record;
-  const { text, setText, markSent } = useUnsentWords(id, 'reason');
+  const { text, setText, markSent } = useUnsentWords(id, 'pass');
+  const { act } = useCommentFirst(id);
 
   async function pass(toId: string): Promise<void> {
     const body = { approvalId: task.id, toId, comment: text };
-    await applyAction(id, api('POST /records/:id/pass', { params: { id }, body }));
+    await act(() => api('POST /records/:id/pass', { params: { id }, body }));
     markSent();
   }
 

@@ -1,0 +1,27 @@
+import { isBlankText } from '@form-approval/core';
+import type { FormRecord } from '@form-approval/core/api';
+
+import { api } from '@/lib/api';
+import { applyAction } from '@/lib/record-actions';
+import { useUnsentWords, type UnsentWords } from '@/stores/unsent-words';
+
+export async function postComment(recordId: string, { text, id, markSent }: UnsentWords): Promise<void> {
+  await api('POST /records/:id/comments', { params: { id: recordId }, body: { id, body: text } });
+  markSent();
+}
+
+interface CommentFirst {
+  hasComment: boolean;
+  /** Sends what is in the comment box, then makes the call and shows its result. */
+  act: (call: () => Promise<FormRecord>) => Promise<void>;
+}
+
+/** For the actions that end a task. After one the form may be closed or off the screen, too late for a comment. */
+export function useCommentFirst(recordId: string): CommentFirst {
+  const words = useUnsentWords(recordId, 'comment');
+  const hasComment = !isBlankText(words.text);
+  return {
+    hasComment,
+    act: (call) => applyAction(recordId, hasComment ? postComment(recordId, words).then(call) : call()),
+  };
+}
