@@ -21,7 +21,7 @@ test('no limit, browse list, column, heading or draft’s answer is lost to an e
   await button(page, 'Done').tap();
   await button(page, 'Publish').tap();
   await expect(shown(page, 'To save or publish, fix what is marked in Fields.')).toBeVisible();
-  await button(page, /^Hours.*Enter a number/).tap();
+  await button(page, /^Hours.*The maximum cannot be read/).tap();
   await expect(input(page, 'Maximum')).toHaveValue('10h');
   await input(page, 'Maximum').fill('10');
   await button(page, 'Done').tap();

@@ -1,6 +1,8 @@
 // Signing in, Me, administration, the Template Builder and Browse.
 import type { Page } from '@playwright/test';
+import { addField, choose } from '../support/building';
 import { button, input, shown } from '../support/filling';
+import { publishTemplate } from '../support/forms';
 import { checkCompany, signInAs } from '../support/signing-in';
 import { chooseStaffList } from '../support/staff-list';
 import type { Stage, Stop } from './harness';
@@ -81,6 +83,12 @@ const people: Stop[] = [
   { name: 'Audit trail', steps: taps(['Close', 'Back', /^Audit trail/], /Imported a staff list/) },
 ];
 
+async function retiredTemplatePath({ long: { admin } }: Stage): Promise<string> {
+  const { id } = await publishTemplate(admin);
+  await admin.api.call('POST /templates/:id/retire', { params: { id } });
+  return `/admin/templates/${id}`;
+}
+
 const templates: Stop[] = [
   { name: 'Templates', steps: taps(['Back', /^Templates/], 'Version 1') },
   { name: 'A new template, refused', steps: taps(['Start blank', 'Publish'], 'Enter a name.') },
@@ -102,6 +110,29 @@ const templates: Stop[] = [
   },
   { name: 'Template access', steps: part('Access', 'Done') },
   { name: 'Template preview', steps: taps(['Preview'], 'Check answers') },
+  {
+    name: 'Publishing a retired template with changes',
+    path: retiredTemplatePath,
+    async steps(page) {
+      await addField(page, 'Supplier');
+      await taps(['Publish'], 'Publish which version?')(page);
+    },
+  },
+  {
+    name: 'A change of type that drops settings',
+    async steps(page) {
+      await taps(['Cancel', /^Amount/], 'Maximum')(page);
+      await choose(page, 'Type', 'Text');
+    },
+  },
+  {
+    name: 'A limit that is no number',
+    async steps(page) {
+      await button(page, 'Cancel').tap();
+      await input(page, 'Maximum').fill('10h');
+      await taps(['Done'], 'The maximum cannot be read')(page);
+    },
+  },
 ];
 
 const browse: Stop[] = [

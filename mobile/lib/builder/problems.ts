@@ -1,12 +1,11 @@
-import {
-  fieldsIn,
-  UNREADABLE_MESSAGES,
-  type FieldErrors,
-  type FieldPlace,
-  type TemplateDefinition,
-} from '@form-approval/core';
+import { fieldsIn, type FieldErrors, type FieldPlace, type TemplateDefinition } from '@form-approval/core';
 
 import type { UnreadableLimit } from '@/stores/template-edits';
+
+const UNREADABLE_LIMIT = {
+  min: 'The minimum cannot be read as a number.',
+  max: 'The maximum cannot be read as a number.',
+};
 
 /** Where the problems of the form's fields, or of one table's columns, are found. */
 export function listPath(definition: TemplateDefinition, table: string | undefined): string {
@@ -24,6 +23,6 @@ export function takesLimits(definition: TemplateDefinition, { key, table }: Fiel
 
 export function limitProblems(definition: TemplateDefinition, limits: readonly UnreadableLimit[]): FieldErrors {
   return Object.fromEntries(
-    limits.map((limit) => [`${fieldPath(definition, limit)}.${limit.bound}`, UNREADABLE_MESSAGES[limit.value.problem]]),
+    limits.map((limit) => [`${fieldPath(definition, limit)}.${limit.bound}`, UNREADABLE_LIMIT[limit.bound]]),
   );
 }
