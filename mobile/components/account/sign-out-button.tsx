@@ -8,7 +8,7 @@ import { Dialog } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
 import { signOut } from '@/lib/account';
 import { forgetRecentTemplates } from '@/stores/recent-templates';
-import { setEdit, useTemplateEdits } from '@/stores/template-edits';
+import { isUntouched, setEdit, useTemplateEdits } from '@/stores/template-edits';
 import { eraseUnsentWords } from '@/stores/unsent-words';
 
 interface Kept {
@@ -20,7 +20,7 @@ const NOTHING: Kept = { drafts: [], templateEdits: false };
 
 /** Stores the user's drafts on the server and leaves nothing of theirs on the device. Where work would be lost, it asks. */
 export function SignOutButton(button: Pick<ButtonProps, 'label' | 'variant'>): ReactElement {
-  const templateEdits = Object.entries(useTemplateEdits());
+  const templateEdits = Object.entries(useTemplateEdits()).filter(([, edit]) => !isUntouched(edit));
   const [unsaved, setUnsaved] = useState<Draft[]>();
 
   const leaving = useMutation({
