@@ -3,9 +3,9 @@ import { onlineManager } from '@tanstack/react-query';
 
 import { deviceFiles } from '@/lib/files/device-files';
 
-import { hasUnsavedWork, type Draft } from './draft';
+import { hasChanges, hasUnsavedWork, type Draft } from './draft';
 import { sweepDraftFiles } from './draft-files';
-import { discardDraft, isWritten, listDrafts, loadDrafts } from './draft-store';
+import { discardDraft, listDrafts, loadDrafts } from './draft-store';
 import { keepBothVersions, saveDraft } from './draft-sync';
 
 /** Stores on the server whatever only this device holds. Gives the drafts for which that failed. */
@@ -16,25 +16,25 @@ export async function saveAllDrafts(): Promise<Draft[]> {
   const findDue = (): Draft[] => listDrafts().filter((draft) => hasUnsavedWork(draft) && !tried.has(draft.id));
   if (!onlineManager.isOnline()) return findDue();
 
-  const failed: Draft[] = [];
+  const failed = new Set<string>();
   async function save(draft: Draft): Promise<void> {
     tried.add(draft.id);
     try {
       if ((await saveDraft(draft.id)).outcome === 'conflict') await keepBothVersions(draft.id);
     } catch {
-      failed.push(draft);
+      failed.add(draft.id);
     }
   }
   // A save that meets another device's work moves this device's to a new draft, which needs saving in turn.
   for (let due = findDue(); due.length > 0; due = findDue()) await Promise.all(due.map(save));
-  return failed;
+  // The user may have typed on meanwhile.
+  return listDrafts().filter((draft) => failed.has(draft.id) || hasChanges(draft));
 }
 
 /** Takes the user's drafts and files off the device, other than the drafts given. */
 export async function eraseAllDrafts(except: readonly Draft[]): Promise<void> {
   const erased = listDrafts().filter(({ id }) => !except.some((kept) => kept.id === id));
-  for (const { id } of erased) discardDraft(id);
-  await Promise.all(erased.map(({ id }) => isWritten(id)));
+  await Promise.all(erased.map(({ id }) => discardDraft(id)));
   await sweepDraftFiles();
   deviceFiles.forgetDownloads();
 }

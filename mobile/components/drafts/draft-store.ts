@@ -85,13 +85,13 @@ export function updateDraft(id: string, change: (draft: Draft) => Draft): void {
   if (changed && changed !== draft) putDraft(changed);
 }
 
-/** Takes the draft and its files off this device. */
-export function discardDraft(id: string): void {
+/** Takes the draft and its files off this device. It is gone from memory at once, and this never fails. */
+export async function discardDraft(id: string): Promise<void> {
   const fileIds = Object.keys(findDraft(id)?.content.files ?? {});
   forms.delete(keyOf(id));
   store(keyOf(id), undefined);
-  // Any that stay behind are swept at the next start.
-  deviceFiles.release(fileIds).catch(() => undefined);
+  // Files that stay behind are swept at the next start.
+  await Promise.allSettled([deviceFiles.release(fileIds), isWritten(id)]);
 }
 
 /** Whether the device's storage holds the draft as it stands, once any write under way has ended. */

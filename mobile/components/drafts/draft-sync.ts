@@ -83,7 +83,7 @@ export function deleteDraft(id: string): Promise<void> {
     const draft = findDraft(id);
     if (!draft || mayBeOnServer(draft)) await api('DELETE /records/:id', { params: { id } }).catch(ignoreNotFound);
     forgetRecord(id);
-    discardDraft(id);
+    void discardDraft(id);
   });
 }
 
@@ -136,7 +136,7 @@ async function applyRecord(id: string, record: FormRecord | undefined): Promise<
 
 function replaceDraft(id: string, next: Draft | undefined): void {
   if (next) putDraft(next);
-  else discardDraft(id);
+  else void discardDraft(id);
 }
 
 interface Move {

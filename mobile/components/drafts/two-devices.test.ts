@@ -52,6 +52,9 @@ class Device {
     const { storage, disk, user } = this;
     this.stop();
     jest.resetModules();
+    // Loading Expo again would replace Node's fetch.
+    jest.doMock('expo-network', () => ({}));
+    jest.doMock('@/lib/ids', () => ({ newId: () => crypto.randomUUID() }));
     jest.doMock('@/components/ui/toast', () => ({ showToast() {} }));
     jest.doMock('@react-native-async-storage/async-storage', () => ({
       getAllKeys: async () => [...storage.keys()],
