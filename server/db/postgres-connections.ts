@@ -25,6 +25,7 @@ export class PostgresConnections {
       // Idle connections stay, since they hold the prepared statements.
       idleTimeoutMillis: 0,
       pipeline: true,
+      // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits this hook, which its types omit.
       onConnect: (client) => this.promptAnswer(client.on('error', ignore).query(setDeadlines)),
     });
     // A lost connection fails its queries and leaves the pool. Unheard, the event would end the process too.

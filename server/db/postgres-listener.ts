@@ -27,7 +27,9 @@ export class PostgresListener {
   constructor(connections: PostgresConnections, options: ListenerOptions) {
     this.#connections = connections;
     this.#options = options;
-    this.started = new Promise((resolve) => (this.#loop = this.#listenUntilClosed(resolve)));
+    this.started = new Promise((resolve) => {
+      this.#loop = this.#listenUntilClosed(resolve);
+    });
   }
 
   async close(): Promise<void> {
