@@ -120,7 +120,7 @@ function withFirstRows(fields: readonly Field[], values: Values): Values {
 /** `onEdit` hears of each change that the user makes. */
 export function createFormStore(
   startFields: readonly Field[],
-  start: FormContent = EMPTY_CONTENT,
+  start = EMPTY_CONTENT,
   onEdit?: (content: FormContent) => void,
 ): FormStore {
   let lastRowId = 0;

@@ -52,7 +52,7 @@ export function draftOf(record: FormRecord): Draft {
     uploadedIds: attachments.map((file) => file.id),
     updatedAt: record.createdAt,
     notes: [],
-    returned: lastReturn && { by: people[lastReturn.actorId ?? ''] ?? 'an approver', reason: lastReturn.comment ?? '' },
+    returned: lastReturn && { by: people[lastReturn.actorId] ?? 'an approver', reason: lastReturn.comment ?? '' },
     currency: record.snapshot?.currency,
   };
 }
