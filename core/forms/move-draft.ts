@@ -20,15 +20,10 @@ type IsSameField = (key: string) => boolean;
 
 /** Moves a draft to a newer version of its template: values that still fit are kept, and the changes are named. */
 export function moveToVersion(from: FormVersion, to: FormVersion, typed: Values): MovedDraft {
-  return moveDraft(from.fields, to.fields, typed, (key) => fieldIdentity(from, key) === fieldIdentity(to, key));
+  return moveFields(from.fields, to.fields, typed, (key) => fieldIdentity(from, key) === fieldIdentity(to, key));
 }
 
-export function moveDraft(
-  before: readonly Field[],
-  after: readonly Field[],
-  typed: Values,
-  isSame: IsSameField = () => true,
-): MovedDraft {
+function moveFields(before: readonly Field[], after: readonly Field[], typed: Values, isSame: IsSameField): MovedDraft {
   const counterpart = (field: Field, others: readonly Field[]): Field | undefined =>
     others.find(({ key }) => key === field.key && isSame(key));
   const values: Values = {};
@@ -63,7 +58,7 @@ function moveValue(old: Field, field: Field, value: unknown, isSame: IsSameField
 
   if (field.type === 'table') {
     const isSameColumn: IsSameField = (key) => isSame(columnKey(field.key, key));
-    const rows = rowsOf(old, value).map((row) => moveDraft(old.columns ?? [], field.columns ?? [], row, isSameColumn));
+    const rows = rowsOf(old, value).map((row) => moveFields(old.columns ?? [], field.columns ?? [], row, isSameColumn));
     return { value: rows.map((row) => row.values), changes: rows.flatMap((row) => row.changes) };
   }
   if (field.type === 'select' || field.type === 'multiselect') {

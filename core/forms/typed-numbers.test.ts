@@ -80,6 +80,7 @@ test.each([
   ['CA$50', 'en', 'USD', 'currency'],
   ['50¢', 'en', 'USD', 'currency'],
   ['EUR 50', 'en', 'USD', 'malformed'],
+  ['Rs.50', 'en', 'PKR', 'malformed'],
   ['5k', 'en', 'USD', 'malformed'],
 ])('%s in %s, as an amount in %s, gives %s', (typed, tag, currency, expected) => {
   const read = readTypedNumber(typed, 'money', tag, currency);

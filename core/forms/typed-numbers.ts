@@ -87,7 +87,8 @@ export function readTypedNumber(
   const [, outerMinus = '', before = '', innerMinus = '', text = '', after = ''] =
     TYPED_NUMBER.exec(toAscii(typed)) ?? [];
   const [sign, unit] = [outerMinus + innerMinus, before + after];
-  if (!/\d/.test(text) || sign.length > 1) return { typed, problem: 'malformed' };
+  // The dot in “Rs.50” may end the abbreviation or start the decimals.
+  if (!/\d/.test(text) || sign.length > 1 || /\p{L}\.\d/u.test(typed)) return { typed, problem: 'malformed' };
   if (unit && !(currency && currencySigns(currency, locale).some((own) => isSameText(own, unit)))) {
     return { typed, problem: currency && CURRENCY_SIGN.test(unit) ? 'currency' : 'malformed' };
   }

@@ -7,7 +7,7 @@ import {
   displayValue,
   groupBySection,
   keyValuesOf,
-  moveDraft,
+  moveToVersion,
   referencesIn,
   renameFiles,
   REQUIRED_MESSAGE,
@@ -209,7 +209,9 @@ describe('carrying values over', () => {
       { key: 'c', type: 'number' },
       { key: 'e', type: 'date', required: true },
     );
-    expect(moveDraft(before, after, { a: ['A', 'C'], b: 'kept', c: 'text', d: 'gone' })).toEqual({
+    expect(
+      moveToVersion({ fields: before }, { fields: after }, { a: ['A', 'C'], b: 'kept', c: 'text', d: 'gone' }),
+    ).toEqual({
       values: { a: ['A'], b: 'kept' },
       changes: [
         '“d” was removed.',
