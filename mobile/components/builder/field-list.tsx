@@ -21,7 +21,7 @@ import { describeCondition, describeField, nameOfField, problemAt } from '@/lib/
 
 import { ItemSummary } from './item-summary';
 import { NewFieldDialog } from './new-field-dialog';
-import type { Editing, EditingProps } from './open-template';
+import type { EditingProps } from './open-template';
 import { Reorderable } from './reorderable';
 
 const NEED_SETTINGS: readonly FieldType[] = ['select', 'multiselect', 'table'];

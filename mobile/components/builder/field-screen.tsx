@@ -53,7 +53,10 @@ export function FieldScreen({ editing }: EditingProps): ReactElement {
   const replace = (next: Field): void => change(withField(definition, next, table));
   const set = (changes: Partial<Field>): void => replace({ ...field, ...changes });
   const setOptions = (options: string[], rewording?: Rewording): void => {
-    if (!rewording) return set({ options });
+    if (!rewording) {
+      set({ options });
+      return;
+    }
     const savedOptions = saved && fieldsIn(saved, table).find((one) => one.key === key)?.options;
     const reworded = withRewording({ ...field, options }, rewording, savedOptions ?? []);
     change(followOption(withField(definition, reworded, table), { key, table }, rewording.from, rewording.to));
