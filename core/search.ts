@@ -33,11 +33,14 @@ export interface TextSearch {
   matches: (text: string) => boolean;
   /** For text that is searched often, and so is kept as `foldForSearch` gave it. */
   matchesFolded: (folded: string) => boolean;
+  /** Every match holds it, so an index can start from it. It is folded too. */
+  longestWord: string;
 }
 
 /** A text matches when it holds each of the typed words, whole or as part of a longer one, in any order. */
 export function searchFor(typed: string): TextSearch {
   const words = foldForSearch(typed).split(/[\s,\-\u2010-\u2015]+/);
   const matchesFolded = (folded: string): boolean => words.every((word) => folded.includes(word));
-  return { matchesFolded, matches: (text) => matchesFolded(foldForSearch(text)) };
+  const longestWord = words.reduce((longest, word) => (word.length > longest.length ? word : longest));
+  return { longestWord, matchesFolded, matches: (text) => matchesFolded(foldForSearch(text)) };
 }

@@ -41,14 +41,24 @@ export class Roster {
     return this.select((layer) => [...layer.values()]);
   }
 
-  /** Asks each layer, and leaves out the versions of people that a later change has replaced. */
-  select(lookUp: (layer: RosterLayer, isCurrent: (person: User) => boolean) => readonly User[]): User[] {
-    const isCurrent = (person: User): boolean => (this.recent.get(person.id) ?? person) === person;
-    return lookUp(this.settled, isCurrent).filter(isCurrent).concat(lookUp(this.recent, isCurrent));
+  get layers(): RosterLayer[] {
+    return [this.settled, this.recent];
+  }
+
+  /** False for a version of a person, found in one of the layers, that a later change has replaced. */
+  isCurrent(person: User): boolean {
+    return (this.recent.get(person.id) ?? person) === person;
+  }
+
+  /** Asks each layer, and keeps the current versions of those found. */
+  select(lookUp: (layer: RosterLayer) => readonly User[]): User[] {
+    return lookUp(this.settled)
+      .filter((person) => this.isCurrent(person))
+      .concat(lookUp(this.recent));
   }
 }
 
-/** An index for use in `Roster.select`. It is built once for each layer, and is freed along with it. */
+/** An index of a roster's layers. It is built once for each layer, and is freed along with it. */
 export function layerIndex<Index>(build: (people: User[]) => Index): (layer: RosterLayer) => Index {
   const indexes = new WeakMap<RosterLayer, Index>();
   return (layer) => {

@@ -5,7 +5,7 @@ import { Tx, type CompanyDb } from '../db';
 import { loadRowsChangedSince, saveRows, type DirectoryRows } from './directory-rows';
 
 /** What a person takes in memory once they are in every index. */
-const BYTES_PER_ENTRY = 650;
+const BYTES_PER_ENTRY = 700;
 const SHARE_OF_HEAP = 1 / 3;
 /** People and departments in all. With a heap of 512 MB, it is over 250,000. */
 const MAX_CACHED_ENTRIES = Math.floor((getHeapStatistics().heap_size_limit * SHARE_OF_HEAP) / BYTES_PER_ENTRY);
