@@ -5,6 +5,7 @@ import { button, input, shown } from '../support/filling';
 import { publishTemplate } from '../support/forms';
 import { checkCompany, signInAs } from '../support/signing-in';
 import { chooseStaffList } from '../support/staff-list';
+import { firstAdminStops } from './first-admin';
 import type { Stage, Stop } from './harness';
 
 const STAFF = `Name,Email,Department,Manager,Role,Start date
@@ -165,4 +166,4 @@ const browse: Stop[] = [
   },
 ];
 
-export const builderStops: Stop[] = [...entry, ...people, ...templates, ...browse];
+export const builderStops: Stop[] = [...entry, ...people, ...templates, ...browse, ...firstAdminStops];
