@@ -52,8 +52,12 @@ test.each(catalog)('$name is complete, and can be published as it is', (form) =>
   expect(browseScope).toEqual(confidential ? NOBODY : { ...NOBODY, roles: [expect.toBeOneOf([...JOB_ROLES])] });
 });
 
-test('confidential forms never go to the manager', () => {
+test('confidential forms have no manager step, but a second choice and a list of the people concerned', () => {
   const confidential = catalog.filter((form) => form.confidential);
   expect(confidential.map(({ name }) => name)).toEqual(['Whistleblowing report', 'Grievance']);
   expect(confidential.flatMap(({ route }) => route.map(({ approverType }) => approverType))).not.toContain('manager');
+  for (const { route, fields } of confidential) {
+    expect(route.every(({ secondChoice, approverRef }) => secondChoice && secondChoice !== approverRef)).toBe(true);
+    expect(fields.flatMap(({ columns = [] }) => columns.map(({ type }) => type))).toContain('user');
+  }
 });

@@ -3,11 +3,13 @@ import { sweepAttachments } from './attachments/sweep';
 import { sweepJob, type Job } from './jobs';
 import { sweepNotifications } from './live/notifications';
 import { settleAwayDay, sweepEndedAbsences, watchAwayDays } from './records/away-days';
+import { rerouting } from './records/reroute-tasks';
 
 /** Every job that a server runs. */
 export const areaJobs: Job<unknown>[] = [
   watchAwayDays,
   settleAwayDay,
+  rerouting,
   sweepJob('sweep-absences', sweepEndedAbsences),
   sweepJob('sweep-accounts', sweepAccounts),
   sweepJob('sweep-attachments', sweepAttachments),

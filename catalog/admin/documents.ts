@@ -128,17 +128,20 @@ const whistleblowing: f.Form = {
         'Misuse of data',
         'Other',
       ],
-      { help: 'Only you and the people in Legal who handle it can open this report. They see your name.' },
+      {
+        help: 'Only you and those who handle it can open this report: Legal, or HR if Legal cannot. They see your name.',
+      },
     ),
     f.paragraph('account', 'What happened', { help: 'Say what you saw yourself, and what you heard from others.' }),
     f.text('when', 'When and where'),
-    f.paragraph('involved', 'People involved and witnesses', { optional: true }),
+    f.peopleConcerned(),
+    f.paragraph('involved', 'Witnesses and others involved', { optional: true }),
     f.checkbox('ongoing', 'It is still going on'),
     f.documents('Evidence'),
     f.text('contact', 'A safe way to reach you', { optional: true }),
     f.declaration('goodFaith', 'I believe this to be true'),
   ],
-  route: [f.role('legal', 'Confidential review')],
+  route: [f.confidentialReview('legal', 'hr')],
 };
 
 export const documents: f.Form[] = [

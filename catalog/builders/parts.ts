@@ -74,3 +74,16 @@ export function customerSignOff(): Field[] {
     signature('signature', 'Customer’s signature', { help: 'Hand them your phone.' }),
   ]);
 }
+
+/** A confidential form never reaches anyone who is chosen here. */
+export function peopleConcerned(): Field {
+  return table(
+    'about',
+    'Colleagues it is about',
+    [person('person', 'Colleague'), text('part', 'Their part in it', { optional: true })],
+    {
+      optional: true,
+      help: 'It never reaches anyone you choose here, your manager or your department head.',
+    },
+  );
+}

@@ -9,6 +9,11 @@ export function role(holder: JobRole, name: string, when?: Condition): RouteStep
   return { ...manager(name, when), approverType: 'role', approverRef: holder };
 }
 
+/** The second choice takes a form that is about the role's holders, or is from one of them or their staff. */
+export function confidentialReview(holder: JobRole, secondChoice: JobRole): RouteStep {
+  return { ...role(holder, 'Confidential review'), secondChoice };
+}
+
 export function executive(when?: Condition): RouteStep {
   return role('executive', 'Executive approval', when);
 }

@@ -92,17 +92,18 @@ const grievance: f.Form = {
         'A decision about me',
         'Other',
       ],
-      { help: 'Only you and the people in HR who handle it can open this form. They see your name.' },
+      { help: 'Only you and those who handle it can open this form: HR, or Legal if HR cannot. They see your name.' },
     ),
     f.date('date', 'When it happened or began'),
     f.paragraph('account', 'What happened'),
-    f.paragraph('involved', 'People involved and witnesses', { optional: true }),
+    f.peopleConcerned(),
+    f.paragraph('involved', 'Witnesses and others involved', { optional: true }),
     f.paragraph('tried', 'What you have tried so far', { optional: true }),
     f.paragraph('outcome', 'What would put it right'),
     f.checkbox('companion', 'I want to bring someone to meetings'),
     f.documents('Evidence'),
   ],
-  route: [f.role('hr', 'Confidential review')],
+  route: [f.confidentialReview('hr', 'legal')],
 };
 
 const injuryReport: f.Form = {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { RecordEvent } from '../approval/event-schema';
+import type { RecordEvent } from '../approval/schema-events';
 import { NOTIFICATION_TYPES } from '../approval/vocabulary';
 import { id, instant } from '../schema-parts';
 import { pageOf, pageQuery, type Endpoint } from './endpoint';

@@ -77,7 +77,7 @@ export const recordSummarySchema = recordSchema
     updatedAt: instant,
   });
 
-/** What an admin may know of a waiting form: no values. */
+/** What an admin may know of a waiting form: no values, no applicant, and of a confidential one not its template. */
 export const waitingFormSchema = recordSummarySchema
   .pick({ id: true, serialNo: true, title: true, category: true, icon: true, currentStep: true })
   .extend({
@@ -85,6 +85,11 @@ export const waitingFormSchema = recordSummarySchema
     waitingSince: instant,
     /** Empty when the step has nobody. */
     tasks: z.array(z.object({ approvalId: id, holder: personRefSchema, deactivated: z.boolean() })),
+    /** The step needs an approver whom it does not have. */
+    vacant: z.boolean(),
+    /** A new holder of this role would fill the vacancy. */
+    neededRole: z.string().optional(),
+    confidential: z.boolean(),
     /** False on the admin's own forms. */
     canReassign: z.boolean(),
   });

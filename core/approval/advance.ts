@@ -1,13 +1,13 @@
-import { fallbackReviewerOf } from './approvers';
+import { lastChoiceOf } from './approvers';
+import { followAbsences } from './delegation';
 import { planStep, type PlannedStep } from './plan-route';
-import { rerouteStep } from './reroute';
 import { onStep, upcomingSteps } from './steps';
 import type { Transition } from './transition';
 
 /** Opens the next step that is not skipped. With none left, the form is approved. */
 export function advance(transition: Transition): void {
   for (const step of upcomingSteps(transition.flow)) {
-    const planned = planStep(step, transition.context);
+    const planned = planStep(transition.flow, step, transition.context);
     if (planned.outcome !== 'skipped') {
       open(transition, planned);
       return;
@@ -18,12 +18,10 @@ export function advance(transition: Transition): void {
   transition.endRound('approved');
 }
 
-function open(transition: Transition, { step, approvers }: PlannedStep): void {
-  const { context } = transition;
+function open(transition: Transition, { step, outcome, ...planned }: PlannedStep): void {
   transition.openStep(step);
-
-  // With no fallback reviewer either, the step stays open and empty until an admin gives it someone.
-  const asked = approvers.length > 0 ? approvers : [fallbackReviewerOf(context.applicant, context) ?? []].flat();
-  for (const { id } of asked) transition.ask(step, id);
-  rerouteStep(transition, step);
+  // With no fallback reviewer either, the step stays open and empty until there is someone to ask.
+  const { people, role } = outcome === 'asked' ? planned : lastChoiceOf(transition.context);
+  for (const { id } of people) transition.ask(step, id, { role });
+  followAbsences(transition, step);
 }

@@ -34,7 +34,7 @@ export function decide(before: Flow, command: Decide, context: FlowContext): Out
 
   if (decision !== 'approved') {
     transition.endRound(decision);
-  } else if (step.rule === 'any' || pendingApprovalsOn(flow, step.id).length === 0) {
+  } else if (step.rule === 'any' || (pendingApprovalsOn(flow, step.id).length === 0 && !step.vacancies)) {
     transition.closeStep(step, 'approved');
     advance(transition);
   }

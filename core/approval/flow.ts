@@ -1,6 +1,6 @@
 import { notFound } from '../refusal';
-import type { EventOfType, RecordEvent } from './event-schema';
 import type { Approval, Flow } from './schema';
+import type { EventOfType, RecordEvent } from './schema-events';
 import { SEGMENT_OF } from './vocabulary';
 
 export function newFlow(id: string, applicantId: string): Flow {

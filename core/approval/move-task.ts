@@ -1,10 +1,10 @@
 import { isAway } from '../people';
 import { invalidField, Refusal } from '../refusal';
-import { isKeptFrom } from './approvers';
-import type { EventOfType } from './event-schema';
-import { pendingApprovalOf, requireApproval } from './flow';
+import { eligibilityFor } from './eligibility';
+import { requireApproval } from './flow';
 import type { Approval, Flow, Step } from './schema';
-import { liveApprovalsOn, onStep, openSteps, pendingApprovalsOn, stepOf } from './steps';
+import type { EventOfType } from './schema-events';
+import { findVacantStep, onStep, peopleOn, stepOf } from './steps';
 import { Transition, unchanged, type FlowContext, type Outcome } from './transition';
 
 type Move = Pick<EventOfType<'reassigned'>, 'reason' | 'toId' | 'actorId' | 'onBehalfOfId' | 'comment'>;
@@ -15,29 +15,30 @@ interface Place {
   task?: Approval;
 }
 
-/** In person or through a delegate, one person counts once on a step. */
-export function isOnStep(flow: Flow, personId: string, { step, task }: Place): boolean {
-  return liveApprovalsOn(flow, step.id).some(
-    (approval) => approval.approverId === personId || (approval !== task && approval.onBehalfOfId === personId),
-  );
-}
-
-export function whyNotTo(toId: string, place: Place, { flow, context }: Transition): string | undefined {
+export function whyNotTo(toId: string, { step, task }: Place, { flow, context }: Transition): string | undefined {
   const person = context.directory.present(toId);
   if (!person) return 'Choose someone who works at your company.';
-  if (toId === flow.applicantId) return 'Nobody may approve their own form.';
-  if (isKeptFrom(toId, context)) return `This form is confidential, so it cannot go to ${person.name}.`;
+  if (!eligibilityFor(flow, step, context)(toId)) {
+    // A confidential form gives one answer for everyone, or an admin could find its applicant by trying names.
+    return context.template.confidential
+      ? `This form is confidential, so it cannot go to ${person.name}.`
+      : 'Nobody may approve their own form.';
+  }
   if (isAway(person, context.today)) return `${person.name} is away.`;
-  return isOnStep(flow, toId, place) ? `${person.name} is already on this step.` : undefined;
+  const isOnStep = toId === task?.approverId || peopleOn(flow, step, task).has(toId);
+  return isOnStep ? `${person.name} is already on this step.` : undefined;
 }
 
-/** The old approval is cancelled, not rewritten, so its holder can still see the record. */
+/** The old approval is cancelled, not rewritten, so the record still shows who held it. */
 export function move(transition: Transition, { step, task }: Place, details: Move): void {
-  const ownerId = details.reason === 'delegated' ? (task?.onBehalfOfId ?? task?.approverId) : undefined;
+  const { reason, toId } = details;
   if (task) task.decision = 'cancelled';
-  if (!pendingApprovalOf(transition.flow, details.toId)) {
-    transition.ask(step, details.toId, { onBehalfOfId: ownerId === details.toId ? undefined : ownerId });
-  }
+  else if (step.vacancies) step.vacancies -= 1;
+
+  // A delegate only acts for the task's owner. Any other move gives the task a new owner, by name and not by role.
+  const kept = reason === 'delegated' || reason === 'back' ? task : undefined;
+  const ownerId = kept?.onBehalfOfId ?? kept?.approverId;
+  transition.ask(step, toId, { onBehalfOfId: ownerId === toId ? undefined : ownerId, role: kept?.role });
   transition.log({ type: 'reassigned', ...onStep(step), approvalId: task?.id, fromId: task?.approverId, ...details });
 }
 
@@ -50,7 +51,7 @@ interface MoveTask {
 
 function findPlace(flow: Flow, approvalId: string | undefined): Place | undefined {
   if (approvalId === undefined) {
-    const step = openSteps(flow).find(({ id }) => pendingApprovalsOn(flow, id).length === 0);
+    const step = findVacantStep(flow);
     return step && { step };
   }
   const task = requireApproval(flow, approvalId);
@@ -59,7 +60,7 @@ function findPlace(flow: Flow, approvalId: string | undefined): Place | undefine
 
 function isRetry(flow: Flow, { actorId, approvalId, toId }: MoveTask, place: Place | undefined): boolean {
   // An empty place may be given to the same person again, on a later step.
-  if (place && !place.task && !isOnStep(flow, toId, place)) return false;
+  if (place && !place.task && !peopleOn(flow, place.step).has(toId)) return false;
   return flow.timeline.some(
     (event) =>
       event.type === 'reassigned' &&

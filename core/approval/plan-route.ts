@@ -1,14 +1,13 @@
 import { resolveForm, testCondition, type Values } from '../forms';
-import type { User } from '../people';
-import { fallbackReviewerOf, namedBy, type Routing } from './approvers';
+import { firstChoiceOf, lastChoiceOf, secondChoiceOf, type Choice, type Routing } from './approvers';
+import { eligibilityFor, exclusionsAfterSubmit } from './eligibility';
 import type { Flow, Step } from './schema';
-import { newStep, upcomingSteps } from './steps';
+import { findVacantStep, neededRouteSteps, newStep, peopleOn, upcomingSteps } from './steps';
 
-export interface PlannedStep {
+export interface PlannedStep extends Choice {
   step: Step;
   /** `skipped`: the applicant is the only approver. */
   outcome: 'asked' | 'skipped' | 'no_approver';
-  approvers: User[];
 }
 
 interface RoutePlan {
@@ -29,17 +28,43 @@ export function findLeftOutSteps({ fields, route }: Routing['template'], typed: 
     .map(({ order }) => order);
 }
 
+/** Whom a step could ask, best first. The step that is added for review takes the skipped steps' second choices. */
+function choicesFor(flow: Flow, step: Step, routing: Routing): Choice[] {
+  const { route } = routing.template;
+  const routeStep = route[step.order - 1];
+  if (routeStep) return [firstChoiceOf(routeStep, routing), secondChoiceOf(routeStep, routing)];
+  const secondChoices = neededRouteSteps(flow, route, step.round).map((skipped) => secondChoiceOf(skipped, routing));
+  return [...secondChoices, lastChoiceOf(routing)];
+}
+
+/** The eligible people of a step's best choice that has any, leaving out those who are on the step already. */
+export function findApprovers(flow: Flow, step: Step, routing: Routing): Choice {
+  const isEligible = eligibilityFor(flow, step, routing);
+  const alreadyOn = peopleOn(flow, step);
+  for (const choice of choicesFor(flow, step, routing)) {
+    const people = choice.people.filter(({ id }) => isEligible(id) && !alreadyOn.has(id));
+    if (people.length > 0) return { ...choice, people };
+  }
+  return { people: [] };
+}
+
+/** For a form that waits with nobody to ask, the role whose next holder would set it going again. */
+export function findNeededRole(flow: Flow, routing: Routing): string | undefined {
+  const step = findVacantStep(flow);
+  return step && choicesFor(flow, step, routing).find(({ role }) => role)?.role;
+}
+
 /** Who would be asked at a step, as things stand. */
-export function planStep(step: Step, routing: Routing): PlannedStep {
+export function planStep(flow: Flow, step: Step, routing: Routing): PlannedStep {
   const routeStep = routing.template.route[step.order - 1];
-  const named = routeStep ? namedBy(routeStep, routing) : [fallbackReviewerOf(routing.applicant, routing) ?? []].flat();
-  const approvers = named.filter(({ id }) => id !== routing.applicant.id);
-  const withNobodyLeft = named.length > 0 ? 'skipped' : 'no_approver';
-  return { step, outcome: approvers.length > 0 ? 'asked' : withNobodyLeft, approvers };
+  const named = routeStep ? firstChoiceOf(routeStep, routing).people : [];
+  if (named.length === 1 && named[0]?.id === flow.applicantId) return { step, outcome: 'skipped', people: [] };
+  const approvers = findApprovers(flow, step, routing);
+  return { step, outcome: approvers.people.length > 0 ? 'asked' : 'no_approver', ...approvers };
 }
 
 export function planUpcomingSteps(flow: Flow, routing: Routing): PlannedStep[] {
-  return upcomingSteps(flow).map((step) => planStep(step, routing));
+  return upcomingSteps(flow).map((step) => planStep(flow, step, routing));
 }
 
 /** Gives the flow its next round and that round's steps. If nobody would be asked, a last step is added for review. */
@@ -47,6 +72,7 @@ export function addRound(flow: Flow, typed: Values, routing: Routing): RoutePlan
   const { route } = routing.template;
   const leftOut = findLeftOutSteps(routing.template, typed);
   flow.round += 1;
+  flow.exclusions = exclusionsAfterSubmit(flow, typed, routing);
   for (const { order } of route) {
     flow.steps.push({ ...newStep(route, flow.round, order), state: leftOut.includes(order) ? 'left_out' : 'upcoming' });
   }
@@ -60,7 +86,7 @@ export function addRound(flow: Flow, typed: Values, routing: Routing): RoutePlan
   if (empty) return blocked(empty.step.order);
   if (steps.some(({ outcome }) => outcome === 'asked')) return { steps };
 
-  const review = planStep(newStep(route, flow.round, route.length + 1), routing);
+  const review = planStep(flow, newStep(route, flow.round, route.length + 1), routing);
   if (review.outcome !== 'asked') return blocked(steps[0]?.step.order ?? 1);
   flow.steps.push(review.step);
   return { steps: [...steps, review] };

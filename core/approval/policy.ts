@@ -1,9 +1,11 @@
-import { takesPart } from '../access/records';
+import { participantsOf } from '../access/records';
 import { isAdmin } from '../people';
 import { Refusal } from '../refusal';
 import type { Routing } from './approvers';
+import { findLapsedTasks } from './eligibility';
 import { isClosed, isEditable, lastEvent, pendingApprovalOf } from './flow';
 import type { Approval, Flow } from './schema';
+import { stepOf } from './steps';
 import { RECORD_ACTIONS, STATUS_LABELS, type RecordAction } from './vocabulary';
 
 const REMINDER_GAP_MS = 3_600_000;
@@ -15,7 +17,7 @@ export type Command = RecordAction | 'view' | 'reassign';
 interface Attempt {
   flow: Flow;
   actorId: string;
-  /** A command that concerns a task is refused without these two. */
+  /** Only the applicant's own commands can pass without these two. */
   task?: Approval;
   routing?: Routing;
 }
@@ -39,6 +41,12 @@ function isAnotherAdmin(attempt: Attempt): boolean {
   return actor !== undefined && isAdmin(actor) && !isApplicant(attempt);
 }
 
+/** A large hand-over takes a while, so a task may have lapsed although it has not moved yet. */
+function isTaskValid({ flow, task, routing }: Attempt): boolean {
+  if (task?.decision !== 'pending' || !routing) return false;
+  return !findLapsedTasks(flow, stepOf(flow, task), routing).has(task);
+}
+
 /** From when on the applicant may send a reminder, in milliseconds since 1970. */
 export function nextReminderAt(flow: Flow): number {
   const reminder = lastEvent(flow, 'reminded');
@@ -47,7 +55,7 @@ export function nextReminderAt(flow: Flow): number {
 
 const OWN_OPEN_TASK: Policy = {
   who: ({ task, actorId }) => task?.approverId === actorId,
-  when: ({ task }) => task?.decision === 'pending',
+  when: isTaskValid,
   whyNotThem: 'That task is not yours.',
   whyNotNow: TASK_IS_GONE,
 };
@@ -72,7 +80,7 @@ const POLICIES: Record<Command, Policy> = {
   reject: OWN_OPEN_TASK,
   return: OWN_OPEN_TASK,
   pass: OWN_OPEN_TASK,
-  view: OWN_OPEN_TASK,
+  view: { ...OWN_OPEN_TASK, when: ({ task }) => task?.decision === 'pending' },
   reassign: {
     who: isAnotherAdmin,
     when: ({ flow, task }) => isInReview(flow) && (!task || task.decision === 'pending'),
@@ -80,7 +88,7 @@ const POLICIES: Record<Command, Policy> = {
     whyNotNow: TASK_IS_GONE,
   },
   comment: {
-    who: ({ flow, actorId }) => takesPart(flow, actorId),
+    who: ({ flow, actorId, routing }) => routing !== undefined && participantsOf(flow, routing).has(actorId),
     when: ({ flow }) => flow.status !== 'draft' && !isClosed(flow),
   },
 };

@@ -1,6 +1,6 @@
-import type { EventOfType, RecordEvent } from './event-schema';
 import { lastEvent } from './flow';
 import type { Approval, Flow, Step } from './schema';
+import type { EventOfType, RecordEvent } from './schema-events';
 import { liveApprovalsOn, stepsOfRound } from './steps';
 import type { Decision } from './vocabulary';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id, instant } from '../schema-parts';
 import { routeStepSchema } from '../templates/schema';
-import { eventSchema } from './event-schema';
+import { eventSchema } from './schema-events';
 import { DECISIONS, RECORD_STATUSES, STEP_STATES } from './vocabulary';
 
 /** One step of one round. A submit makes the round's steps from the template's route, and they then live on their own. */
@@ -17,6 +17,8 @@ const stepSchema = z.object({
   openedAt: instant.optional(),
   /** When it was decided, withdrawn or skipped. */
   closedAt: instant.optional(),
+  /** On an "all" step, how many approvals it still needs for tasks that were cancelled with nobody to take them. */
+  vacancies: z.int().optional(),
 });
 
 const approvalSchema = z.object({
@@ -29,6 +31,8 @@ const approvalSchema = z.object({
   approverId: id,
   /** Set when the approver stands in for someone who is away. */
   onBehalfOfId: id.optional(),
+  /** The role by which the task was given. The task lapses when its owner loses that role. */
+  role: z.string().optional(),
   decision: z.enum(['pending', ...DECISIONS, 'cancelled']),
   comment: z.string().optional(),
   assignedAt: instant,
@@ -59,6 +63,8 @@ export const flowSchema = z.object({
   closedAt: instant.optional(),
   /** A draft has none. */
   snapshot: snapshotSchema.optional(),
+  /** Whom a confidential form is kept from: the people in its fields, and the applicant's superiors at each submit. */
+  exclusions: z.object({ namedIds: z.array(id), superiorIds: z.array(id) }).optional(),
   /** The steps, approvals and events of every round, oldest first. */
   steps: z.array(stepSchema),
   approvals: z.array(approvalSchema),

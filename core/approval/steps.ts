@@ -22,6 +22,13 @@ export function stepsOfRound(flow: Flow, round = flow.round): Step[] {
   return flow.steps.filter((step) => step.round === round);
 }
 
+/** The template's steps behind a round, without those whose conditions were false. */
+export function neededRouteSteps(flow: Flow, route: readonly RouteStep[], round: number): RouteStep[] {
+  return stepsOfRound(flow, round).flatMap(({ order, state }) =>
+    state === 'left_out' ? [] : (route[order - 1] ?? []),
+  );
+}
+
 /** The steps that wait for a decision, lowest first. */
 export function openSteps({ steps }: Flow): Step[] {
   return steps.filter(({ state }) => state === 'current');
@@ -56,6 +63,21 @@ export function liveApprovalsOn({ approvals }: Flow, stepId: string): Approval[]
 
 export function pendingApprovalsOn({ approvals }: Flow, stepId: string): Approval[] {
   return approvals.filter((approval) => approval.stepId === stepId && approval.decision === 'pending');
+}
+
+/** Who is on a step, in person or through a delegate. One person counts once on it. */
+export function peopleOn(flow: Flow, step: Step, apartFrom?: Approval): Set<string> {
+  const approvals = liveApprovalsOn(flow, step.id).filter((approval) => approval !== apartFrom);
+  return new Set(approvals.flatMap(({ approverId, onBehalfOfId = approverId }) => [approverId, onBehalfOfId]));
+}
+
+/** How many more approvers an open step needs before it can close. */
+export function vacanciesOn(flow: Flow, step: Step): number {
+  return Math.max(step.vacancies ?? 0, pendingApprovalsOn(flow, step.id).length === 0 ? 1 : 0);
+}
+
+export function findVacantStep(flow: Flow): Step | undefined {
+  return openSteps(flow).find((step) => vacanciesOn(flow, step) > 0);
 }
 
 /** When the current step opened, while the form is in review. */

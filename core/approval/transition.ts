@@ -1,7 +1,7 @@
 import type { Routing } from './approvers';
-import type { EventDetails, RecordEvent } from './event-schema';
 import { requireAllowed, type Command } from './policy';
 import type { Approval, Flow, Step } from './schema';
+import type { EventDetails, RecordEvent } from './schema-events';
 import { currentStepOf, onStep, openSteps, pendingApprovalsOn, upcomingSteps } from './steps';
 import type { Decision } from './vocabulary';
 
@@ -60,7 +60,7 @@ export class Transition {
   }
 
   /** Gives someone a task on an open step. */
-  ask(step: Step, approverId: string, { onBehalfOfId }: Pick<Approval, 'onBehalfOfId'> = {}): void {
+  ask(step: Step, approverId: string, { onBehalfOfId, role }: Pick<Approval, 'onBehalfOfId' | 'role'>): void {
     const { id, round, approvals } = this.flow;
     approvals.push({
       id: `${id}_${approvals.length + 1}`,
@@ -69,6 +69,7 @@ export class Transition {
       ...onStep(step),
       approverId,
       ...(onBehalfOfId && { onBehalfOfId }),
+      ...(role && { role }),
       decision: 'pending',
       assignedAt: this.context.now,
     });

@@ -10,8 +10,11 @@ export const RECORD_STATUSES = [
 export const SEGMENTS = ['draft', 'in_progress', 'done', 'returned'] as const;
 export const DECISIONS = ['approved', 'rejected', 'returned'] as const;
 
+/** Why someone may not keep a task. `excluded` means that the form is confidential, and is now kept from them. */
+export const LAPSE_REASONS = ['deactivated', 'role_lost', 'excluded'] as const;
+
 /** Why a task changed hands. `back` means that a delegated task went back to its owner. */
-export const MOVE_REASONS = ['passed', 'delegated', 'back', 'deactivated', 'admin'] as const;
+export const MOVE_REASONS = ['passed', 'delegated', 'back', 'admin', ...LAPSE_REASONS] as const;
 
 export const RECORD_ACTIONS = [
   'edit',
@@ -40,11 +43,18 @@ export const STEP_STATES = [
   'not_reached',
 ] as const;
 
-export const NOTIFICATION_TYPES = ['approval_requested', 'reminder', ...DECISIONS, 'commented'] as const;
+export const NOTIFICATION_TYPES = [
+  'approval_requested',
+  'reminder',
+  ...DECISIONS,
+  'commented',
+  'approver_needed',
+] as const;
 
 export type RecordStatus = (typeof RECORD_STATUSES)[number];
 export type Segment = (typeof SEGMENTS)[number];
 export type Decision = (typeof DECISIONS)[number];
+export type LapseReason = (typeof LAPSE_REASONS)[number];
 export type RecordAction = (typeof RECORD_ACTIONS)[number];
 export type StepState = (typeof STEP_STATES)[number];
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];

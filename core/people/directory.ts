@@ -3,6 +3,7 @@ import type { Department, PersonRef, User } from './schema';
 
 const peopleByEmail = layerIndex((people) => new Map(people.map((person) => [person.email, person])));
 const standInsAmong = layerIndex((people) => people.filter(({ standsIn }) => standsIn.length > 0));
+const awayAmong = layerIndex((people) => people.filter(({ away }) => away));
 const peopleByRole = layerIndex((people) => {
   const byRole = new Map<string, User[]>();
   for (const person of people) {
@@ -50,6 +51,11 @@ export class Directory {
   /** Everyone who stands in for a role, even if they are deactivated. */
   get standIns(): User[] {
     return this.people.select(standInsAmong);
+  }
+
+  /** Everyone who has set away dates, whether or not they have begun. */
+  get withAwayDates(): User[] {
+    return this.people.select(awayAmong);
   }
 
   /** The person, unless they are unknown or deactivated. Invited people count. */

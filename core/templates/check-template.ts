@@ -53,10 +53,15 @@ function checkOptions(options: string[]): string | undefined {
   return new Set(options).size < options.length ? 'Two options are the same.' : undefined;
 }
 
-function checkStep({ approverType, approverRef, when }: RouteStep, fields: readonly Field[]): Problems {
+function checkStep({ approverType, approverRef, secondChoice, when }: RouteStep, fields: readonly Field[]): Problems {
   return {
     approverRef:
       approverType !== 'manager' && !approverRef && `Choose a ${approverType === 'user' ? 'person' : 'role'}.`,
+    secondChoice:
+      approverType === 'role' &&
+      !!secondChoice &&
+      secondChoice === approverRef &&
+      'Choose another role than the step’s own.',
     when: when && checkCondition(when, fields),
   };
 }

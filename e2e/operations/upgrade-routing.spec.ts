@@ -1,4 +1,5 @@
 import { describeRound } from '@form-approval/core';
+import { decisionOn, holdersOf } from '../../server/testing/forms';
 import { expect, test } from '../support';
 import { clientOf, unpackOldData } from '../support/upgrade/old-data';
 
@@ -41,4 +42,39 @@ test('every round that 0.1.0 stored gets its steps', async ({ startServer }) => 
     delegated: ['current upcoming'],
     delegatedClosed: ['approved'],
   });
+});
+
+test('confidential forms of 0.1.0 leave those who are now excluded, and ordinary tasks stay', async ({
+  startServer,
+}) => {
+  const { old, as, read } = await upgrade(startServer);
+  const { people, forms } = old;
+  const holders = async (form) => holdersOf(await read(form));
+  const setRoles = (who, roles) => as('ada').call('PATCH /users/:id', { params: people[who], body: { roles } });
+  await expect.poll(() => holders('confidentialWithManager')).toEqual([people.hana.id]);
+  await expect.poll(() => holders('confidentialWithAdmin')).toEqual([]);
+
+  const lost = {
+    marco: [forms.confidentialWithManager.id],
+    ada: [forms.confidentialWithManager.id, forms.confidentialWithAdmin.id, forms.confidentialClosed.id],
+  };
+  const notificationsOf = async (who) => (await as(who).call('GET /notifications', { query: { limit: 100 } })).items;
+  const idsOf = (notifications) => notifications.filter(({ type }) => type !== 'approver_needed').map(({ id }) => id);
+  for (const [who, lostIds] of Object.entries(lost)) {
+    const oldAnswer = (path) => old.answers.find((answer) => answer.who === who && answer.path === path);
+    for (const id of lostIds) {
+      expect(oldAnswer(`/records/${id}`).status).toBe(200);
+      expect((await as(who).refusal('GET /records/:id', { params: { id } })).status).toBe(404);
+    }
+    const kept = oldAnswer('/notifications?limit=100').body.items.filter(({ recordId }) => !lostIds.includes(recordId));
+    await expect.poll(async () => idsOf(await notificationsOf(who))).toEqual(idsOf(kept));
+  }
+  expect((await notificationsOf('ada'))[0].title).toBe('Legal needs a holder');
+
+  // Ada no longer holds Finance, but keeps the task that she had by it. Fiona's goes once she loses the role.
+  expect(await holders('thirdRound')).toEqual([people.ada.id, people.fiona.id]);
+  await setRoles('fiona', []);
+  expect(await holders('thirdRound')).toEqual([people.ada.id]);
+  const decision = decisionOn(await read('thirdRound'), people.ada);
+  expect((await as('ada').call('POST /records/:id/decision', decision)).status).toBe('approved');
 });

@@ -1,4 +1,5 @@
 import { builderStops } from './builder';
+import { confidentialStops } from './confidential';
 import { draftsStops } from './drafts';
 import { formsStops } from './forms';
 import { progressStops } from './progress';
@@ -9,6 +10,7 @@ export const TOUR = {
   forms: formsStops,
   drafts: draftsStops,
   progress: progressStops,
+  confidential: confidentialStops,
   builder: builderStops,
   shell: shellStops,
 };

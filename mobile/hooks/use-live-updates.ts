@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { startLiveUpdates } from '@/lib/live-updates';
 import { isOnScreen } from '@/lib/notifications/alerts';
-import { paramsOf, usePendingTap } from '@/lib/notifications/taps';
+import { destinationOf, paramsOf, usePendingTap } from '@/lib/notifications/taps';
 import { useMe } from '@/stores/session';
 
 /** For as long as a session lasts: live lists, notifications, and opening the form of one that is tapped. */
@@ -18,6 +18,6 @@ export function useLiveUpdates(): void {
     usePendingTap.setState({ tap: undefined });
     if (tap.userId !== userId) return;
     if (isOnScreen(tap.recordId)) router.setParams(paramsOf(tap));
-    else router.push({ pathname: '/records/[id]', params: paramsOf(tap) });
+    else router.push(destinationOf(tap));
   }, [tap, userId]);
 }

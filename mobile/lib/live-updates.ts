@@ -9,7 +9,7 @@ import { scheduleBackgroundCheck } from './notifications/background-check';
 import { pushGateway } from './notifications/push-gateway';
 import { systemNotifications } from './notifications/system';
 import { queryClient } from './query-client';
-import { fetchAgain, LIST_REFRESH_GAP_MS, refreshRecordLists } from './record-cache';
+import { fetchAgain, LIST_REFRESH_GAP_MS, recheckAccess, refreshRecordLists } from './record-cache';
 
 const refreshNotifications = coalesce(() => fetchAgain(['GET /notifications']), LIST_REFRESH_GAP_MS);
 
@@ -55,6 +55,7 @@ export function startLiveUpdates(userId: string): () => void {
       if (state !== 'live') return;
       catchUp();
       retryFailed();
+      recheckAccess();
     },
     poll: catchUp,
   });

@@ -4,6 +4,7 @@ import {
   type Approval,
   type EndingEvent,
   type EventOfType,
+  type LapseReason,
   type StepProgress,
 } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
@@ -95,11 +96,27 @@ export function describeOutlook(reading: Reading, { order, state, rule }: StepPr
   const planned = state === 'upcoming' && reading.record.upcoming.find((step) => step.order === order);
   if (!planned) return undefined;
   if (planned.outcome === 'skipped') return `It will be skipped: ${ownForm}`;
-  if (planned.outcome === 'no_approver') return 'Nobody holds this step now, so a stand-in will be asked.';
+  if (planned.outcome === 'no_approver') {
+    const result = reading.record.template.confidential
+      ? 'the form will wait for someone'
+      : 'a fallback reviewer will be asked';
+    return `Nobody can take this step now, so ${result}.`;
+  }
   return listNames(
     planned.approvers.map(({ name }) => name),
     rule === 'any' ? 'or' : 'and',
   );
+}
+
+/** Why someone could not keep a task. A delegate's task lapses when its owner loses the role. */
+export function describeLapse(
+  reading: Reading,
+  reason: LapseReason,
+  { fromId, onBehalfOfId }: { fromId?: string; onBehalfOfId?: string },
+): string {
+  if (reason === 'deactivated') return `${nameOf(reading, fromId)} has left`;
+  if (reason === 'role_lost') return `${nameOf(reading, onBehalfOfId ?? fromId)} no longer holds the role`;
+  return `${nameOf(reading, fromId)} may no longer handle this form`;
 }
 
 /** Why a task changed hands. */
@@ -114,7 +131,9 @@ export function describeMove(reading: Reading, move: EventOfType<'reassigned'>):
     case 'back':
       return `${from} no longer stands in, so it went back to ${to}`;
     case 'deactivated':
-      return `${from} has left, so it went to ${to}`;
+    case 'role_lost':
+    case 'excluded':
+      return `${describeLapse(reading, reason, move)}, so it went to ${to}`;
     case 'admin':
       return fromId ? `${actor} moved it from ${from} to ${to}` : `${actor} gave it to ${to}`;
     default:

@@ -1,3 +1,4 @@
+import { isClosed } from '@form-approval/core';
 import type { EndpointName, FormRecord, Page, RecordSummary } from '@form-approval/core/api';
 import { replaceEqualDeep, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 
@@ -52,6 +53,15 @@ export const refreshRecordLists = coalesce(
   () => Promise.all(LISTS.map((name) => fetchAgain([name]))),
   LIST_REFRESH_GAP_MS,
 );
+
+/** The server ends a user's stream when they may have lost a right to browse. A closed form has no stream of its own. */
+export function recheckAccess(): void {
+  void queryClient.invalidateQueries({ queryKey: ['GET /templates/browsable'] });
+  void queryClient.invalidateQueries({
+    queryKey: ['GET /records/:id'],
+    predicate: ({ state }) => state.data !== undefined && isClosed(state.data as FormRecord),
+  });
+}
 
 export function keepRecord(record: FormRecord): void {
   queryClient.setQueryData(recordQuery(record.id).queryKey, record);

@@ -5,7 +5,6 @@ import { companyDay } from '../companies/company-day';
 import type { Tx } from '../db';
 import { changePeople, requirePerson } from '../people/change-people';
 import { placeOf } from '../people/list-people';
-import { rerouteTasksOf } from '../records/reroute-tasks';
 import type { Services } from '../services';
 import { authenticate, type Caller } from './authenticate';
 
@@ -71,14 +70,12 @@ async function changeNotificationSettings(
 }
 
 function setAway(services: Services, caller: Caller, away?: Away): Promise<Directory> {
-  return changePeople(services, caller, async ({ tx, directory, save, audit }) => {
+  return changePeople(services, caller, async ({ directory, save, audit }) => {
     const before = requirePerson(directory, caller.user.id);
     const user = { ...before, away };
     refuseIfInvalid(checkAway(directory, user), 'These away dates cannot be saved.');
     const absence = away && { from: away.from, to: away.to, delegate: directory.refTo(away.delegateId) };
     await audit({ type: 'away_changed', data: { person: audited(user), away: absence } });
-    const saved = await save({ people: [user] });
-    await rerouteTasksOf(services, tx, user.id, before.away);
-    return saved;
+    return save({ people: [user] });
   });
 }

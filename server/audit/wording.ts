@@ -68,7 +68,8 @@ const WORDINGS = {
   template_published: ({ name, version }: { id: string; name: string; version: number }) =>
     `Published version ${version} of “${name}”.`,
   template_retired: ({ name }: { id: string; name: string }) => `Retired “${name}”.`,
-  form_reassigned: ({ serialNo, to }: { serialNo: string; to: PersonRef }) => `Reassigned ${serialNo} to ${to.name}.`,
+  form_reassigned: ({ serialNo, to }: { serialNo?: string; to: PersonRef }) =>
+    `Reassigned ${serialNo ?? 'a confidential form'} to ${to.name}.`,
 };
 
 type AuditType = keyof typeof WORDINGS;

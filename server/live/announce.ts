@@ -1,4 +1,14 @@
-import { noticesFor, type FlowContext, type Outcome } from '@form-approval/core';
+import {
+  noticesFor,
+  participantsOf,
+  pendingApprovals,
+  roleLabel,
+  type Flow,
+  type FlowContext,
+  type Notice,
+  type Outcome,
+} from '@form-approval/core';
+import type { Notification } from '@form-approval/core/api';
 import { sql, type Compilable } from 'kysely';
 import { prepared, type Tx } from '../db';
 import { orderedId } from '../db/ordered-id';
@@ -22,41 +32,60 @@ const insertNotifications = prepared((db, { userIds, ...shared }: SharedColumns 
     ),
 );
 
-/** Gives the write of an action's notifications, for its `applyAll`, and tells the streams once that has committed. */
-export function announce(
-  tx: Tx,
-  before: StoredRecord,
-  outcome: Outcome,
-  { now, directory }: FlowContext,
-): Compilable[] {
+function contentOf(notice: Notice, record: StoredRecord): Pick<NotificationRow, 'title' | 'serialNo' | 'actorId'> {
+  if (notice.type !== 'approver_needed') {
+    return { title: record.template.name, serialNo: record.serialNo ?? '', actorId: notice.actorId };
+  }
+  const title = notice.role ? `${roleLabel(notice.role)} needs a holder` : 'A form needs an approver';
+  return { title, serialNo: '', actorId: '' };
+}
+
+/** Gives the write that removes a confidential form's notifications from those who may no longer read it. */
+export function forgetNotifications(tx: Tx, flow: Flow, context: FlowContext): Compilable[] {
+  if (!context.template.confidential) return [];
+  const participants = participantsOf(flow, context);
+  const formerIds = flow.approvals.map(({ approverId }) => approverId).filter((id) => !participants.has(id));
+  if (formerIds.length === 0) return [];
+  return [
+    tx
+      .deleteFrom('notifications')
+      .where(tx.isAmong('userId', formerIds))
+      .where('recordId', '=', flow.id)
+      .where('type', '!=', 'approver_needed'),
+  ];
+}
+
+/** Gives the writes of an action's notifications, for its `applyAll`, and tells the streams once that has committed. */
+export function announce(tx: Tx, before: StoredRecord, outcome: Outcome, context: FlowContext): Compilable[] {
   const { flow, events } = outcome;
-  const notices = noticesFor(before.flow, outcome);
-  // One action tells everyone the same thing.
-  const notification: SharedColumns | undefined = notices[0] && {
-    id: orderedId(new Date(now)),
-    recordId: flow.id,
-    type: notices[0].type,
-    title: before.template.name,
-    serialNo: before.serialNo ?? '',
-    actorId: notices[0].actorId,
-    createdAt: now,
-    read: 0,
+  const { now, directory } = context;
+  const [event] = events;
+  if (!event) return [];
+  const { type, status, currentStep } = event;
+  const message = { recordId: flow.id, seq: flow.timeline.length, type, status, currentStep };
+
+  // Someone who has just lost the right to the form hears of it once more, so that it leaves their To Do.
+  const formerHolderIds = pendingApprovals(before.flow).map(({ approverId }) => approverId);
+  const audience = new Map([...participantsOf(flow, context), ...formerHolderIds].map((id) => [id, false]));
+  const tellAudience = (notification?: Notification): void => {
+    publishChange(tx, { companyId: tx.companyId, message, notification, audience: [...audience] });
+    audience.clear();
   };
 
-  const audience = new Map([[flow.applicantId, false]]);
-  for (const { approverId } of flow.approvals) audience.set(approverId, false);
-  for (const { userId } of notices) audience.set(userId, true);
-
-  const [event] = events;
-  if (event) {
-    const { type, status, currentStep } = event;
-    publishChange(tx, {
-      companyId: tx.companyId,
-      message: { recordId: flow.id, seq: flow.timeline.length, type, status, currentStep },
-      notification: notification && notificationFrom(notification, directory),
-      audience: [...audience],
-    });
+  const writes = forgetNotifications(tx, flow, context);
+  for (const notice of noticesFor(before.flow, outcome, context)) {
+    const row: SharedColumns = {
+      id: orderedId(new Date(now)),
+      recordId: flow.id,
+      type: notice.type,
+      ...contentOf(notice, before),
+      createdAt: now,
+      read: 0,
+    };
+    writes.push(insertNotifications(tx, { ...row, userIds: notice.userIds }));
+    for (const userId of notice.userIds) audience.set(userId, true);
+    tellAudience(notificationFrom(row, directory));
   }
-  const userIds = notices.map(({ userId }) => userId);
-  return notification ? [insertNotifications(tx, { ...notification, userIds })] : [];
+  if (audience.size > 0) tellAudience();
+  return writes;
 }

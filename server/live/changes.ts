@@ -14,11 +14,24 @@ export interface Change {
   audience: [userId: string, isNotified: boolean][];
 }
 
-export function publishChange(tx: Tx, change: Change): void {
-  for (let start = 0; start < change.audience.length; start += PEOPLE_PER_BROADCAST) {
-    const audience = change.audience.slice(start, start + PEOPLE_PER_BROADCAST);
-    tx.broadcast(JSON.stringify({ ...change, audience }));
+/** What every server process hears when some people may have lost a right to browse. */
+interface LostAccess {
+  lostAccessIds: string[];
+}
+
+function broadcastInParts<Person>(tx: Tx, people: Person[], messageFor: (part: Person[]) => Change | LostAccess): void {
+  for (let start = 0; start < people.length; start += PEOPLE_PER_BROADCAST) {
+    tx.broadcast(JSON.stringify(messageFor(people.slice(start, start + PEOPLE_PER_BROADCAST))));
   }
+}
+
+export function publishChange(tx: Tx, change: Change): void {
+  broadcastInParts(tx, change.audience, (audience) => ({ ...change, audience }));
+}
+
+/** Ends these people's streams. Their apps connect again and fetch their lists, which then hold only what they may see. */
+export function publishLostAccess(tx: Tx, people: { id: string }[]): void {
+  broadcastInParts(tx, people, (part) => ({ lostAccessIds: part.map(({ id }) => id) }));
 }
 
 /** Tells the applicant's other devices. Unsubmitted values concern nobody else. */
@@ -32,6 +45,6 @@ export function isDraftChange({ type }: StreamMessage): boolean {
   return type === 'saved' || type === 'deleted';
 }
 
-export function parseChange(text: string): Change {
-  return JSON.parse(text) as Change;
+export function parseBroadcast(text: string): Change | LostAccess {
+  return JSON.parse(text) as Change | LostAccess;
 }

@@ -3,7 +3,7 @@ import type { FastifyBaseLogger, FastifyReply } from 'fastify';
 import { findEndedSessions, type Caller } from '../accounts/authenticate';
 import type { BroadcastListener } from '../db';
 import type { Services } from '../services';
-import { isDraftChange, parseChange } from './changes';
+import { isDraftChange, parseBroadcast, type Change } from './changes';
 import { EventStream, frameOf, HEARTBEAT } from './event-stream';
 import { inTurns } from './in-turns';
 import { RecordFeeds } from './record-feeds';
@@ -44,7 +44,12 @@ export class LiveHub implements BroadcastListener {
 
   onMessage(text: string): void {
     if (this.#open.isEmpty) return;
-    const { companyId, message, notification, audience } = parseChange(text);
+    const heard = parseBroadcast(text);
+    if ('lostAccessIds' in heard) endAll(heard.lostAccessIds.flatMap((userId) => this.#userStreams.of(userId)));
+    else this.#deliver(heard);
+  }
+
+  #deliver({ companyId, message, notification, audience }: Change): void {
     this.#records.noteChange(companyId, message.recordId);
     const streams = isDraftChange(message) ? this.#draftStreams : this.#userStreams;
     for (const [userId, isNotified] of audience) {

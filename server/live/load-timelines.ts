@@ -1,6 +1,7 @@
 import {
   canViewRecord,
-  takesPart,
+  hasTakenPart,
+  routingOf,
   type Directory,
   type Flow,
   type RecordEvent,
@@ -15,6 +16,12 @@ export interface TimelineRequest {
   recordId: string;
 }
 
+interface FollowedRecord {
+  flow: Flow;
+  templateId: string;
+  templateVersion: number;
+}
+
 /**
  * For each request, the record's timeline, or nothing if it is gone or the user may not see it. The records take one
  * query, which leaves their values unread, and each browsed template one more.
@@ -27,34 +34,37 @@ export async function loadTimelines(
   const db = services.store.read(companyId);
   const rows = await db
     .selectFrom('records')
-    .select(['id', 'templateId', 'browsable', 'flow'])
+    .select(['id', 'templateId', 'templateVersion', 'browsable', 'flow'])
     .where(db.isAmong('id', [...new Set(requests.map(({ recordId }) => recordId))]))
     .execute();
   const records = new Map(rows.map((row) => [row.id, { ...row, flow: JSON.parse(row.flow) as Flow }]));
-  const isInBrowseScope = browseCheck(services, db);
+  const mayView = viewCheck(services, db);
 
   return Promise.all(
     requests.map(async ({ userId, recordId }) => {
       const record = records.get(recordId);
       if (!record) return undefined;
-      const { flow, templateId, browsable } = record;
-      const inBrowseScope = !takesPart(flow, userId) && (await isInBrowseScope(templateId, userId));
-      return canViewRecord(flow, userId, { inBrowseScope, confidential: !browsable }) ? flow.timeline : undefined;
+      const { flow, browsable } = record;
+      // The usual follower needs neither the directory nor a template.
+      const isAllowed = (browsable === 1 && hasTakenPart(flow, userId)) || (await mayView(record, userId));
+      return isAllowed ? flow.timeline : undefined;
     }),
   );
 }
 
 /** Loads the directory and each template once, and only if asked. */
-function browseCheck(services: Services, db: CompanyDb): (templateId: string, userId: string) => Promise<boolean> {
+function viewCheck(services: Services, db: CompanyDb): (record: FollowedRecord, userId: string) => Promise<boolean> {
   const templates = new Map<string, Promise<Template | undefined>>();
   let people: Promise<Directory> | undefined;
-  return async (templateId, userId) => {
+  return async ({ flow, templateId, templateVersion }, userId) => {
     if (!templates.has(templateId)) templates.set(templateId, findCurrent(services, db, templateId));
     const [current, directory] = await Promise.all([
       templates.get(templateId),
       (people ??= services.directories.of(db)),
     ]);
     const user = directory.present(userId);
-    return current !== undefined && user !== undefined && mayBrowse(current, user, directory);
+    if (!current || !user) return false;
+    const routing = routingOf(flow, await services.templates.version(db, templateId, templateVersion), directory);
+    return canViewRecord(flow, userId, routing, mayBrowse(current, user, directory));
   };
 }

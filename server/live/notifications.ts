@@ -14,7 +14,16 @@ const KEPT_FOR_MS = milliseconds({ days: 90 });
 
 export function notificationFrom(row: Omit<NotificationRow, 'userId'>, directory: Directory): Notification {
   const { id, recordId, type, title, serialNo, actorId, createdAt, read } = row;
-  return { id, recordId, type, title, serialNo, actorName: directory.refTo(actorId).name, createdAt, read: read === 1 };
+  return {
+    id,
+    recordId,
+    type,
+    title,
+    serialNo,
+    actorName: actorId && directory.refTo(actorId).name,
+    createdAt,
+    read: read === 1,
+  };
 }
 
 export function listNotifications(

@@ -2,6 +2,8 @@ import { lapseStandIns, notFound, type Directory, type User } from '@form-approv
 import { auditEntry } from '../audit/audit-entry';
 import type { AuditFact } from '../audit/wording';
 import type { Tx } from '../db';
+import { announcePeopleChange } from '../live/lost-access';
+import { rerouteAfterPeopleChange } from '../records/reroute-tasks';
 import type { Services } from '../services';
 import type { DirectoryRows } from './directory-rows';
 
@@ -38,7 +40,7 @@ export function changePeople<Result>(
       tx,
       now,
       directory: await directories.lock(tx),
-      save: (rows) => saveWithEffects(services, tx, rows),
+      save: (rows) => saveWithEffects(services, tx, rows, exclusive),
       audit: (fact) => auditEntry(tx, now, { ...fact, actorId: user?.id }).execute(),
     });
   };
@@ -46,10 +48,22 @@ export function changePeople<Result>(
 }
 
 /** Every change to people comes through here, so what follows from one holds for the editor and the import alike. */
-async function saveWithEffects({ directories }: Services, tx: Tx, rows: Partial<DirectoryRows>): Promise<Directory> {
-  const saved = await directories.save(tx, rows);
+async function saveWithEffects(
+  services: Services,
+  tx: Tx,
+  { people: edited = [], departments = [] }: Partial<DirectoryRows>,
+  exclusive: boolean,
+): Promise<Directory> {
+  const { directories } = services;
+  const before = await directories.of(tx);
+  const saved = await directories.save(tx, { people: edited, departments });
   const lapsed = lapseStandIns(saved);
-  return lapsed.length > 0 ? directories.save(tx, { people: lapsed }) : saved;
+  const after = lapsed.length > 0 ? await directories.save(tx, { people: lapsed }) : saved;
+
+  const people = [...edited, ...lapsed];
+  await rerouteAfterPeopleChange(services, tx, { before, after, people, exclusive });
+  announcePeopleChange(tx, before, after, { people, departments });
+  return after;
 }
 
 export function requirePerson(directory: Directory, id: string): User {

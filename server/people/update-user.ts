@@ -4,7 +4,6 @@ import { expireInvitation } from '../accounts/invitations';
 import { deleteSessions } from '../accounts/sessions';
 import { audited } from '../audit/audit-entry';
 import type { Tx } from '../db';
-import { rerouteTasksOf } from '../records/reroute-tasks';
 import type { Services } from '../services';
 import { changePeople, requirePerson, type Actor } from './change-people';
 
@@ -34,7 +33,6 @@ export function updateUser(services: Services, actor: Actor, userId: string, pat
     // An invitation is for one address.
     if (isLeaving || user.email !== before.email) await expireInvitation(tx, userId, now);
     if (isLeaving) await deleteSessions(tx, userId).execute();
-    if (user.status !== before.status) await rerouteTasksOf(services, tx, userId);
     return user;
   });
 }

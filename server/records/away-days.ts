@@ -40,12 +40,11 @@ export const watchAwayDays = recurringJob<DayByCompany>(
 export async function sweepEndedAbsences(services: Services, asOf: Date): Promise<void> {
   for (const { companyId, userId, today, ...found } of await findAbsences(services, asOf)) {
     if (!hasReturned(found, today)) continue;
-    await changePeople(services, { company: { id: companyId } }, async ({ tx, directory, save }) => {
+    await changePeople(services, { company: { id: companyId } }, async ({ directory, save }) => {
       const { away, ...returned } = requirePerson(directory, userId);
       // The person may have set new dates just now.
       if (!hasReturned({ away }, today)) return;
       await save({ people: [returned] });
-      await rerouteTasksOf(services, tx, userId, away);
     });
   }
 }

@@ -1,4 +1,11 @@
-import { pendingApprovals, waitingSince, type Approval, type Directory, type Flow } from '@form-approval/core';
+import {
+  findVacantStep,
+  pendingApprovals,
+  waitingSince,
+  type Approval,
+  type Directory,
+  type Flow,
+} from '@form-approval/core';
 
 // A position is text that sorts a record into a list and ends in the record's id. It also serves as the cursor.
 
@@ -23,11 +30,14 @@ export function taskPosition({ assignedAt, recordId }: Approval, urgent: boolean
   return (urgent ? '0' : '1') + sortableTime(assignedAt) + recordId;
 }
 
+/** What the waiting position of a form that cannot move on starts with. */
+export const STUCK = '0';
+
 /** Forms that cannot move without an admin first, then the longest waiting. */
 export function waitingPosition(flow: Flow, directory: Directory): string | null {
   const since = waitingSince(flow);
   if (!since) return null;
-  const pending = pendingApprovals(flow);
-  const isStuck = pending.length === 0 || pending.some(({ approverId }) => !directory.present(approverId));
-  return (isStuck ? '0' : '1') + sortableTime(since) + flow.id;
+  const isWithLeaver = pendingApprovals(flow).some(({ approverId }) => !directory.present(approverId));
+  const isStuck = isWithLeaver || findVacantStep(flow) !== undefined;
+  return (isStuck ? STUCK : '1') + sortableTime(since) + flow.id;
 }

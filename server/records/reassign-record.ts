@@ -23,7 +23,9 @@ export function reassignRecord(
       reassignTask(flow, { ...move, actorId: user.id }, context),
     );
     if (moved === record) return;
-    const data = { serialNo: record.serialNo, to: directory.refTo(move.toId) };
+    // A serial number tells a form's category and day, which admins are not to learn of a confidential one.
+    const serialNo = record.template.confidential ? undefined : record.serialNo;
+    const data = { serialNo, to: directory.refTo(move.toId) };
     await auditEntry(tx, services.clock(), { type: 'form_reassigned', data, actorId: user.id }).execute();
   });
 }

@@ -1,7 +1,8 @@
 import {
   canViewRecord,
+  hasTakenPart,
   notFound,
-  takesPart,
+  routingOf,
   type Directory,
   type Flow,
   type Template,
@@ -80,9 +81,9 @@ export async function isVisible(
   { user, directory }: Viewer,
   { flow, template }: StoredRecord,
 ): Promise<boolean> {
-  const current = takesPart(flow, user.id) ? undefined : await findCurrent(services, db, template.id);
+  const current = hasTakenPart(flow, user.id) ? undefined : await findCurrent(services, db, template.id);
   const inBrowseScope = current !== undefined && mayBrowse(current, user, directory);
-  return canViewRecord(flow, user.id, { inBrowseScope, confidential: template.confidential });
+  return canViewRecord(flow, user.id, routingOf(flow, template, directory), inBrowseScope);
 }
 
 /** A record that may not be seen is answered like one that does not exist. */

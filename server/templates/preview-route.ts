@@ -6,12 +6,12 @@ import type { Services } from '../services';
 import { getTemplate } from './find-templates';
 
 export function presentSteps(steps: PlannedStep[]): PreviewStep[] {
-  return steps.map(({ step: { order, name, rule }, outcome, approvers }) => ({
+  return steps.map(({ step: { order, name, rule }, outcome, people }) => ({
     order,
     name,
     rule,
     outcome,
-    approvers: approvers.map(({ id, name }) => ({ id, name })),
+    approvers: people.map(({ id, name }) => ({ id, name })),
   }));
 }
 

@@ -14,6 +14,7 @@ import { auditEntry } from '../audit/audit-entry';
 import type { AuditFact } from '../audit/wording';
 import type { Tx } from '../db';
 import type { TemplateRow } from '../db/tables/forms';
+import { announceNewVersion } from '../live/lost-access';
 import type { Services } from '../services';
 import { listCurrent } from './find-templates';
 import { definitionOf, loadWorkingCopy, requireRevision } from './working-copy';
@@ -47,7 +48,11 @@ function changeStatus(
   return services.store.write(company.id, change, { exclusive: true });
 }
 
-async function addVersion({ templates, clock }: Services, tx: Tx, workingCopy: WorkingCopy): Promise<void> {
+async function addVersion(
+  { templates, directories, clock }: Services,
+  tx: Tx,
+  workingCopy: WorkingCopy,
+): Promise<void> {
   const { id: templateId, fields } = workingCopy;
   const version = workingCopy.version + 1;
   const previous = version > 1 ? await templates.version(tx, templateId, version - 1) : undefined;
@@ -58,6 +63,7 @@ async function addVersion({ templates, clock }: Services, tx: Tx, workingCopy: W
   const definition = JSON.stringify({ ...definitionOf(workingCopy), fieldHistory });
   const publishedAt = clock().toISOString();
   await tx.insertInto('templateVersions').values({ templateId, version, publishedAt, definition }).execute();
+  if (previous) announceNewVersion(tx, await directories.of(tx), previous, workingCopy);
 }
 
 /** Two templates that share a name already may each go on being published. */

@@ -4,18 +4,27 @@ import { submitFilled } from '../testing/catalog';
 import { decideOn, holdersOf } from '../testing/forms';
 import { startServer } from '../testing/test-server';
 
-let admin, manager, applicant, colleague, templates;
+const companies = {};
+
+async function setUp(server, handlerRoles?) {
+  const company = await server.addCompany();
+  const manager = await company.addPerson('Manager');
+  const applicant = await company.addPerson('Applicant', { managerId: manager.id });
+  const colleague = await company.addPerson('Colleague');
+  const handler = handlerRoles ? await company.addPerson('Handler', { roles: handlerRoles }) : company.admin;
+  const templates = (await applicant.call('GET /templates', { query: {} })).items;
+  return { handler, manager, applicant, colleague, templates };
+}
 
 beforeAll(async () => {
-  const company = await (await startServer()).addCompany();
-  admin = company.admin;
-  manager = await company.addPerson('Manager');
-  applicant = await company.addPerson('Applicant', { managerId: manager.id });
-  colleague = await company.addPerson('Colleague');
-  templates = (await applicant.call('GET /templates', { query: {} })).items;
+  const server = await startServer();
+  companies.withStandIn = await setUp(server);
+  // The first admin stands in for every role, which gives no confidential form.
+  companies.withHolders = await setUp(server, ['hr', 'legal']);
 });
 
 test.each(catalog)('$name is filled in, submitted and approved in a new company', async ({ name, confidential }) => {
+  const { handler, manager, applicant, colleague, templates } = companies[confidential ? 'withHolders' : 'withStandIn'];
   let record = await submitFilled(
     applicant,
     templates.find((template) => template.name === name),
@@ -23,7 +32,7 @@ test.each(catalog)('$name is filled in, submitted and approved in a new company'
   );
   const params = { id: record.id };
   while (record.status === 'in_review') {
-    record = await decideOn(record, holdersOf(record).includes(manager.id) ? manager : admin);
+    record = await decideOn(record, holdersOf(record).includes(manager.id) ? manager : handler);
   }
   expect(record.status).toBe('approved');
   for (const outsider of confidential ? [colleague, manager] : [colleague]) {

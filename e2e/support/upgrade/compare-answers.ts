@@ -15,6 +15,7 @@ const INTENDED_CHANGES = [
   // A confidential form is taken from those whom it may no longer reach.
   new RegExp(` /records/${REROUTED}: (answers 404|\\.(approvals|people|actions)|\\.timeline\\[\\d+\\] is new)`),
   new RegExp(` /records\\S+: \\.items\\[${REROUTED}\\]`),
+  /^(ada|marco) \/notifications\S+: \.items\[\S+\] is gone$/,
   /^(ada|marco) \/records\/counts: \.todo/,
   /^ada \/records\/waiting: \.items is in another order$/,
   // A request counts as read once its task has gone.

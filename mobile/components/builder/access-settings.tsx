@@ -29,7 +29,7 @@ export function AccessSettings({ editing: { definition, problems, change } }: Ed
       />
       <SwitchRow
         label="Confidential"
-        help="Nobody may browse its records, and they are never passed to the applicant’s manager."
+        help="Nobody may browse its records. They reach only people whom the route names, and never anyone chosen in a Person field."
         value={definition.confidential}
         onChange={(confidential) => change({ confidential })}
       />

@@ -13,6 +13,7 @@ import { nameOfTemplate, problemAt } from '@/lib/builder/words';
 import { ConditionEditor } from './condition-editor';
 import { ItemScreen, MissingItem } from './item-screen';
 import type { EditingProps } from './open-template';
+import { SecondChoice } from './second-choice';
 import { useRoleOptions } from './use-role-options';
 
 const APPROVER_TYPES = [
@@ -86,6 +87,12 @@ export function StepScreen({ editing: { definition, problems, change } }: Editin
         value={step.when}
         error={errorOf('when')}
         onChange={(when) => set({ when })}
+      />
+      <SecondChoice
+        value={step.secondChoice}
+        error={errorOf('secondChoice')}
+        confidential={definition.confidential}
+        onChange={(secondChoice) => set({ secondChoice })}
       />
     </ItemScreen>
   );

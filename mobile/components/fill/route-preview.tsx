@@ -1,4 +1,10 @@
-import { findLeftOutSteps, withUntickedBoxes, type Template, type Values } from '@form-approval/core';
+import {
+  findExcludedPeople,
+  findLeftOutSteps,
+  withUntickedBoxes,
+  type Template,
+  type Values,
+} from '@form-approval/core';
 import type { PreviewStep, RoutePreview as Preview } from '@form-approval/core/api';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -17,15 +23,18 @@ import type { FormState, FormStore } from '@/stores/form';
 const FRESH_FOR_MS = 5000;
 const TYPING_PAUSE_MS = 250;
 
-/** Who would be asked. The server is asked again only when the values bring a step in or leave one out. */
+/** Who would be asked. The server is asked again only when the values change the steps, or who may take them. */
 export function useRoutePreview(store: FormStore, template: Template, recordId?: string): UseQueryResult<Preview> {
   const valuesOf = ({ content }: FormState): Values => withUntickedBoxes(template.fields, content.values);
-  const findLeftOut = (): string => findLeftOutSteps(template, valuesOf(store.getState())).join();
-  const [leftOut, setLeftOut] = useState(findLeftOut);
-  const follow = useDebouncedCallback(() => setLeftOut(findLeftOut()), TYPING_PAUSE_MS);
+  function readRouteKey(): string {
+    const values = valuesOf(store.getState());
+    return [...findLeftOutSteps(template, values), ...findExcludedPeople(template, values)].join();
+  }
+  const [routeKey, setRouteKey] = useState(readRouteKey);
+  const follow = useDebouncedCallback(() => setRouteKey(readRouteKey()), TYPING_PAUSE_MS);
   useEffect(() => store.subscribe(follow), [store, follow]);
   return useQuery({
-    queryKey: ['route preview', template.id, template.version, recordId, leftOut],
+    queryKey: ['route preview', template.id, template.version, recordId, routeKey],
     queryFn: ({ signal }) =>
       api('POST /templates/:id/route-preview', {
         params: { id: template.id },

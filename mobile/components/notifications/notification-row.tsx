@@ -10,7 +10,7 @@ import { radius, space } from '@/constants/theme';
 import { useNow } from '@/hooks/use-now';
 import { themedStyles } from '@/hooks/use-theme';
 import { describeNotification, NOTIFICATION_KINDS } from '@/lib/notifications/kinds';
-import { paramsOf, tapOf } from '@/lib/notifications/taps';
+import { destinationOf, tapOf } from '@/lib/notifications/taps';
 import { describeAge } from '@/lib/time-words';
 import { useMe } from '@/stores/session';
 
@@ -19,12 +19,12 @@ export function NotificationRow({ notification }: { notification: Notification }
   const styles = useStyles();
   const { icon, tone } = NOTIFICATION_KINDS[type];
   const message = describeNotification(notification);
-  const detail = `${serialNo} · ${describeAge(createdAt, useNow())}`;
-  const params = paramsOf(tapOf(notification, useMe().user.id));
+  const detail = [serialNo, describeAge(createdAt, useNow())].filter(Boolean).join(' · ');
+  const destination = destinationOf(tapOf(notification, useMe().user.id));
   return (
     <Touchable
       aria-label={`${read ? '' : 'Unread. '}${title}. ${message} ${detail}`}
-      onPress={() => router.push({ pathname: '/records/[id]', params })}
+      onPress={() => router.push(destination)}
       style={[styles.row, !read && styles.unread]}
     >
       <View style={styles.ring}>

@@ -1,4 +1,4 @@
-import { countOf } from '@form-approval/core';
+import { countOf, roleLabel } from '@form-approval/core';
 import type { WaitingForm } from '@form-approval/core/api';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -7,27 +7,33 @@ import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/ui/notice';
 import { space } from '@/constants/theme';
+import { listNames } from '@/lib/list-names';
 import { apiQuery } from '@/lib/queries';
 
 /** Stuck forms head the waiting list, so its start is enough to find them. */
 const LOOKED_AT = 10;
 
-function needsAdmin({ tasks, canReassign }: WaitingForm): boolean {
-  return canReassign && (tasks.length === 0 || tasks.some(({ deactivated }) => deactivated));
+function needsAdmin({ tasks, vacant, neededRole, canReassign }: WaitingForm): boolean {
+  return neededRole !== undefined || (canReassign && (vacant || tasks.some(({ deactivated }) => deactivated)));
 }
 
 /** For admins: says so when forms cannot move until one of them steps in. */
 export function StuckNotice(): ReactElement | null {
   const { data } = useQuery(apiQuery('GET /records/waiting', { query: { limit: LOOKED_AT } }));
-  const stuck = data?.items.filter(needsAdmin).length ?? 0;
-  if (stuck === 0) return null;
+  const stuck = data?.items.filter(needsAdmin) ?? [];
+  if (stuck.length === 0) return null;
+  const roles = [...new Set(stuck.flatMap(({ neededRole }) => neededRole ?? []))].map(roleLabel);
   return (
     <View style={styles.margin}>
       <Notice
         tone="warning"
-        title={`${stuck === LOOKED_AT ? 'At least ' : ''}${countOf(stuck, 'form')} cannot move on`}
-        message="An approver has left, and nobody could take over."
-        action={{ label: 'Reassign', onPress: () => router.push('/admin/waiting') }}
+        title={`${stuck.length === LOOKED_AT ? 'At least ' : ''}${countOf(stuck.length, 'form')} cannot move on`}
+        message={
+          roles.length > 0
+            ? `A holder is needed for ${listNames(roles, 'and')}.`
+            : 'An approver has left, and nobody could take over.'
+        }
+        action={{ label: roles.length > 0 ? 'Show' : 'Reassign', onPress: () => router.push('/admin/waiting') }}
       />
     </View>
   );

@@ -1,10 +1,13 @@
+import { roleLabel } from '@form-approval/core';
 import type { WaitingForm } from '@form-approval/core/api';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
+import { Notice } from '@/components/ui/notice';
 import { StatusPill } from '@/components/ui/status-pill';
 import { Text } from '@/components/ui/text';
 import { templateLook } from '@/constants/categories';
@@ -26,12 +29,14 @@ interface WaitingCardProps {
 }
 
 export function WaitingCard({ form, onReassign }: WaitingCardProps): ReactElement {
-  const { id, title, serialNo, currentStep, stepName, waitingSince, canReassign } = form;
+  const { id, title, serialNo, currentStep, stepName, waitingSince, neededRole, canReassign } = form;
   // A list reuses its cards, so this holds the form's id and not a flag.
   const [unfoldedId, setUnfoldedId] = useState<string>();
   const fontScale = useFontScale();
   const tasks = [...form.tasks].sort((a, b) => Number(b.deactivated) - Number(a.deactivated));
   const shown = unfoldedId === id ? tasks : tasks.slice(0, TASKS_SHOWN);
+  // A confidential form cannot be given to just anyone, so its way on is a new holder of the role.
+  const offersVacancy = form.vacant && !(form.confidential && neededRole);
   return (
     <Card style={styles.card}>
       <View style={styles.line}>
@@ -39,14 +44,22 @@ export function WaitingCard({ form, onReassign }: WaitingCardProps): ReactElemen
         <View style={styles.words}>
           <Text variant="strong">{title}</Text>
           <Text variant="small" color="muted">
-            {serialNo}
+            {serialNo ?? 'Its template and applicant are hidden'}
           </Text>
         </View>
       </View>
       <Text variant="small" color="secondary">
         Step {currentStep}, {stepName} · waiting {describeTimeSince(waitingSince, useNow())}
       </Text>
-      {(shown.length > 0 ? shown : [undefined]).map((task) => (
+      {!!neededRole && (
+        <Notice
+          tone="warning"
+          title={`${roleLabel(neededRole)} needs a holder`}
+          message="Nobody in that role can take this form. Give someone the role, and it moves on by itself."
+          action={{ label: 'People', onPress: () => router.push('/admin/people') }}
+        />
+      )}
+      {(offersVacancy ? [undefined, ...shown] : shown).map((task) => (
         <View key={task?.approvalId ?? 'nobody'} style={[styles.line, styles.wrapping]}>
           <View style={[styles.words, { minWidth: NARROWEST_NAME * fontScale }]}>
             {task && <Text>{task.holder.name}</Text>}

@@ -6,7 +6,17 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
-import { describeMove, describeOutlook, describeTally, isWaiting, nameOf, type Reading } from '@/lib/progress-words';
+import { listNames } from '@/lib/list-names';
+import {
+  describeLapse,
+  describeMove,
+  describeOutlook,
+  describeTally,
+  isWaiting,
+  mention,
+  nameOf,
+  type Reading,
+} from '@/lib/progress-words';
 import { describeMoment, describeTimeSince } from '@/lib/time-words';
 
 import { Entry } from './entry';
@@ -65,6 +75,12 @@ function EventEntry({ reading, step, event }: StoryProps & { event: StepEvent })
       return <Entry title={actorName} details={[`${STATUS_LABELS.withdrawn} ${moment}`]} />;
     case 'reassigned':
       return <Entry icon="swap-horiz" title={describeMove(reading, event)} details={[moment]} quote={event.comment} />;
+    case 'task_cancelled':
+      return <Entry icon="person-off" title={describeLapse(reading, event.reason, event)} details={[moment]} />;
+    case 'assigned': {
+      const names = event.toIds.map((id) => mention(reading, id));
+      return <Entry icon="swap-horiz" title={`It went to ${listNames(names, 'and')}`} details={[moment]} />;
+    }
     case 'reminded': {
       // One may go out every hour, so only the latest is listed.
       const reminders = step.events.filter((other) => other.type === 'reminded');
@@ -92,7 +108,11 @@ function Holders({ reading, step }: StoryProps): ReactElement {
   const shown = unfolded ? holders : holders.slice(0, HOLDERS_SHOWN);
   return (
     <View style={styles.holders}>
-      {holders.length === 0 && <Text variant="small">Nobody holds this step. An administrator can assign it.</Text>}
+      {(holders.length === 0 || !!step.vacancies) && (
+        <Text variant="small">
+          This step needs {step.approvals.length > 0 ? 'another' : 'an'} approver. Your administrators have been told.
+        </Text>
+      )}
       {shown.map((task) => (
         <Entry
           key={`${task.id}/${task.viewedAt ?? ''}`}

@@ -9,7 +9,7 @@ interface NotificationKind {
   setting: keyof NotificationSettings;
   icon: IconName;
   tone: Tone;
-  /** Follows the actor's name. */
+  /** Follows the actor's name, where there is an actor. */
   deed: string;
 }
 
@@ -20,9 +20,15 @@ export const NOTIFICATION_KINDS: Record<NotificationType, NotificationKind> = {
   rejected: { setting: 'results', icon: 'close', tone: 'danger', deed: 'rejected your form' },
   returned: { setting: 'results', icon: 'undo', tone: 'warning', deed: 'returned your form for changes' },
   commented: { setting: 'comments', icon: 'chat-bubble-outline', tone: 'info', deed: 'wrote a comment' },
+  approver_needed: {
+    setting: 'tasks',
+    icon: 'person-off',
+    tone: 'warning',
+    deed: 'A form is waiting, and nobody can be asked to approve it',
+  },
 };
 
 /** It names no form values and quotes no comment, so it is fit for a lock screen. */
 export function describeNotification({ type, actorName }: Notification): string {
-  return `${actorName} ${NOTIFICATION_KINDS[type].deed}.`;
+  return `${actorName} ${NOTIFICATION_KINDS[type].deed}.`.trimStart();
 }

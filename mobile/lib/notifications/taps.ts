@@ -1,4 +1,5 @@
 import type { Notification } from '@form-approval/core/api';
+import type { Href } from 'expo-router';
 import { create } from 'zustand';
 
 import { deviceMemory } from '@/lib/device-memory';
@@ -13,6 +14,12 @@ export function tapOf({ id, recordId, type }: Notification, userId: string): Tap
 /** Form Detail's parameters for a notification. A comment's opens the form at its thread. */
 export function paramsOf({ notificationId, recordId, type }: Tap): { id: string; comment?: string } {
   return { id: recordId, ...(type === 'commented' && { comment: notificationId }) };
+}
+
+/** The screen that a tap opens. Admins who are told of a stuck form may not read it. */
+export function destinationOf(tap: Tap): Href {
+  if (tap.type === 'approver_needed') return { pathname: '/admin/waiting', params: { notifiedOf: tap.recordId } };
+  return { pathname: '/records/[id]', params: paramsOf(tap) };
 }
 
 const REMEMBERED_TAPS = 20;

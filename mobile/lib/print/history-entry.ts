@@ -22,6 +22,10 @@ function describeAction(event: RecordEvent, people: FormRecord['people']): strin
       return STATUS_LABELS[event.type];
     case 'reassigned':
       return `Handed on to ${people[event.toId] ?? ''}`;
+    case 'task_cancelled':
+      return `Taken from ${people[event.fromId] ?? ''}`;
+    case 'assigned':
+      return `Given to ${event.toIds.map((id) => people[id]).join(', ')}`;
     case 'step_opened':
     case 'viewed':
     case 'reminded':

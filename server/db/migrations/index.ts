@@ -2,6 +2,7 @@ import type { Migration } from '../schema';
 import { accountDetails } from './account-details';
 import { accounts } from './accounts';
 import { attachments } from './attachments';
+import { confidentialRouting } from './confidential-routing';
 import { forms } from './forms';
 import { jobs } from './jobs';
 import { live } from './live';
@@ -24,4 +25,5 @@ export const migrations: Record<string, Migration> = {
   accountDetails,
   standIns,
   recordSteps,
+  confidentialRouting,
 };

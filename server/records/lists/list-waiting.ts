@@ -1,8 +1,24 @@
-import { openSteps, pendingApprovals, waitingSince } from '@form-approval/core';
+import {
+  findNeededRole,
+  findVacantStep,
+  openSteps,
+  pendingApprovals,
+  routingOf,
+  waitingSince,
+} from '@form-approval/core';
 import type { Page, Parsed, WaitingForm } from '@form-approval/core/api';
 import type { Caller } from '../../accounts/authenticate';
 import type { Services } from '../../services';
 import { pageAt } from './page';
+
+/** Replaces all that could tell one confidential template from another. A serial number starts with its category. */
+const CONFIDENTIAL_FORM = {
+  serialNo: undefined,
+  title: 'Confidential form',
+  category: 'admin',
+  icon: 'lock',
+  stepName: 'Review',
+} satisfies Partial<WaitingForm>;
 
 /** For admins: where forms wait and with whom, without their values or applicants. */
 export async function listWaiting(
@@ -33,6 +49,10 @@ export async function listWaiting(
       holder: directory.refTo(approverId),
       deactivated: !directory.present(approverId),
     })),
+    vacant: findVacantStep(flow) !== undefined,
+    neededRole: findNeededRole(flow, routingOf(flow, template, directory)),
+    confidential: template.confidential,
     canReassign: flow.applicantId !== user.id,
+    ...(template.confidential && CONFIDENTIAL_FORM),
   }));
 }

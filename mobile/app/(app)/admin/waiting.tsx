@@ -1,6 +1,7 @@
 import type { WaitingForm } from '@form-approval/core/api';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { MoveTaskDialog } from '@/components/records/move-task-dialog';
 import { WaitingCard, type WaitingTask } from '@/components/records/waiting-card';
@@ -9,6 +10,7 @@ import { Header } from '@/components/ui/header';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { showToast } from '@/components/ui/toast';
+import { useMarkRead } from '@/hooks/use-notifications';
 import { api } from '@/lib/api';
 import { POLL_MS } from '@/lib/event-stream';
 import { apiPages } from '@/lib/queries';
@@ -36,6 +38,14 @@ export default function WaitingScreen(): ReactElement {
     refetchInterval: ({ state }) => (state.error ? POLL_MS : REFRESH_MS),
   });
   const [move, setMove] = useState<Move>();
+
+  // A notification that a form needs an approver leads here, which counts as reading it.
+  const { notifiedOf } = useLocalSearchParams<{ notifiedOf?: string }>();
+  const { mutate: markRead } = useMarkRead();
+  useEffect(() => {
+    if (notifiedOf) markRead(notifiedOf);
+  }, [notifiedOf, markRead]);
+
   return (
     <Screen scroll={false} header={<Header title="Waiting forms" subtitle="Stuck first, then the longest wait" />}>
       <PagedList

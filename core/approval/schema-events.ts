@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id, instant } from '../schema-parts';
-import { DECISIONS, MOVE_REASONS, RECORD_STATUSES } from './vocabulary';
+import { DECISIONS, LAPSE_REASONS, MOVE_REASONS, RECORD_STATUSES } from './vocabulary';
 
 const event = z.object({
   /** Counts from 1, without gaps. */
@@ -48,6 +48,15 @@ export const eventSchema = z.discriminatedUnion('type', [
     toId: id,
     comment: z.string().optional(),
   }),
+  stepEvent.extend({
+    type: z.literal('task_cancelled'),
+    reason: z.enum(LAPSE_REASONS),
+    ...onBehalfOf.shape,
+    approvalId: id,
+    fromId: id,
+  }),
+  /** The rules found people for a step that lacked an approver. */
+  stepEvent.extend({ type: z.literal('assigned'), toIds: z.array(id) }),
 ]);
 
 export type RecordEvent = z.infer<typeof eventSchema>;
