@@ -1,17 +1,17 @@
 import { LIMITS } from '../limits';
 import { invalidField } from '../refusal';
-import { checkLength } from '../text';
+import { checkLength, isBlankText } from '../text';
 import { actorIdOf } from './flow';
 import type { Flow } from './schema';
 import { Transition, unchanged, type FlowContext, type Outcome } from './transition';
 
 export function checkComment(body: string): string | undefined {
-  return body.trim() === '' ? 'Write a comment.' : checkLength(body.trim(), LIMITS.commentLength);
+  return isBlankText(body) ? 'Write a comment.' : checkLength(body.trim(), LIMITS.commentLength);
 }
 
 /** A reject or a return needs a reason. */
 export function checkReason(reason: string): string | undefined {
-  return reason.trim() === '' ? 'Give a reason, so that the applicant knows why.' : checkComment(reason);
+  return isBlankText(reason) ? 'Give a reason, so that the applicant knows why.' : checkComment(reason);
 }
 
 interface AddComment {
