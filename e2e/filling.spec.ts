@@ -284,7 +284,7 @@ test('in a very long form, Submit reaches an error that is far out of sight, in 
   }));
   const columns = [{ key: 'cost', label: 'Cost', type: 'money', required: true, order: 1 }];
   const fields = [{ key: 'lines', label: 'Lines', type: 'table', columns }, ...notes];
-  const lines = Array.from({ length: 200 }, (_, at) => (at === 149 ? {} : { cost: '1.00' }));
+  const lines = Array.from({ length: 200 }, (_, at) => ({ cost: at === 149 ? '-1.00' : '1.00' }));
   const draft = await saveDraft(company.employee, await publishTemplate(company.admin, { fields }), { lines });
   const page = await openApp(company.employee, { path: `/fill/${draft.id}` });
 
