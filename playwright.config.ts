@@ -15,6 +15,7 @@ export default defineConfig({
     { name: 'tour', testDir: 'e2e/tour' },
     { name: 'app', testDir: 'e2e', testMatch: /e2e[\\/][^\\/]+\.spec\.ts$/ },
     { name: 'operations', testDir: 'e2e/operations' },
+    { name: 'webkit', testDir: 'e2e/webkit' },
     { name: 'cluster', testDir: 'e2e/cluster' },
   ],
 });

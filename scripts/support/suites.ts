@@ -61,5 +61,6 @@ export const SUITES: Suite[] = [
   vitest('The rules, the catalog and the server on SQLite', '!server-postgres', []),
   vitest('The server on PostgreSQL', 'server-postgres', ['PostgreSQL']),
   playwright('The command line, backups and faults', 'operations', []),
-  playwright('Several servers on PostgreSQL behind nginx', 'cluster', ['PostgreSQL', 'nginx']),
+  playwright('Several servers on PostgreSQL behind nginx', 'cluster', ['PostgreSQL', 'nginx', 'Chromium']),
+  playwright('The main job in Safari’s engine', 'webkit', ['WebKit', 'Xvfb']),
 ];
