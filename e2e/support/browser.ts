@@ -1,4 +1,11 @@
-import { chromium, type Browser, type BrowserContextOptions, type LaunchOptions, type Page } from '@playwright/test';
+import {
+  chromium,
+  type Browser,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type LaunchOptions,
+  type Page,
+} from '@playwright/test';
 import { requireProgram } from '../../scripts/support/programs';
 import { testCertificate } from './certificate';
 import { signIn, type Credentials } from './company';
@@ -34,9 +41,10 @@ export async function chromiumOptions(): Promise<LaunchOptions> {
   };
 }
 
-/** For scripts and benchmarks. Tests get their browser from the runner. */
-export async function launchBrowser(): Promise<Browser> {
-  return chromium.launch(await chromiumOptions());
+/** For scripts, benchmarks and a test that needs other switches. Other tests get their browser from the runner. */
+export async function launchBrowser(...switches: string[]): Promise<Browser> {
+  const { args = [], ...options } = await chromiumOptions();
+  return chromium.launch({ ...options, args: [...args, ...switches] });
 }
 
 /** Opens the app on a phone of its own: signed in with a new session, or freshly installed if `person` is null. */
@@ -49,10 +57,16 @@ export async function openAppIn(
   const localStorage = person ? await storedSession(origin, person) : [];
   const storageState = { cookies: [], origins: [{ origin, localStorage }] };
   const context = await browser.newContext({ ...PHONE, baseURL: origin, storageState, ...contextOptions });
-  const page = await context.newPage();
-  await setInsets(await context.newCDPSession(page), PHONE_INSETS);
+  const page = await newPhonePage(context);
   await prepare?.(page);
   await page.goto(path);
+  return page;
+}
+
+/** Another tab on the same phone. */
+export async function newPhonePage(context: BrowserContext): Promise<Page> {
+  const page = await context.newPage();
+  await setInsets(await context.newCDPSession(page), PHONE_INSETS);
   return page;
 }
 
