@@ -1,13 +1,15 @@
-// Keeps the app's own files, so that it opens with no network. It never touches the API.
+// Keeps the app's own files, so that it opens with no network, and follows taps on notifications.
+// It never touches the API.
 // The build puts `BUILD`, which holds a version and the list of files, ahead of this script.
 /* global BUILD */
 const CACHE = `app-${BUILD.version}`;
 const PAGE = '/index.html';
 const PATIENCE_MS = 3000;
 
+/** The build before this one stays, since an open tab may still load more of it. Caches are listed oldest first. */
 async function dropOlderBuilds() {
-  const names = await caches.keys();
-  await Promise.all(names.filter((name) => name !== CACHE).map((name) => caches.delete(name)));
+  const earlier = (await caches.keys()).filter((name) => name !== CACHE);
+  await Promise.all(earlier.slice(0, -1).map((name) => caches.delete(name)));
 }
 
 function kept(path) {
@@ -19,6 +21,19 @@ async function page() {
   const fresh = await fetch(PAGE, { signal: AbortSignal.timeout(PATIENCE_MS) }).catch(() => undefined);
   return fresh?.ok ? fresh : ((await kept(PAGE)) ?? fetch(PAGE));
 }
+
+/** Hands the tap to the tab that was used last, or opens the form in a new one. */
+async function followTap(tap) {
+  const [tab] = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
+  if (!tab) return self.clients.openWindow(`/records/${tap.recordId}`);
+  tab.postMessage(tap);
+  return tab.focus();
+}
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(followTap(event.notification.data));
+});
 
 self.addEventListener('install', (event) => {
   event.waitUntil(

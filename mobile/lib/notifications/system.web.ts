@@ -1,17 +1,56 @@
 import type { Permission, SystemNotifications } from './system-types';
-import { reportTap } from './taps';
+import { reportTap, type Tap } from './taps';
 
-const shown = new Map<string, Notification>();
+/** Missing in some private windows. */
+const serviceWorker: ServiceWorkerContainer | undefined = navigator.serviceWorker;
+const raisedByPage = new Set<Notification>();
 
 function permission(): Permission {
-  // Safari on a phone has no notifications for a page.
+  // Safari on a phone has notifications only for an app on the Home Screen.
   if (typeof Notification === 'undefined') return 'denied';
   return Notification.permission === 'default' ? 'askable' : Notification.permission;
 }
 
+/** For where there is no service worker, as under a certificate that the browser does not trust. */
+function raiseFromPage(title: string, options: NotificationOptions & { data: Tap }): void {
+  const notification = new Notification(title, options);
+  notification.onclick = () => {
+    window.focus();
+    notification.close();
+    void reportTap(options.data);
+  };
+  raisedByPage.add(notification);
+}
+
+async function clear(recordId?: string): Promise<void> {
+  if (permission() !== 'granted') return;
+  const raisedByWorker = await (await serviceWorker?.getRegistration())?.getNotifications();
+  for (const notification of [...raisedByPage, ...(raisedByWorker ?? [])]) {
+    if (recordId && (notification.data as Tap).recordId !== recordId) continue;
+    notification.close();
+    raisedByPage.delete(notification);
+  }
+}
+
+async function show(title: string, body: string, tap: Tap): Promise<void> {
+  if (permission() !== 'granted') return;
+  await clear(tap.recordId);
+  // The tag keeps several open tabs from each raising their own.
+  const options = { body, tag: tap.notificationId, data: tap };
+  const registration = await serviceWorker?.getRegistration();
+  // A phone's browser lets only a service worker raise a notification.
+  if (registration?.active) await registration.showNotification(title, options);
+  else raiseFromPage(title, options);
+}
+
+/** Reading the tray takes a moment, in which a second change would miss the first. */
+const oneAtATime = (change: () => Promise<void>): Promise<void> => navigator.locks.request('notifications', change);
+
 export const systemNotifications: SystemNotifications = {
-  // A page's notifications end with the page, so none can have launched it.
-  listen: () => Promise.resolve(),
+  async listen() {
+    serviceWorker?.addEventListener('message', ({ data }: MessageEvent<Tap>) => void reportTap(data));
+  },
+
   permission: () => Promise.resolve(permission()),
 
   async ask() {
@@ -19,24 +58,6 @@ export const systemNotifications: SystemNotifications = {
   },
 
   asksAtSignIn: false,
-
-  async show(title, body, tap) {
-    if (permission() !== 'granted') return;
-    shown.get(tap.recordId)?.close();
-    // The tag keeps several open tabs from each raising their own.
-    const notification = new Notification(title, { body, tag: tap.notificationId });
-    notification.onclick = () => {
-      window.focus();
-      notification.close();
-      void reportTap(tap);
-    };
-    shown.set(tap.recordId, notification);
-  },
-
-  async clear(recordId) {
-    for (const id of recordId ? [recordId] : [...shown.keys()]) {
-      shown.get(id)?.close();
-      shown.delete(id);
-    }
-  },
+  show: (title, body, tap) => oneAtATime(() => show(title, body, tap)),
+  clear: (recordId) => oneAtATime(() => clear(recordId)),
 };
