@@ -40,10 +40,10 @@ test('through the screens, a newcomer joins and files a claim, and each side see
 
   await button(manager, /Nora Newcomer needs your approval/).tap();
   await expect(manager.getByRole('img', { name: 'Signature: Signed' })).toBeVisible();
-  const photo = button(manager, /^Open Photo /)
-    .locator('img')
-    .first();
-  await expect.poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBeGreaterThan(0);
+  await button(manager, /^Open Photo /).tap();
+  const photo = manager.getByRole('dialog').locator('img').first();
+  await expect.poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBeGreaterThanOrEqual(1600);
+  await button(manager, 'Close').tap();
   await button(manager, 'Approve').tap();
 
   await expect(stop(applicant, 'Step 1, Manager: Approved')).toContainText('Marco Manager');

@@ -51,7 +51,11 @@ export class WebKitPage {
 
     const driver = await new Builder()
       .usingServer(address)
-      .withCapabilities({ browserName: 'MiniBrowser', acceptInsecureCerts: true })
+      .withCapabilities({
+        browserName: 'MiniBrowser',
+        acceptInsecureCerts: true,
+        'webkitgtk:browserOptions': { args: ['--automation', '--enable-mock-capture-devices=true'] },
+      })
       .build();
     // The window goes no narrower than its toolbar, which is about 450 points.
     await driver.manage().window().setRect({ width: 450, height: 900 });

@@ -26,7 +26,7 @@ const test = base.extend<{ openInWebKit: (path: string) => Promise<WebKitPage> }
   },
 });
 
-test('a newcomer joins and files a claim with a photo and a signature, and each side sees the other act live', async ({
+test('a newcomer joins and files a claim with photos and a signature, and each side sees the other act live', async ({
   company,
   openInWebKit,
 }) => {
@@ -54,8 +54,11 @@ test('a newcomer joins and files a claim with a photo and a signature, and each 
     await applicant.press(byButton(SIGNED_CLAIM.name));
     await applicant.type('Purpose', 'Taxi to the airport');
     await applicant.type('Amount', '1250.5');
-    await applicant.chooseFile(byLabel('Attach a file to Receipts'), receipt);
+    await applicant.chooseFile(byLabel('Choose photos for Receipts'), receipt);
     await applicant.see(byLabel('Open receipt.jpg'));
+    await applicant.press(byLabel('Take a photo for Receipts'));
+    await applicant.press(byLabel('Take photo'));
+    await applicant.see(byLabel('Open Photo '));
     await applicant.press(byLabel('Signature: Tap to sign'));
     const zigzag = [-120, -60, 0, 60, 120].map((x, index) => ({ x, y: index % 2 ? 30 : -30 }));
     await applicant.drag(byLabel('Signature pad'), zigzag);

@@ -1,4 +1,4 @@
-import { CameraView, useCameraPermissions } from 'expo-camera';
+import { useCameraPermissions } from 'expo-camera';
 import { format } from 'date-fns/format';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +12,9 @@ import type { PickedFile } from '@/lib/files/take-in-file';
 import { openSettings } from '@/lib/open-settings';
 
 import { DarkStage } from './dark-stage';
+import { Viewfinder, type Shutter } from './viewfinder';
+
+const PHOTO_QUALITY = 0.9;
 
 interface CameraStageProps {
   onTake: (photo: PickedFile) => void;
@@ -20,7 +23,7 @@ interface CameraStageProps {
 
 /** The camera runs inside the app, so the system has no reason to end the app while a photo is being taken. */
 export function CameraStage({ onTake, onClose }: CameraStageProps): ReactElement {
-  const camera = useRef<CameraView>(null);
+  const camera = useRef<Shutter>(null);
   const [permission] = useCameraPermissions({ request: true });
   const [state, setState] = useState<'starting' | 'ready' | 'taking' | 'broken'>('starting');
   const [torch, setTorch] = useState(false);
@@ -28,8 +31,8 @@ export function CameraStage({ onTake, onClose }: CameraStageProps): ReactElement
 
   function take(): void {
     setState('taking');
-    camera.current?.takePictureAsync({ imageType: 'jpg', quality: 0.9 }).then(
-      ({ uri }) =>
+    camera.current?.takePhoto(PHOTO_QUALITY).then(
+      (uri) =>
         onTake({
           uri,
           source: 'camera',
@@ -58,14 +61,7 @@ export function CameraStage({ onTake, onClose }: CameraStageProps): ReactElement
   return (
     <DarkStage title="Camera" onClose={onClose} action={isLive && light} controls={isLive && shutter}>
       {isLive && (
-        <CameraView
-          ref={camera}
-          facing="back"
-          enableTorch={torch}
-          onCameraReady={() => setState('ready')}
-          onMountError={() => setState('broken')}
-          style={styles.view}
-        />
+        <Viewfinder ref={camera} torch={torch} onReady={() => setState('ready')} onError={() => setState('broken')} />
       )}
       {state === 'broken' && (
         <EmptyState icon="no-photography" message="The camera could not be started." hint="Attach a file instead." />
@@ -89,7 +85,6 @@ export function CameraStage({ onTake, onClose }: CameraStageProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  view: { flex: 1 },
   ring: { padding: 4, borderWidth: 3, borderRadius: radius.pill, borderColor: palettes.dark.onAccent },
   shutter: { width: 58, height: 58, borderRadius: radius.pill, backgroundColor: palettes.dark.onAccent },
 });
