@@ -178,8 +178,8 @@ function recordNotifications() {
   const raised: object[] = ((window as any).raised = []);
   (window as any).Notification = class {
     static permission = 'granted';
-    constructor(title: string, { body }: NotificationOptions) {
-      raised.push(Object.assign(this, { title, body }));
+    constructor(title: string, options: NotificationOptions) {
+      raised.push(Object.assign(this, { title, ...options }));
     }
     close() {}
   };

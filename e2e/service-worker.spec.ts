@@ -48,7 +48,8 @@ test('the app starts cold with no network, before and after an upgrade that leav
 
   async function startColdOffline(): Promise<void> {
     await emptyHttpCache();
-    await Promise.all([server.stop(), phone.setOffline(true), page.close()]);
+    await Promise.all([server.stop(), page.close()]);
+    await phone.setOffline(true);
     page = await openTab(page);
     await expect(shown(page, /^Offline$/)).toBeVisible();
   }

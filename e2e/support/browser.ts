@@ -27,6 +27,8 @@ const PHONE: BrowserContextOptions = {
   serviceWorkers: 'block',
 };
 
+const FULL_SPEED = { latency: 0, downloadThroughput: -1, uploadThroughput: -1 };
+
 export async function chromiumOptions(): Promise<LaunchOptions> {
   const { publicKeyHash } = await testCertificate();
   return {
@@ -66,7 +68,15 @@ export async function openAppIn(
 /** Another tab on the same phone. */
 export async function newPhonePage(context: BrowserContext): Promise<Page> {
   const page = await context.newPage();
-  await setInsets(await context.newCDPSession(page), PHONE_INSETS);
+  const devTools = await context.newCDPSession(page);
+  await setInsets(devTools, PHONE_INSETS);
+
+  // At each load Chromium takes `navigator.onLine` from the newest session, so this one must go offline too.
+  const setOffline = context.setOffline.bind(context);
+  context.setOffline = async (offline) => {
+    await setOffline(offline);
+    if (!page.isClosed()) await devTools.send('Network.emulateNetworkConditions', { ...FULL_SPEED, offline });
+  };
   return page;
 }
 
