@@ -16,6 +16,10 @@ function kept(path) {
   return caches.match(path, { cacheName: CACHE, ignoreVary: true });
 }
 
+async function fromEarlierBuild(request) {
+  return (await caches.match(request, { ignoreVary: true })) ?? fetch(request);
+}
+
 /** The server's page if it comes quickly, so that an upgrade shows at once. */
 async function page() {
   const fresh = await fetch(PAGE, { signal: AbortSignal.timeout(PATIENCE_MS) }).catch(() => undefined);
@@ -51,4 +55,5 @@ self.addEventListener('fetch', (event) => {
   if (origin !== self.location.origin || pathname.startsWith('/api/')) return;
   if (BUILD.files.includes(pathname)) event.respondWith(kept(pathname).then((file) => file ?? fetch(event.request)));
   else if (event.request.mode === 'navigate') event.respondWith(page());
+  else if (pathname.startsWith('/_expo/')) event.respondWith(fromEarlierBuild(event.request));
 });
