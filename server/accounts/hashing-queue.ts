@@ -2,8 +2,8 @@ import { availableParallelism } from 'node:os';
 import { Refusal } from '@form-approval/core';
 import pLimit, { type LimitFunction } from 'p-limit';
 
-/** Node hashes and reads files on the same four threads. Hashing leaves one of them free, and one core. */
-const HASHES_AT_ONCE = Math.max(1, Math.min(4, availableParallelism()) - 1);
+/** Node hashes and reads files on the same four threads. Hashing takes at most half of them, and half of the cores. */
+const HASHES_AT_ONCE = availableParallelism() >= 4 ? 2 : 1;
 const MAX_WAITING_PER_COMPANY = 2000;
 
 const shared = pLimit(HASHES_AT_ONCE);

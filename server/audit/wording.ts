@@ -15,6 +15,11 @@ export interface TriedAccount {
   isKnown: boolean;
 }
 
+interface AboutTemplate {
+  id: string;
+  name: string;
+}
+
 interface DepartmentState {
   id: string;
   name: string;
@@ -65,9 +70,9 @@ const WORDINGS = {
   department_changed: (department: DepartmentState & { formerName: string }) =>
     `Changed the department ${department.formerName} to ${describeDepartment(department)}.`,
 
-  template_published: ({ name, version }: { id: string; name: string; version: number }) =>
+  template_published: ({ name, version }: AboutTemplate & { version: number }) =>
     `Published version ${version} of “${name}”.`,
-  template_retired: ({ name }: { id: string; name: string }) => `Retired “${name}”.`,
+  template_retired: ({ name }: AboutTemplate) => `Retired “${name}”.`,
   form_reassigned: ({ serialNo, to }: { serialNo?: string; to: PersonRef }) =>
     `Reassigned ${serialNo ?? 'a confidential form'} to ${to.name}.`,
 };
