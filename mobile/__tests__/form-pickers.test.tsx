@@ -1,3 +1,4 @@
+import { Commands as wheelCommands } from '@react-native-picker/picker/dist/commonjs/RNCPickerNativeComponent';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter, Linking, Platform, ScrollView, TextInput } from 'react-native';
 
@@ -116,11 +117,11 @@ if (isIos) {
   test('the wheel stays where it was turned to', async () => {
     const submit = await openForm([{ key: 'travel', label: 'Travel', type: 'select', options: ['Train', 'Plane'] }]);
     await tap('Travel: Choose');
-    const turnWheel = nativeView(/^RNCPicker/).parent.instance.setNativeProps;
+    const turnWheel = jest.spyOn(wheelCommands, 'setNativeSelectedIndex').mockImplementation();
     pickOption('Train', 1);
     pickOption('Plane', 2);
 
-    expect(turnWheel).not.toHaveBeenCalledWith({ selectedIndex: expect.any(Number) });
+    expect(turnWheel).not.toHaveBeenCalled();
     expect(nativeView(/^RNCPicker/)).toHaveProp('selectedIndex', 2);
     await tap('Done');
     expect(await submit()).toEqual({ travel: 'Plane' });
