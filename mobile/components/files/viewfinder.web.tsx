@@ -4,6 +4,8 @@ import type { ViewfinderProps } from './viewfinder';
 
 const BACK_CAMERA: MediaTrackConstraints = { facingMode: 'environment', width: 1920, height: 1440 };
 
+const switchOff = (stream: MediaStream): void => stream.getTracks().forEach((track) => track.stop());
+
 /** On the web expo-camera asks for no size and gets 640×480, at which a receipt cannot be read. */
 export function Viewfinder({ ref, torch, onReady, onError }: ViewfinderProps): ReactElement {
   const video = useRef<HTMLVideoElement>(null);
@@ -11,9 +13,9 @@ export function Viewfinder({ ref, torch, onReady, onError }: ViewfinderProps): R
   const fail = useEffectEvent(() => onError());
 
   useEffect(() => {
-    const opening = navigator.mediaDevices.getUserMedia({ video: BACK_CAMERA }).catch(() => void fail());
-    void opening.then(setStream);
-    return () => void opening.then((opened) => opened?.getTracks().forEach((track) => track.stop()));
+    const opening = navigator.mediaDevices.getUserMedia({ video: BACK_CAMERA });
+    opening.then(setStream, () => fail());
+    return () => void opening.then(switchOff, () => undefined);
   }, []);
 
   useEffect(() => {

@@ -2,7 +2,7 @@ import type { Permission, SystemNotifications } from './system-types';
 import { reportTap, type Tap } from './taps';
 
 /** Missing in some private windows. */
-const serviceWorker: ServiceWorkerContainer | undefined = navigator.serviceWorker;
+const { serviceWorker }: Partial<Navigator> = navigator;
 const raisedByPage = new Set<Notification>();
 
 function permission(): Permission {
@@ -12,7 +12,7 @@ function permission(): Permission {
 }
 
 /** For where there is no service worker, as under a certificate that the browser does not trust. */
-function raiseFromPage(title: string, options: NotificationOptions & { data: Tap }): void {
+function raiseFromPage(title: string, options: { body: string; tag: string; data: Tap }): void {
   const notification = new Notification(title, options);
   notification.onclick = () => {
     window.focus();
