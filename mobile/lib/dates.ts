@@ -11,6 +11,19 @@ export function formatInstant(instant: string): string {
   return format(parseISO(instant), 'd MMM yyyy, HH:mm');
 }
 
+/** Writes ISO instants as the clocks of that zone showed them. A phone is slow to make one, so keep it for a list. */
+export function instantFormatIn(timeZone: string): (instant: string) => string {
+  const clock = new Intl.DateTimeFormat('en-GB', {
+    timeZone,
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+  return (instant) => clock.format(new Date(instant));
+}
+
 /** The day that a date falls on where the device is, as `yyyy-MM-dd`. */
 export function toDay(date: Date): string {
   return format(date, 'yyyy-MM-dd');

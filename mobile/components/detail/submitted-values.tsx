@@ -1,5 +1,4 @@
-import { changedFields, keyValuesOf, lastEvent, type Values } from '@form-approval/core';
-import type { FormRecord } from '@form-approval/core/api';
+import { changedFields, keyValuesOf, lastEvent } from '@form-approval/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -12,23 +11,19 @@ import { radius, space } from '@/constants/theme';
 import { useKeyValues } from '@/hooks/use-key-values';
 import { themedStyles } from '@/hooks/use-theme';
 import { nameOf, type Reading } from '@/lib/progress-words';
+import { submittedValuesOf, valuesOfEarlierRound } from '@/lib/round-values';
 import { describeMoment } from '@/lib/time-words';
 
 /** On a form with this few values, everything is in sight already. */
 const SHORT_FORM = 2;
-
-function valuesOfRound({ earlierRounds }: FormRecord, round: number): Values | undefined {
-  return earlierRounds.find((earlier) => earlier.round === round)?.values;
-}
 
 /** The form as it was last submitted. For anyone but its applicant, who sent it and its key figures come first. */
 export function SubmittedValues({ reading }: { reading: Reading }): ReactElement {
   const { record, userId, now } = reading;
   const { fields } = record.template;
   const styles = useStyles();
-  // The applicant of a returned form is sent their own edits, which are not submitted yet.
-  const values = valuesOfRound(record, record.round) ?? record.values;
-  const previous = valuesOfRound(record, record.round - 1);
+  const values = submittedValuesOf(record);
+  const previous = valuesOfEarlierRound(record, record.round - 1);
   const changed = previous && changedFields(fields, previous, values).map(({ label }) => label);
   const keyValues = useKeyValues(keyValuesOf(fields, values), record.snapshot?.currency);
   const submittedAt = lastEvent(record, 'submitted')?.at;

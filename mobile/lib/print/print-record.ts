@@ -1,80 +1,21 @@
-import {
-  describeRound,
-  displayValue,
-  groupBySection,
-  isBlank,
-  resolveForm,
-  rowsOf,
-  STATUS_LABELS,
-  valueAs,
-  type DisplayContext,
-  type Field,
-} from '@form-approval/core';
+import { describeRound, STATUS_LABELS, type DisplayContext } from '@form-approval/core';
 import type { FormRecord, Me } from '@form-approval/core/api';
 
-import { formatInstant } from '@/lib/dates';
+import { instantFormatIn } from '@/lib/dates';
 import { locale } from '@/lib/locale';
-import { SIGNATURE_BOX, SIGNATURE_VIEW_BOX, signaturePath } from '@/lib/signature-path';
+import { submittedValuesOf } from '@/lib/round-values';
 import { useSession } from '@/stores/session';
 
 import { historyEntryOf } from './history-entry';
 import { html, type Html } from './html';
 import { printHtml } from './print-html';
+import { printFields, typed } from './print-values';
 import { RECORD_STYLE } from './record-style';
 
-/** Isolated, so that right-to-left text does not reorder what stands beside it. */
-const typed = (text: string | undefined): Html => html`<bdi>${text}</bdi>`;
-
-function printValue(field: Field, value: unknown, display: DisplayContext): Html {
-  if (field.type === 'checkbox') return typed(displayValue('checkbox', value === true, display));
-  if (isBlank(field.type, value)) return html`–`;
-  if (field.type === 'table') return printTable(field, value, display);
-  const signature = field.type === 'signature' && valueAs('signature', value);
-  if (!signature) return typed(displayValue(field.type, value, display));
-  return html`<svg viewBox="${SIGNATURE_VIEW_BOX}" stroke-width="${SIGNATURE_BOX.pen}">
-    <path d="${signaturePath(signature.strokes)}" />
-  </svg>`;
-}
-
-function printTable(table: Field, value: unknown, display: DisplayContext): Html {
-  const { columns = [] } = table;
-  const rows = rowsOf(table, value).map((row, index) => {
-    const cells = columns.map((one) => html`<td class="${one.type}">${printValue(one, row[one.key], display)}</td>`);
-    return html`<tr>
-      <td>${index + 1}</td>
-      ${cells}
-    </tr>`;
-  });
-  const headings = columns.map(({ type, label }) => html`<th class="${type}">${label}</th>`);
-  return html`<table>
-    <thead>
-      <tr>
-        <th>No.</th>
-        ${headings}
-      </tr>
-    </thead>
-    <tbody>
-      ${rows}
-    </tbody>
-  </table>`;
-}
-
-function printFields({ template: { fields }, values: own }: FormRecord, display: DisplayContext): Html[] {
-  const { shown, values } = resolveForm(fields, own);
-  return groupBySection(fields, shown).map((section) => {
-    const pairs = section.fields.map((field) => {
-      const isWide = field.type === 'table' || field.multiline;
-      return html`<div class="${isWide && 'wide'} ${field.computed && 'total'}">
-        <small>${field.label}</small>${printValue(field, values[field.key], display)}
-      </div>`;
-    });
-    return html`${!!section.heading && html`<h2>${section.heading}</h2>`}
-      <div class="fields">${pairs}</div>`;
-  });
-}
-
-function printHistory(record: FormRecord): Html {
+/** Times are the company's, so that they agree with the serial number and the export whoever prints the form. */
+function printHistory(record: FormRecord, timeZone: string): Html {
   const { timeline, people } = record;
+  const formatInstant = instantFormatIn(timeZone);
   const row = (...cells: (string | undefined)[]): Html =>
     html`<tr>
       ${cells.map((cell) => html`<td>${typed(cell)}</td>`)}
@@ -91,6 +32,7 @@ function printHistory(record: FormRecord): Html {
   );
   const headings = ['When', 'Step', 'Who', 'Action', 'Comment'].map((heading) => html`<th>${heading}</th>`);
   return html`<h2>Sign-off history</h2>
+    <small>Time zone: ${timeZone}</small>
     <table>
       <thead>
         <tr>
@@ -104,10 +46,10 @@ function printHistory(record: FormRecord): Html {
 }
 
 function recordPage(record: FormRecord, company: Me['company']): Html {
-  const { template, serialNo, status, urgent, people, applicantId, attachments } = record;
+  const { template, serialNo, status, urgent, people, applicantId, attachments, snapshot } = record;
   const display: DisplayContext = {
     locale,
-    currency: record.snapshot?.currency ?? company.currency,
+    currency: snapshot?.currency ?? company.currency,
     nameOf: (id) => people[id] ?? attachments.find((file) => file.id === id)?.fileName,
   };
   return html`${RECORD_STYLE}
@@ -115,14 +57,14 @@ function recordPage(record: FormRecord, company: Me['company']): Html {
       <div>
         <small>${company.name}</small>
         <h1>${template.name}</h1>
-        ${typed(people[applicantId])}
+        ${typed(people[applicantId])}${snapshot && html` · ${typed(snapshot.departmentName)}`}
       </div>
       <div>
         <small>Version ${template.version}</small><strong>${serialNo}</strong
         ><br />${STATUS_LABELS[status]}${urgent && ' · Urgent'}
       </div>
     </header>
-    ${printFields(record, display)} ${printHistory(record)}`;
+    ${printFields(template.fields, submittedValuesOf(record), display)} ${printHistory(record, company.timeZone)}`;
 }
 
 /** Prints a form, or saves it as a PDF: its values, tables, signatures and sign-off history. */

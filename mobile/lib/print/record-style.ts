@@ -5,6 +5,7 @@ export const RECORD_STYLE = html`<style>
     display: flex;
     justify-content: space-between;
     gap: 16pt;
+    overflow-wrap: anywhere;
     padding-bottom: 8pt;
     border-bottom: 1.5pt solid #cc4a12;
   }
@@ -25,6 +26,7 @@ export const RECORD_STYLE = html`<style>
     display: block;
     font-size: 8pt;
     color: #55555a;
+    break-after: avoid;
   }
   .fields {
     display: grid;
@@ -48,7 +50,10 @@ export const RECORD_STYLE = html`<style>
   }
   th,
   td {
+    min-width: 52pt;
+    max-width: 200pt;
     padding: 3pt 5pt;
+    overflow-wrap: anywhere;
     text-align: start;
     vertical-align: top;
     border-bottom: 0.5pt solid #c7c7cc;
@@ -57,9 +62,25 @@ export const RECORD_STYLE = html`<style>
     font-size: 8pt;
     color: #55555a;
   }
-  td {
-    max-width: 200pt;
+  td.number,
+  td.money,
+  .place {
+    min-width: 0;
+    overflow-wrap: normal;
   }
+  .row {
+    display: grid;
+    grid-template-columns: 26pt minmax(0, 1fr);
+    padding: 5pt 0;
+    font-size: 9pt;
+    border-bottom: 0.5pt solid #c7c7cc;
+  }
+  .row .fields {
+    grid-template-columns: repeat(4, minmax(0, 1fr));
+    gap: 3pt 10pt;
+    margin: 0;
+  }
+  .row,
   tr,
   svg {
     break-inside: avoid;
