@@ -2,7 +2,7 @@ import type { Permission, SystemNotifications } from './system-types';
 import { reportTap, type Tap } from './taps';
 
 /** Missing in some private windows. */
-const { serviceWorker }: Partial<Navigator> = navigator;
+const { serviceWorker } = navigator as Partial<Navigator>;
 const raisedByPage = new Set<Notification>();
 
 function permission(): Permission {
