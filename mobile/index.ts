@@ -1,2 +1,2 @@
-import './lib/launch/entry';
-import './lib/notifications/background-check';
+import './components/launch/entry';
+import './components/notifications/background-check';

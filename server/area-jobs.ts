@@ -1,8 +1,8 @@
 import { sweepAccounts } from './accounts/sweep';
 import { sweepAttachments } from './attachments/sweep';
 import { sweepJob, type Job } from './jobs';
-import { sweepNotifications } from './live/notifications';
-import { settleAwayDay, sweepEndedAbsences, watchAwayDays } from './records/away-days';
+import { sweepNotifications } from './notifications/notifications';
+import { settleAwayDay, sweepEndedAbsences, watchAwayDays } from './people/away-days';
 import { rerouting } from './records/reroute-tasks';
 
 /** Every job that a server runs. */

@@ -1,9 +1,9 @@
 import { checkTemplate, moveItem, withFields } from '@form-approval/core';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { publishTemplate as publishEdit } from '@/components/builder/save-template';
+import { editOf, setEdit } from '@/components/builder/template-edits';
 import { api } from '@/lib/api';
-import { publishTemplate as publishEdit } from '@/lib/builder/save-template';
-import { editOf, setEdit } from '@/stores/template-edits';
 import { createCompany, openApp, publishTemplate, signIn, tap, type } from '@/testing';
 
 test('every ready-made template is edited and published again with nothing lost', async () => {

@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { AccessibilityInfo, Animated, DeviceEventEmitter } from 'react-native';
 
 import { useMotion } from '@/hooks/use-motion';
-import { cachedRecord, keepRecord, recordQuery } from '@/lib/record-cache';
-import { queryClient } from '@/lib/query-client';
+import { queryClient } from '@/lib/cache/query-client';
+import { cachedRecord, keepRecord, recordQuery } from '@/lib/cache/record-cache';
 import {
   createCompany,
   decide,

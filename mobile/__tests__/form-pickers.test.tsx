@@ -2,9 +2,9 @@ import { Commands as wheelCommands } from '@react-native-picker/picker/dist/comm
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter, Linking, Platform, ScrollView, TextInput } from 'react-native';
 
+import { printRecord } from '@/components/detail/print/print-record';
+import { findPosition } from '@/components/fields/find-position';
 import { AboveKeyboard } from '@/components/ui/above-keyboard';
-import { findPosition } from '@/lib/find-position';
-import { printRecord } from '@/lib/print/print-record';
 import {
   createCompany,
   nativeView,

@@ -4,7 +4,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackgroundTaskResult } from 'expo-background-task';
 import { AppRegistry, AppState, DeviceEventEmitter, Linking, NativeModules, Platform } from 'react-native';
 
-import { pushGateway } from '@/lib/notifications/push-gateway';
+import { pushGateway } from '@/components/notifications/push-gateway';
 import { useSession } from '@/stores/session';
 import { createCompany, openApp, publishTemplate, signIn, submitForm, tap, type } from '@/testing';
 import { native as phone } from '@/testing/native-modules';
@@ -74,8 +74,8 @@ test('a tap that launches the app opens its form after sign-in, and not again at
     await jest.isolateModulesAsync(async () => {
       jest.doMock('@react-native-async-storage/async-storage', () => AsyncStorage);
       jest.doMock('react-native-notify-kit', () => ({ ...notifyKit, __esModule: true, default: launchOnly }));
-      await require('@/lib/notifications/system').systemNotifications.listen();
-      pending = require('@/lib/notifications/taps').usePendingTap.getState().tap;
+      await require('@/components/notifications/system').systemNotifications.listen();
+      pending = require('@/components/notifications/taps').usePendingTap.getState().tap;
     });
     return pending;
   };
@@ -128,7 +128,7 @@ test('in the background the system notifies with no form values, and a tap opens
 test('the background check tells of each new form once, and stops when nobody is signed in', async () => {
   const { admin, employee, manager } = await createCompany();
   const template = await publishTemplate(admin);
-  await require('@/lib/notifications/background-check').scheduleBackgroundCheck();
+  await require('@/components/notifications/background-check').scheduleBackgroundCheck();
   const [name] = phone.ExpoBackgroundTask.registerTaskAsync.mock.lastCall!;
   const check = () =>
     new Promise((resolve) => {
@@ -171,7 +171,7 @@ test('a process with no screen hears notification events as soon as the entry fi
   jest.isolateModules(() => {
     jest.doMock('expo-router/entry', () => ({}));
     jest.doMock('react-native-notify-kit', () => ({ onBackgroundEvent, AndroidImportance: {} }));
-    require('@/lib/launch/entry');
+    require('@/components/launch/entry');
   });
   expect(onBackgroundEvent).toHaveBeenCalled();
 });

@@ -2,13 +2,13 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
+import { prepareApp } from '@/components/launch/prepare-app';
 import { GestureRoot } from '@/components/shell/gesture-root';
 import { Themed } from '@/components/shell/themed';
 import { OverlayHost } from '@/components/ui/overlay-layer';
 import { ToastHost } from '@/components/ui/toast';
-import { prepareApp } from '@/lib/launch/prepare-app';
-import { queryClient } from '@/lib/query-client';
-import { serverOrigin } from '@/lib/server-address';
+import { serverOrigin } from '@/lib/api/server-address';
+import { queryClient } from '@/lib/cache/query-client';
 import { useSession } from '@/stores/session';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/crash-screen';

@@ -2,9 +2,9 @@ import { useLinkingURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 
 import { EntryFrame } from '@/components/account/entry-frame';
+import { readInvitationUrl } from '@/components/account/invitation-link';
 import { Invited } from '@/components/account/invited';
 import { Button } from '@/components/ui/button';
-import { readInvitationUrl } from '@/lib/invitation-link';
 import { startAfreshAt } from '@/lib/navigation';
 
 export default function JoinScreen(): ReactElement {

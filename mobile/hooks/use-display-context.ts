@@ -1,7 +1,7 @@
 import type { DisplayContext } from '@form-approval/core';
 import { createContext, use } from 'react';
 
-import { locale } from '@/lib/locale';
+import { locale } from '@/lib/device/locale';
 import { useMe } from '@/stores/session';
 
 /** Set around a returned form that is being edited, since it keeps the currency that it was submitted with. */

@@ -2,8 +2,8 @@ import type { FieldErrors } from '@form-approval/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { fieldErrors } from '@/lib/api-error';
-import { haptic } from '@/lib/haptics';
+import { fieldErrors } from '@/lib/api/api-error';
+import { haptic } from '@/lib/device/haptics';
 
 interface FormOptions<Values> {
   initial: Values;

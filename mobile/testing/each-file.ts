@@ -2,7 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanup, configure } from '@testing-library/react-native';
 
-import { queryClient } from '@/lib/query-client';
+import { queryClient } from '@/lib/cache/query-client';
 import { useSession } from '@/stores/session';
 
 import { setOnline } from './network';
@@ -10,7 +10,7 @@ import { setOnline } from './network';
 Object.assign(globalThis, (globalThis as any).nodeGlobals);
 configure({ asyncUtilTimeout: 20_000 });
 
-jest.mock('@/lib/server-address', () => ({ serverOrigin: () => process.env.STAND_IN_URL }));
+jest.mock('@/lib/api/server-address', () => ({ serverOrigin: () => process.env.STAND_IN_URL }));
 jest.mock('expo/fetch', () => ({ fetch: (globalThis as any).nodeGlobals.fetch }));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),

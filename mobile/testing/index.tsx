@@ -3,7 +3,7 @@ import { ExpoRoot, router, type Href } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { BackHandler } from 'react-native';
 
-import { beginSession, restoreSession } from '@/lib/account';
+import { beginSession, restoreSession } from '@/lib/session/account';
 import { endSession } from '@/stores/session';
 
 import { createCompany as createCompanyOn, type CompanyOptions, type Person } from '../../e2e/support/company';

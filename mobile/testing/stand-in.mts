@@ -2,9 +2,9 @@
 import { parseArgs } from 'node:util';
 
 import { temporaryFolder } from '../../e2e/support/temporary';
+import { buildServer } from '../../server/build-server';
 import { createCompany, setCompanyStatus } from '../../server/companies';
 import { openStore } from '../../server/db';
-import { buildServer } from '../../server/http/build-server';
 import { createServices } from '../../server/services';
 
 const services = createServices({ store: await openStore({ kind: 'memory' }), filesFolder: temporaryFolder() });

@@ -1,12 +1,12 @@
 import { invalidField } from '@form-approval/core';
 import type { Parsed } from '@form-approval/core/api';
 import { auditEntry } from '../audit/audit-entry';
+import { deleteInvitation } from '../people/invitations';
 import type { Services } from '../services';
-import type { Caller } from './authenticate';
+import type { Caller } from '../sessions/authenticate';
+import { deleteSessions } from '../sessions/sessions';
 import { withRightPassword } from './check-password';
-import { deleteInvitation } from './invitations';
 import { hashPassword, refuseCommonPassword } from './passwords';
-import { deleteSessions } from './sessions';
 
 export async function changePassword(
   services: Services,

@@ -1,12 +1,12 @@
 import { checkAway, hasReturned, refuseIfInvalid, type Away, type Directory } from '@form-approval/core';
 import type { Me, NotificationSettings, Parsed, SignedIn } from '@form-approval/core/api';
 import { audited } from '../audit/audit-entry';
-import { companyDay } from '../companies/company-day';
 import type { Tx } from '../db';
 import { changePeople, requirePerson } from '../people/change-people';
 import { placeOf } from '../people/list-people';
 import type { Services } from '../services';
-import { authenticate, type Caller } from './authenticate';
+import { authenticate, type Caller } from '../sessions/authenticate';
+import { companyDay } from '../support/company-day';
 
 const DEFAULT_NOTIFICATION_SETTINGS: NotificationSettings = { tasks: true, results: true, comments: true };
 

@@ -4,12 +4,12 @@ import { audited } from '../audit/audit-entry';
 import { requireActiveCompany } from '../companies/find-company';
 import type { CompanyDb } from '../db';
 import { changePeople, requirePerson } from '../people/change-people';
+import { deleteInvitation, findInvitation } from '../people/invitations';
 import type { Services } from '../services';
-import { deleteInvitation, findInvitation } from './invitations';
+import { deleteSessions, startSession } from '../sessions/sessions';
 import { forgetFailures } from './lockout';
 import { hashPassword } from './passwords';
 import { describeSession } from './profile';
-import { deleteSessions, startSession } from './sessions';
 
 /** Uses up an invitation to set a password: a first one, or a new one that ends the person's sessions. */
 export async function register(services: Services, input: Parsed<'POST /auth/register', 'body'>): Promise<SignedIn> {

@@ -3,9 +3,9 @@ import type { Parsed, SignedIn } from '@form-approval/core/api';
 import { auditEntry } from '../audit/audit-entry';
 import { requireActiveCompany } from '../companies/find-company';
 import type { Services } from '../services';
+import { startSession } from '../sessions/sessions';
 import { withRightPassword } from './check-password';
 import { describeSession } from './profile';
-import { startSession } from './sessions';
 
 export async function signIn(services: Services, input: Parsed<'POST /auth/login', 'body'>): Promise<SignedIn> {
   const company = await requireActiveCompany(services, input.companyCode);

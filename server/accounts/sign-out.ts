@@ -1,7 +1,7 @@
 import { auditEntry, type AuditEvent } from '../audit/audit-entry';
 import type { Services } from '../services';
-import type { Caller } from './authenticate';
-import { deleteSessions } from './sessions';
+import type { Caller } from '../sessions/authenticate';
+import { deleteSessions } from '../sessions/sessions';
 
 export async function signOut({ store }: Services, { user, tokenHash }: Caller): Promise<void> {
   await store.write(user.companyId, (tx) => deleteSessions(tx, user.id).where('tokenHash', '=', tokenHash).execute());

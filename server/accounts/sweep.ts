@@ -1,6 +1,6 @@
 import type { Services } from '../services';
+import { sweepSessions } from '../sessions/sessions';
 import { sweepFailures } from './lockout';
-import { sweepSessions } from './sessions';
 
 export function sweepAccounts({ store }: Services, asOf: Date): Promise<void> {
   return store.writeUnscoped(async (db) => {

@@ -9,8 +9,8 @@ import {
 } from '@form-approval/core';
 import type { Tx } from '../db';
 import type { AttachmentRow } from '../db/tables/attachments';
+import { fileReferences, loadAttachments } from '../records/record-attachments';
 import type { StoredRecord } from '../records/stored-record';
-import { fileReferences, loadAttachments } from './record-attachments';
 
 interface Arrival {
   id: string;

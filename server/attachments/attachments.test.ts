@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import { LIMITS, NOBODY } from '@form-approval/core';
 import contentDisposition from 'content-disposition';
 import { describe, expect, test, vi } from 'vitest';
+import { noteStray } from '../file-store/stray-files';
 import { decideOn, publishForm, reread, saveDraft, startServer, submitForm, upload } from '../testing';
-import { noteStray } from './stray-files';
 import { sweepAttachments } from './sweep';
 
 const PNG = Buffer.from(

@@ -2,14 +2,14 @@ import { open } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import { notFound } from '@form-approval/core';
 import contentDisposition from 'content-disposition';
-import type { Caller } from '../accounts/authenticate';
 import type { AttachmentRow } from '../db/tables/attachments';
+import { pathOfFile } from '../file-store/files';
 import { API_HEADERS } from '../http/security-headers';
+import { isShownTo } from '../records/record-attachments';
 import { findRecord, isVisible } from '../records/stored-record';
 import type { Services } from '../services';
-import { pathOfFile } from './files';
+import type { Caller } from '../sessions/authenticate';
 import { isShownInline, OPAQUE_TYPE } from './media-types';
-import { isShownTo } from './record-attachments';
 import { thumbnailOf } from './thumbnails';
 
 export interface Download {

@@ -1,7 +1,7 @@
 import { route, type App } from '../http';
+import { presentAttachment } from '../records/record-attachments';
 import { downloadAttachment, downloadThumbnail } from './download-attachment';
 import { receiveUpload } from './receive-upload';
-import { presentAttachment } from './record-attachments';
 import { uploadAttachment } from './upload-attachment';
 
 export function attachmentRoutes(app: App): void {

@@ -1,9 +1,9 @@
 import { milliseconds } from 'date-fns/milliseconds';
 import { sql } from 'kysely';
+import { pathOfFile, removeFile } from '../file-store/files';
+import { forgetStray, releaseAttachments } from '../file-store/stray-files';
 import { findRecord } from '../records/stored-record';
 import type { Services } from '../services';
-import { pathOfFile, removeFile } from './files';
-import { forgetStray, releaseAttachments } from './stray-files';
 
 const GRACE_MS = milliseconds({ days: 1 });
 

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { AttachmentRow } from '../db/tables/attachments';
+import { pathOfFile, pathOfThumbnail, removeFile, writeDurably } from '../file-store/files';
 import type { Services } from '../services';
-import { pathOfFile, pathOfThumbnail, removeFile, writeDurably } from './files';
 import { drawThumbnail } from './thumbnail-process';
 
 const PICTURE_TYPES = /^image\/(jpeg|png|apng|gif|webp|avif)$/;

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { stat } from 'node:fs/promises';
-import type { Caller } from '../accounts/authenticate';
 import { isUniqueViolation, StoreUnavailableError, type Tx } from '../db';
 import type { AttachmentRow } from '../db/tables/attachments';
+import { pathOfFile, writeDurably } from '../file-store/files';
+import { discardFiles, forgetStray, noteStray } from '../file-store/stray-files';
 import { withRecord } from '../records/act-on-record';
 import type { Services } from '../services';
+import type { Caller } from '../sessions/authenticate';
 import { admitUpload, idInUse } from './admit-upload';
-import { pathOfFile, writeDurably } from './files';
 import { sniffType } from './media-types';
 import type { Upload } from './receive-upload';
-import { discardFiles, forgetStray, noteStray } from './stray-files';
 
 type Holder = AttachmentRow['heldBy'];
 

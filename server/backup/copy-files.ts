@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { copyFile, mkdir, opendir, rename } from 'node:fs/promises';
 import { join } from 'node:path';
-import { syncToDisk } from '../attachments/files';
+import { syncToDisk } from '../file-store/files';
 
 /** A running server deletes files, with their drafts, at any moment. */
 function ignoreMissing(error: NodeJS.ErrnoException): undefined {

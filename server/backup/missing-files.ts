@@ -2,10 +2,10 @@ import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { countOf } from '@form-approval/core';
 import type { Kysely } from 'kysely';
-import { pathOfFile } from '../attachments/files';
 import type { UnscopedDb } from '../db';
 import type { PlainTables } from '../db/bulk-sql';
 import { pagesOf } from '../db/pages';
+import { pathOfFile } from '../file-store/files';
 
 const MOST_NAMED = 20;
 const COLUMNS = ['companyId', 'id', 'storedAs', 'fileName', 'recordId'] as const;

@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
-import { randomCode } from '../accounts/secrets';
 import { provideSampleCompany, SAMPLE_COMPANY, SAMPLE_SIGN_INS } from '../demo';
 import type { Services } from '../services';
+import { randomCode } from '../sessions/secrets';
 import { inColumns } from './columns';
 import type { DataFolder } from './data-folder';
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { findEndedSessions } from '../accounts/authenticate';
-import { hashSecret } from '../accounts/secrets';
+import { findEndedSessions } from '../sessions/authenticate';
+import { hashSecret } from '../sessions/secrets';
 import { PASSWORD, startServer } from '../testing';
 import { createCompany, inviteAdmin, listCompanies, setCompanyStatus } from '.';
 

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { ADMIN_ROLE, invalidField, JOB_ROLES, normalizeCode, type Company, type User } from '@form-approval/core';
-import { issueInvitation } from '../accounts/invitations';
-import { randomCode } from '../accounts/secrets';
 import { isUniqueViolation } from '../db';
 import { parseInput } from '../http';
 import { newUser } from '../people/add-user';
 import { changePeople } from '../people/change-people';
+import { issueInvitation } from '../people/invitations';
 import type { Services } from '../services';
+import { randomCode } from '../sessions/secrets';
 import { installCatalog } from '../templates/install-catalog';
 import { nameFromAddress, newCompanySchema, type NewCompany } from './new-company';
 

@@ -1,24 +1,6 @@
 import { normalizeCode, NOT_REGISTERED, Refusal, type Company } from '@form-approval/core';
-import type { CompanyRow } from '../db/tables/accounts';
 import type { Services } from '../services';
-
-export const COMPANY_COLUMNS = [
-  'companies.companyId',
-  'code',
-  'name',
-  'status',
-  'timeZone',
-  'currency',
-  'settingsConfirmedAt',
-  'directoryVersion',
-] as const;
-
-export type CompanyColumns = Omit<CompanyRow, 'codeKey' | 'createdAt'> & { companyId: string };
-
-export function companyFrom(row: CompanyColumns): Company {
-  const { companyId, code, name, status, timeZone, currency, settingsConfirmedAt } = row;
-  return { id: companyId, code, name, status, timeZone, currency, settingsConfirmed: settingsConfirmedAt !== null };
-}
+import { COMPANY_COLUMNS, companyFrom } from '../services/company-row';
 
 export async function findCompany({ store }: Services, typedCode: string): Promise<Company | undefined> {
   const row = await store.unscoped

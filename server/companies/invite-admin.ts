@@ -1,10 +1,10 @@
 import { ADMIN_ROLE, changeRoles } from '@form-approval/core';
 import type { Invitation } from '@form-approval/core/api';
-import { issueInvitation } from '../accounts/invitations';
 import { audited } from '../audit/audit-entry';
 import { parseInput } from '../http';
 import { newUser } from '../people/add-user';
 import { changePeople } from '../people/change-people';
+import { issueInvitation } from '../people/invitations';
 import { statusWhenPresent } from '../people/update-user';
 import type { Services } from '../services';
 import { requireCompany } from './find-company';

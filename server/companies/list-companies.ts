@@ -1,6 +1,6 @@
 import type { Company } from '@form-approval/core';
 import type { Services } from '../services';
-import { COMPANY_COLUMNS, companyFrom } from './find-company';
+import { COMPANY_COLUMNS, companyFrom } from '../services/company-row';
 
 export interface ListedCompany extends Company {
   /** Those not deactivated. */

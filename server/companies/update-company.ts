@@ -3,8 +3,8 @@ import type { Parsed } from '@form-approval/core/api';
 import { parseInput } from '../http';
 import { changePeople, type Actor } from '../people/change-people';
 import type { Services } from '../services';
+import { COMPANY_COLUMNS, companyFrom } from '../services/company-row';
 import { rescaleCatalog } from '../templates/install-catalog';
-import { COMPANY_COLUMNS, companyFrom } from './find-company';
 import { settingsSchema } from './new-company';
 
 /** Saving the settings also confirms them, whether or not any has changed. */

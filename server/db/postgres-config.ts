@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { isLoopback } from '../loopback';
+import { isLoopback } from '../support/loopback';
 import { DEADLINES } from './deadlines';
 
 /** Sooner than firewalls forget an idle connection. */

@@ -1,9 +1,8 @@
 import fastifyRateLimit from '@fastify/rate-limit';
 import { countOf, Refusal } from '@form-approval/core';
 import type { SignedIn } from '@form-approval/core/api';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
-import type { App } from './route';
 
 const MINUTE_MS = 60_000;
 /** A network may fail more often for each person who has signed in from it, since a large office mistypes more. */
@@ -26,7 +25,7 @@ export interface RateLimits {
   guardSignIn(exchange: Exchange, attempt: () => Promise<SignedIn>): Promise<SignedIn>;
 }
 
-export async function createRateLimits(app: App, callsPerMinute: number): Promise<RateLimits> {
+export async function createRateLimits(app: FastifyInstance, callsPerMinute: number): Promise<RateLimits> {
   await app.register(fastifyRateLimit, { global: false });
   const calls = app.createRateLimit({
     ...CAPACITY,

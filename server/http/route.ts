@@ -8,8 +8,8 @@ import {
   type Reply,
 } from '@form-approval/core/api';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { authenticate, type Caller } from '../accounts/authenticate';
 import type { Services } from '../services';
+import { authenticate, type Caller } from '../sessions/authenticate';
 import type { RateLimits } from './rate-limits';
 import { parseInput } from './validation';
 

@@ -1,7 +1,7 @@
 import type { OutgoingHttpHeaders, ServerResponse } from 'node:http';
 import type { StreamMessage } from '@form-approval/core/api';
 import type { FastifyReply } from 'fastify';
-import type { Caller } from '../accounts/authenticate';
+import type { Caller } from '../sessions/authenticate';
 
 /** Unsent bytes, beyond what the system's own buffers hold, at which a reader counts as too slow. */
 const MAX_BACKLOG_BYTES = 32 * 1024;

@@ -1,11 +1,11 @@
 import { LIMITS, Refusal } from '@form-approval/core';
 import type { FastifyBaseLogger, FastifyReply } from 'fastify';
-import { findEndedSessions, type Caller } from '../accounts/authenticate';
 import type { BroadcastListener } from '../db';
+import { isDraftChange, parseBroadcast, type Change } from '../notifications/changes';
 import type { Services } from '../services';
-import { isDraftChange, parseBroadcast, type Change } from './changes';
+import { findEndedSessions, type Caller } from '../sessions/authenticate';
+import { inTurns } from '../support/for-each-batch';
 import { EventStream, frameOf, HEARTBEAT } from './event-stream';
-import { inTurns } from './in-turns';
 import { RecordFeeds } from './record-feeds';
 import { StreamGroups } from './stream-groups';
 

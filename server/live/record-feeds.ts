@@ -1,8 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { RecordEvent } from '@form-approval/core';
 import type { Services } from '../services';
+import { inTurns } from '../support/for-each-batch';
 import { frameOf, type EventStream } from './event-stream';
-import { inTurns } from './in-turns';
 import { loadTimelines } from './load-timelines';
 import { StreamGroups } from './stream-groups';
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { parseInput, route, type App } from '../http';
+import { forgetDevice, listDevices, registerDevice } from '../notifications/devices';
+import { listNotifications, markNotificationsRead } from '../notifications/notifications';
 import { loadVisibleRecord } from '../records/stored-record';
-import { forgetDevice, listDevices, registerDevice } from './devices';
 import { LiveHub } from './live-hub';
-import { listNotifications, markNotificationsRead } from './notifications';
 
 const resumeHeader = z.object({ 'last-event-id': z.coerce.number().int().min(0).optional() });
 

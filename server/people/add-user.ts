@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { checkPerson, refuseIfInvalid, withEmployeeRole, type Directory, type User } from '@form-approval/core';
 import type { Parsed, Reply } from '@form-approval/core/api';
-import { issueInvitation } from '../accounts/invitations';
 import { audited } from '../audit/audit-entry';
 import type { Services } from '../services';
 import { changePeople, type Actor } from './change-people';
+import { issueInvitation } from './invitations';
 
 type UserInput = Parsed<'POST /users', 'body'>;
 

@@ -2,10 +2,10 @@ import { lapseStandIns, notFound, type Directory, type User } from '@form-approv
 import { auditEntry } from '../audit/audit-entry';
 import type { AuditFact } from '../audit/wording';
 import type { Tx } from '../db';
-import { announcePeopleChange } from '../live/lost-access';
+import type { DirectoryRows } from '../directory/directory-rows';
 import { rerouteAfterPeopleChange } from '../records/reroute-tasks';
 import type { Services } from '../services';
-import type { DirectoryRows } from './directory-rows';
+import { announcePeopleChange } from './announce-people-change';
 
 /** Who changes which company. The service provider is no user. */
 export interface Actor {

@@ -1,9 +1,9 @@
 import { Refusal } from '@form-approval/core';
 import type { Invitation } from '@form-approval/core/api';
-import { deleteInvitation, issueInvitation, issueInvitations } from '../accounts/invitations';
 import { audited } from '../audit/audit-entry';
 import type { Services } from '../services';
 import { changePeople, requirePerson, type Actor } from './change-people';
+import { deleteInvitation, issueInvitation, issueInvitations } from './invitations';
 
 export function inviteAgain(services: Services, actor: Actor, userId: string): Promise<Invitation> {
   return changePeople(services, actor, async ({ tx, now, directory, audit }) => {

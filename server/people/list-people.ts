@@ -1,7 +1,7 @@
 import { isAdmin, type Directory, type User } from '@form-approval/core';
 import type { ListedDepartment, ListedUser, Page, Parsed } from '@form-approval/core/api';
-import type { Caller } from '../accounts/authenticate';
-import { findPeople } from './search-people';
+import { findPeople } from '../directory/search-people';
+import type { Caller } from '../sessions/authenticate';
 
 export async function listUsers(
   caller: Caller,

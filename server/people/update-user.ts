@@ -1,11 +1,11 @@
 import { changeRoles, changesBetween, checkPerson, refuseIfInvalid, type User } from '@form-approval/core';
 import type { Parsed } from '@form-approval/core/api';
-import { expireInvitation } from '../accounts/invitations';
-import { deleteSessions } from '../accounts/sessions';
 import { audited } from '../audit/audit-entry';
 import type { Tx } from '../db';
 import type { Services } from '../services';
+import { deleteSessions } from '../sessions/sessions';
 import { changePeople, requirePerson, type Actor } from './change-people';
+import { expireInvitation } from './invitations';
 
 type UserPatch = Parsed<'PATCH /users/:id', 'body'>;
 

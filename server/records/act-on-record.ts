@@ -6,10 +6,10 @@ import {
   type FlowContext,
   type Outcome,
 } from '@form-approval/core';
-import type { Caller } from '../accounts/authenticate';
-import { companyDay } from '../companies/company-day';
 import type { Tx } from '../db';
 import type { Services } from '../services';
+import type { Caller } from '../sessions/authenticate';
+import { companyDay } from '../support/company-day';
 import { storeOutcome } from './store-outcome';
 import { loadVisibleRecord, type StoredRecord } from './stored-record';
 

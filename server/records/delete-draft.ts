@@ -1,9 +1,9 @@
 import { requireAction } from '@form-approval/core';
-import type { Caller } from '../accounts/authenticate';
-import { releaseDraftFiles } from '../attachments/record-attachments';
-import { publishDraftChange } from '../live/changes';
+import { publishDraftChange } from '../notifications/changes';
 import type { Services } from '../services';
+import type { Caller } from '../sessions/authenticate';
 import { withRecord } from './act-on-record';
+import { releaseDraftFiles } from './record-attachments';
 
 export function deleteDraft(services: Services, caller: Caller, id: string): Promise<void> {
   return withRecord(services, caller, id, async (tx, record, { now }) => {

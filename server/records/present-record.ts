@@ -10,10 +10,10 @@ import {
   type Values,
 } from '@form-approval/core';
 import type { Comment, FormRecord } from '@form-approval/core/api';
-import type { Caller } from '../accounts/authenticate';
-import { listAttachments } from '../attachments/record-attachments';
 import type { Services } from '../services';
-import { presentSteps } from '../templates/preview-route';
+import type { Caller } from '../sessions/authenticate';
+import { presentSteps } from './preview-route';
+import { listAttachments } from './record-attachments';
 import type { StoredRecord } from './stored-record';
 
 /** The record as this caller may see it. */

@@ -1,8 +1,8 @@
 import { notFound, reassignTask } from '@form-approval/core';
 import type { Parsed } from '@form-approval/core/api';
-import type { Caller } from '../accounts/authenticate';
 import { auditEntry } from '../audit/audit-entry';
 import type { Services } from '../services';
+import type { Caller } from '../sessions/authenticate';
 import { applyAction, contextFor } from './act-on-record';
 import { findRecord } from './stored-record';
 

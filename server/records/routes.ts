@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { addComment, decide, markViewed, notFound, passTask, remind, withdraw } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 import contentDisposition from 'content-disposition';
-import type { Caller } from '../accounts/authenticate';
 import { route, type App } from '../http';
+import type { Caller } from '../sessions/authenticate';
 import { actOnRecord, type Action } from './act-on-record';
 import { deleteDraft } from './delete-draft';
 import { estimateFor } from './estimate';
@@ -11,6 +11,7 @@ import { countExport, exportRecords } from './export/export-records';
 import { countRecords, listRecords } from './lists/list-records';
 import { listWaiting } from './lists/list-waiting';
 import { commentsOf, presentRecord } from './present-record';
+import { previewRoute } from './preview-route';
 import { reassignRecord } from './reassign-record';
 import { saveRecord } from './save-record';
 import { loadVisibleRecord } from './stored-record';
@@ -45,6 +46,9 @@ function listRoutes(app: App): void {
 
 function applicantRoutes(app: App): void {
   const { services } = app;
+  route(app, 'POST /templates/:id/route-preview', ({ caller, params, body }) =>
+    previewRoute(services, caller, params.id, body),
+  );
   route(app, 'POST /records', async ({ caller, body }) =>
     presentRecord(services, caller, await saveRecord(services, caller, body)),
   );

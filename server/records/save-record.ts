@@ -13,16 +13,16 @@ import {
 } from '@form-approval/core';
 import type { Parsed } from '@form-approval/core/api';
 import type { Insertable } from 'kysely';
-import type { Caller } from '../accounts/authenticate';
-import { settleSavedFiles } from '../attachments/record-attachments';
-import { companyDay } from '../companies/company-day';
 import { prepared, type Tx } from '../db';
 import type { RecordRow } from '../db/tables/forms';
-import { publishDraftChange } from '../live/changes';
+import { publishDraftChange } from '../notifications/changes';
 import type { Services } from '../services';
+import type { Caller } from '../sessions/authenticate';
+import { companyDay } from '../support/company-day';
 import { findCurrent, mayUse } from '../templates/find-templates';
 import { requireUsable } from '../templates/require-usable';
 import { listPosition } from './positions';
+import { settleSavedFiles } from './record-attachments';
 import { findRecord, isVisible, type StoredRecord } from './stored-record';
 
 type Input = Parsed<'POST /records', 'body'>;

@@ -1,7 +1,7 @@
 import { lastEvent, SEGMENT_OF, type Flow, type FlowContext, type Outcome } from '@form-approval/core';
 import { prepared, type Tx } from '../db';
 import type { RecordRow } from '../db/tables/forms';
-import { announce } from '../live/announce';
+import { announce } from './announce';
 import { waitingPosition } from './positions';
 import type { StoredRecord } from './stored-record';
 import { taskWrites } from './task-writes';

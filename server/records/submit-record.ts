@@ -12,14 +12,14 @@ import {
   type Values,
 } from '@form-approval/core';
 import type { Parsed } from '@form-approval/core/api';
-import type { Caller } from '../accounts/authenticate';
-import { settleSubmittedFiles } from '../attachments/record-attachments';
 import type { Tx } from '../db';
 import type { Services } from '../services';
+import type { Caller } from '../sessions/authenticate';
 import { findCurrent } from '../templates/find-templates';
 import { requireUsable } from '../templates/require-usable';
 import { withRecord } from './act-on-record';
 import { listPosition } from './positions';
+import { settleSubmittedFiles } from './record-attachments';
 import { requireRevision } from './save-record';
 import { nextSerialNumber } from './serial-counter';
 import { storeOutcome } from './store-outcome';

@@ -1,7 +1,7 @@
 import { Refusal } from '@form-approval/core';
-import type { Caller } from '../accounts/authenticate';
 import type { Tx } from '../db';
 import type { Services } from '../services';
+import type { Caller } from '../sessions/authenticate';
 import { loadWorkingCopy } from './working-copy';
 
 /** Only a template that was never published, since no record can be on it. */

@@ -7,10 +7,10 @@ import {
   type Template,
   type User,
 } from '@form-approval/core';
-import type { Caller } from '../accounts/authenticate';
 import { prepared, type CompanyDb } from '../db';
 import type { TemplateRow } from '../db/tables/forms';
 import type { Services } from '../services';
+import type { Caller } from '../sessions/authenticate';
 import { loadWorkingCopy } from './working-copy';
 
 type Head = Pick<TemplateRow, 'id' | 'status' | 'version'>;

@@ -9,13 +9,13 @@ import {
   type WorkingCopy,
 } from '@form-approval/core';
 import type { Parsed } from '@form-approval/core/api';
-import type { Caller } from '../accounts/authenticate';
 import { auditEntry } from '../audit/audit-entry';
 import type { AuditFact } from '../audit/wording';
 import type { Tx } from '../db';
 import type { TemplateRow } from '../db/tables/forms';
-import { announceNewVersion } from '../live/lost-access';
 import type { Services } from '../services';
+import type { Caller } from '../sessions/authenticate';
+import { announceNewVersion } from './announce-new-version';
 import { listCurrent } from './find-templates';
 import { definitionOf, loadWorkingCopy, requireRevision } from './working-copy';
 

@@ -3,7 +3,6 @@ import type { Page } from '@form-approval/core/api';
 import { route, type App } from '../http';
 import { deleteTemplate } from './delete-template';
 import { getTemplate, listBrowsable, listUsable, sortByName } from './find-templates';
-import { previewRoute } from './preview-route';
 import { publishTemplate, retireTemplate } from './publish-template';
 import { saveTemplate } from './save-template';
 import { listWorkingCopies, loadWorkingCopy } from './working-copy';
@@ -34,7 +33,4 @@ export function templateRoutes(app: App): void {
     publishTemplate(services, caller, params.id, body),
   );
   route(app, 'POST /templates/:id/retire', ({ caller, params }) => retireTemplate(services, caller, params.id));
-  route(app, 'POST /templates/:id/route-preview', ({ caller, params, body }) =>
-    previewRoute(services, caller, params.id, body),
-  );
 }

@@ -5,10 +5,10 @@ import {
   type TemplateDefinition,
   type WorkingCopy,
 } from '@form-approval/core';
-import type { Caller } from '../accounts/authenticate';
 import type { Tx } from '../db';
 import type { TemplateRow } from '../db/tables/forms';
 import type { Services } from '../services';
+import type { Caller } from '../sessions/authenticate';
 import { findWorkingCopy, isSameDefinition, requireRevision, workingCopyFrom } from './working-copy';
 
 /** Saves the working copy, which may be unfinished. The published version stays live. */

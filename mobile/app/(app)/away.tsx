@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { PersonSelect } from '@/components/people/person-select';
+import { saveAway } from '@/components/records/away';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { ConnectHint } from '@/components/ui/connect-hint';
@@ -13,7 +14,6 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useForm } from '@/hooks/use-form';
 import { useOnline } from '@/hooks/use-online';
-import { saveAway } from '@/lib/away';
 import { goBack } from '@/lib/navigation';
 import { useMe } from '@/stores/session';
 

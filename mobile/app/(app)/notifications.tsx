@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { NotificationRow } from '@/components/notifications/notification-row';
 import { PermissionNotice } from '@/components/notifications/permission-notice';
+import { unreadIn, useMarkRead, useNotificationList } from '@/components/notifications/use-notifications';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { showToast } from '@/components/ui/toast';
-import { unreadIn, useMarkRead, useNotificationList } from '@/hooks/use-notifications';
-import { describeError } from '@/lib/api-error';
+import { describeError } from '@/lib/api/api-error';
 
 export default function NotificationsScreen(): ReactElement {
   const list = useNotificationList();

@@ -1,7 +1,7 @@
 import { Stack, router, useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
-import { takePlace } from '@/lib/return-place';
+import { takePlace } from '@/components/account/return-place';
 import { useSession } from '@/stores/session';
 
 /** The way in. Sign-in and Register exist only once a company has passed the check. */

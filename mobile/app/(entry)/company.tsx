@@ -2,16 +2,16 @@ import { checkLength, normalizeCode, NOT_REGISTERED } from '@form-approval/core'
 import { useState, type ReactElement } from 'react';
 
 import { CheckFailure } from '@/components/account/check-failure';
+import { requireActiveCompany, setCompany } from '@/components/account/company-check';
 import { CodeField } from '@/components/account/credential-fields';
 import { EntryFrame } from '@/components/account/entry-frame';
+import { readInvitationUrl, type InvitationLink } from '@/components/account/invitation-link';
 import { Invited } from '@/components/account/invited';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useForm } from '@/hooks/use-form';
 import { useOnline } from '@/hooks/use-online';
-import { requireActiveCompany, setCompany } from '@/lib/company-check';
-import { readInvitationUrl, type InvitationLink } from '@/lib/invitation-link';
 import { useSession } from '@/stores/session';
 
 const LONGEST_CODE = 100;

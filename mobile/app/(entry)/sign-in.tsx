@@ -5,15 +5,15 @@ import type { ReactElement } from 'react';
 import { EmailField, PasswordField } from '@/components/account/credential-fields';
 import { CurrentCompany } from '@/components/account/current-company';
 import { EntryFrame } from '@/components/account/entry-frame';
+import { offerEmail, useOfferedEmail } from '@/components/account/offered-email';
 import { useNextField } from '@/components/account/use-next-field';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useForm } from '@/hooks/use-form';
-import { beginSession } from '@/lib/account';
 import { api } from '@/lib/api';
-import { offerEmail, useOfferedEmail } from '@/stores/entry';
+import { beginSession } from '@/lib/session/account';
 import { useSession } from '@/stores/session';
 
 export default function SignInScreen(): ReactElement {

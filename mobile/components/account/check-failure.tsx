@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
-import { hasCode } from '@/lib/api-error';
+import { hasCode } from '@/lib/api/api-error';
 
 interface CheckFailureProps {
   error: unknown;

@@ -8,8 +8,9 @@ import { Text } from '@/components/ui/text';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { api } from '@/lib/api';
-import { setCompany } from '@/lib/company-check';
 import { endSession, useSession } from '@/stores/session';
+
+import { setCompany } from './company-check';
 
 /** The company that this device remembers. It is checked again, since it may have been suspended meanwhile. */
 export function CurrentCompany({ code }: { code: string }): ReactElement {

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { LoadingState } from '@/components/ui/loading-state';
-import { requireActiveCompany } from '@/lib/company-check';
-import type { InvitationLink } from '@/lib/invitation-link';
 
 import { CheckFailure } from './check-failure';
+import { requireActiveCompany } from './company-check';
 import { EntryFrame } from './entry-frame';
+import type { InvitationLink } from './invitation-link';
 import { JoinForm } from './join-form';
 
 interface InvitedProps {

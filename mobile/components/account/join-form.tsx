@@ -4,16 +4,16 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { useForm } from '@/hooks/use-form';
-import { beginSession } from '@/lib/account';
 import { api } from '@/lib/api';
-import { setCompany } from '@/lib/company-check';
-import type { InvitationLink } from '@/lib/invitation-link';
 import { startAfreshAt } from '@/lib/navigation';
-import { offerEmail } from '@/stores/entry';
+import { beginSession } from '@/lib/session/account';
 import { useSession } from '@/stores/session';
 
+import { setCompany } from './company-check';
 import { EmailField, PasswordField } from './credential-fields';
 import { EntryFrame } from './entry-frame';
+import type { InvitationLink } from './invitation-link';
+import { offerEmail } from './offered-email';
 import { SignOutButton } from './sign-out-button';
 
 export function JoinForm({ invitation }: { invitation: InvitationLink }): ReactElement {

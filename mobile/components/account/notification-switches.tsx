@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useOnline } from '@/hooks/use-online';
-import { updateMe } from '@/lib/account';
 import { api } from '@/lib/api';
+import { updateMe } from '@/lib/session/account';
 import { useMe } from '@/stores/session';
 
 const SWITCHES: { key: keyof NotificationSettings; label: string; help: string }[] = [

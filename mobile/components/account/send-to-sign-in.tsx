@@ -1,8 +1,9 @@
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { rememberPlace } from '@/lib/return-place';
 import { useSession } from '@/stores/session';
+
+import { rememberPlace } from './return-place';
 
 /** Leaves for the company check or Sign-in, noting the place so that signing in leads back to it. */
 export function SendToSignIn({ byLink }: { byLink: boolean }): ReactElement {

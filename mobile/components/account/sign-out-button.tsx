@@ -1,15 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
+import { isUntouched, setEdit, useTemplateEdits } from '@/components/builder/template-edits';
+import { eraseUnsentWords } from '@/components/detail/unsent-words';
 import { eraseAllDrafts, saveAllDrafts } from '@/components/drafts/all-drafts';
 import type { Draft } from '@/components/drafts/draft';
+import { forgetRecentTemplates } from '@/components/drafts/recent-templates';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
-import { signOut } from '@/lib/account';
-import { forgetRecentTemplates } from '@/stores/recent-templates';
-import { isUntouched, setEdit, useTemplateEdits } from '@/stores/template-edits';
-import { eraseUnsentWords } from '@/stores/unsent-words';
+import { signOut } from '@/lib/session/account';
 
 interface Kept {
   drafts: Draft[];

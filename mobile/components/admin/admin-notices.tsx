@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/ui/notice';
 import { showToast } from '@/components/ui/toast';
 import { space } from '@/constants/theme';
-import { updateMe } from '@/lib/account';
 import { api } from '@/lib/api';
-import { describeError } from '@/lib/api-error';
+import { describeError } from '@/lib/api/api-error';
+import { updateMe } from '@/lib/session/account';
 import { useMe } from '@/stores/session';
 
 function dismissStandInNotice(): void {

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { useDepartmentOptions } from '@/components/people/use-choices';
 import { Select } from '@/components/ui/select';
 import type { SelectProps } from '@/components/ui/short-select';
-import { describeError } from '@/lib/api-error';
-
-import { useDepartmentOptions } from './use-choices';
+import { describeError } from '@/lib/api/api-error';
 
 /** With no choice it shows the top department, which is where the server puts whatever has none. */
 export function DepartmentSelect({ value, error, ...select }: Omit<SelectProps<string>, 'options'>): ReactElement {

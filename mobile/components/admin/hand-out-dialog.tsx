@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { SuccessDialog } from '@/components/ui/success-dialog';
-import { saveInvitationList } from '@/lib/invitation-list';
 import { useMe } from '@/stores/session';
 
+import { saveInvitationList } from './invitation-list';
 import { PrintInvitations } from './print-invitations';
 
 interface HandOutDialogProps {

@@ -8,7 +8,7 @@ import { ButtonRow } from '@/components/ui/button-row';
 import { StatusPill } from '@/components/ui/status-pill';
 import { showToast } from '@/components/ui/toast';
 import { api } from '@/lib/api';
-import { formatDay } from '@/lib/dates';
+import { formatDay } from '@/lib/format/dates';
 
 import { InvitationSheet } from './invitation-sheet';
 import { refreshPeople } from './people-data';

@@ -5,18 +5,18 @@ import { useState, type ReactElement } from 'react';
 import { Platform, Share, StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
+import { invitationUrl } from '@/components/account/invitation-link';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { LabelValue } from '@/components/ui/label-value';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { radius, space } from '@/constants/theme';
-import { formatDay } from '@/lib/dates';
-import { invitationUrl } from '@/lib/invitation-link';
-import { qrCodeSvg } from '@/lib/qr-code';
+import { formatDay } from '@/lib/format/dates';
 import { useMe } from '@/stores/session';
 
 import { PrintInvitations } from './print-invitations';
+import { qrCodeSvg } from './qr-code';
 
 const QR_SIZE = 208;
 

@@ -1,6 +1,6 @@
 import type { ListedDepartment } from '@form-approval/core/api';
 
-import { refresh } from '@/lib/queries';
+import { refresh } from '@/lib/cache/queries';
 
 /** After any change to people, departments or invitations. */
 export function refreshPeople(): void {

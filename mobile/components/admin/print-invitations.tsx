@@ -5,8 +5,9 @@ import type { ReactElement } from 'react';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
-import { printInvitations } from '@/lib/invitation-slips';
 import { useMe } from '@/stores/session';
+
+import { printInvitations } from './invitation-slips';
 
 /** Sixty pages, which a phone can still lay out. */
 const SLIPS_PER_JOB = 480;

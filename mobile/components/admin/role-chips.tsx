@@ -1,13 +1,12 @@
 import { describeRoles, EMPLOYEE_ROLE, heldRoles, roleLabel, standInRoles, type User } from '@form-approval/core';
 import { useState, type ReactElement } from 'react';
 
+import { useRoleNames } from '@/components/people/use-choices';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
-
-import { useRoleNames } from './use-choices';
 
 /** Only what the admin has ticked and unticked, so that the person's other roles stay as the server has them. */
 interface RoleEdits {

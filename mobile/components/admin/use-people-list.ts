@@ -7,8 +7,8 @@ import {
 } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 
-import { SEARCH_DELAY_MS } from '@/hooks/use-people';
-import { apiPages } from '@/lib/queries';
+import { SEARCH_DELAY_MS } from '@/components/people/use-people';
+import { apiPages } from '@/lib/cache/queries';
 
 /** For a PagedList. With no status, everyone but the deactivated. */
 export function usePeopleList(

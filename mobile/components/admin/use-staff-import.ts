@@ -4,7 +4,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 
 import { api } from '@/lib/api';
-import { ApiError } from '@/lib/api-error';
+import { ApiError } from '@/lib/api/api-error';
 
 import { refreshPeople } from './people-data';
 

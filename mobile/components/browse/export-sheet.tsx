@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
-import { apiQuery } from '@/lib/queries';
+import { apiQuery } from '@/lib/cache/queries';
 
 import { FilterChips } from './filter-chips';
 import { endsBeforeStart, FilterInputs } from './filter-inputs';

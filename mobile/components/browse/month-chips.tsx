@@ -5,7 +5,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import type { ReactElement } from 'react';
 
 import { Chip, ChipGroup } from '@/components/ui/chip';
-import { toDay } from '@/lib/dates';
+import { toDay } from '@/lib/format/dates';
 
 type Period = Pick<RecordFilter, 'from' | 'to'>;
 

@@ -1,8 +1,9 @@
 import { EMPLOYEE_ROLE, type Scope } from '@form-approval/core';
 import { useState, type ReactElement } from 'react';
 
-import { useDepartmentOptions } from '@/components/admin/use-choices';
 import { PersonPicker } from '@/components/people/person-picker';
+import { useDepartmentOptions } from '@/components/people/use-choices';
+import { usePersonName } from '@/components/people/use-people';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { FieldFrame } from '@/components/ui/field-frame';
@@ -11,11 +12,10 @@ import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
-import { usePersonName } from '@/hooks/use-people';
-import { problemAt } from '@/lib/builder/words';
 
 import type { EditingProps } from './open-template';
 import { useRoleOptions } from './use-role-options';
+import { problemAt } from './words';
 
 export function AccessSettings({ editing: { definition, problems, change } }: EditingProps): ReactElement {
   return (

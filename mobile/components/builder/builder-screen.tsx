@@ -15,10 +15,7 @@ import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { column, size, space } from '@/constants/theme';
 import { useOnline } from '@/hooks/use-online';
-import { fieldErrors, hasCode } from '@/lib/api-error';
-import { limitProblems } from '@/lib/builder/problems';
-import { publishTemplate, restoreTemplate, saveTemplate, showProblems } from '@/lib/builder/save-template';
-import { nameOfTemplate, problemAt, statusOf } from '@/lib/builder/words';
+import { fieldErrors, hasCode } from '@/lib/api/api-error';
 
 import { AccessSettings } from './access-settings';
 import { ConflictNotice, isOvertaken } from './conflict-notice';
@@ -26,9 +23,12 @@ import { Details } from './details';
 import { ScrollerContext } from './edge-scroll';
 import { FieldList } from './field-list';
 import type { Editing, EditingProps } from './open-template';
+import { limitProblems } from './problems';
+import { publishTemplate, restoreTemplate, saveTemplate, showProblems } from './save-template';
 import { StepList } from './step-list';
 import { TemplateMenu } from './template-menu';
 import { WhichVersionDialog } from './which-version-dialog';
+import { nameOfTemplate, problemAt, statusOf } from './words';
 
 const PARTS = [
   { value: 'details', label: 'Details', paths: ['name', 'description'], Content: Details },

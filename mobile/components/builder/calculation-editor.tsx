@@ -2,9 +2,9 @@ import type { Computed, Field } from '@form-approval/core';
 import type { ReactElement } from 'react';
 
 import { Select } from '@/components/ui/select';
-import { nameOfField } from '@/lib/builder/words';
 
 import { fieldOptions } from './condition-editor';
+import { nameOfField } from './words';
 
 interface CalculationEditorProps {
   /** The other fields beside this one. */

@@ -9,9 +9,9 @@ import { Select, type Option } from '@/components/ui/select';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TextField } from '@/components/ui/text-field';
 import { space } from '@/constants/theme';
-import { nameOfField, opWords } from '@/lib/builder/words';
 
 import { NumberSetting } from './number-setting';
+import { nameOfField, opWords } from './words';
 
 interface ConditionEditorProps {
   label: string;

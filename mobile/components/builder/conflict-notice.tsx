@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { setEdit, startTemplate, updateEdit } from '@/stores/template-edits';
 
 import type { Editing, EditingProps } from './open-template';
+import { setEdit, startTemplate, updateEdit } from './template-edits';
 
 /** Carries on in a new template, taking this device's changes along. */
 function continueAsCopy({ id, definition, unreadableLimits }: Editing): void {

@@ -16,13 +16,13 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useDisplayContext } from '@/hooks/use-display-context';
-import { listPath } from '@/lib/builder/problems';
-import { describeCondition, describeField, nameOfField, problemAt } from '@/lib/builder/words';
 
 import { ItemSummary } from './item-summary';
 import { NewFieldDialog } from './new-field-dialog';
 import type { EditingProps } from './open-template';
+import { listPath } from './problems';
 import { Reorderable } from './reorderable';
+import { describeCondition, describeField, nameOfField, problemAt } from './words';
 
 const NEED_SETTINGS: readonly FieldType[] = ['select', 'multiselect', 'table'];
 

@@ -18,8 +18,6 @@ import type { ReactElement } from 'react';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TextField } from '@/components/ui/text-field';
-import { fieldPath } from '@/lib/builder/problems';
-import { nameOfField, nameOfTemplate, problemAt } from '@/lib/builder/words';
 
 import { CalculationEditor } from './calculation-editor';
 import { ConditionEditor } from './condition-editor';
@@ -28,7 +26,9 @@ import { ItemScreen, MissingItem } from './item-screen';
 import { LimitSetting } from './limit-setting';
 import type { EditingProps } from './open-template';
 import { OptionsEditor } from './options-editor';
+import { fieldPath } from './problems';
 import { TypeSetting } from './type-setting';
+import { nameOfField, nameOfTemplate, problemAt } from './words';
 
 function describeRemoval(definition: TemplateDefinition, place: FieldPlace): string {
   const { conditional, calculated, steps } = dependentsOf(definition, place);

@@ -2,13 +2,13 @@ import type { TemplateDefinition } from '@form-approval/core';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
+import { CATEGORY_LOOKS, templateLook } from '@/components/records/categories';
 import { Button } from '@/components/ui/button';
 import { FieldFrame } from '@/components/ui/field-frame';
 import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Sheet } from '@/components/ui/sheet';
 import { Touchable } from '@/components/ui/touchable';
-import { CATEGORY_LOOKS, templateLook } from '@/constants/categories';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 

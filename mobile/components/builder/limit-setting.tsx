@@ -1,11 +1,10 @@
 import { withField, type Field, type UnreadableNumber } from '@form-approval/core';
 import type { ReactElement } from 'react';
 
-import { fieldPath } from '@/lib/builder/problems';
-import type { UnreadableLimit } from '@/stores/template-edits';
-
 import { NumberSetting } from './number-setting';
 import type { EditingProps } from './open-template';
+import { fieldPath } from './problems';
+import type { UnreadableLimit } from './template-edits';
 
 const LABELS = { min: 'Minimum', max: 'Maximum' };
 

@@ -6,8 +6,9 @@ import type { ComponentType, ReactElement } from 'react';
 import { Header } from '@/components/ui/header';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
-import { limitProblems, takesLimits } from '@/lib/builder/problems';
-import { useProblems, workingCopyQuery } from '@/lib/builder/save-template';
+
+import { limitProblems, takesLimits } from './problems';
+import { useProblems, workingCopyQuery } from './save-template';
 import {
   BLANK_TEMPLATE,
   editOf,
@@ -15,7 +16,7 @@ import {
   useTemplateEdits,
   type TemplateEdit,
   type UnreadableLimit,
-} from '@/stores/template-edits';
+} from './template-edits';
 
 /** The template that the builder's screens are working on. */
 export interface Editing extends TemplateEdit {

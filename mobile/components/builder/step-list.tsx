@@ -2,16 +2,16 @@ import { LIMITS, moveItem, renumber, stepAt, type RouteStep } from '@form-approv
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { usePersonName } from '@/components/people/use-people';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useDisplayContext } from '@/hooks/use-display-context';
-import { usePersonName } from '@/hooks/use-people';
-import { describeCondition, nameOfRole, problemAt } from '@/lib/builder/words';
 
 import { ItemSummary } from './item-summary';
 import type { Editing, EditingProps } from './open-template';
 import { Reorderable } from './reorderable';
+import { describeCondition, nameOfRole, problemAt } from './words';
 
 function openStep({ id }: Editing, step: number): void {
   router.push({ pathname: '/admin/templates/[id]/step', params: { id, step } });

@@ -8,13 +8,13 @@ import { Segments } from '@/components/ui/segments';
 import { ShortSelect } from '@/components/ui/short-select';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TextField } from '@/components/ui/text-field';
-import { nameOfTemplate, problemAt } from '@/lib/builder/words';
 
 import { ConditionEditor } from './condition-editor';
 import { ItemScreen, MissingItem } from './item-screen';
 import type { EditingProps } from './open-template';
 import { SecondChoice } from './second-choice';
 import { useRoleOptions } from './use-role-options';
+import { nameOfTemplate, problemAt } from './words';
 
 const APPROVER_TYPES = [
   { value: 'manager', label: 'Manager' },

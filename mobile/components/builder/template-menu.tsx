@@ -6,10 +6,10 @@ import type { IconName } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { MenuRow } from '@/components/ui/menu-row';
 import { Sheet } from '@/components/ui/sheet';
-import { deleteTemplate, retireTemplate, revertTemplate } from '@/lib/builder/save-template';
-import { setEdit } from '@/stores/template-edits';
 
 import type { Editing, EditingProps } from './open-template';
+import { deleteTemplate, retireTemplate, revertTemplate } from './save-template';
+import { setEdit } from './template-edits';
 
 interface MenuAction {
   icon: IconName;

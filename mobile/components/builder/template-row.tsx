@@ -2,11 +2,12 @@ import { CATEGORY_LABELS, type TemplateDefinition, type WorkingCopy } from '@for
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { templateLook } from '@/components/records/categories';
 import { IconTile } from '@/components/ui/icon-tile';
 import { MenuRow } from '@/components/ui/menu-row';
 import { StatusPill } from '@/components/ui/status-pill';
-import { templateLook } from '@/constants/categories';
-import { nameOfTemplate, statusOf } from '@/lib/builder/words';
+
+import { nameOfTemplate, statusOf } from './words';
 
 export interface ListedTemplate extends TemplateDefinition {
   id: string;

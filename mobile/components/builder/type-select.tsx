@@ -2,7 +2,8 @@ import { FIELD_TYPES, type FieldType } from '@form-approval/core';
 import type { ReactElement } from 'react';
 
 import { ShortSelect } from '@/components/ui/short-select';
-import { TYPE_LABELS } from '@/lib/builder/words';
+
+import { TYPE_LABELS } from './words';
 
 interface TypeSelectProps {
   value: FieldType;

@@ -2,9 +2,9 @@ import { countOf, withType, type Field, type FieldType } from '@form-approval/co
 import { useState, type ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
-import { TYPE_LABELS } from '@/lib/builder/words';
 
 import { TypeSelect } from './type-select';
+import { TYPE_LABELS } from './words';
 
 /** What the field has that it would not have as the other type, or "". */
 function describeLoss(field: Field, changed: Field): string {

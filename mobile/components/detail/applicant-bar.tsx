@@ -13,9 +13,10 @@ import { showToast } from '@/components/ui/toast';
 import { useNow } from '@/hooks/use-now';
 import { useOnline } from '@/hooks/use-online';
 import { api } from '@/lib/api';
-import { describeError } from '@/lib/api-error';
-import { applyAction } from '@/lib/record-actions';
-import { describeMoment } from '@/lib/time-words';
+import { describeError } from '@/lib/api/api-error';
+import { describeMoment } from '@/lib/format/time-words';
+
+import { applyAction } from './record-actions';
 
 interface ApplicantBarProps {
   record: FormRecord;

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { Entry } from '@/components/timeline/entry';
+import { nameOf, type Reading } from '@/components/timeline/progress-words';
 import { ConnectHint } from '@/components/ui/connect-hint';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { IconButton } from '@/components/ui/icon-button';
@@ -12,14 +13,13 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { space } from '@/constants/theme';
-import { useKeyboardOpen } from '@/hooks/use-keyboard-open';
 import { useOnline } from '@/hooks/use-online';
-import { nameOf, type Reading } from '@/lib/progress-words';
-import { fetchAgain, recordQuery } from '@/lib/record-cache';
-import { describeMoment } from '@/lib/time-words';
-import { useUnsentWords, type UnsentWords } from '@/stores/unsent-words';
+import { fetchAgain, recordQuery } from '@/lib/cache/record-cache';
+import { describeMoment } from '@/lib/format/time-words';
 
 import { postComment } from './unsent-comment';
+import { useUnsentWords, type UnsentWords } from './unsent-words';
+import { useKeyboardOpen } from './use-keyboard-open';
 
 export function Comments({ reading, scrollToEnd }: { reading: Reading; scrollToEnd: () => void }): ReactElement {
   const { id, comments, actions } = reading.record;

@@ -10,9 +10,9 @@ import { ErrorNotice } from '@/components/ui/error-notice';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { useOnline } from '@/hooks/use-online';
-import { describeError, isUnreachable } from '@/lib/api-error';
-import { postDecision } from '@/lib/record-actions';
+import { describeError, isUnreachable } from '@/lib/api/api-error';
 
+import { postDecision } from './record-actions';
 import { useCommentFirst } from './unsent-comment';
 
 /** Longer than the gap in a double tap, and shorter than anyone takes to read a form. */

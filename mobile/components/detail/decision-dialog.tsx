@@ -5,10 +5,10 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { TextField } from '@/components/ui/text-field';
-import { postDecision } from '@/lib/record-actions';
-import { useUnsentWords } from '@/stores/unsent-words';
 
+import { postDecision } from './record-actions';
 import { useCommentFirst } from './unsent-comment';
+import { useUnsentWords } from './unsent-words';
 
 const WORDING: Record<Decision, Record<'title' | 'message' | 'confirmLabel', string>> = {
   approved: { title: 'Approve with a comment', message: 'The comment shows on the timeline.', confirmLabel: 'Approve' },

@@ -1,15 +1,14 @@
 import type { FormRecord } from '@form-approval/core/api';
 import type { ReactElement } from 'react';
 
-import type { Queue, Run } from '@/hooks/use-queue';
-import type { Task } from '@/hooks/use-task';
-
 import { ApplicantBar } from './applicant-bar';
 import { DecisionBar } from './decision-bar';
 import type { Popup } from './detail-popup';
 import { LookAgain } from './look-again';
 import { NextForm } from './next-form';
 import { RunStrip } from './run-strip';
+import type { Queue, Run } from './use-queue';
+import type { Task } from './use-task';
 
 interface DetailFooterProps {
   record: FormRecord;

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 
 import { ActionDialog } from '@/components/ui/action-dialog';
 import { api } from '@/lib/api';
-import { applyAction } from '@/lib/record-actions';
 
 import { DecisionDialog } from './decision-dialog';
 import { MoreSheet } from './more-sheet';
 import { PassDialog } from './pass-dialog';
+import { applyAction } from './record-actions';
 
 /** A dialog keeps the task that it was opened for, so it can never decide a later one. */
 export type Popup = { kind: 'more' } | { kind: 'withdraw' } | { kind: Decision | 'pass'; task: Approval };

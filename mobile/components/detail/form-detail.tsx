@@ -10,19 +10,19 @@ import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { useAttendance } from '@/hooks/use-attendance';
-import { useKeyboardOpen } from '@/hooks/use-keyboard-open';
 import { useMotion } from '@/hooks/use-motion';
 import { useNow } from '@/hooks/use-now';
-import { useQueue, type RunProps } from '@/hooks/use-queue';
-import { useTask } from '@/hooks/use-task';
-import type { StreamState } from '@/lib/event-stream';
+import type { StreamState } from '@/lib/api/event-stream';
 import { useMe } from '@/stores/session';
 
 import { Comments } from './comments';
 import { DetailFooter } from './detail-footer';
 import { DetailPopup, type Popup } from './detail-popup';
 import { SubmittedValues } from './submitted-values';
+import { useKeyboardOpen } from './use-keyboard-open';
+import { useAttendance } from './use-mark-record-seen';
+import { useQueue, type RunProps } from './use-queue';
+import { useTask } from './use-task';
 
 interface FormDetailProps extends RunProps {
   record: FormRecord;

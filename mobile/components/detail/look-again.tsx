@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import type { Task } from '@/hooks/use-task';
+
+import type { Task } from './use-task';
 
 type LookAgainProps = NonNullable<Task['replacement']> & { onAccept: () => void };
 

@@ -8,7 +8,8 @@ import { MenuRow } from '@/components/ui/menu-row';
 import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
 import { useOnline } from '@/hooks/use-online';
-import { printRecord } from '@/lib/print/print-record';
+
+import { printRecord } from './print/print-record';
 
 interface MoreSheetProps {
   record: FormRecord;

@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
-import type { Queue } from '@/hooks/use-queue';
-import type { TaskEnd } from '@/hooks/use-task';
-import { describeTaskEnd } from '@/lib/progress-words';
+
+import type { Queue } from './use-queue';
+import { describeTaskEnd, type TaskEnd } from './use-task';
 
 function describeRest({ next, skipped }: NonNullable<Queue['rest']>): string {
   if (next) return `Next: ${next.title} from ${next.applicant.name}`;

@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { MoveTaskDialog } from '@/components/records/move-task-dialog';
 import { TextField } from '@/components/ui/text-field';
 import { api } from '@/lib/api';
-import { useUnsentWords } from '@/stores/unsent-words';
 
 import { useCommentFirst } from './unsent-comment';
+import { useUnsentWords } from './unsent-words';
 
 interface PassDialogProps {
   record: FormRecord;

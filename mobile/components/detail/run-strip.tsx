@@ -7,7 +7,8 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { size, space } from '@/constants/theme';
-import type { Queue, Run } from '@/hooks/use-queue';
+
+import type { Queue, Run } from './use-queue';
 
 /** Stands above the decision buttons during a run: what became of the form before, and how many are left. */
 export function RunStrip({ run: { previous }, queue: { rest, goOn } }: { run: Run; queue: Queue }): ReactElement {

@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FormValues } from '@/components/fields/form-values';
+import { useKeyValues } from '@/components/records/use-key-values';
 import { Entry } from '@/components/timeline/entry';
+import { nameOf, type Reading } from '@/components/timeline/progress-words';
 import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { radius, space } from '@/constants/theme';
-import { useKeyValues } from '@/hooks/use-key-values';
 import { themedStyles } from '@/hooks/use-theme';
-import { nameOf, type Reading } from '@/lib/progress-words';
+import { describeMoment } from '@/lib/format/time-words';
 import { submittedValuesOf, valuesOfEarlierRound } from '@/lib/round-values';
-import { describeMoment } from '@/lib/time-words';
 
 /** On a form with this few values, everything is in sight already. */
 const SHORT_FORM = 2;

@@ -2,8 +2,9 @@ import { isBlankText } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 
 import { api } from '@/lib/api';
-import { applyAction } from '@/lib/record-actions';
-import { useUnsentWords, type UnsentWords } from '@/stores/unsent-words';
+
+import { applyAction } from './record-actions';
+import { useUnsentWords, type UnsentWords } from './unsent-words';
 
 export async function postComment(recordId: string, { text, id, markSent }: UnsentWords): Promise<void> {
   await api('POST /records/:id/comments', { params: { id: recordId }, body: { id, body: text } });

@@ -1,7 +1,7 @@
 import { findField, type FieldErrors, type Reference } from '@form-approval/core';
 
 import { api } from '@/lib/api';
-import { ApiError, hasCode } from '@/lib/api-error';
+import { ApiError, hasCode } from '@/lib/api/api-error';
 import { attachmentUri } from '@/lib/files/attachments';
 import { deviceFiles } from '@/lib/files/device-files';
 import type { FileInfo } from '@/lib/files/file-info';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import type { FormStore } from '@/components/fields/form-store';
 import { ProgressBar } from '@/components/files/progress-bar';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
@@ -9,7 +10,6 @@ import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useOnline } from '@/hooks/use-online';
-import type { FormStore } from '@/stores/form';
 import { useUploads } from '@/stores/uploads';
 
 import { hasUnsavedWork } from './draft';

@@ -8,8 +8,8 @@ import { RoutePreview, useRoutePreview } from '@/components/fill/route-preview';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { FormCurrency } from '@/hooks/use-display-context';
-import { hasCode } from '@/lib/api-error';
-import { templateQuery } from '@/lib/templates';
+import { hasCode } from '@/lib/api/api-error';
+import { templateQuery } from '@/lib/cache/templates';
 
 import { onLatestVersion } from './draft';
 import { DraftFooter } from './draft-footer';

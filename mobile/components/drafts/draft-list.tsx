@@ -2,21 +2,21 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { templateLook } from '@/components/records/categories';
 import { UrgentPill } from '@/components/records/record-pills';
+import { useKeyValues } from '@/components/records/use-key-values';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { PagedList } from '@/components/ui/paged-list';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { templateLook } from '@/constants/categories';
 import { space } from '@/constants/theme';
-import { useKeyValues } from '@/hooks/use-key-values';
 import { useNow } from '@/hooks/use-now';
 import { useOnline } from '@/hooks/use-online';
 import { themedStyles } from '@/hooks/use-theme';
-import { prefetchRecord } from '@/lib/record-cache';
-import { describeMoment } from '@/lib/time-words';
+import { prefetchRecord } from '@/lib/cache/record-cache';
+import { describeMoment } from '@/lib/format/time-words';
 
 import { DeleteDraftDialog } from './delete-draft-dialog';
 import { findDraft } from './draft-store';

@@ -2,14 +2,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
-import { ApiError } from '@/lib/api-error';
+import { createFormStore, type FormStore } from '@/components/fields/form-store';
+import { ApiError } from '@/lib/api/api-error';
+import { writeWithPriority } from '@/lib/cache/query-storage';
 import { deviceFiles } from '@/lib/files/device-files';
-import { writeWithPriority } from '@/lib/query-storage';
-import { createFormStore, type FormStore } from '@/stores/form';
-import { noteTemplateUse } from '@/stores/recent-templates';
 import { currentOwner, ownerKey, useMe } from '@/stores/session';
 
 import type { Draft } from './draft';
+import { noteTemplateUse } from './recent-templates';
 import { parseDraft, serializeDraft } from './stored-draft';
 
 /** Every map here is keyed as the storage is, owner first, so one user's drafts never open for another. */

@@ -11,12 +11,12 @@ import type { FormRecord } from '@form-approval/core/api';
 
 import { showToast } from '@/components/ui/toast';
 import { api } from '@/lib/api';
-import { ApiError, hasCode } from '@/lib/api-error';
+import { ApiError, hasCode } from '@/lib/api/api-error';
+import { refresh } from '@/lib/cache/queries';
+import { queryClient } from '@/lib/cache/query-client';
+import { keepRecord, recordQuery, refreshRecordLists, storeRecord } from '@/lib/cache/record-cache';
 import { filesById, type FileInfo } from '@/lib/files/file-info';
 import { newId } from '@/lib/ids';
-import { refresh } from '@/lib/queries';
-import { queryClient } from '@/lib/query-client';
-import { keepRecord, recordQuery, refreshRecordLists, storeRecord } from '@/lib/record-cache';
 
 import { filesOf, mayBeOnServer, newDraft, onLatestVersion, type Draft } from './draft';
 import { copyFile, describeMissingFiles, refusedFields, uploadFiles } from './draft-files';

@@ -1,8 +1,8 @@
 import { lastEvent, moveToVersion, referencesIn, type Reference, type Template } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 
+import { EMPTY_CONTENT, type FormContent } from '@/components/fields/form-store';
 import { filesById } from '@/lib/files/file-info';
-import { EMPTY_CONTENT, type FormContent } from '@/stores/form';
 
 import { areSameAnswers, type Answers } from './answers';
 

@@ -2,11 +2,11 @@ import { copyValues, type Template } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 import { router } from 'expo-router';
 
+import { EMPTY_CONTENT } from '@/components/fields/form-store';
+import { queryClient } from '@/lib/cache/query-client';
+import { cachedRecord, recordQuery } from '@/lib/cache/record-cache';
+import { findTemplate } from '@/lib/cache/templates';
 import { newId } from '@/lib/ids';
-import { queryClient } from '@/lib/query-client';
-import { cachedRecord, recordQuery } from '@/lib/record-cache';
-import { findTemplate } from '@/lib/templates';
-import { EMPTY_CONTENT } from '@/stores/form';
 
 import { draftOf, newDraft, type Draft } from './draft';
 import { findDraft, loadDrafts, putDraft } from './draft-store';

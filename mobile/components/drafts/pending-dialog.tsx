@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
+import type { FormStore } from '@/components/fields/form-store';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
-import { listNames } from '@/lib/list-names';
-import type { FormStore } from '@/stores/form';
+import { listNames } from '@/lib/format/list-names';
 
 interface PendingDialogProps {
   store: FormStore;

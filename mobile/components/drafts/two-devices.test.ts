@@ -84,7 +84,7 @@ class Device {
     const { token, ...me } = user.session;
     require('@/stores/session').useSession.setState({ token, me });
     this.app = {
-      ...require('@/lib/query-client'),
+      ...require('@/lib/cache/query-client'),
       ...require('./draft'),
       ...require('./draft-store'),
       ...require('./draft-sync'),

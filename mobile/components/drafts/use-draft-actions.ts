@@ -3,11 +3,11 @@ import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import type { FormStore } from '@/components/fields/form-store';
 import { showToast } from '@/components/ui/toast';
 import { useOnline } from '@/hooks/use-online';
-import { describeError, fieldErrors, hasCode } from '@/lib/api-error';
-import { haptic } from '@/lib/haptics';
-import type { FormStore } from '@/stores/form';
+import { describeError, fieldErrors, hasCode } from '@/lib/api/api-error';
+import { haptic } from '@/lib/device/haptics';
 
 import { findDraft, formOf, isWritten, updateDraft } from './draft-store';
 import { keepBothVersions, saveDraft, submitDraft } from './draft-sync';

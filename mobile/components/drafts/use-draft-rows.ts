@@ -3,7 +3,7 @@ import type { RecordSummary } from '@form-approval/core/api';
 import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 
-import { useRecordList } from '@/hooks/use-record-list';
+import { useRecordList } from '@/components/records/use-record-list';
 
 import { hasUnsavedWork, type Draft } from './draft';
 import { listDrafts, loadDrafts, onDraftsChange } from './draft-store';

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FieldValue } from '@/components/fields/field-value';
+import type { FormContent } from '@/components/fields/form-store';
 import { TableValue } from '@/components/fields/table-value';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
@@ -12,7 +13,6 @@ import { Text } from '@/components/ui/text';
 import { radius, space } from '@/constants/theme';
 import { useDisplayContext } from '@/hooks/use-display-context';
 import { themedStyles } from '@/hooks/use-theme';
-import type { FormContent } from '@/stores/form';
 
 import { differingFields } from './answers';
 import { useDraft } from './draft-store';

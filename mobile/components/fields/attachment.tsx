@@ -5,19 +5,19 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { CameraStage } from '@/components/files/camera-stage';
 import { AddTile, BusyTile, RemovableTile } from '@/components/files/edit-tiles';
 import { FileTile } from '@/components/files/file-tile';
+import { pickFromLibrary } from '@/components/files/photo-library';
 import { PhotoViewer } from '@/components/files/photo-viewer';
+import { pickFiles, type PickedFile } from '@/components/files/take-in-file';
+import { attachedFiles, type AttachedFile } from '@/components/files/use-attachment';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { showToast } from '@/components/ui/toast';
 import { space } from '@/constants/theme';
-import { useAttaching } from '@/hooks/use-attaching';
-import { attachedFiles, type AttachedFile } from '@/hooks/use-attachment';
-import { useOpenForm } from '@/hooks/use-open-form';
 import { isPicture } from '@/lib/files/file-info';
-import { pickFromLibrary } from '@/lib/files/photo-library';
-import { pickFiles, type PickedFile } from '@/lib/files/take-in-file';
 
 import type { EditorProps, FieldParts, ValueProps } from './parts';
+import { useAttaching } from './use-attaching';
+import { useOpenForm } from './use-open-form';
 
 function AttachmentEditor({ field, address, value, frame }: EditorProps): ReactElement {
   const known = useOpenForm(({ content }) => content.files);

@@ -6,9 +6,10 @@ import { FieldFrame } from '@/components/ui/field-frame';
 import { Text } from '@/components/ui/text';
 import { radius, size, space } from '@/constants/theme';
 import { useDisplayContext } from '@/hooks/use-display-context';
-import { useFormStore } from '@/hooks/use-open-form';
 import { themedStyles } from '@/hooks/use-theme';
-import { errorAt, valueAt, type Address } from '@/stores/form';
+
+import { errorAt, valueAt, type Address } from './form-store';
+import { useFormStore } from './use-open-form';
 
 /** Follows the form in a transition, so that the key that was pressed is painted first, and the total a moment later. */
 function useWorkedOut(field: Field, address: Address): { value: unknown; error: string | undefined } {

@@ -1,12 +1,11 @@
 import type { Field } from '@form-approval/core';
 import { memo, type ReactElement } from 'react';
 
-import { useFormStore, useOpenForm } from '@/hooks/use-open-form';
-import { errorAt, nameOf, valueAt, type Address } from '@/stores/form';
-
 import { PARTS_BY_TYPE } from './by-type';
 import { ComputedField } from './computed';
+import { errorAt, nameOf, valueAt, type Address } from './form-store';
 import { ScrollTarget } from './scroll-target';
+import { useFormStore, useOpenForm } from './use-open-form';
 
 interface FieldInputProps {
   field: Field;

@@ -7,16 +7,16 @@ import { FieldFrame, useControlStyles } from '@/components/ui/field-frame';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Notice } from '@/components/ui/notice';
+import { openSettings } from '@/components/ui/open-settings';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 import { useDisplayContext } from '@/hooks/use-display-context';
-import { useFormStore, useOpenForm } from '@/hooks/use-open-form';
-import { formatInstant } from '@/lib/dates';
-import { findPosition, isLocationDenied, type PositionProblem } from '@/lib/find-position';
-import { openSettings } from '@/lib/open-settings';
-import { nameOf } from '@/stores/form';
+import { formatInstant } from '@/lib/format/dates';
 
+import { findPosition, isLocationDenied, type PositionProblem } from './find-position';
+import { nameOf } from './form-store';
 import type { EditorProps, FieldParts } from './parts';
+import { useFormStore, useOpenForm } from './use-open-form';
 
 function LocationEditor({ field, address, value, frame, onChange, onDone }: EditorProps): ReactElement {
   const control = useControlStyles();

@@ -1,7 +1,7 @@
 import { startTransition, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Dimensions, Platform, View } from 'react-native';
 
-import { useFormContext } from '@/hooks/use-open-form';
+import { useFormContext } from './use-open-form';
 
 const BLOCK = 8;
 /** Up to this many items, all stay mounted. */

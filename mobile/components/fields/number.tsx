@@ -10,10 +10,10 @@ import { useState, type ReactElement } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
 
 import { TextField } from '@/components/ui/text-field';
-import { useOpenForm } from '@/hooks/use-open-form';
-import { locale } from '@/lib/locale';
+import { locale } from '@/lib/device/locale';
 
 import type { EditorProps, FieldParts } from './parts';
+import { useOpenForm } from './use-open-form';
 
 const DECIMAL_PAD: TextInputProps = { inputMode: 'decimal' };
 /** The decimal pad has no minus key. */

@@ -3,7 +3,8 @@ import type { ComponentType } from 'react';
 
 import type { FieldProps } from '@/components/ui/field-frame';
 import type { FileInfo } from '@/lib/files/file-info';
-import type { Address } from '@/stores/form';
+
+import type { Address } from './form-store';
 
 export interface EditorProps {
   field: Field;

@@ -1,8 +1,8 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { useFormContext, useOpenForm } from '@/hooks/use-open-form';
-import { moveFocusTo } from '@/lib/move-focus';
+import { moveFocusTo } from './move-focus';
+import { useFormContext, useOpenForm } from './use-open-form';
 
 /** A view that the form goes to when it asks for this name, taking the keyboard and the screen reader along. */
 export function ScrollTarget({ name, ...props }: ViewProps & { name: string }): ReactElement {

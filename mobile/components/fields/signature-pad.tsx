@@ -5,7 +5,8 @@ import Svg, { Path } from 'react-native-svg';
 
 import { radius, space } from '@/constants/theme';
 import { themedStyles, usePalette } from '@/hooks/use-theme';
-import { SIGNATURE_BOX, SIGNATURE_VIEW_BOX, signaturePath } from '@/lib/signature-path';
+
+import { SIGNATURE_BOX, SIGNATURE_VIEW_BOX, signaturePath } from './signature-path';
 
 /** Closer points than this add weight and no shape. */
 const FINEST_STEP = 0.004;

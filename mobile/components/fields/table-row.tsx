@@ -19,14 +19,14 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, size, space } from '@/constants/theme';
 import { useDisplayContext } from '@/hooks/use-display-context';
-import { useFormStore, useOpenForm } from '@/hooks/use-open-form';
 import { themedStyles } from '@/hooks/use-theme';
-import { nameOfRow, type FormState } from '@/stores/form';
 
 import { FieldInput } from './field-input';
+import { nameOfRow, type FormState } from './form-store';
 import { RowHeading } from './row-heading';
 import { describeCell, summarizeRow } from './row-summary';
 import { ScrollTarget } from './scroll-target';
+import { useFormStore, useOpenForm } from './use-open-form';
 
 const NO_CELLS: Values = {};
 

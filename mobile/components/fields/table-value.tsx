@@ -16,7 +16,6 @@ import { LabelValue } from '@/components/ui/label-value';
 import { StatusPill } from '@/components/ui/status-pill';
 import { Text } from '@/components/ui/text';
 import { radius, space } from '@/constants/theme';
-import { useGrowingCount } from '@/hooks/use-growing-count';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { PARTS_BY_TYPE } from './by-type';
@@ -24,6 +23,7 @@ import { FieldValue } from './field-value';
 import type { ValueContext, ValueProps } from './parts';
 import { RowHeading } from './row-heading';
 import { summarizeRow } from './row-summary';
+import { useGrowingCount } from './use-growing-count';
 
 const MARKS = {
   added: { label: 'Added', tone: 'success' },

@@ -6,12 +6,12 @@ import { Button } from '@/components/ui/button';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
-import { useFormStore, useOpenForm } from '@/hooks/use-open-form';
-import { errorAt } from '@/stores/form';
 
+import { errorAt } from './form-store';
 import { blockFlow, LongColumn } from './long-column';
 import { ScrollTarget } from './scroll-target';
 import { TableRow } from './table-row';
+import { useFormStore, useOpenForm } from './use-open-form';
 
 const ROW_HEIGHT = 78;
 

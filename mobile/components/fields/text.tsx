@@ -2,9 +2,9 @@ import { valueAs } from '@form-approval/core';
 import type { ReactElement } from 'react';
 
 import { TextField } from '@/components/ui/text-field';
-import { useOpenForm } from '@/hooks/use-open-form';
 
 import type { EditorProps, FieldParts } from './parts';
+import { useOpenForm } from './use-open-form';
 
 function TextEditor({ field, value, frame, onChange, onDone }: EditorProps): ReactElement {
   const locked = useOpenForm((state) => state.locked);

@@ -8,9 +8,9 @@ import { SelectTrigger } from '@/components/ui/select-trigger';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 import { useDisplayContext } from '@/hooks/use-display-context';
-import { useFormStore, useOpenForm } from '@/hooks/use-open-form';
 
 import type { EditorProps, FieldParts, ValueProps } from './parts';
+import { useFormStore, useOpenForm } from './use-open-form';
 
 /** The name is kept with the draft, which must still read well offline and after the caches are gone. */
 function UserEditor({ field, address, value, frame, onDone }: EditorProps): ReactElement {

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
-import { Touchable } from '@/components/ui/touchable';
+import { openSettings } from '@/components/ui/open-settings';
 import { showToast } from '@/components/ui/toast';
+import { Touchable } from '@/components/ui/touchable';
 import { palettes, radius } from '@/constants/theme';
-import type { PickedFile } from '@/lib/files/take-in-file';
-import { openSettings } from '@/lib/open-settings';
 
 import { DarkStage } from './dark-stage';
+import type { PickedFile } from './take-in-file';
 import { Viewfinder, type Shutter } from './viewfinder';
 
 const PHOTO_QUALITY = 0.9;

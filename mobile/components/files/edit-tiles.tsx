@@ -5,12 +5,12 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, size, space } from '@/constants/theme';
-import type { AttachedFile } from '@/hooks/use-attachment';
 import { themedStyles, usePalette } from '@/hooks/use-theme';
 import { useUploadProgress } from '@/stores/uploads';
 
 import { FileTile } from './file-tile';
 import { ProgressBar } from './progress-bar';
+import type { AttachedFile } from './use-attachment';
 
 const SIDE = 80;
 

@@ -6,10 +6,11 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, space } from '@/constants/theme';
-import { useHandOver, useThumbnailUri, type AttachedFile } from '@/hooks/use-attachment';
 import { themedStyles, usePalette } from '@/hooks/use-theme';
 import { formatSize, isPicture } from '@/lib/files/file-info';
-import { openFile } from '@/lib/share-file';
+import { openFile } from '@/lib/files/share-file';
+
+import { useHandOver, useThumbnailUri, type AttachedFile } from './use-attachment';
 
 interface FileTileProps {
   file: AttachedFile;

@@ -5,11 +5,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Text } from '@/components/ui/text';
-import { useHandOver, usePictureUri, type AttachedFile } from '@/hooks/use-attachment';
-import type { Size } from '@/lib/files/photo-size';
-import { shareFile } from '@/lib/share-file';
+import { shareFile } from '@/lib/files/share-file';
 
 import { DarkStage } from './dark-stage';
+import type { Size } from './photo-size';
+import { useHandOver, usePictureUri, type AttachedFile } from './use-attachment';
 
 const ZOOM = 2.5;
 

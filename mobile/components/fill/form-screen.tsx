@@ -5,13 +5,13 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { FieldInput } from '@/components/fields/field-input';
+import type { FormStore } from '@/components/fields/form-store';
 import { blockFlow, LongColumn } from '@/components/fields/long-column';
 import { SectionHeading } from '@/components/fields/section-heading';
 import { TableInput } from '@/components/fields/table';
+import { FormContext, useOpenForm } from '@/components/fields/use-open-form';
 import { Screen } from '@/components/ui/screen';
 import { space } from '@/constants/theme';
-import { FormContext, useOpenForm } from '@/hooks/use-open-form';
-import type { FormStore } from '@/stores/form';
 
 const FIELD_HEIGHT = 100;
 /** Further than this the form jumps, since a glide would mount everything on the way. */

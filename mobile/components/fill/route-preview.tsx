@@ -11,14 +11,14 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
+import type { FormState, FormStore } from '@/components/fields/form-store';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { radius, space } from '@/constants/theme';
 import { useOnline } from '@/hooks/use-online';
 import { themedStyles } from '@/hooks/use-theme';
 import { api } from '@/lib/api';
-import { listNames } from '@/lib/list-names';
-import type { FormState, FormStore } from '@/stores/form';
+import { listNames } from '@/lib/format/list-names';
 
 const FRESH_FOR_MS = 5000;
 const TYPING_PAUSE_MS = 250;

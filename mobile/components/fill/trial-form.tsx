@@ -1,10 +1,10 @@
 import type { TemplateDefinition } from '@form-approval/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
+import { createFormStore } from '@/components/fields/form-store';
 import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
 import { showToast } from '@/components/ui/toast';
-import { createFormStore } from '@/stores/form';
 
 import { FormScreen } from './form-screen';
 

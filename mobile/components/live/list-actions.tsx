@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { unreadIn, useNotificationList } from '@/components/notifications/use-notifications';
 import { IconButton } from '@/components/ui/icon-button';
 import { radius, space } from '@/constants/theme';
-import { unreadIn, useNotificationList } from '@/hooks/use-notifications';
 import { themedStyles } from '@/hooks/use-theme';
-import { useConnection } from '@/stores/connection';
 
+import { useConnection } from './connection-store';
 import { LiveMark } from './live-mark';
 
 /** What stands beside the title of a live list: the stream's mark, and the bell. */

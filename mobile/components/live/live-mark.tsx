@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/text';
 import { radius } from '@/constants/theme';
 import { useOnline } from '@/hooks/use-online';
 import { usePalette } from '@/hooks/use-theme';
-import type { StreamState } from '@/lib/event-stream';
+import type { StreamState } from '@/lib/api/event-stream';
 
 const MARKS = {
   live: { label: 'Live', color: 'success' },

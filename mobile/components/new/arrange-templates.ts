@@ -1,6 +1,6 @@
 import { CATEGORIES, CATEGORY_LABELS, type Category, type Template } from '@form-approval/core';
 
-import { searchTemplates } from '@/lib/templates';
+import { searchTemplates } from '@/lib/cache/templates';
 
 const RECENT_SHOWN = 4;
 

@@ -3,10 +3,10 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { startForm } from '@/components/drafts/open-draft';
+import { templateLook } from '@/components/records/categories';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
-import { templateLook } from '@/constants/categories';
 import { space } from '@/constants/theme';
 
 export const TemplateCard = memo(function TemplateCard({ template }: { template: Template }): ReactElement {

@@ -5,14 +5,14 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useRecentTemplateIds } from '@/components/drafts/recent-templates';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListCell } from '@/components/ui/list-cell';
 import { QueryView } from '@/components/ui/query-view';
 import { Text } from '@/components/ui/text';
 import { size, space } from '@/constants/theme';
-import { templatesQuery } from '@/lib/templates';
-import { useRecentTemplateIds } from '@/stores/recent-templates';
+import { templatesQuery } from '@/lib/cache/templates';
 
 import { arrangeTemplates } from './arrange-templates';
 import { TemplateCard } from './template-card';

@@ -9,10 +9,11 @@ import { Touchable } from '@/components/ui/touchable';
 import { radius, space } from '@/constants/theme';
 import { useNow } from '@/hooks/use-now';
 import { themedStyles } from '@/hooks/use-theme';
-import { describeNotification, NOTIFICATION_KINDS } from '@/lib/notifications/kinds';
-import { destinationOf, tapOf } from '@/lib/notifications/taps';
-import { describeAge } from '@/lib/time-words';
+import { describeAge } from '@/lib/format/time-words';
 import { useMe } from '@/stores/session';
+
+import { describeNotification, NOTIFICATION_KINDS } from './kinds';
+import { destinationOf, tapOf } from './taps';
 
 export function NotificationRow({ notification }: { notification: Notification }): ReactElement {
   const { type, title, serialNo, createdAt, read } = notification;

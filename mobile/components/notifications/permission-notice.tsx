@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/ui/notice';
+import { openSettings } from '@/components/ui/open-settings';
 import { space } from '@/constants/theme';
-import { systemNotifications } from '@/lib/notifications/system';
-import { openSettings } from '@/lib/open-settings';
+
+import { systemNotifications } from './system';
 
 /** Says so when the system will show no notifications. It looks again whenever the user returns to the app. */
 export function PermissionNotice(): ReactElement | null {

@@ -11,7 +11,8 @@ import { OptionRow } from '@/components/ui/option-row';
 import { SearchBox } from '@/components/ui/search-box';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { rememberPerson, usePeopleSearch } from '@/hooks/use-people';
+
+import { rememberPerson, usePeopleSearch } from './use-people';
 
 interface PersonPickerProps {
   title: string;

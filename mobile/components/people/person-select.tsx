@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import type { FieldProps } from '@/components/ui/field-frame';
 import { SelectTrigger } from '@/components/ui/select-trigger';
-import { usePersonName } from '@/hooks/use-people';
 
 import { PersonPicker } from './person-picker';
+import { usePersonName } from './use-people';
 
 interface PersonSelectProps extends FieldProps {
   /** A user's id. */

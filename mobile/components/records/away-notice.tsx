@@ -6,10 +6,11 @@ import { Notice } from '@/components/ui/notice';
 import { showToast } from '@/components/ui/toast';
 import { space } from '@/constants/theme';
 import { useNow } from '@/hooks/use-now';
-import { describeError } from '@/lib/api-error';
-import { saveAway } from '@/lib/away';
-import { formatDay, toDay } from '@/lib/dates';
+import { describeError } from '@/lib/api/api-error';
+import { formatDay, toDay } from '@/lib/format/dates';
 import { useMe } from '@/stores/session';
+
+import { saveAway } from './away';
 
 function comeBack(): void {
   saveAway(null).catch((error: unknown) => showToast(describeError(error), { tone: 'danger', title: 'Still away' }));

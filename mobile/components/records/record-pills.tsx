@@ -2,7 +2,8 @@ import { STATUS_LABELS, type RecordStatus } from '@form-approval/core';
 import type { ReactElement } from 'react';
 
 import { StatusPill } from '@/components/ui/status-pill';
-import { STATUS_TONES } from '@/constants/progress';
+
+import { STATUS_TONES } from './progress';
 
 export function RecordStatusPill({ status }: { status: RecordStatus }): ReactElement {
   return <StatusPill label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;

@@ -7,18 +7,18 @@ import { View } from 'react-native';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { templateLook } from '@/constants/categories';
 import { space } from '@/constants/theme';
 import { useFontScale } from '@/hooks/use-font-scale';
-import { useKeyValues } from '@/hooks/use-key-values';
 import { useNow } from '@/hooks/use-now';
 import { themedStyles } from '@/hooks/use-theme';
-import { listNames } from '@/lib/list-names';
-import { prefetchRecord } from '@/lib/record-cache';
-import { describeMoment, describeTimeSince } from '@/lib/time-words';
+import { prefetchRecord } from '@/lib/cache/record-cache';
+import { listNames } from '@/lib/format/list-names';
+import { describeMoment, describeTimeSince } from '@/lib/format/time-words';
 
+import { templateLook } from './categories';
 import { RecordStatusPill, UrgentPill } from './record-pills';
 import { StepBar } from './step-bar';
+import { useKeyValues } from './use-key-values';
 
 /** With less room than this, the pill goes below the title. */
 const NARROWEST_TITLE = 120;

@@ -2,9 +2,10 @@ import type { StepState } from '@form-approval/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { STEP_LOOKS } from '@/constants/progress';
 import { radius } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-theme';
+
+import { STEP_LOOKS } from './progress';
 
 /** A route at a glance, one piece a step. The words beside it say the same to a screen reader. */
 export function StepBar({ steps }: { steps: readonly StepState[] }): ReactElement {

@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/ui/notice';
 import { space } from '@/constants/theme';
-import { listNames } from '@/lib/list-names';
-import { apiQuery } from '@/lib/queries';
+import { apiQuery } from '@/lib/cache/queries';
+import { listNames } from '@/lib/format/list-names';
 
 /** Stuck forms head the waiting list, so its start is enough to find them. */
 const LOOKED_AT = 10;

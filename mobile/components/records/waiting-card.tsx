@@ -10,11 +10,12 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Notice } from '@/components/ui/notice';
 import { StatusPill } from '@/components/ui/status-pill';
 import { Text } from '@/components/ui/text';
-import { templateLook } from '@/constants/categories';
 import { space } from '@/constants/theme';
 import { useFontScale } from '@/hooks/use-font-scale';
 import { useNow } from '@/hooks/use-now';
-import { describeTimeSince } from '@/lib/time-words';
+import { describeTimeSince } from '@/lib/format/time-words';
+
+import { templateLook } from './categories';
 
 export type WaitingTask = WaitingForm['tasks'][number];
 

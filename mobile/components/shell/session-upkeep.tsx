@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { useFreshProfile } from '@/hooks/use-fresh-profile';
-import { useLiveUpdates } from '@/hooks/use-live-updates';
+import { useLiveUpdates } from '@/components/live/use-live-updates';
 
+import { useFreshProfile } from './use-fresh-profile';
 import { useOfflineKit } from './use-offline-kit';
 
 /** The first screen gets the processor and the network to itself for this long. */

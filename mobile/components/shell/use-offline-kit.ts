@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
 import { sweepDraftFiles } from '@/components/drafts/draft-files';
-import { colleaguesQuery } from '@/hooks/use-people';
+import { colleaguesQuery } from '@/components/people/use-people';
+import { queryClient } from '@/lib/cache/query-client';
+import { templatesQuery } from '@/lib/cache/templates';
 import { deviceFiles } from '@/lib/files/device-files';
-import { queryClient } from '@/lib/query-client';
-import { templatesQuery } from '@/lib/templates';
 
 /** For the length of a session, keeps on the device what it takes to fill in a form with no network. */
 export function useOfflineKit(): void {

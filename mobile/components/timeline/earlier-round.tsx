@@ -9,9 +9,9 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
-import { describeEnding, type Reading } from '@/lib/progress-words';
-import { describeMoment } from '@/lib/time-words';
+import { describeMoment } from '@/lib/format/time-words';
 
+import { describeEnding, type Reading } from './progress-words';
 import { Timeline } from './timeline';
 
 type EarlierRoundProps = FormRecord['earlierRounds'][number] & { reading: Reading };

@@ -6,9 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
-import { describeEstimate, type Reading } from '@/lib/progress-words';
-import { apiQuery } from '@/lib/queries';
-import { describeSpan, MINUTE_MS } from '@/lib/time-words';
+import { apiQuery } from '@/lib/cache/queries';
+import { describeSpan, MINUTE_MS } from '@/lib/format/time-words';
+
+import { describeEstimate, type Reading } from './progress-words';
 
 /** How long this round has taken, beside how long others took. It always takes a line, so that the page holds still. */
 export function Pace({ reading: { record, now } }: { reading: Reading }): ReactElement | null {

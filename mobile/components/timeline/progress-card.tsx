@@ -9,12 +9,12 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, size, space } from '@/constants/theme';
-import type { StreamState } from '@/lib/event-stream';
-import { describeTally, headlineOf, mention, type Reading } from '@/lib/progress-words';
+import type { StreamState } from '@/lib/api/event-stream';
 
 import { Announced } from './announced';
 import { Appear } from './appear';
 import { Pace } from './pace';
+import { describeTally, headlineOf, mention, type Reading } from './progress-words';
 import { Tracker } from './tracker';
 
 interface ProgressCardProps {

@@ -6,7 +6,10 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
-import { listNames } from '@/lib/list-names';
+import { listNames } from '@/lib/format/list-names';
+import { describeMoment, describeTimeSince } from '@/lib/format/time-words';
+
+import { Entry } from './entry';
 import {
   describeLapse,
   describeMove,
@@ -16,10 +19,7 @@ import {
   mention,
   nameOf,
   type Reading,
-} from '@/lib/progress-words';
-import { describeMoment, describeTimeSince } from '@/lib/time-words';
-
-import { Entry } from './entry';
+} from './progress-words';
 
 const HOLDERS_SHOWN = 4;
 

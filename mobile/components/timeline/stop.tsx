@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { StepLook } from '@/components/records/progress';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import type { StepLook } from '@/constants/progress';
 import { radius, space } from '@/constants/theme';
 import { themedStyles, usePalette } from '@/hooks/use-theme';
 

@@ -2,12 +2,12 @@ import { describeRound, endingOf, lastEvent } from '@form-approval/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { STEP_LOOKS, type StepLook } from '@/components/records/progress';
 import { Text } from '@/components/ui/text';
-import { STEP_LOOKS, type StepLook } from '@/constants/progress';
-import { nameOf, type Reading } from '@/lib/progress-words';
-import { describeMoment } from '@/lib/time-words';
+import { describeMoment } from '@/lib/format/time-words';
 
 import { Entry } from './entry';
+import { nameOf, type Reading } from './progress-words';
 import { StepStory } from './step-story';
 import { Stop } from './stop';
 

@@ -2,13 +2,13 @@ import type { StepProgress } from '@form-approval/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { STEP_LOOKS } from '@/components/records/progress';
 import { Text } from '@/components/ui/text';
-import { STEP_LOOKS } from '@/constants/progress';
 import { radius, space } from '@/constants/theme';
 import { themedStyles, usePalette } from '@/hooks/use-theme';
-import { isWaiting } from '@/lib/progress-words';
 
 import { Appear } from './appear';
+import { isWaiting } from './progress-words';
 
 const MOST_NAMED_STEPS = 4;
 

@@ -4,7 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { radius, size, space, type ColorName } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-theme';
-import { haptic } from '@/lib/haptics';
+import { haptic } from '@/lib/device/haptics';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { usePalette, useScheme } from '@/hooks/use-theme';
-import { formatDay, toDay } from '@/lib/dates';
+import { formatDay, toDay } from '@/lib/format/dates';
 
 import { Button } from './button';
 import { ButtonRow } from './button-row';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { describeError, isUnreachable } from '@/lib/api-error';
+import { describeError, isUnreachable } from '@/lib/api/api-error';
 
 import { Notice } from './notice';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useOnline } from '@/hooks/use-online';
-import { describeError, isUnreachable } from '@/lib/api-error';
+import { describeError, isUnreachable } from '@/lib/api/api-error';
 
 import { EmptyState } from './empty-state';
 

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { useRowRef } from '@/hooks/use-row-ref';
+import { useRowRef } from './use-row-ref';
 
 /**
  * The frame of a FlashList row. A layout event arrives late, and FlashList throws if by then the list has shrunk past

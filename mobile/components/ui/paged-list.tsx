@@ -10,8 +10,8 @@ import { ErrorNotice } from './error-notice';
 import { ErrorState } from './error-state';
 import { keyboardScroll } from './keyboard-scroll';
 import { ListCell } from './list-cell';
+import { PullToRefresh } from './list-refresh-control';
 import { LoadingState } from './loading-state';
-import { PullToRefresh } from './pull-to-refresh';
 
 interface PagedListProps<Item> {
   /** From `useInfiniteQuery(apiPages(…))`. */

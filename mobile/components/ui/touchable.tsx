@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 
-import { haptic } from '@/lib/haptics';
+import { haptic } from '@/lib/device/haptics';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;

@@ -1,8 +1,8 @@
 import { apiPath } from '@/lib/api';
-import type { SharedFile } from '@/lib/share-file';
 
 import { deviceFiles } from './device-files';
 import type { FileInfo } from './file-info';
+import type { SharedFile } from './share-file';
 
 const pathOf = (id: string): string => apiPath('GET /attachments/:id', { id });
 

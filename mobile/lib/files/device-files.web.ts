@@ -1,6 +1,6 @@
 import { delMany, get, keys, set } from 'idb-keyval';
 
-import { request } from '@/lib/http';
+import { request } from '@/lib/api/http';
 import { currentOwner } from '@/stores/session';
 
 import type { deviceFiles as onPhone } from './device-files';

@@ -1,8 +1,8 @@
 import { File } from 'expo-file-system';
 
 import { api } from '@/lib/api';
-import { ApiError, unreachable } from '@/lib/api-error';
-import { authHeaders, requireSameSession, serverUrl, TIMEOUT_MS } from '@/lib/http';
+import { ApiError, unreachable } from '@/lib/api/api-error';
+import { authHeaders, requireSameSession, serverUrl, TIMEOUT_MS } from '@/lib/api/http';
 import { newId } from '@/lib/ids';
 
 /** A failed download keeps no reply, and names its status only in its message. */

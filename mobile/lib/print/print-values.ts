@@ -11,7 +11,7 @@ import {
   type Values,
 } from '@form-approval/core';
 
-import { SIGNATURE_BOX, SIGNATURE_VIEW_BOX, signaturePath } from '@/lib/signature-path';
+import { SIGNATURE_BOX, SIGNATURE_VIEW_BOX, signaturePath } from '@/components/fields/signature-path';
 
 import { html, type Html } from './html';
 

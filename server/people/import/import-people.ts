@@ -1,11 +1,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isAdmin, listRoles, type Directory } from '@form-approval/core';
 import type { ImportResult } from '@form-approval/core/api';
-import type { Caller } from '../../accounts/authenticate';
-import { prepareInvitations, type PreparedInvitations } from '../../accounts/invitations';
 import { audited, auditEntries, type AuditEvent } from '../../audit/audit-entry';
 import type { Services } from '../../services';
+import type { Caller } from '../../sessions/authenticate';
 import { changePeople, type PeopleChange } from '../change-people';
+import { prepareInvitations, type PreparedInvitations } from '../invitations';
 import { planImport, type ImportPlan, type PlannedPerson } from './plan-import';
 import type { StaffList } from './read-staff-list';
 

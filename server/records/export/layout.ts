@@ -6,7 +6,7 @@ import {
   type Company,
   type Template,
 } from '@form-approval/core';
-import { companyTime } from '../../companies/company-day';
+import { companyTime } from '../../support/company-day';
 import type { StoredRecord } from '../stored-record';
 import { cellsOf, keepAsText, type Cell } from './cells';
 import { distinctHeadings, type Labelled } from './headings';

@@ -2,7 +2,7 @@ import { readSerialSearch, type Directory, type SerialSearch } from '@form-appro
 import type { RecordFilter } from '@form-approval/core/api';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import type { CompanyDb, Tables } from '../../db';
-import { findIdsByName } from '../../people/search-people';
+import { findIdsByName } from '../../directory/search-people';
 import { dayPrefix, END } from '../positions';
 
 export type Condition = (eb: ExpressionBuilder<Tables, 'records'>) => Expression<SqlBool>;

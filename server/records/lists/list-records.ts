@@ -1,7 +1,7 @@
 import { SEGMENT_OF, SEGMENTS, type Segment } from '@form-approval/core';
 import type { Page, Parsed, RecordSummary, Reply } from '@form-approval/core/api';
-import type { Caller } from '../../accounts/authenticate';
 import type { Services } from '../../services';
+import type { Caller } from '../../sessions/authenticate';
 import { listBrowsable } from '../../templates/find-templates';
 import { END } from '../positions';
 import { browsePositions } from './browse';

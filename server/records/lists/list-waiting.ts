@@ -7,8 +7,8 @@ import {
   waitingSince,
 } from '@form-approval/core';
 import type { Page, Parsed, WaitingForm } from '@form-approval/core/api';
-import type { Caller } from '../../accounts/authenticate';
 import type { Services } from '../../services';
+import type { Caller } from '../../sessions/authenticate';
 import { pageAt } from './page';
 
 /** Replaces all that could tell one confidential template from another. A serial number starts with its category. */

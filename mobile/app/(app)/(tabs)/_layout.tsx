@@ -1,9 +1,9 @@
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useRecordCounts } from '@/components/records/use-record-list';
 import { TabBar } from '@/components/shell/tab-bar';
 import { AboveTabBarContext } from '@/components/ui/screen';
-import { useRecordCounts } from '@/hooks/use-record-list';
 
 export const unstable_settings = { anchor: 'todo' };
 

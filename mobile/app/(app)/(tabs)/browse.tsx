@@ -9,7 +9,9 @@ import { ExportSheet } from '@/components/browse/export-sheet';
 import { FilterChips } from '@/components/browse/filter-chips';
 import { FilterSheet } from '@/components/browse/filter-sheet';
 import { exportTitle } from '@/components/browse/filter-words';
+import { SEARCH_DELAY_MS } from '@/components/people/use-people';
 import { RecordRow } from '@/components/records/record-row';
+import { useRecordList } from '@/components/records/use-record-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { IconButton } from '@/components/ui/icon-button';
@@ -19,10 +21,8 @@ import { Screen } from '@/components/ui/screen';
 import { SearchBox } from '@/components/ui/search-box';
 import { TabTitle } from '@/components/ui/tab-title';
 import { useOnline } from '@/hooks/use-online';
-import { SEARCH_DELAY_MS } from '@/hooks/use-people';
-import { useRecordList } from '@/hooks/use-record-list';
-import { apiQuery } from '@/lib/queries';
-import { saveDownload } from '@/lib/save-download';
+import { apiQuery } from '@/lib/cache/queries';
+import { saveDownload } from '@/lib/files/save-download';
 
 export default function BrowseScreen(): ReactElement {
   const [filter, setFilter] = useState<RecordFilter>({});

@@ -14,7 +14,7 @@ import { Section } from '@/components/ui/section';
 import { TabTitle } from '@/components/ui/tab-title';
 import { showToast } from '@/components/ui/toast';
 import { api } from '@/lib/api';
-import { formatDay } from '@/lib/dates';
+import { formatDay } from '@/lib/format/dates';
 import { useMe } from '@/stores/session';
 
 async function signOutOtherDevices(): Promise<void> {

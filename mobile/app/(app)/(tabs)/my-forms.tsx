@@ -5,12 +5,12 @@ import { useState, type ComponentProps, type ReactElement } from 'react';
 import { DraftList } from '@/components/drafts/draft-list';
 import { ListActions } from '@/components/live/list-actions';
 import { RecordRow } from '@/components/records/record-row';
+import { useRecordCounts, useRecordList } from '@/components/records/use-record-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { TabTitle } from '@/components/ui/tab-title';
-import { useRecordCounts, useRecordList } from '@/hooks/use-record-list';
 
 type SentSegment = Exclude<Segment, 'draft'>;
 

@@ -6,11 +6,11 @@ import { ListActions } from '@/components/live/list-actions';
 import { AwayNotice } from '@/components/records/away-notice';
 import { RecordRow } from '@/components/records/record-row';
 import { StuckNotice } from '@/components/records/stuck-notice';
+import { useRecordList } from '@/components/records/use-record-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { TabTitle } from '@/components/ui/tab-title';
-import { useRecordList } from '@/hooks/use-record-list';
 import { useMe } from '@/stores/session';
 
 export default function TodoScreen(): ReactElement {

@@ -6,8 +6,8 @@ import { Header } from '@/components/ui/header';
 import { MenuRow } from '@/components/ui/menu-row';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
-import { formatInstant } from '@/lib/dates';
-import { apiPages } from '@/lib/queries';
+import { apiPages } from '@/lib/cache/queries';
+import { formatInstant } from '@/lib/format/dates';
 
 export default function AuditScreen(): ReactElement {
   const trail = useInfiniteQuery({ ...apiPages('GET /audit'), meta: { persist: false } });

@@ -10,10 +10,10 @@ import { Screen } from '@/components/ui/screen';
 import { Select, type Option } from '@/components/ui/select';
 import { showToast } from '@/components/ui/toast';
 import { useForm } from '@/hooks/use-form';
-import { updateMe } from '@/lib/account';
 import { api } from '@/lib/api';
+import { apiQuery, refresh } from '@/lib/cache/queries';
 import { goBack } from '@/lib/navigation';
-import { apiQuery, refresh } from '@/lib/queries';
+import { updateMe } from '@/lib/session/account';
 import { useMe } from '@/stores/session';
 
 export default function CompanyScreen(): ReactElement {

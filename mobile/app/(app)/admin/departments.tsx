@@ -11,7 +11,7 @@ import { MenuRow } from '@/components/ui/menu-row';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { space } from '@/constants/theme';
-import { apiQuery } from '@/lib/queries';
+import { apiQuery } from '@/lib/cache/queries';
 
 const DEEPEST_INDENT = 4;
 

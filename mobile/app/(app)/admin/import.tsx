@@ -14,9 +14,9 @@ import { MenuRow } from '@/components/ui/menu-row';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { ApiError } from '@/lib/api-error';
+import { ApiError } from '@/lib/api/api-error';
+import { saveDownload } from '@/lib/files/save-download';
 import { goBack } from '@/lib/navigation';
-import { saveDownload } from '@/lib/save-download';
 
 const COLUMNS = {
   Name: 'Required. Or two columns, First name and Last name',

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AdminNotices } from '@/components/admin/admin-notices';
+import { colleaguesQuery } from '@/components/people/use-people';
 import { Card } from '@/components/ui/card';
 import { Header } from '@/components/ui/header';
 import type { IconName } from '@/components/ui/icon';
@@ -15,8 +16,7 @@ import { StatusPill } from '@/components/ui/status-pill';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 import { useFontScale } from '@/hooks/use-font-scale';
-import { colleaguesQuery } from '@/hooks/use-people';
-import { apiQuery } from '@/lib/queries';
+import { apiQuery } from '@/lib/cache/queries';
 import { useMe } from '@/stores/session';
 
 interface Tile {

@@ -14,7 +14,7 @@ import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
-import { apiQuery } from '@/lib/queries';
+import { apiQuery } from '@/lib/cache/queries';
 
 export default function SetupScreen(): ReactElement {
   const setup = useQuery(apiQuery('GET /setup'));

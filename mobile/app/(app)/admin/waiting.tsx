@@ -3,6 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { useMarkRead } from '@/components/notifications/use-notifications';
 import { MoveTaskDialog } from '@/components/records/move-task-dialog';
 import { WaitingCard, type WaitingTask } from '@/components/records/waiting-card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -10,11 +11,10 @@ import { Header } from '@/components/ui/header';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { showToast } from '@/components/ui/toast';
-import { useMarkRead } from '@/hooks/use-notifications';
 import { api } from '@/lib/api';
-import { POLL_MS } from '@/lib/event-stream';
-import { apiPages } from '@/lib/queries';
-import { refreshRecordLists } from '@/lib/record-cache';
+import { POLL_MS } from '@/lib/api/event-stream';
+import { apiPages } from '@/lib/cache/queries';
+import { refreshRecordLists } from '@/lib/cache/record-cache';
 import { useMe } from '@/stores/session';
 
 /** Every action in the company can change this list, so asking is cheaper than being told of each. */

@@ -8,8 +8,8 @@ import { ErrorState } from '@/components/ui/error-state';
 import { Header } from '@/components/ui/header';
 import { LoadingState } from '@/components/ui/loading-state';
 import { Screen } from '@/components/ui/screen';
+import { cachedRecord } from '@/lib/cache/record-cache';
 import { goBack } from '@/lib/navigation';
-import { cachedRecord } from '@/lib/record-cache';
 
 /** `id` is the record's. With `template`, a blank form is started unless the device has a draft of that id. */
 export default function FormFillScreen(): ReactElement {

@@ -2,15 +2,15 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { FormDetail } from '@/components/detail/form-detail';
+import { useLiveRecord } from '@/components/detail/use-live-record';
+import type { Run } from '@/components/detail/use-queue';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { Header } from '@/components/ui/header';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
-import { useLiveRecord } from '@/hooks/use-live-record';
 import { useOnline } from '@/hooks/use-online';
-import type { Run } from '@/hooks/use-queue';
-import { hasCode } from '@/lib/api-error';
+import { hasCode } from '@/lib/api/api-error';
 
 export default function RecordScreen(): ReactElement {
   const params = useLocalSearchParams<{ id: string; comment?: string }>();

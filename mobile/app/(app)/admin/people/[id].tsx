@@ -7,7 +7,7 @@ import { ErrorState } from '@/components/ui/error-state';
 import { Header } from '@/components/ui/header';
 import { LoadingState } from '@/components/ui/loading-state';
 import { Screen } from '@/components/ui/screen';
-import { apiQuery } from '@/lib/queries';
+import { apiQuery } from '@/lib/cache/queries';
 
 export default function EditPersonScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { SearchBar } from '@/components/admin/search-bar';
+import { isUntouched, startTemplate, useTemplateEdits } from '@/components/builder/template-edits';
 import { TemplateRow, type ListedTemplate } from '@/components/builder/template-row';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
@@ -12,9 +13,8 @@ import { Header } from '@/components/ui/header';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
-import { apiPages } from '@/lib/queries';
-import { searchTemplates } from '@/lib/templates';
-import { isUntouched, startTemplate, useTemplateEdits } from '@/stores/template-edits';
+import { apiPages } from '@/lib/cache/queries';
+import { searchTemplates } from '@/lib/cache/templates';
 
 /** Unfinished work comes first, and retired templates last. */
 function rankOf({ isChanged, saved }: ListedTemplate): number {

@@ -1,0 +1,6 @@
+import { useKeyboardTop } from '@/hooks/use-keyboard-top';
+
+/** Never on the web, which does not tell. */
+export function useKeyboardOpen(): boolean {
+  return useKeyboardTop() !== undefined;
+}

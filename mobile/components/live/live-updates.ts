@@ -1,0 +1,67 @@
+import { startAlerts } from '@/components/notifications/alerts';
+import { scheduleBackgroundCheck } from '@/components/notifications/background-check';
+import { pushGateway } from '@/components/notifications/push-gateway';
+import { systemNotifications } from '@/components/notifications/system';
+import { apiPath } from '@/lib/api';
+import { isUnreachable } from '@/lib/api/api-error';
+import { followStream } from '@/lib/api/event-stream';
+import { queryClient } from '@/lib/cache/query-client';
+import { fetchAgain, LIST_REFRESH_GAP_MS, recheckAccess, refreshRecordLists } from '@/lib/cache/record-cache';
+import { coalesce } from '@/lib/coalesce';
+
+import { useConnection } from './connection-store';
+
+const refreshNotifications = coalesce(() => fetchAgain(['GET /notifications']), LIST_REFRESH_GAP_MS);
+
+/** Whatever is on screen and found the server out of reach recovers without a tap on Retry. */
+function retryFailed(): void {
+  void queryClient.refetchQueries(
+    { type: 'active', predicate: ({ state }) => isUnreachable(state.error) },
+    { cancelRefetch: false },
+  );
+}
+
+/** Keeps one user's lists, badge and notifications up to date. Returns how to stop. */
+export function startLiveUpdates(userId: string): () => void {
+  let pushId: string | undefined;
+  const deliverMissed = coalesce(async () => {
+    pushId ??= await pushGateway.register(userId);
+    await pushGateway.catchUp();
+  });
+
+  /** The user's stream replays nothing, so whatever it may have missed is fetched. */
+  function catchUp(): void {
+    refreshRecordLists();
+    refreshNotifications();
+    deliverMissed();
+  }
+
+  startAlerts();
+  deliverMissed();
+  // The app works without either: the badge and the list need no permission.
+  void Promise.allSettled([scheduleBackgroundCheck(), systemNotifications.asksAtSignIn && systemNotifications.ask()]);
+
+  const stop = followStream({
+    path: apiPath('GET /events'),
+    headers: { Prefer: 'draft-events' },
+    onMessage({ type, notification }) {
+      if (type !== 'viewed') refreshRecordLists();
+      if (!notification) return;
+      refreshNotifications();
+      void pushGateway.deliver(notification);
+    },
+    onState(state) {
+      useConnection.setState(state, true);
+      if (state !== 'live') return;
+      catchUp();
+      retryFailed();
+      recheckAccess();
+    },
+    poll: catchUp,
+  });
+
+  return () => {
+    stop();
+    useConnection.setState('connecting', true);
+  };
+}

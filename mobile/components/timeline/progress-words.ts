@@ -1,0 +1,141 @@
+import {
+  endingOf,
+  STATUS_LABELS,
+  type Approval,
+  type EndingEvent,
+  type EventOfType,
+  type LapseReason,
+  type StepProgress,
+} from '@form-approval/core';
+import type { FormRecord } from '@form-approval/core/api';
+
+import { listNames } from '@/lib/format/list-names';
+import { describeMoment, describeSpan } from '@/lib/format/time-words';
+
+/** Who reads the words, and when. */
+export interface Reading {
+  record: FormRecord;
+  userId: string;
+  now: number;
+}
+
+export function nameOf({ record }: Pick<Reading, 'record'>, id: string | undefined): string {
+  return record.people[id ?? ''] ?? 'Someone';
+}
+
+/** A name within a sentence, where the reader is "you". */
+export function mention(reading: Reading, id: string | undefined, name = nameOf(reading, id)): string {
+  return id === reading.userId ? 'you' : name;
+}
+
+export function isWaiting({ decision }: Approval): boolean {
+  return decision === 'pending';
+}
+
+/** "Returned by Marco Manager". */
+export function describeEnding(reading: Reading, ending: EndingEvent): string {
+  // The last approver did not approve it alone.
+  return ending.status === 'approved'
+    ? 'Fully approved'
+    : `${STATUS_LABELS[ending.status]} by ${mention(reading, ending.actorId, ending.actorName)}`;
+}
+
+/** "Step 2 of 3". Steps keep their numbers, so with a gap among them no total would match the bar. */
+function describePlace({ order }: StepProgress, neededSteps: readonly StepProgress[]): string {
+  const total = neededSteps.length;
+  return neededSteps.at(-1)?.order === total ? `Step ${order} of ${total}` : `Step ${order}`;
+}
+
+/** Where the form stands, as one sentence in two parts: who has it, and since when. Give it no step that is left out. */
+export function headlineOf(reading: Reading, steps: readonly StepProgress[]): { lead: string; time: string } {
+  const { record, userId, now } = reading;
+  const current = steps.find(({ state }) => state === 'current');
+  if (!current?.openedAt) {
+    const ending = endingOf(record);
+    if (!ending) return { lead: STATUS_LABELS[record.status], time: '' };
+    return { lead: describeEnding(reading, ending), time: describeMoment(ending.at, now) };
+  }
+
+  const holders = current.approvals.filter(isWaiting);
+  holders.sort((a, b) => Number(b.approverId === userId) - Number(a.approverId === userId));
+  const names = listNames(
+    holders.map(({ approverId }) => mention(reading, approverId)),
+    current.rule === 'any' ? 'or' : 'and',
+  );
+  // A task that was passed on has not been with its holder since the step opened.
+  const [since = current.openedAt] = holders.map(({ assignedAt }) => assignedAt).sort();
+  const ownerId = holders.length === 1 ? holders[0]?.onBehalfOfId : undefined;
+  return {
+    lead: `${describePlace(current, steps)}: ${names ? `with ${names}` : 'waiting for an approver to be named'}`,
+    time: `${ownerId ? `on behalf of ${mention(reading, ownerId)} ` : ''}since ${describeMoment(since, now)}`,
+  };
+}
+
+/** How a step of several people is decided: "2 of 3 approved". */
+export function describeTally({ rule, state, approvals }: StepProgress): string | undefined {
+  if (approvals.length < 2) return undefined;
+  if (rule === 'any') return state === 'current' ? `Any one of ${approvals.length} may decide` : undefined;
+  // Once a round is cut short, those who had not decided are no longer listed.
+  if (state !== 'current' && state !== 'approved') return undefined;
+  return `${approvals.filter(({ decision }) => decision === 'approved').length} of ${approvals.length} approved`;
+}
+
+/** Who will be asked at a step, or why nobody is. */
+export function describeOutlook(reading: Reading, { order, state, rule }: StepProgress): string | undefined {
+  const ownForm = `${nameOf(reading, reading.record.applicantId)} is its only approver, and nobody approves their own form.`;
+  if (state === 'skipped') return ownForm;
+  if (state === 'left_out') return 'The answers on this form do not call for this step.';
+  const planned = state === 'upcoming' && reading.record.upcoming.find((step) => step.order === order);
+  if (!planned) return undefined;
+  if (planned.outcome === 'skipped') return `It will be skipped: ${ownForm}`;
+  if (planned.outcome === 'no_approver') {
+    const result = reading.record.template.confidential
+      ? 'the form will wait for someone'
+      : 'a fallback reviewer will be asked';
+    return `Nobody can take this step now, so ${result}.`;
+  }
+  return listNames(
+    planned.approvers.map(({ name }) => name),
+    rule === 'any' ? 'or' : 'and',
+  );
+}
+
+/** Why someone could not keep a task. A delegate's task lapses when its owner loses the role. */
+export function describeLapse(
+  reading: Reading,
+  reason: LapseReason,
+  { fromId, onBehalfOfId }: { fromId?: string; onBehalfOfId?: string },
+): string {
+  if (reason === 'deactivated') return `${nameOf(reading, fromId)} has left`;
+  if (reason === 'role_lost') return `${nameOf(reading, onBehalfOfId ?? fromId)} no longer holds the role`;
+  return `${nameOf(reading, fromId)} may no longer handle this form`;
+}
+
+/** Why a task changed hands. */
+export function describeMove(reading: Reading, move: EventOfType<'reassigned'>): string {
+  const { reason, actorId, fromId, toId, onBehalfOfId } = move;
+  const [from, to, actor] = [nameOf(reading, fromId), mention(reading, toId), nameOf(reading, actorId)];
+  switch (reason) {
+    case 'passed':
+      return `${from} passed it to ${to}`;
+    case 'delegated':
+      return `${nameOf(reading, onBehalfOfId ?? fromId)} is away, so it went to ${to}`;
+    case 'back':
+      return `${from} no longer stands in, so it went back to ${to}`;
+    case 'deactivated':
+    case 'role_lost':
+    case 'excluded':
+      return `${describeLapse(reading, reason, move)}, so it went to ${to}`;
+    case 'admin':
+      return fromId ? `${actor} moved it from ${from} to ${to}` : `${actor} gave it to ${to}`;
+    default:
+      // Only a newer server can give another reason.
+      reason satisfies never;
+      return `It went to ${to}`;
+  }
+}
+
+/** The estimate rounds up, so that it stays true. */
+export function describeEstimate(withinMs: number): string {
+  return `4 in 5 of these finish within about ${describeSpan(Math.max(withinMs, 1), Math.ceil)}.`;
+}

@@ -1,6 +1,0 @@
-import { useKeyboardTop } from './use-keyboard-top';
-
-/** Never on the web, which does not tell. */
-export function useKeyboardOpen(): boolean {
-  return useKeyboardTop() !== undefined;
-}

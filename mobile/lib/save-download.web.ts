@@ -1,9 +1,0 @@
-import { send } from './api';
-import type { saveDownload as onPhone } from './save-download';
-import { shareFile } from './share-file';
-
-/** A link cannot carry the token, so a browser fetches the file and then saves it. */
-export const saveDownload: typeof onPhone = async (name, query, title) => {
-  const content = await send<ArrayBuffer>(name, { query: query as object | undefined }, 'arraybuffer');
-  await shareFile({ name: `${title}.csv`, mime: 'text/csv', content });
-};

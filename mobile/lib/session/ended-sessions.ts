@@ -1,0 +1,35 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+
+import { api } from '@/lib/api';
+import { coalesce } from '@/lib/coalesce';
+import { deviceMemory } from '@/lib/device/device-memory';
+
+const RETRY_MS = 15_000;
+
+/** The sign-outs that the server has not confirmed. Each is a token's hash, which can only end its session. */
+const unconfirmed = deviceMemory<string[]>('ended-sessions', []);
+let retry: ReturnType<typeof setTimeout> | undefined;
+
+export const confirmEndedSessions = coalesce(async () => {
+  clearTimeout(retry);
+  try {
+    for (const tokenSha256 of await unconfirmed.read()) {
+      await api('POST /auth/end-session', { body: { tokenSha256 } });
+      await unconfirmed.update((hashes) => hashes.filter((hash) => hash !== tokenSha256));
+    }
+  } catch {
+    retry = setTimeout(confirmEndedSessions, RETRY_MS);
+  }
+});
+
+export async function rememberEndedSession(token: string): Promise<void> {
+  const hash = await digestStringAsync(CryptoDigestAlgorithm.SHA256, token);
+  await unconfirmed.update((hashes) => [...hashes, hash]);
+}
+
+/** Tells the server now, and whenever the network or the app comes back, for the life of the process. */
+export function watchEndedSessions(): void {
+  for (const manager of [onlineManager, focusManager]) manager.subscribe((isBack) => isBack && confirmEndedSessions());
+  confirmEndedSessions();
+}

@@ -1,6 +1,0 @@
-import { create } from 'zustand';
-
-import type { StreamState } from '@/lib/event-stream';
-
-/** The state of the user's own stream, which keeps the lists live. */
-export const useConnection = create<StreamState>(() => 'connecting');
