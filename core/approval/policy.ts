@@ -6,7 +6,7 @@ import { findLapsedTasks } from './eligibility';
 import { isClosed, isEditable, lastEvent, pendingApprovalOf } from './flow';
 import type { Approval, Flow } from './schema';
 import { stepOf } from './steps';
-import { RECORD_ACTIONS, STATUS_LABELS, type RecordAction } from './vocabulary';
+import { RECORD_ACTIONS, RECORD_STATUS_LABELS, type RecordAction } from './vocabulary';
 
 const REMINDER_GAP_MS = 3_600_000;
 const TASK_IS_GONE = 'This form has moved on since you opened it. Look at it again.';
@@ -123,6 +123,6 @@ export function requireAction(action: RecordAction, flow: Flow, actorId: string,
 }
 
 export function movedOn({ status }: Flow): Refusal {
-  const state = status === 'draft' ? 'still a draft' : `now ${STATUS_LABELS[status].toLowerCase()}`;
+  const state = status === 'draft' ? 'still a draft' : `now ${RECORD_STATUS_LABELS[status].toLowerCase()}`;
   return new Refusal('conflict', `That cannot be done: this form is ${state}.`);
 }

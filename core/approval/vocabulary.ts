@@ -69,7 +69,7 @@ export const SEGMENT_OF: Record<RecordStatus, Segment> = {
   returned: 'returned',
 };
 
-export const STATUS_LABELS: Record<RecordStatus, string> = {
+export const RECORD_STATUS_LABELS: Record<RecordStatus, string> = {
   draft: 'Draft',
   submitted: 'Submitted',
   in_review: 'In review',

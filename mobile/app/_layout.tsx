@@ -16,7 +16,7 @@ export { CrashScreen as ErrorBoundary } from '@/components/shell/crash-screen';
 void SplashScreen.preventAutoHideAsync();
 void prepareApp();
 
-export default function RootLayout(): ReactElement {
+export default function AppRoot(): ReactElement {
   const restored = useSession((state) => state.restored);
 
   // Throws on an address that is not https, before anything can be typed.

@@ -22,7 +22,7 @@ export function isAmong(flavor: SqlFlavor, column: string, values: readonly stri
 }
 
 /** An `in` that no index serves, so that it cannot draw the planner away from the index that a query is meant for. */
-export function siftAmong(flavor: SqlFlavor, column: string, values: readonly string[]): RawBuilder<boolean> {
+export function isAmongUnindexed(flavor: SqlFlavor, column: string, values: readonly string[]): RawBuilder<boolean> {
   const reference = sql.ref(column);
   // Under `is true`, PostgreSQL hashes the list once, and does not make a join of it.
   return flavor === 'sqlite'

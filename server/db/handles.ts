@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Kysely, type Compilable, type Insertable, type RawBuilder } from 'kysely';
-import { bulkUpsert, combineWrites, isAmong, siftAmong, type PlainRow } from './bulk-sql';
+import { bulkUpsert, combineWrites, isAmong, isAmongUnindexed, type PlainRow } from './bulk-sql';
 import { CompanyScope } from './company-scope';
 import { dialectOver } from './dialect';
 import type { SqlFlavor } from './compiler';
@@ -29,8 +29,8 @@ export class CompanyDb extends Kysely<Tables> {
     return isAmong(this.flavor, column, values);
   }
 
-  siftAmong(column: string, values: readonly string[]): RawBuilder<boolean> {
-    return siftAmong(this.flavor, column, values);
+  isAmongUnindexed(column: string, values: readonly string[]): RawBuilder<boolean> {
+    return isAmongUnindexed(this.flavor, column, values);
   }
 }
 

@@ -35,7 +35,7 @@ export function leaseJobs(
       .selectFrom('jobs')
       .select('id')
       .where('dueAt', '<=', now)
-      .where(tx.siftAmong('name', names))
+      .where(tx.isAmongUnindexed('name', names))
       .orderBy('dueAt')
       .limit(limit)
       .forUpdate()

@@ -4,7 +4,7 @@ import type { BroadcastListener } from '../db';
 import { isDraftChange, parseBroadcast, type Change } from '../notifications/changes';
 import type { Services } from '../services';
 import { findEndedSessions, type Caller } from '../sessions/authenticate';
-import { inTurns } from '../support/for-each-batch';
+import { forEachBatch } from '../support/for-each-batch';
 import { EventStream, frameOf, HEARTBEAT } from './event-stream';
 import { RecordFeeds } from './record-feeds';
 import { StreamGroups } from './stream-groups';
@@ -61,7 +61,7 @@ export class LiveHub implements BroadcastListener {
 
   /** A user's stream cannot replay. Ending it makes the app connect again and fetch its lists. */
   onGap(): void {
-    inTurns(this.#userStreams.all(), endAll)
+    forEachBatch(this.#userStreams.all(), endAll)
       .then(() => this.#records.refreshAll())
       .catch(this.#logFailure);
   }
@@ -86,12 +86,12 @@ export class LiveHub implements BroadcastListener {
 
   // Heartbeats do not wait for the checks, which a database in trouble can hold up.
   #beat(): void {
-    void inTurns(this.#open.all(), (streams) => {
+    void forEachBatch(this.#open.all(), (streams) => {
       for (const stream of streams) stream.write(HEARTBEAT);
     });
     if (this.#isChecking) return;
     this.#isChecking = true;
-    inTurns(this.#open.all(), (streams) => this.#endSignedOut(streams))
+    forEachBatch(this.#open.all(), (streams) => this.#endSignedOut(streams))
       .then(() => this.#records.refreshAll())
       .catch(this.#logFailure)
       .finally(() => (this.#isChecking = false));

@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { RecordEvent } from '@form-approval/core';
 import type { Services } from '../services';
-import { inTurns } from '../support/for-each-batch';
+import { forEachBatch } from '../support/for-each-batch';
 import { frameOf, type EventStream } from './event-stream';
 import { loadTimelines } from './load-timelines';
 import { StreamGroups } from './stream-groups';
@@ -56,7 +56,7 @@ export class RecordFeeds {
   }
 
   #refresh(keys: Iterable<string>): Promise<void> {
-    return inTurns(keys, async (batch) => {
+    return forEachBatch(keys, async (batch) => {
       const followers = batch.flatMap((key) => this.#followers.of(key));
       for (const companyId of new Set(followers.map(({ stream }) => stream.companyId))) {
         await this.#catchUp(

@@ -8,7 +8,7 @@ import { firstIdAt } from '../db/ordered-id';
 import type { NotificationRow } from '../db/tables/live';
 import type { Services } from '../services';
 import type { Caller } from '../sessions/authenticate';
-import { inTurns } from '../support/for-each-batch';
+import { forEachBatch } from '../support/for-each-batch';
 
 const KEPT_FOR_MS = milliseconds({ days: 90 });
 
@@ -44,7 +44,7 @@ export async function markNotificationsRead({ store }: Services, { user }: Calle
 export async function sweepNotifications({ store }: Services, asOf: Date): Promise<void> {
   const oldestKept = firstIdAt(new Date(asOf.getTime() - KEPT_FOR_MS));
   for (const { companyId } of await store.unscoped.selectFrom('companies').select('companyId').execute()) {
-    await inTurns(await peopleWithOlder(store.read(companyId), oldestKept), (userIds) =>
+    await forEachBatch(await peopleWithOlder(store.read(companyId), oldestKept), (userIds) =>
       store.write(companyId, (tx) =>
         tx.deleteFrom('notifications').where(tx.isAmong('userId', userIds)).where('id', '<', oldestKept).execute(),
       ),

@@ -6,7 +6,7 @@ import { saveAway } from '@/components/records/away';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { ConnectHint } from '@/components/ui/connect-hint';
-import { DateInput } from '@/components/ui/date-input';
+import { DayInput } from '@/components/ui/day-input';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
@@ -60,8 +60,8 @@ export default function AwayScreen(): ReactElement {
   );
   return (
     <Screen header={<Header title="Away dates" />} footer={footer}>
-      <DateInput label="First day" required {...form.choice('away.from')} />
-      <DateInput
+      <DayInput label="First day" required {...form.choice('away.from')} />
+      <DayInput
         label="Last day"
         required
         help={`Both days count, in your company's time zone (${company.timeZone}).`}

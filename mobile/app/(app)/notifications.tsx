@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/screen';
 import { showToast } from '@/components/ui/toast';
 import { describeError } from '@/lib/api/api-error';
 
-export default function NotificationsScreen(): ReactElement {
+export default function NotificationListScreen(): ReactElement {
   const list = useNotificationList();
   const marking = useMarkRead();
   const markAll = (

@@ -16,7 +16,7 @@ import { api } from '@/lib/api';
 import { beginSession } from '@/lib/session/account';
 import { useSession } from '@/stores/session';
 
-export default function RegisterScreen(): ReactElement {
+export default function CreateAccountScreen(): ReactElement {
   const companyCode = useSession((state) => state.companyCode ?? '');
   const offeredEmail = useOfferedEmail();
   const [emailInput, leadsToEmail] = useNextField();

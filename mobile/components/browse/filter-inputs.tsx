@@ -1,8 +1,8 @@
-import { CATEGORY_LABELS, RECORD_STATUSES, STATUS_LABELS } from '@form-approval/core';
+import { CATEGORY_LABELS, RECORD_STATUS_LABELS, RECORD_STATUSES } from '@form-approval/core';
 import type { RecordFilter, Reply } from '@form-approval/core/api';
 import type { ReactElement } from 'react';
 
-import { DateInput } from '@/components/ui/date-input';
+import { DayInput } from '@/components/ui/day-input';
 import { Select } from '@/components/ui/select';
 
 import { MonthChips } from './month-chips';
@@ -10,7 +10,7 @@ import { MonthChips } from './month-chips';
 /** Drafts are private, and a submitted form is in review at once. */
 const STATUSES = RECORD_STATUSES.filter((status) => status !== 'draft' && status !== 'submitted').map((value) => ({
   value,
-  label: STATUS_LABELS[value],
+  label: RECORD_STATUS_LABELS[value],
 }));
 
 export type BrowsableTemplates = Reply<'GET /templates/browsable'>['items'];
@@ -54,8 +54,8 @@ export function FilterInputs({ filter, templates, needsTemplate, onChange }: Fil
         onChange={(chosen) => set({ status: chosen })}
       />
       <MonthChips value={filter} onChange={set} />
-      <DateInput label="Submitted from" value={from} onChange={(day) => set({ from: day })} />
-      <DateInput
+      <DayInput label="Submitted from" value={from} onChange={(day) => set({ from: day })} />
+      <DayInput
         label="Submitted to"
         min={from}
         value={to}

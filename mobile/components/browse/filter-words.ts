@@ -1,4 +1,4 @@
-import { formatDay, STATUS_LABELS } from '@form-approval/core';
+import { formatDay, RECORD_STATUS_LABELS } from '@form-approval/core';
 import type { RecordFilter } from '@form-approval/core/api';
 
 /** In any script, these leave room for the status and the dates in the 255 bytes of a file's name. */
@@ -10,7 +10,7 @@ export function describeFilters(filter: RecordFilter, templateName = 'One templa
   const { templateId, status, from, to, q } = filter;
   return Object.entries({
     templateId: templateId && templateName,
-    status: status && STATUS_LABELS[status],
+    status: status && RECORD_STATUS_LABELS[status],
     from: from && `From ${formatDay(from)}`,
     to: to && `To ${formatDay(to)}`,
     q: q && `Matching “${q}”`,
@@ -22,7 +22,7 @@ export function exportTitle({ status, from, to, q }: RecordFilter, templateName 
   const cut = (text: string, length: number): string => Array.from(text).slice(0, length).join('');
   const parts = [
     cut(templateName, NAME_IN_TITLE),
-    status && STATUS_LABELS[status].toLowerCase(),
+    status && RECORD_STATUS_LABELS[status].toLowerCase(),
     from && `from ${from}`,
     to && `to ${to}`,
     q && `matching ${cut(q, SEARCH_IN_TITLE)}`,

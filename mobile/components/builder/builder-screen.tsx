@@ -18,7 +18,7 @@ import { useOnline } from '@/hooks/use-online';
 import { fieldErrors, hasCode } from '@/lib/api/api-error';
 
 import { AccessSettings } from './access-settings';
-import { ConflictNotice, isOvertaken } from './conflict-notice';
+import { ConflictNotice, hasEditConflict } from './conflict-notice';
 import { Details } from './details';
 import { ScrollerContext } from './edge-scroll';
 import { FieldList } from './field-list';
@@ -78,7 +78,7 @@ export function BuilderScreen({ editing }: EditingProps): ReactElement {
     } else sending.mutate('publish');
   }
 
-  const overtaken = isOvertaken(editing);
+  const overtaken = hasEditConflict(editing);
   const faulty = partsWith(problems).map(({ label }) => label);
   const blocked = !online || overtaken || sending.isPending;
   const canSave = unreadableLimits.length === 0;

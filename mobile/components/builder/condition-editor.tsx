@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { PersonSelect } from '@/components/people/person-select';
 import { Card } from '@/components/ui/card';
-import { DateInput } from '@/components/ui/date-input';
+import { DayInput } from '@/components/ui/day-input';
 import { MultiSelect } from '@/components/ui/multi-select';
 import { Select, type Option } from '@/components/ui/select';
 import { SwitchRow } from '@/components/ui/switch-row';
@@ -115,7 +115,7 @@ function Comparand({ field, condition: { op, value }, error, onChange }: Compara
     case 'money':
       return <NumberSetting {...frame} initial={typeof value === 'number' ? value : undefined} onChange={onChange} />;
     case 'date':
-      return <DateInput {...frame} value={text} onChange={onChange} />;
+      return <DayInput {...frame} value={text} onChange={onChange} />;
     case 'user':
       return <PersonSelect {...frame} value={text} onChange={onChange} />;
     default:

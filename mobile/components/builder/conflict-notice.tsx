@@ -16,7 +16,7 @@ function continueAsCopy({ id, definition, unreadableLimits }: Editing): void {
 }
 
 /** While a save is unanswered, a newer working copy may be this device's own. The next save finds out. */
-export function isOvertaken({ saved, revision, unanswered }: Editing): boolean {
+export function hasEditConflict({ saved, revision, unanswered }: Editing): boolean {
   return !!saved && saved.revision > revision && !unanswered;
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ShortSelect } from '@/components/ui/short-select';
 
-import { TYPE_LABELS } from './words';
+import { FIELD_TYPE_LABELS } from './words';
 
 interface TypeSelectProps {
   value: FieldType;
@@ -14,7 +14,7 @@ interface TypeSelectProps {
 export function TypeSelect({ value, inTable, onChange }: TypeSelectProps): ReactElement {
   const options = FIELD_TYPES.filter((type) => !inTable || type !== 'table').map((type) => ({
     value: type,
-    label: TYPE_LABELS[type],
+    label: FIELD_TYPE_LABELS[type],
   }));
   return <ShortSelect label="Type" options={options} value={value} onChange={(type) => onChange(type ?? value)} />;
 }

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 
 import { TypeSelect } from './type-select';
-import { TYPE_LABELS } from './words';
+import { FIELD_TYPE_LABELS } from './words';
 
 /** What the field has that it would not have as the other type, or "". */
 function describeLoss(field: Field, changed: Field): string {
@@ -43,7 +43,7 @@ export function TypeSetting({ field, inTable, onChange }: TypeSettingProps): Rea
         <ConfirmDialog
           visible
           destructive
-          title={`Change the type to ${TYPE_LABELS[proposed.type]}?`}
+          title={`Change the type to ${FIELD_TYPE_LABELS[proposed.type]}?`}
           message={`Its ${describeLoss(field, proposed)} will be removed.`}
           confirmLabel="Change"
           onConfirm={() => {

@@ -15,7 +15,7 @@ import {
 
 import type { Tone } from '@/constants/theme';
 
-export const TYPE_LABELS: Record<FieldType, string> = {
+export const FIELD_TYPE_LABELS: Record<FieldType, string> = {
   text: 'Text',
   number: 'Number',
   money: 'Money',
@@ -79,7 +79,7 @@ export function describeCondition(
 
 export function describeField({ type, required, computed, options, columns }: Field): string {
   return [
-    TYPE_LABELS[type],
+    FIELD_TYPE_LABELS[type],
     options && countOf(options.length, 'option'),
     columns && countOf(columns.length, 'column'),
     computed ? 'Calculated' : required ? 'Required' : 'Optional',

@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { Entry } from '@/components/timeline/entry';
-import { nameOf, type Reading } from '@/components/timeline/progress-words';
+import { personName, type RecordView } from '@/components/timeline/progress-words';
 import { ConnectHint } from '@/components/ui/connect-hint';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { IconButton } from '@/components/ui/icon-button';
@@ -21,8 +21,8 @@ import { postComment } from './unsent-comment';
 import { useUnsentWords, type UnsentWords } from './unsent-words';
 import { useKeyboardOpen } from './use-keyboard-open';
 
-export function Comments({ reading, scrollToEnd }: { reading: Reading; scrollToEnd: () => void }): ReactElement {
-  const { id, comments, actions } = reading.record;
+export function Comments({ view, scrollToEnd }: { view: RecordView; scrollToEnd: () => void }): ReactElement {
+  const { id, comments, actions } = view.record;
   const canComment = actions.includes('comment');
   return (
     <Section title="Comments">
@@ -30,8 +30,8 @@ export function Comments({ reading, scrollToEnd }: { reading: Reading; scrollToE
         {comments.map(({ id, authorId, authorName, body, createdAt }) => (
           <Entry
             key={id}
-            title={authorName || nameOf(reading, authorId)}
-            details={[describeMoment(createdAt, reading.now)]}
+            title={authorName || personName(view, authorId)}
+            details={[describeMoment(createdAt, view.now)]}
             quote={body}
           />
         ))}

@@ -13,7 +13,7 @@ import { useOnline } from '@/hooks/use-online';
 import { describeError, isUnreachable } from '@/lib/api/api-error';
 
 import { postDecision } from './record-actions';
-import { useCommentFirst } from './unsent-comment';
+import { usePostUnsentComment } from './unsent-comment';
 
 /** Longer than the gap in a double tap, and shorter than anyone takes to read a form. */
 const ARMING_MS = 400;
@@ -27,7 +27,7 @@ interface DecisionBarProps {
 export function DecisionBar({ task, onAskReason }: DecisionBarProps): ReactElement {
   const online = useOnline();
   const [armed, setArmed] = useState(false);
-  const { hasComment, act } = useCommentFirst(task.recordId);
+  const { hasComment, act } = usePostUnsentComment(task.recordId);
   const approving = useMutation({
     mutationFn: () => act(() => postDecision(task, 'approved')),
     // A refusal takes this bar away with it.

@@ -7,7 +7,7 @@ import { ErrorNotice } from '@/components/ui/error-notice';
 import { TextField } from '@/components/ui/text-field';
 
 import { postDecision } from './record-actions';
-import { useCommentFirst } from './unsent-comment';
+import { usePostUnsentComment } from './unsent-comment';
 import { useUnsentWords } from './unsent-words';
 
 const WORDING: Record<Decision, Record<'title' | 'message' | 'confirmLabel', string>> = {
@@ -35,7 +35,7 @@ export function DecisionDialog({ task, decision, onClose }: DecisionDialogProps)
   const needsReason = decision !== 'approved';
   // A reason against a form serves to reject or return it, and must never go out with an approval.
   const { text, setText, markSent } = useUnsentWords(task.recordId, needsReason ? 'reason' : 'approval');
-  const { act } = useCommentFirst(task.recordId);
+  const { act } = usePostUnsentComment(task.recordId);
   const [tried, setTried] = useState(false);
   const sending = useMutation({
     mutationFn: (comment: string) => act(() => postDecision(task, decision, comment)).then(markSent),

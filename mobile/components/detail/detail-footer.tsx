@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { ApplicantBar } from './applicant-bar';
 import { DecisionBar } from './decision-bar';
 import type { Popup } from './detail-popup';
-import { LookAgain } from './look-again';
 import { NextForm } from './next-form';
-import { RunStrip } from './run-strip';
+import { QueueStrip } from './queue-strip';
+import { TaskChangedNotice } from './task-changed-notice';
 import type { Queue, Run } from './use-queue';
 import type { Task } from './use-task';
 
@@ -28,11 +28,11 @@ export function DetailFooter({ record, task, run, queue, open, showTop }: Detail
     showTop();
   }
 
-  if (replacement) return <LookAgain {...replacement} onAccept={lookAgain} />;
+  if (replacement) return <TaskChangedNotice {...replacement} onAccept={lookAgain} />;
   if (offered) {
     return (
       <>
-        {run && <RunStrip run={run} queue={queue} />}
+        {run && <QueueStrip run={run} queue={queue} />}
         <DecisionBar key={offered.id} task={offered} onAskReason={(kind) => open({ kind, task: offered })} />
       </>
     );

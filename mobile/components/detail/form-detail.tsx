@@ -20,7 +20,7 @@ import { DetailFooter } from './detail-footer';
 import { DetailPopup, type Popup } from './detail-popup';
 import { SubmittedValues } from './submitted-values';
 import { useKeyboardOpen } from './use-keyboard-open';
-import { useAttendance } from './use-mark-record-seen';
+import { useMarkRecordSeen } from './use-mark-record-seen';
 import { useQueue, type RunProps } from './use-queue';
 import { useTask } from './use-task';
 
@@ -36,14 +36,14 @@ interface FormDetailProps extends RunProps {
 export function FormDetail({ record, stream, notice, commentNews, run, onGoOn }: FormDetailProps): ReactElement {
   const { round, comments } = record;
   const userId = useMe().user.id;
-  const reading = { record, userId, now: useNow() };
+  const view = { record, userId, now: useNow() };
   const task = useTask(record, userId);
   const queue = useQueue(record, task, { run, onGoOn });
   const [popup, setPopup] = useState<Popup>();
   const keyboardOpen = useKeyboardOpen();
   const animated = useMotion();
   const page = useRef<ScrollView>(null);
-  useAttendance(record, userId);
+  useMarkRecordSeen(record, userId);
 
   const showTop = (): void => page.current?.scrollTo({ y: 0, animated });
   const showComments = (): void => page.current?.scrollToEnd({ animated });
@@ -73,7 +73,7 @@ export function FormDetail({ record, stream, notice, commentNews, run, onGoOn }:
   );
   // The applicant comes to see where the form is, and everyone else to see what it says.
   const isApplicant = record.applicantId === userId;
-  const values = <SubmittedValues reading={reading} />;
+  const values = <SubmittedValues view={view} />;
   const hasActions = isApplicant ? record.status !== 'approved' : task.isApprover || run !== undefined;
   // With the keyboard open, Approve would sit right under the comment's send button.
   const footer = !keyboardOpen && hasActions && (
@@ -84,19 +84,19 @@ export function FormDetail({ record, stream, notice, commentNews, run, onGoOn }:
     <Screen header={header} footer={footer} scrollRef={page}>
       <ChangesAppear fromStart={run !== undefined}>
         {notice}
-        <ProgressCard reading={reading} stream={stream} onShowComments={showComments} />
+        <ProgressCard view={view} stream={stream} onShowComments={showComments} />
         {!isApplicant && values}
         <Section title={round > 1 ? `Progress, round ${round}` : 'Progress'}>
-          <Timeline reading={reading} round={round} />
+          <Timeline view={view} round={round} />
           {record.earlierRounds
             .filter((earlier) => earlier.round < round)
             .reverse()
             .map((earlier) => (
-              <EarlierRound key={earlier.round} reading={reading} {...earlier} />
+              <EarlierRound key={earlier.round} view={view} {...earlier} />
             ))}
         </Section>
         {isApplicant && values}
-        <Comments reading={reading} scrollToEnd={showComments} />
+        <Comments view={view} scrollToEnd={showComments} />
       </ChangesAppear>
       {popup && <DetailPopup record={record} offered={task.offered} popup={popup} onChange={setPopup} />}
     </Screen>

@@ -6,7 +6,7 @@ import { MoveTaskDialog } from '@/components/records/move-task-dialog';
 import { TextField } from '@/components/ui/text-field';
 import { api } from '@/lib/api';
 
-import { useCommentFirst } from './unsent-comment';
+import { usePostUnsentComment } from './unsent-comment';
 import { useUnsentWords } from './unsent-words';
 
 interface PassDialogProps {
@@ -18,7 +18,7 @@ interface PassDialogProps {
 export function PassDialog({ record, task, onClose }: PassDialogProps): ReactElement {
   const { id, applicantId } = record;
   const { text, setText, markSent } = useUnsentWords(id, 'pass');
-  const { act } = useCommentFirst(id);
+  const { act } = usePostUnsentComment(id);
 
   async function pass(toId: string): Promise<void> {
     const body = { approvalId: task.id, toId, comment: text };

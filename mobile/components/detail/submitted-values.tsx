@@ -5,21 +5,22 @@ import { View } from 'react-native';
 import { FormValues } from '@/components/fields/form-values';
 import { useKeyValues } from '@/components/records/use-key-values';
 import { Entry } from '@/components/timeline/entry';
-import { nameOf, type Reading } from '@/components/timeline/progress-words';
+import { personName, type RecordView } from '@/components/timeline/progress-words';
 import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { describeMoment } from '@/lib/format/time-words';
-import { submittedValuesOf, valuesOfEarlierRound } from '@/lib/round-values';
+
+import { submittedValuesOf, valuesOfEarlierRound } from './round-values';
 
 /** On a form with this few values, everything is in sight already. */
 const SHORT_FORM = 2;
 
 /** The form as it was last submitted. For anyone but its applicant, who sent it and its key figures come first. */
-export function SubmittedValues({ reading }: { reading: Reading }): ReactElement {
-  const { record, userId, now } = reading;
+export function SubmittedValues({ view }: { view: RecordView }): ReactElement {
+  const { record, userId, now } = view;
   const { fields } = record.template;
   const styles = useStyles();
   const values = submittedValuesOf(record);
@@ -33,7 +34,7 @@ export function SubmittedValues({ reading }: { reading: Reading }): ReactElement
   return (
     <View style={styles.block}>
       <Entry
-        title={nameOf(reading, record.applicantId)}
+        title={personName(view, record.applicantId)}
         details={[submittedAt && `${previous ? 'Resubmitted' : 'Submitted'} ${describeMoment(submittedAt, now)}`]}
       />
       {Object.keys(values).length > SHORT_FORM && keyValues.length > 0 && (

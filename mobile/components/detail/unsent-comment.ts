@@ -11,14 +11,14 @@ export async function postComment(recordId: string, { text, id, markSent }: Unse
   markSent();
 }
 
-interface CommentFirst {
+interface PostUnsentComment {
   hasComment: boolean;
   /** Sends what is in the comment box, then makes the call and shows its result. */
   act: (call: () => Promise<FormRecord>) => Promise<void>;
 }
 
 /** For the actions that end a task. After one the form may be closed or off the screen, too late for a comment. */
-export function useCommentFirst(recordId: string): CommentFirst {
+export function usePostUnsentComment(recordId: string): PostUnsentComment {
   const words = useUnsentWords(recordId, 'comment');
   const hasComment = !isBlankText(words.text);
   return {

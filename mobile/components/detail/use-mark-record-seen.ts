@@ -12,7 +12,7 @@ import { keepRecord } from '@/lib/cache/record-cache';
 import { useForeground } from './use-foreground';
 
 /** What follows from the user having a form in front of them: "Opened" on its timeline, and its notifications read. */
-export function useAttendance(record: FormRecord, userId: string): void {
+export function useMarkRecordSeen(record: FormRecord, userId: string): void {
   const { id } = record;
   const onTop = useIsFocused();
   const inFront = useForeground();

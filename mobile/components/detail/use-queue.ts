@@ -3,7 +3,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { nameOf } from '@/components/timeline/progress-words';
+import { personName } from '@/components/timeline/progress-words';
 import { apiPages, apiQuery } from '@/lib/cache/queries';
 import { isDealtWith, prefetchRecord } from '@/lib/cache/record-cache';
 
@@ -46,7 +46,7 @@ export function useQueue(record: FormRecord, { isApprover, offered, end }: Task,
 
   function goOn(): void {
     if (!next) return;
-    const form = `${record.template.name} from ${nameOf({ record }, record.applicantId)}`;
+    const form = `${record.template.name} from ${personName({ record }, record.applicantId)}`;
     const words = offered ? `You skipped ${form}.` : describeTaskEnd(end ?? 'gone', form);
     AccessibilityInfo.announceForAccessibility(words);
     onGoOn(next.id, {

@@ -2,7 +2,7 @@ import { checkFileCount, valueAs } from '@form-approval/core';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { CameraStage } from '@/components/files/camera-stage';
+import { CameraOverlay } from '@/components/files/camera-overlay';
 import { AddTile, BusyTile, RemovableTile } from '@/components/files/edit-tiles';
 import { FileTile } from '@/components/files/file-tile';
 import { pickFromLibrary } from '@/components/files/photo-library';
@@ -72,7 +72,7 @@ function AttachmentEditor({ field, address, value, frame }: EditorProps): ReactE
         )}
       </View>
       {cameraOpen && (
-        <CameraStage
+        <CameraOverlay
           onClose={() => setCameraOpen(false)}
           onTake={(photo) => {
             setCameraOpen(false);

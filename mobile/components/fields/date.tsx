@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { DateInput } from '@/components/ui/date-input';
+import { DayInput } from '@/components/ui/day-input';
 
 import type { EditorProps, FieldParts } from './parts';
 
@@ -10,7 +10,7 @@ export function typedDay(value: unknown): string | undefined {
 }
 
 function DateEditor({ value, frame, onChange, onDone }: EditorProps): ReactElement {
-  return <DateInput {...frame} value={typedDay(value)} onChange={onChange} onBlur={onDone} />;
+  return <DayInput {...frame} value={typedDay(value)} onChange={onChange} onBlur={onDone} />;
 }
 
 export const date: FieldParts = { Editor: DateEditor };

@@ -2,7 +2,7 @@ import { countDays, countOf, valueAs, type DateRange } from '@form-approval/core
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DateInput } from '@/components/ui/date-input';
+import { DayInput } from '@/components/ui/day-input';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
@@ -24,7 +24,7 @@ function RangeEditor({ field, value, frame, onChange, onDone }: EditorProps): Re
     <FieldFrame {...frame}>
       <View style={styles.ends}>
         <End caption="From">
-          <DateInput
+          <DayInput
             labelHidden
             errorHidden
             error={start && !end ? undefined : frame.error}
@@ -36,7 +36,7 @@ function RangeEditor({ field, value, frame, onChange, onDone }: EditorProps): Re
           />
         </End>
         <End caption={days > 0 ? `To · ${countOf(days, 'day')}` : 'To'}>
-          <DateInput
+          <DayInput
             labelHidden
             errorHidden
             error={end && !start ? undefined : frame.error}

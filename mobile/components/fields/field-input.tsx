@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 
 import { PARTS_BY_TYPE } from './by-type';
 import { ComputedField } from './computed';
-import { errorAt, nameOf, valueAt, type Address } from './form-store';
+import { errorAt, inputName, valueAt, type Address } from './form-store';
 import { ScrollTarget } from './scroll-target';
 import { useFormStore, useOpenForm } from './use-open-form';
 
@@ -17,7 +17,7 @@ export const FieldInput = memo(function FieldInput({ field, row }: FieldInputPro
   const address = { key: field.key, row };
   const Input = field.computed ? ComputedField : TypedField;
   return (
-    <ScrollTarget name={nameOf(address)}>
+    <ScrollTarget name={inputName(address)}>
       <Input field={field} address={address} />
     </ScrollTarget>
   );

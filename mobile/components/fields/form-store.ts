@@ -47,9 +47,9 @@ interface FormView {
   rowIds: Record<string, number[]>;
   /** Each table has at most one row open for editing. */
   openRows: Record<string, number | undefined>;
-  /** The inputs that the user has left or that Submit has faulted, by `nameOf`. They show their errors. */
+  /** The inputs that the user has left or that Submit has faulted, by `inputName`. They show their errors. */
   visited: Record<string, true>;
-  /** Errors that only the server or an upload could find, by `nameOf`. Each lasts until its input changes. */
+  /** Errors that only the server or an upload could find, by `inputName`. Each lasts until its input changes. */
   refused: Record<string, string>;
   /** The input to scroll to. A new object asks again. */
   target?: { name: string };
@@ -58,7 +58,7 @@ interface FormView {
 export interface FormState extends FormView {
   /** Goes up when the content is replaced from outside, so that the inputs start afresh. */
   edition: number;
-  /** By `nameOf`. Submit waits for these. */
+  /** By `inputName`. Submit waits for these. */
   pending: Record<string, PendingValue>;
   /** While the form is being submitted it takes no changes, so that what is sent is what shows. */
   locked: boolean;
@@ -80,13 +80,13 @@ export interface FormState extends FormView {
 /** One store per open form, so that each input can listen to its own value alone. */
 export type FormStore = StoreApi<FormState>;
 
-export function nameOf({ key, row }: Address): string {
+export function inputName({ key, row }: Address): string {
   return row ? `${row.table}.${row.id}.${key}` : key;
 }
 
 /** The names of the row's cells all begin with this. */
 export function nameOfRow(table: string, id: number): string {
-  return nameOf({ key: '', row: { table, id } });
+  return inputName({ key: '', row: { table, id } });
 }
 
 function fieldAt({ fields }: FormState, { key, row }: Address): Field | undefined {
@@ -105,7 +105,7 @@ export function valueAt({ rowIds }: FormState, values: Values, { key, row }: Add
 
 /** An error waits until the user has left the field. A computed field is never entered, so it waits for a value. */
 export function errorAt(state: FormState, field: Field, address: Address): string | undefined {
-  const name = nameOf(address);
+  const name = inputName(address);
   const value = valueAt(state, state.resolved.values, address);
   const isDue = name in state.visited || (!!field.computed && Number(value) > 0);
   return state.refused[name] ?? (isDue ? checkValue(field, value) : undefined);
@@ -182,8 +182,8 @@ export function createFormStore(
       const [first] = addresses;
       if (!first) return;
       if (first.row) get().openRow(first.row.table, first.row.id);
-      const faulted = Object.fromEntries(addresses.map((address) => [nameOf(address), true] as const));
-      set(({ visited }) => ({ visited: { ...visited, ...faulted }, target: { name: nameOf(first) } }));
+      const faulted = Object.fromEntries(addresses.map((address) => [inputName(address), true] as const));
+      set(({ visited }) => ({ visited: { ...visited, ...faulted }, target: { name: inputName(first) } }));
     }
 
     return {
@@ -198,7 +198,7 @@ export function createFormStore(
         if (!fieldAt(state, address)) return;
         const { key, row } = address;
         const value = next(valueAt(state, state.content.values, address));
-        const { [nameOf(address)]: _mended, [row?.table ?? key]: _ofTable, ...refused } = state.refused;
+        const { [inputName(address)]: _mended, [row?.table ?? key]: _ofTable, ...refused } = state.refused;
         const withCell = ({ table, id }: NonNullable<typeof row>): Values[] =>
           rowsAt(state.content.values, table).map((cells, index) =>
             state.rowIds[table]?.[index] === id ? { ...cells, [key]: value } : cells,
@@ -206,12 +206,12 @@ export function createFormStore(
         setValue(row?.table ?? key, row ? withCell(row) : value, { refused }, named);
       },
 
-      visit: (address) => set(({ visited }) => ({ visited: { ...visited, [nameOf(address)]: true } })),
+      visit: (address) => set(({ visited }) => ({ visited: { ...visited, [inputName(address)]: true } })),
 
       setUrgent: (urgent) => edit({ ...get().content, urgent }),
 
       awaitValue(address, arrival) {
-        const name = nameOf(address);
+        const name = inputName(address);
         const label = fieldAt(get(), address)?.label ?? '';
         set(({ pending }) => ({ pending: { ...pending, [name]: { label, arrival } } }));
         void arrival.finally(() => set(({ pending: { [name]: _settled, ...pending } }) => ({ pending })));
@@ -252,7 +252,7 @@ export function createFormStore(
       },
 
       showRefusals(errors) {
-        const named = Object.entries(errors).map(([path, message]) => [nameOf(addressOf(path)), message] as const);
+        const named = Object.entries(errors).map(([path, message]) => [inputName(addressOf(path)), message] as const);
         set({ refused: Object.fromEntries(named) });
         showErrors(errors);
       },

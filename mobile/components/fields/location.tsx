@@ -14,14 +14,14 @@ import { useDisplayContext } from '@/hooks/use-display-context';
 import { formatInstant } from '@/lib/format/dates';
 
 import { findPosition, isLocationDenied, type PositionProblem } from './find-position';
-import { nameOf } from './form-store';
+import { inputName } from './form-store';
 import type { EditorProps, FieldParts } from './parts';
 import { useFormStore, useOpenForm } from './use-open-form';
 
 function LocationEditor({ field, address, value, frame, onChange, onDone }: EditorProps): ReactElement {
   const control = useControlStyles();
   const { awaitValue } = useFormStore().getState();
-  const searching = useOpenForm(({ pending }) => nameOf(address) in pending);
+  const searching = useOpenForm(({ pending }) => inputName(address) in pending);
   const [problem, setProblem] = useState<PositionProblem>();
 
   useEffect(() => {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { takeInFile, type PickedFile } from '@/components/files/take-in-file';
 
-import { nameOf, valueAt, type Address } from './form-store';
+import { inputName, valueAt, type Address } from './form-store';
 import { useFormStore, useOpenForm } from './use-open-form';
 
 interface Attaching {
@@ -20,7 +20,7 @@ const idsIn = (value: unknown): string[] => valueAs('attachment', value) ?? [];
 export function useAttaching(address: Address): Attaching {
   const store = useFormStore();
   const { change, visit, awaitValue } = store.getState();
-  const busy = useOpenForm(({ pending }) => nameOf(address) in pending);
+  const busy = useOpenForm(({ pending }) => inputName(address) in pending);
   const [problem, setProblem] = useState<string>();
 
   async function attachOne(picked: PickedFile): Promise<string | undefined> {

@@ -10,7 +10,7 @@ import { themedStyles, usePalette } from '@/hooks/use-theme';
 import { formatSize, isPicture } from '@/lib/files/file-info';
 import { openFile } from '@/lib/files/share-file';
 
-import { useHandOver, useThumbnailUri, type AttachedFile } from './use-attachment';
+import { useOpenOrShareFile, useThumbnailUri, type AttachedFile } from './use-attachment';
 
 interface FileTileProps {
   file: AttachedFile;
@@ -23,7 +23,7 @@ export function FileTile({ file, onPreview, style }: FileTileProps): ReactElemen
   const styles = useStyles();
   const colors = usePalette();
   const { data: uri, isFetching } = useThumbnailUri(file);
-  const { handOver, busy } = useHandOver(file, openFile);
+  const { handOver, busy } = useOpenOrShareFile(file, openFile);
   const documentIcon = file.mime === 'application/pdf' ? 'picture-as-pdf' : 'insert-drive-file';
   return (
     <Touchable

@@ -7,9 +7,9 @@ import { QueryView } from '@/components/ui/query-view';
 import { Text } from '@/components/ui/text';
 import { shareFile } from '@/lib/files/share-file';
 
-import { DarkStage } from './dark-stage';
+import { MediaOverlay } from './media-overlay';
 import type { Size } from './photo-size';
-import { useHandOver, usePictureUri, type AttachedFile } from './use-attachment';
+import { useOpenOrShareFile, usePictureUri, type AttachedFile } from './use-attachment';
 
 const ZOOM = 2.5;
 
@@ -28,7 +28,7 @@ interface PhotoViewerProps {
 
 export function PhotoViewer({ photos, current, onShow }: PhotoViewerProps): ReactElement {
   const picture = usePictureUri(current);
-  const { handOver, busy } = useHandOver(current, shareFile);
+  const { handOver, busy } = useOpenOrShareFile(current, shareFile);
   const [zoomed, setZoomed] = useState(false);
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const [photoSize, setPhotoSize] = useState<Size>();
@@ -39,7 +39,7 @@ export function PhotoViewer({ photos, current, onShow }: PhotoViewerProps): Reac
   const [previous, next] = [photos[index - 1], photos[index + 1]];
 
   return (
-    <DarkStage
+    <MediaOverlay
       title={current.fileName}
       onClose={() => onShow(undefined)}
       action={
@@ -97,7 +97,7 @@ export function PhotoViewer({ photos, current, onShow }: PhotoViewerProps): Reac
           )}
         </QueryView>
       </View>
-    </DarkStage>
+    </MediaOverlay>
   );
 }
 

@@ -21,7 +21,7 @@ export function useThumbnailUri(file: AttachedFile): UseQueryResult<string> {
 }
 
 /** Fetches the file and gives it to `openFile` or `shareFile`. */
-export function useHandOver(
+export function useOpenOrShareFile(
   file: AttachedFile,
   receive: (file: SharedFile) => Promise<void>,
 ): { handOver: () => void; busy: boolean } {

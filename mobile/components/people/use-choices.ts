@@ -1,8 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { asTree } from '@/components/admin/people-data';
 import type { Option } from '@/components/ui/select';
 import { apiQuery } from '@/lib/cache/queries';
+
+import { asTree } from './department-tree';
 
 /** The departments, the top one first and each followed by those below it. */
 export function useDepartmentOptions(): UseQueryResult<Option[]> {

@@ -1,4 +1,4 @@
-import { STATUS_LABELS, type RecordStatus } from '@form-approval/core';
+import { RECORD_STATUS_LABELS, type RecordStatus } from '@form-approval/core';
 import type { ReactElement } from 'react';
 
 import { StatusPill } from '@/components/ui/status-pill';
@@ -6,7 +6,7 @@ import { StatusPill } from '@/components/ui/status-pill';
 import { STATUS_TONES } from './progress';
 
 export function RecordStatusPill({ status }: { status: RecordStatus }): ReactElement {
-  return <StatusPill label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
+  return <StatusPill label={RECORD_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
 }
 
 export function UrgentPill(): ReactElement {

@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useLiveUpdates } from '@/components/live/use-live-updates';
 
 import { useFreshProfile } from './use-fresh-profile';
-import { useOfflineKit } from './use-offline-kit';
+import { usePrepareForOffline } from './use-prepare-for-offline';
 
 /** The first screen gets the processor and the network to itself for this long. */
 const HEAD_START_MS = 200;
@@ -20,7 +20,7 @@ export function SessionUpkeep(): ReactElement | null {
 
 function Upkeep(): null {
   useFreshProfile();
-  useOfflineKit();
+  usePrepareForOffline();
   useLiveUpdates();
   return null;
 }

@@ -11,16 +11,16 @@ import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { describeMoment } from '@/lib/format/time-words';
 
-import { describeEnding, type Reading } from './progress-words';
+import { describeEnding, type RecordView } from './progress-words';
 import { Timeline } from './timeline';
 
-type EarlierRoundProps = FormRecord['earlierRounds'][number] & { reading: Reading };
+type EarlierRoundProps = FormRecord['earlierRounds'][number] & { view: RecordView };
 
 /** A round that was returned, folded to a line. It opens to its own timeline and values. */
-export function EarlierRound({ reading, round, values }: EarlierRoundProps): ReactElement {
+export function EarlierRound({ view, round, values }: EarlierRoundProps): ReactElement {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
-  const ending = endingOf(reading.record, round);
+  const ending = endingOf(view.record, round);
   return (
     <View style={styles.fold}>
       <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.summary}>
@@ -29,7 +29,7 @@ export function EarlierRound({ reading, round, values }: EarlierRoundProps): Rea
           <Text variant="smallStrong">Round {round}</Text>
           {ending && (
             <Text variant="small" color="muted">
-              {describeEnding(reading, ending)} {describeMoment(ending.at, reading.now)}
+              {describeEnding(view, ending)} {describeMoment(ending.at, view.now)}
             </Text>
           )}
         </View>
@@ -37,9 +37,9 @@ export function EarlierRound({ reading, round, values }: EarlierRoundProps): Rea
       </Touchable>
       {open && (
         <View style={styles.inside}>
-          <Timeline reading={reading} round={round} />
+          <Timeline view={view} round={round} />
           <Text variant="smallStrong">As submitted in round {round}</Text>
-          <FormValues record={reading.record} values={values} />
+          <FormValues record={view.record} values={values} />
         </View>
       )}
     </View>

@@ -13,21 +13,21 @@ import type { StreamState } from '@/lib/api/event-stream';
 
 import { Announced } from './announced';
 import { Appear } from './appear';
-import { Pace } from './pace';
-import { describeTally, headlineOf, mention, type Reading } from './progress-words';
+import { ElapsedTime } from './elapsed-time';
+import { describeTally, headlineOf, mention, type RecordView } from './progress-words';
 import { Tracker } from './tracker';
 
 interface ProgressCardProps {
-  reading: Reading;
+  view: RecordView;
   stream: StreamState | undefined;
   onShowComments: () => void;
 }
 
 /** The answer to "where is my form?". */
-export function ProgressCard({ reading, stream, onShowComments }: ProgressCardProps): ReactElement {
-  const { record } = reading;
+export function ProgressCard({ view, stream, onShowComments }: ProgressCardProps): ReactElement {
+  const { record } = view;
   const steps = describeRound(record).filter(({ state }) => state !== 'left_out');
-  const { lead, time } = headlineOf(reading, steps);
+  const { lead, time } = headlineOf(view, steps);
   const current = steps.find(({ state }) => state === 'current');
   const tally = current?.rule === 'all' ? describeTally(current) : undefined;
   const detail = tally ? `${time} · ${tally}` : time;
@@ -57,14 +57,14 @@ export function ProgressCard({ reading, stream, onShowComments }: ProgressCardPr
         </Text>
       )}
       <Tracker steps={steps} />
-      {record.applicantId === reading.userId && <Pace reading={reading} />}
+      {record.applicantId === view.userId && <ElapsedTime view={view} />}
       {lastComment && (
         <Touchable onPress={onShowComments} style={styles.comments}>
           <Icon name="chat-bubble-outline" size={18} color="accent" />
           <Text variant="smallStrong" color="accent" style={styles.commentWords}>
             {countOf(record.comments.length, 'comment')}
             {record.comments.length > 1 ? ', the last from ' : ' from '}
-            {mention(reading, lastComment.authorId)}
+            {mention(view, lastComment.authorId)}
           </Text>
         </Touchable>
       )}

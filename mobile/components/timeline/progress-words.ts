@@ -1,6 +1,6 @@
 import {
   endingOf,
-  STATUS_LABELS,
+  RECORD_STATUS_LABELS,
   type Approval,
   type EndingEvent,
   type EventOfType,
@@ -13,19 +13,19 @@ import { listNames } from '@/lib/format/list-names';
 import { describeMoment, describeSpan } from '@/lib/format/time-words';
 
 /** Who reads the words, and when. */
-export interface Reading {
+export interface RecordView {
   record: FormRecord;
   userId: string;
   now: number;
 }
 
-export function nameOf({ record }: Pick<Reading, 'record'>, id: string | undefined): string {
+export function personName({ record }: Pick<RecordView, 'record'>, id: string | undefined): string {
   return record.people[id ?? ''] ?? 'Someone';
 }
 
 /** A name within a sentence, where the reader is "you". */
-export function mention(reading: Reading, id: string | undefined, name = nameOf(reading, id)): string {
-  return id === reading.userId ? 'you' : name;
+export function mention(view: RecordView, id: string | undefined, name = personName(view, id)): string {
+  return id === view.userId ? 'you' : name;
 }
 
 export function isWaiting({ decision }: Approval): boolean {
@@ -33,11 +33,11 @@ export function isWaiting({ decision }: Approval): boolean {
 }
 
 /** "Returned by Marco Manager". */
-export function describeEnding(reading: Reading, ending: EndingEvent): string {
+export function describeEnding(view: RecordView, ending: EndingEvent): string {
   // The last approver did not approve it alone.
   return ending.status === 'approved'
     ? 'Fully approved'
-    : `${STATUS_LABELS[ending.status]} by ${mention(reading, ending.actorId, ending.actorName)}`;
+    : `${RECORD_STATUS_LABELS[ending.status]} by ${mention(view, ending.actorId, ending.actorName)}`;
 }
 
 /** "Step 2 of 3". Steps keep their numbers, so with a gap among them no total would match the bar. */
@@ -47,19 +47,19 @@ function describePlace({ order }: StepProgress, neededSteps: readonly StepProgre
 }
 
 /** Where the form stands, as one sentence in two parts: who has it, and since when. Give it no step that is left out. */
-export function headlineOf(reading: Reading, steps: readonly StepProgress[]): { lead: string; time: string } {
-  const { record, userId, now } = reading;
+export function headlineOf(view: RecordView, steps: readonly StepProgress[]): { lead: string; time: string } {
+  const { record, userId, now } = view;
   const current = steps.find(({ state }) => state === 'current');
   if (!current?.openedAt) {
     const ending = endingOf(record);
-    if (!ending) return { lead: STATUS_LABELS[record.status], time: '' };
-    return { lead: describeEnding(reading, ending), time: describeMoment(ending.at, now) };
+    if (!ending) return { lead: RECORD_STATUS_LABELS[record.status], time: '' };
+    return { lead: describeEnding(view, ending), time: describeMoment(ending.at, now) };
   }
 
   const holders = current.approvals.filter(isWaiting);
   holders.sort((a, b) => Number(b.approverId === userId) - Number(a.approverId === userId));
   const names = listNames(
-    holders.map(({ approverId }) => mention(reading, approverId)),
+    holders.map(({ approverId }) => mention(view, approverId)),
     current.rule === 'any' ? 'or' : 'and',
   );
   // A task that was passed on has not been with its holder since the step opened.
@@ -67,7 +67,7 @@ export function headlineOf(reading: Reading, steps: readonly StepProgress[]): { 
   const ownerId = holders.length === 1 ? holders[0]?.onBehalfOfId : undefined;
   return {
     lead: `${describePlace(current, steps)}: ${names ? `with ${names}` : 'waiting for an approver to be named'}`,
-    time: `${ownerId ? `on behalf of ${mention(reading, ownerId)} ` : ''}since ${describeMoment(since, now)}`,
+    time: `${ownerId ? `on behalf of ${mention(view, ownerId)} ` : ''}since ${describeMoment(since, now)}`,
   };
 }
 
@@ -81,15 +81,15 @@ export function describeTally({ rule, state, approvals }: StepProgress): string 
 }
 
 /** Who will be asked at a step, or why nobody is. */
-export function describeOutlook(reading: Reading, { order, state, rule }: StepProgress): string | undefined {
-  const ownForm = `${nameOf(reading, reading.record.applicantId)} is its only approver, and nobody approves their own form.`;
+export function describeOutlook(view: RecordView, { order, state, rule }: StepProgress): string | undefined {
+  const ownForm = `${personName(view, view.record.applicantId)} is its only approver, and nobody approves their own form.`;
   if (state === 'skipped') return ownForm;
   if (state === 'left_out') return 'The answers on this form do not call for this step.';
-  const planned = state === 'upcoming' && reading.record.upcoming.find((step) => step.order === order);
+  const planned = state === 'upcoming' && view.record.upcoming.find((step) => step.order === order);
   if (!planned) return undefined;
   if (planned.outcome === 'skipped') return `It will be skipped: ${ownForm}`;
   if (planned.outcome === 'no_approver') {
-    const result = reading.record.template.confidential
+    const result = view.record.template.confidential
       ? 'the form will wait for someone'
       : 'a fallback reviewer will be asked';
     return `Nobody can take this step now, so ${result}.`;
@@ -102,30 +102,30 @@ export function describeOutlook(reading: Reading, { order, state, rule }: StepPr
 
 /** Why someone could not keep a task. A delegate's task lapses when its owner loses the role. */
 export function describeLapse(
-  reading: Reading,
+  view: RecordView,
   reason: LapseReason,
   { fromId, onBehalfOfId }: { fromId?: string; onBehalfOfId?: string },
 ): string {
-  if (reason === 'deactivated') return `${nameOf(reading, fromId)} has left`;
-  if (reason === 'role_lost') return `${nameOf(reading, onBehalfOfId ?? fromId)} no longer holds the role`;
-  return `${nameOf(reading, fromId)} may no longer handle this form`;
+  if (reason === 'deactivated') return `${personName(view, fromId)} has left`;
+  if (reason === 'role_lost') return `${personName(view, onBehalfOfId ?? fromId)} no longer holds the role`;
+  return `${personName(view, fromId)} may no longer handle this form`;
 }
 
 /** Why a task changed hands. */
-export function describeMove(reading: Reading, move: EventOfType<'reassigned'>): string {
+export function describeMove(view: RecordView, move: EventOfType<'reassigned'>): string {
   const { reason, actorId, fromId, toId, onBehalfOfId } = move;
-  const [from, to, actor] = [nameOf(reading, fromId), mention(reading, toId), nameOf(reading, actorId)];
+  const [from, to, actor] = [personName(view, fromId), mention(view, toId), personName(view, actorId)];
   switch (reason) {
     case 'passed':
       return `${from} passed it to ${to}`;
     case 'delegated':
-      return `${nameOf(reading, onBehalfOfId ?? fromId)} is away, so it went to ${to}`;
+      return `${personName(view, onBehalfOfId ?? fromId)} is away, so it went to ${to}`;
     case 'back':
       return `${from} no longer stands in, so it went back to ${to}`;
     case 'deactivated':
     case 'role_lost':
     case 'excluded':
-      return `${describeLapse(reading, reason, move)}, so it went to ${to}`;
+      return `${describeLapse(view, reason, move)}, so it went to ${to}`;
     case 'admin':
       return fromId ? `${actor} moved it from ${from} to ${to}` : `${actor} gave it to ${to}`;
     default:

@@ -7,8 +7,8 @@ import { Text } from '@/components/ui/text';
 import { describeMoment } from '@/lib/format/time-words';
 
 import { Entry } from './entry';
-import { nameOf, type Reading } from './progress-words';
-import { StepStory } from './step-story';
+import { personName, type RecordView } from './progress-words';
+import { StepHistory } from './step-history';
 import { Stop } from './stop';
 
 const START: StepLook = { label: '', tone: 'success', icon: 'send' };
@@ -16,8 +16,8 @@ const FINISH: StepLook = { label: '', tone: 'success', icon: 'flag' };
 const FINISH_AHEAD: StepLook = { label: '', tone: 'neutral', icon: 'outlined-flag' };
 
 /** One round, stop by stop, from its submit to its end. */
-export function Timeline({ reading, round }: { reading: Reading; round: number }): ReactElement {
-  const { record, now } = reading;
+export function Timeline({ view, round }: { view: RecordView; round: number }): ReactElement {
+  const { record, now } = view;
   const steps = describeRound(record, round);
   const submitted = lastEvent(record, 'submitted', round);
   const ending = endingOf(record, round);
@@ -29,7 +29,7 @@ export function Timeline({ reading, round }: { reading: Reading; round: number }
     <View role="list" aria-label={round === record.round ? 'Timeline' : `Round ${round}`}>
       <Stop title={start} name={start} look={START} onward="travelled">
         <Entry
-          title={submitted?.actorName ?? nameOf(reading, record.applicantId)}
+          title={submitted?.actorName ?? personName(view, record.applicantId)}
           details={[submitted && `Sent ${describeMoment(submitted.at, now)}`]}
         />
       </Stop>
@@ -46,7 +46,7 @@ export function Timeline({ reading, round }: { reading: Reading; round: number }
             isCurrent={state === 'current'}
             onward={isLast ? undefined : order < reached ? 'travelled' : 'ahead'}
           >
-            <StepStory reading={reading} step={step} />
+            <StepHistory view={view} step={step} />
           </Stop>
         );
       })}

@@ -4,7 +4,7 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { usePalette } from '@/hooks/use-theme';
 
 /** For a scroll view's `refreshControl`. */
-export function PullToRefresh(props: RefreshControlProps): ReactElement {
+export function ListRefreshControl(props: RefreshControlProps): ReactElement {
   const colors = usePalette();
   return (
     <RefreshControl

@@ -7,7 +7,7 @@ const TRIGGER_HEIGHT = 48;
 const RESISTANCE = 0.5;
 
 /** The web's RefreshControl does nothing. A scroll view wraps itself in this one, as its child. */
-export function PullToRefresh({ refreshing, onRefresh, children }: RefreshControlProps): ReactElement {
+export function ListRefreshControl({ refreshing, onRefresh, children }: RefreshControlProps): ReactElement {
   const colors = usePalette();
   const startY = useRef<number>(undefined);
   const [pull, setPull] = useState(0);

@@ -10,7 +10,7 @@ import { ErrorNotice } from './error-notice';
 import { ErrorState } from './error-state';
 import { keyboardScroll } from './keyboard-scroll';
 import { ListCell } from './list-cell';
-import { PullToRefresh } from './list-refresh-control';
+import { ListRefreshControl } from './list-refresh-control';
 import { LoadingState } from './loading-state';
 
 interface PagedListProps<Item> {
@@ -61,7 +61,7 @@ export function PagedList<Item extends { id: string | number }>(props: PagedList
       // New rows arrive at the top, and must not be scrolled out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      refreshControl={<PullToRefresh refreshing={pulled} onRefresh={refresh} />}
+      refreshControl={<ListRefreshControl refreshing={pulled} onRefresh={refresh} />}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <>

@@ -30,7 +30,7 @@ function readErrorBody(body: unknown): ErrorBody | undefined {
 
 /**
  * Turns the body of a failed reply into an error, and ends the session if that is what it says. Calls that cannot go
- * through `request`, such as streams, pass their failures here with the `authHeaders()` that they sent.
+ * through `callServer`, such as streams, pass their failures here with the `authHeaders()` that they sent.
  */
 export function failureOf(body: unknown, sentHeaders: Record<string, string>): ApiError {
   const refusal = readErrorBody(body);
@@ -58,7 +58,7 @@ export function requireSameSession(sentHeaders: Record<string, string>): void {
  * One call to a path from the server's root. It rejects with an ApiError only. A call is given up after 30 seconds,
  * and an upload (FormData) or a download (`responseType: 'arraybuffer'`) after 30 seconds without progress.
  */
-export async function request<Data>(config: AxiosRequestConfig & { url: string }): Promise<Data> {
+export async function callServer<Data>(config: AxiosRequestConfig & { url: string }): Promise<Data> {
   const headers = authHeaders();
   const controller = new AbortController();
   const abort = (): void => controller.abort();

@@ -1,6 +1,6 @@
 import { delMany, get, keys, set } from 'idb-keyval';
 
-import { request } from '@/lib/api/http';
+import { callServer } from '@/lib/api/http';
 import { currentOwner } from '@/stores/session';
 
 import type { deviceFiles as onPhone } from './device-files';
@@ -42,7 +42,7 @@ export const deviceFiles: typeof onPhone = {
   dropTemporary: async (uri) => URL.revokeObjectURL(uri),
 
   async download(id, path, info) {
-    const content = await request<ArrayBuffer>({ url: path, responseType: 'arraybuffer' });
+    const content = await callServer<ArrayBuffer>({ url: path, responseType: 'arraybuffer' });
     const blob = new Blob([content], { type: isPicture(info) ? info.mime : 'application/octet-stream' });
     downloads.set(id, blob);
     return addressFor(id, blob);

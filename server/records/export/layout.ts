@@ -2,7 +2,7 @@ import {
   fieldIdentity,
   fieldsByKey,
   groupBySection,
-  STATUS_LABELS,
+  RECORD_STATUS_LABELS,
   type Company,
   type Template,
 } from '@form-approval/core';
@@ -52,7 +52,7 @@ export class ExportLayout {
 
     return [
       serialNo,
-      STATUS_LABELS[flow.status],
+      RECORD_STATUS_LABELS[flow.status],
       keepAsText(names[flow.applicantId] ?? ''),
       keepAsText(departmentName),
       localTime(flow.submittedAt),

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { CompanyDb } from '../../db';
 import { matching, within, type Condition, type Search, type Span } from './filters';
 
-/** Looking up one person's forms takes about as long as sifting this many records. */
+/** Looking up one person's forms takes about as long as scanning this many records. */
 const RECORDS_PER_SEEK = 8;
 /** A page is sought among the company's newest records, up to this many for each of its rows. */
 const NEWEST_PER_ROW = 40;
@@ -16,7 +16,7 @@ const isBrowsable: Condition = (eb) => eb('browsable', '=', sql.lit(1));
 
 /**
  * The positions of the newest `count` matching records of these templates. One index finds the candidates: the serial
- * numbers', the company's, the applicants' or the templates'. The other filters only sift them.
+ * numbers', the company's, the applicants' or the templates'. The other filters are checked on each candidate.
  */
 export async function browsePositions(
   db: CompanyDb,
@@ -44,14 +44,14 @@ export async function browsePositions(
     return rows.map(({ position }) => position);
   };
 
-  const siftTemplates: Condition = () => db.siftAmong('templateId', templateIds);
-  if (isSerialOfOneDay) return newest([matching(db, { serial, status }), siftTemplates], search, count);
+  const inTemplates: Condition = () => db.isAmongUnindexed('templateId', templateIds);
+  if (isSerialOfOneDay) return newest([matching(db, { serial, status }), inTemplates], search, count);
 
   const inSegments: Condition = (eb) => eb('segment', 'in', status ? [SEGMENT_OF[status]] : SEGMENTS);
-  const byApplicant = [matching(db, { applicantIds, status }), inSegments, siftTemplates];
+  const byApplicant = [matching(db, { applicantIds, status }), inSegments, inTemplates];
   const byTemplate: Condition[] = [() => db.isAmong('templateId', templateIds), matching(db, { status })];
   if (serial) byTemplate.push(() => sql`"serialNo" like ${`${serial.serialStart}%`}`);
-  if (applicantIds) byTemplate.push(() => db.siftAmong('applicantId', applicantIds));
+  if (applicantIds) byTemplate.push(() => db.isAmongUnindexed('applicantId', applicantIds));
 
   let depth = Math.max(Math.ceil(count / templateIds.length), LEAST_DEPTH);
   const arePeopleFew = (): boolean =>
@@ -59,7 +59,7 @@ export async function browsePositions(
 
   if (templateIds.length === 1 && !applicantIds) return newest(byTemplate, search, count);
   if (templateIds.length > 1 && !serial && !arePeopleFew()) {
-    const page = await siftNewest(db, templateIds, search, count);
+    const page = await scanNewest(db, templateIds, search, count);
     if (page.length === count) return page;
   }
 
@@ -74,7 +74,7 @@ export async function browsePositions(
 }
 
 /** One short read that fills the page whenever matches are common. Otherwise it gives fewer than `count`. */
-async function siftNewest(db: CompanyDb, templateIds: string[], search: Search, count: number): Promise<string[]> {
+async function scanNewest(db: CompanyDb, templateIds: string[], search: Search, count: number): Promise<string[]> {
   const { status, applicantIds } = search;
   const newest = db
     .selectFrom('records')
@@ -84,9 +84,12 @@ async function siftNewest(db: CompanyDb, templateIds: string[], search: Search, 
     .where(within(search))
     .orderBy('position', 'desc')
     .limit(count * NEWEST_PER_ROW);
-  let query = db.selectFrom(newest.as('newest')).select('position').where(db.siftAmong('templateId', templateIds));
+  let query = db
+    .selectFrom(newest.as('newest'))
+    .select('position')
+    .where(db.isAmongUnindexed('templateId', templateIds));
   if (status) query = query.where('status', '=', status);
-  if (applicantIds) query = query.where(db.siftAmong('applicantId', applicantIds));
+  if (applicantIds) query = query.where(db.isAmongUnindexed('applicantId', applicantIds));
   const rows = await query.orderBy('position', 'desc').limit(count).execute();
   return rows.map(({ position }) => position);
 }

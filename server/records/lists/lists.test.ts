@@ -46,7 +46,7 @@ for (let index = 0; index < 40; index++) {
   records.unshift(decision ? await decideOn(submitted, boss, decision) : submitted);
 }
 const draft = await saveDraft(ann, templates[0]);
-// So many people match "Lee" that the search sifts records in place of reading each person's.
+// So many people match "Lee" that the search scans records in place of reading each person's.
 const lees = Array.from({ length: 70 }, (_, index) => `Lee ${index},lee${index}@example.com`);
 await admin.call('POST /users/import', { body: upload('staff.csv', ['name,email', ...lees].join('\n')) });
 

@@ -34,12 +34,17 @@ export default function BrowseScreen(): ReactElement {
   const records = useRecordList({ view: 'browse', ...filter, q });
   const browsable = useQuery(apiQuery('GET /templates/browsable'));
   const templates = browsable.data?.items ?? [];
-  const nameOf = (templateId?: string): string | undefined => templates.find(({ id }) => id === templateId)?.name;
+  const templateNameOf = (templateId?: string): string | undefined =>
+    templates.find(({ id }) => id === templateId)?.name;
 
   const exporting = useMutation({
     mutationFn(chosen: RecordFilter) {
       const { templateId = '' } = chosen;
-      return saveDownload('GET /records/export', { ...chosen, templateId }, exportTitle(chosen, nameOf(templateId)));
+      return saveDownload(
+        'GET /records/export',
+        { ...chosen, templateId },
+        exportTitle(chosen, templateNameOf(templateId)),
+      );
     },
   });
 
@@ -100,7 +105,7 @@ export default function BrowseScreen(): ReactElement {
   const header = (
     <TabTitle title="Browse" actions={actions}>
       <SearchBox label="Serial number or applicant" value={search} onChange={setSearch} />
-      <FilterChips filter={filter} templateName={nameOf(filter.templateId)} onChange={setFilter} />
+      <FilterChips filter={filter} templateName={templateNameOf(filter.templateId)} onChange={setFilter} />
       {exporting.isPending && <Notice icon="file-download" message="Preparing the file…" />}
       <ErrorNotice
         error={exporting.error}

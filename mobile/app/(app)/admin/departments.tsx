@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DepartmentSheet } from '@/components/admin/department-sheet';
-import { asTree } from '@/components/admin/people-data';
+import { asTree } from '@/components/people/department-tree';
 import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
 import { MenuRow } from '@/components/ui/menu-row';

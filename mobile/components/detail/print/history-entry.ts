@@ -1,4 +1,4 @@
-import { STATUS_LABELS, type RecordEvent } from '@form-approval/core';
+import { RECORD_STATUS_LABELS, type RecordEvent } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 
 interface HistoryEntry {
@@ -19,7 +19,7 @@ function describeAction(event: RecordEvent, people: FormRecord['people']): strin
     case 'rejected':
     case 'returned':
     case 'withdrawn':
-      return STATUS_LABELS[event.type];
+      return RECORD_STATUS_LABELS[event.type];
     case 'reassigned':
       return `Handed on to ${people[event.toId] ?? ''}`;
     case 'task_cancelled':

@@ -1,15 +1,15 @@
-import { describeRound, STATUS_LABELS, type DisplayContext } from '@form-approval/core';
+import { describeRound, RECORD_STATUS_LABELS, type DisplayContext } from '@form-approval/core';
 import type { FormRecord, Me } from '@form-approval/core/api';
 
+import { submittedValuesOf } from '@/components/detail/round-values';
 import { locale } from '@/lib/device/locale';
 import { instantFormatIn } from '@/lib/format/dates';
 import { html, type Html } from '@/lib/print/html';
 import { printHtml } from '@/lib/print/print-html';
-import { printFields, typed } from '@/lib/print/print-values';
-import { submittedValuesOf } from '@/lib/round-values';
 import { useSession } from '@/stores/session';
 
 import { historyEntryOf } from './history-entry';
+import { printFields, typed } from './print-values';
 import { RECORD_STYLE } from './record-style';
 
 /** Times are the company's, so that they agree with the serial number and the export whoever prints the form. */
@@ -61,7 +61,7 @@ function recordPage(record: FormRecord, company: Me['company']): Html {
       </div>
       <div>
         <small>Version ${template.version}</small><strong>${serialNo}</strong
-        ><br />${STATUS_LABELS[status]}${urgent && ' · Urgent'}
+        ><br />${RECORD_STATUS_LABELS[status]}${urgent && ' · Urgent'}
       </div>
     </header>
     ${printFields(template.fields, submittedValuesOf(record), display)} ${printHistory(record, company.timeZone)}`;

@@ -11,7 +11,7 @@ import { size, space } from '@/constants/theme';
 import type { Queue, Run } from './use-queue';
 
 /** Stands above the decision buttons during a run: what became of the form before, and how many are left. */
-export function RunStrip({ run: { previous }, queue: { rest, goOn } }: { run: Run; queue: Queue }): ReactElement {
+export function QueueStrip({ run: { previous }, queue: { rest, goOn } }: { run: Run; queue: Queue }): ReactElement {
   return (
     <View style={styles.strip}>
       <Touchable onPress={() => router.push(`/records/${previous.id}`)} style={styles.previous}>

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { fontFamily, radius, size, space, textSize } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-theme';
 
-import type { DateInputProps } from './date-input';
+import type { DayInputProps } from './day-input';
 import { FieldFrame, useControlStyles } from './field-frame';
 
-export function DateInput({ value, onChange, onBlur, min, ...field }: DateInputProps): ReactElement {
+export function DayInput({ value, onChange, onBlur, min, ...field }: DayInputProps): ReactElement {
   const colors = usePalette();
   const control = useControlStyles();
   return (

@@ -13,14 +13,14 @@ import { SelectTrigger } from './select-trigger';
 import { Sheet } from './sheet';
 
 /** Days are `yyyy-MM-dd` strings, which have no time zone. */
-export interface DateInputProps extends FieldProps {
+export interface DayInputProps extends FieldProps {
   value: string | undefined;
   onChange: (day: string | undefined) => void;
   onBlur?: () => void;
   min?: string;
 }
 
-export function DateInput({ value, onChange, onBlur, min, ...field }: DateInputProps): ReactElement {
+export function DayInput({ value, onChange, onBlur, min, ...field }: DayInputProps): ReactElement {
   const colors = usePalette();
   const scheme = useScheme();
   // The day marked on the iOS calendar while its sheet is open.

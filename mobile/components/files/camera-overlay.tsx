@@ -10,19 +10,19 @@ import { showToast } from '@/components/ui/toast';
 import { Touchable } from '@/components/ui/touchable';
 import { palettes, radius } from '@/constants/theme';
 
-import { DarkStage } from './dark-stage';
+import { MediaOverlay } from './media-overlay';
 import type { PickedFile } from './take-in-file';
 import { Viewfinder, type Shutter } from './viewfinder';
 
 const PHOTO_QUALITY = 0.9;
 
-interface CameraStageProps {
+interface CameraOverlayProps {
   onTake: (photo: PickedFile) => void;
   onClose: () => void;
 }
 
 /** The camera runs inside the app, so the system has no reason to end the app while a photo is being taken. */
-export function CameraStage({ onTake, onClose }: CameraStageProps): ReactElement {
+export function CameraOverlay({ onTake, onClose }: CameraOverlayProps): ReactElement {
   const camera = useRef<Shutter>(null);
   const [permission] = useCameraPermissions({ request: true });
   const [state, setState] = useState<'starting' | 'ready' | 'taking' | 'broken'>('starting');
@@ -59,7 +59,7 @@ export function CameraStage({ onTake, onClose }: CameraStageProps): ReactElement
     </Touchable>
   );
   return (
-    <DarkStage title="Camera" onClose={onClose} action={isLive && light} controls={isLive && shutter}>
+    <MediaOverlay title="Camera" onClose={onClose} action={isLive && light} controls={isLive && shutter}>
       {isLive && (
         <Viewfinder ref={camera} torch={torch} onReady={() => setState('ready')} onError={() => setState('broken')} />
       )}
@@ -80,7 +80,7 @@ export function CameraStage({ onTake, onClose }: CameraStageProps): ReactElement
           }}
         />
       )}
-    </DarkStage>
+    </MediaOverlay>
   );
 }
 

@@ -12,8 +12,7 @@ import {
 } from '@form-approval/core';
 
 import { SIGNATURE_BOX, SIGNATURE_VIEW_BOX, signaturePath } from '@/components/fields/signature-path';
-
-import { html, type Html } from './html';
+import { html, type Html } from '@/lib/print/html';
 
 /** More columns than this cannot be read side by side on an upright page. */
 const MOST_COLUMNS_ACROSS = 6;

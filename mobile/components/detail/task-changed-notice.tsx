@@ -5,10 +5,10 @@ import { Notice } from '@/components/ui/notice';
 
 import type { Task } from './use-task';
 
-type LookAgainProps = NonNullable<Task['replacement']> & { onAccept: () => void };
+type TaskChangedNoticeProps = NonNullable<Task['replacement']> & { onAccept: () => void };
 
 /** Stands in for the decision buttons when the task behind them is no longer the one that the user saw. */
-export function LookAgain({ task, isNewRound, onAccept }: LookAgainProps): ReactElement {
+export function TaskChangedNotice({ task, isNewRound, onAccept }: TaskChangedNoticeProps): ReactElement {
   return (
     <>
       {isNewRound ? (

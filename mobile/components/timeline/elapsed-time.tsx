@@ -9,10 +9,10 @@ import { space } from '@/constants/theme';
 import { apiQuery } from '@/lib/cache/queries';
 import { describeSpan, MINUTE_MS } from '@/lib/format/time-words';
 
-import { describeEstimate, type Reading } from './progress-words';
+import { describeEstimate, type RecordView } from './progress-words';
 
 /** How long this round has taken, beside how long others took. It always takes a line, so that the page holds still. */
-export function Pace({ reading: { record, now } }: { reading: Reading }): ReactElement | null {
+export function ElapsedTime({ view: { record, now } }: { view: RecordView }): ReactElement | null {
   const isRunning = record.status === 'in_review';
   const estimate = useQuery({
     ...apiQuery('GET /records/:id/estimate', { params: { id: record.id } }),

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { palettes, space } from '@/constants/theme';
 import { SchemeContext } from '@/hooks/use-theme';
 
-interface DarkStageProps {
+interface MediaOverlayProps {
   title: string;
   onClose: () => void;
   action?: ReactNode;
@@ -18,7 +18,7 @@ interface DarkStageProps {
 }
 
 /** The whole screen, dark in either scheme, for a photo or the camera. */
-export function DarkStage({ title, onClose, action, controls, children }: DarkStageProps): ReactElement {
+export function MediaOverlay({ title, onClose, action, controls, children }: MediaOverlayProps): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <Overlay label={title} onClose={onClose}>

@@ -1,4 +1,4 @@
-import { STATUS_LABELS, type EventOfType, type StepEvent, type StepProgress } from '@form-approval/core';
+import { RECORD_STATUS_LABELS, type EventOfType, type StepEvent, type StepProgress } from '@form-approval/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -17,29 +17,29 @@ import {
   describeTally,
   isWaiting,
   mention,
-  nameOf,
-  type Reading,
+  personName,
+  type RecordView,
 } from './progress-words';
 
 const HOLDERS_SHOWN = 4;
 
-interface StoryProps {
-  reading: Reading;
+interface StepHistoryProps {
+  view: RecordView;
   step: StepProgress;
 }
 
 function onBehalf(
-  reading: Reading,
+  view: RecordView,
   { onBehalfOfId, onBehalfOfName }: Pick<EventOfType<'approved'>, 'onBehalfOfId' | 'onBehalfOfName'>,
 ): string | undefined {
-  return onBehalfOfId && `On behalf of ${onBehalfOfName ?? nameOf(reading, onBehalfOfId)}`;
+  return onBehalfOfId && `On behalf of ${onBehalfOfName ?? personName(view, onBehalfOfId)}`;
 }
 
 /** What has happened on a step, in order, and then who has it now. */
-export function StepStory({ reading, step }: StoryProps): ReactElement {
+export function StepHistory({ view, step }: StepHistoryProps): ReactElement {
   const styles = useStyles();
-  const wait = step.state === 'current' && step.openedAt && `Waiting ${describeTimeSince(step.openedAt, reading.now)}`;
-  const note = [wait, describeTally(step), describeOutlook(reading, step)].filter(Boolean).join(' · ');
+  const wait = step.state === 'current' && step.openedAt && `Waiting ${describeTimeSince(step.openedAt, view.now)}`;
+  const note = [wait, describeTally(step), describeOutlook(view, step)].filter(Boolean).join(' · ');
   return (
     <>
       {!!note && (
@@ -48,37 +48,37 @@ export function StepStory({ reading, step }: StoryProps): ReactElement {
         </Text>
       )}
       {step.events.map((event) => (
-        <EventEntry key={event.seq} reading={reading} step={step} event={event} />
+        <EventEntry key={event.seq} view={view} step={step} event={event} />
       ))}
-      {step.state === 'current' && <Holders reading={reading} step={step} />}
+      {step.state === 'current' && <Holders view={view} step={step} />}
     </>
   );
 }
 
-function EventEntry({ reading, step, event }: StoryProps & { event: StepEvent }): ReactElement | null {
-  const moment = describeMoment(event.at, reading.now);
-  const actorName = 'actorId' in event ? (event.actorName ?? nameOf(reading, event.actorId)) : '';
+function EventEntry({ view, step, event }: StepHistoryProps & { event: StepEvent }): ReactElement | null {
+  const moment = describeMoment(event.at, view.now);
+  const actorName = 'actorId' in event ? (event.actorName ?? personName(view, event.actorId)) : '';
   switch (event.type) {
     case 'approved':
     case 'rejected':
     case 'returned': {
       const viewedAt = step.approvals.find(({ id }) => id === event.approvalId)?.viewedAt;
-      const opened = viewedAt && describeMoment(viewedAt, reading.now);
+      const opened = viewedAt && describeMoment(viewedAt, view.now);
       const details = [
-        onBehalf(reading, event),
+        onBehalf(view, event),
         opened && opened !== moment && `Opened ${opened}`,
-        `${STATUS_LABELS[event.type]} ${moment}`,
+        `${RECORD_STATUS_LABELS[event.type]} ${moment}`,
       ];
       return <Entry title={actorName} details={details} quote={event.comment} />;
     }
     case 'withdrawn':
-      return <Entry title={actorName} details={[`${STATUS_LABELS.withdrawn} ${moment}`]} />;
+      return <Entry title={actorName} details={[`${RECORD_STATUS_LABELS.withdrawn} ${moment}`]} />;
     case 'reassigned':
-      return <Entry icon="swap-horiz" title={describeMove(reading, event)} details={[moment]} quote={event.comment} />;
+      return <Entry icon="swap-horiz" title={describeMove(view, event)} details={[moment]} quote={event.comment} />;
     case 'task_cancelled':
-      return <Entry icon="person-off" title={describeLapse(reading, event.reason, event)} details={[moment]} />;
+      return <Entry icon="person-off" title={describeLapse(view, event.reason, event)} details={[moment]} />;
     case 'assigned': {
-      const names = event.toIds.map((id) => mention(reading, id));
+      const names = event.toIds.map((id) => mention(view, id));
       return <Entry icon="swap-horiz" title={`It went to ${listNames(names, 'and')}`} details={[moment]} />;
     }
     case 'reminded': {
@@ -101,7 +101,7 @@ function EventEntry({ reading, step, event }: StoryProps & { event: StepEvent })
   }
 }
 
-function Holders({ reading, step }: StoryProps): ReactElement {
+function Holders({ view, step }: StepHistoryProps): ReactElement {
   const styles = useStyles();
   const [unfolded, setUnfolded] = useState(false);
   const holders = step.approvals.filter(isWaiting);
@@ -116,10 +116,10 @@ function Holders({ reading, step }: StoryProps): ReactElement {
       {shown.map((task) => (
         <Entry
           key={`${task.id}/${task.viewedAt ?? ''}`}
-          title={nameOf(reading, task.approverId)}
+          title={personName(view, task.approverId)}
           details={[
-            onBehalf(reading, task),
-            task.viewedAt ? `Opened ${describeMoment(task.viewedAt, reading.now)}` : 'Not opened yet',
+            onBehalf(view, task),
+            task.viewedAt ? `Opened ${describeMoment(task.viewedAt, view.now)}` : 'Not opened yet',
           ]}
         />
       ))}
