@@ -8,14 +8,16 @@ import {
   type RawBuilder,
 } from 'kysely';
 import type { SqlFlavor } from './compiler';
+import { Placeholder } from './placeholder';
 
 export type PlainRow = Record<string, string | number | null>;
 export type PlainTables = Record<string, PlainRow>;
+export type TextList = readonly string[] | Placeholder<readonly string[]>;
 
 /** An `in` whose list is one parameter, so that any length is one prepared statement. */
-export function isAmong(flavor: SqlFlavor, column: string, values: readonly string[]): RawBuilder<boolean> {
+export function isAmong(flavor: SqlFlavor, column: string, values: TextList): RawBuilder<boolean> {
   const reference = sql.ref(column);
-  if (values.length === 1) return sql`${reference} = ${values[0]}`;
+  if (!(values instanceof Placeholder) && values.length === 1) return sql`${reference} = ${values[0]}`;
   return flavor === 'sqlite'
     ? sql`${reference} in (select value from json_each(${sql.val(values)}))`
     : sql`${reference} = any(${sql.val(values)})`;

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Kysely, type Compilable, type Insertable, type RawBuilder } from 'kysely';
-import { bulkUpsert, combineWrites, isAmong, isAmongUnindexed, type PlainRow } from './bulk-sql';
+import { bulkUpsert, combineWrites, isAmong, isAmongUnindexed, type PlainRow, type TextList } from './bulk-sql';
 import { CompanyScope } from './company-scope';
 import { dialectOver } from './dialect';
 import type { SqlFlavor } from './compiler';
@@ -25,7 +25,7 @@ export class CompanyDb extends Kysely<Tables> {
     this.run = run;
   }
 
-  isAmong(column: string, values: readonly string[]): RawBuilder<boolean> {
+  isAmong(column: string, values: TextList): RawBuilder<boolean> {
     return isAmong(this.flavor, column, values);
   }
 

@@ -7,3 +7,4 @@ export { openStore, type StoreLocation } from './open-store';
 export type { Store, UnscopedDb } from './store';
 export type { Tables } from './tables';
 export { prepared } from './prepared';
+export type { Placeholders } from './placeholder';

@@ -2,7 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { describe, expect, test, vi } from 'vitest';
 import { afterThisFile, onPostgres, testLocation } from '../testing/test-location';
-import { isUniqueViolation, openStore, prepared, type CompanyDb, type StoreLocation, type Tx } from '.';
+import {
+  isUniqueViolation,
+  openStore,
+  prepared,
+  type CompanyDb,
+  type StoreLocation,
+  type Placeholders,
+  type Tx,
+} from '.';
 
 async function open(location: StoreLocation) {
   const store = await openStore(location);
@@ -76,8 +84,9 @@ describe.each(locations)('the $kind store', async (location) => {
   });
 
   test('a prepared query serves each company its own rows, and sets only the columns that it is given', async () => {
-    const change = prepared((db, { ids, ...columns }: { ids: string[]; name?: string; parentId?: string }) =>
-      db.updateTable('departments').set(columns).where(db.isAmong('id', ids)).returning(['name', 'parentId']),
+    const change = prepared(
+      (db, { ids, ...columns }: Placeholders<{ ids: string[]; name?: string; parentId?: string }>) =>
+        db.updateTable('departments').set(columns).where(db.isAmong('id', ids)).returning(['name', 'parentId']),
     );
     const [ours, theirs] = [randomUUID(), randomUUID()];
     for (const company of [ours, theirs]) await store.write(company, (tx) => add(tx, 'a', 'b', 'c').execute());

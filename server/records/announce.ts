@@ -9,8 +9,8 @@ import {
   type Outcome,
 } from '@form-approval/core';
 import type { Notification } from '@form-approval/core/api';
-import { sql, type Compilable } from 'kysely';
-import { prepared, type Tx } from '../db';
+import type { Compilable } from 'kysely';
+import { prepared, type Placeholders, type Tx } from '../db';
 import { orderedId } from '../db/ordered-id';
 import type { NotificationRow } from '../db/tables/live';
 import { publishChange } from '../notifications/changes';
@@ -20,16 +20,17 @@ import type { StoredRecord } from './stored-record';
 type SharedColumns = Omit<NotificationRow, 'userId'>;
 
 /** One statement with the same few parameters, whether it is for one approver or for a role of thousands. */
-const insertNotifications = prepared((db, { userIds, ...shared }: SharedColumns & { userIds: string[] }) =>
-  db
-    .insertInto('notifications')
-    .columns(['userId', ...(Object.keys(shared) as (keyof SharedColumns)[])])
-    .expression(
-      db
-        .selectFrom('users')
-        .select(['users.id as userId', ...Object.entries(shared).map(([column, value]) => sql.val(value).as(column))])
-        .where(db.isAmong('users.id', userIds)),
-    ),
+const insertNotifications = prepared(
+  (db, { userIds, ...shared }: Placeholders<SharedColumns & { userIds: string[] }>) =>
+    db
+      .insertInto('notifications')
+      .columns(['userId', ...(Object.keys(shared) as (keyof SharedColumns)[])])
+      .expression(
+        db
+          .selectFrom('users')
+          .select(['users.id as userId', ...Object.entries(shared).map(([column, value]) => value.as(column))])
+          .where(db.isAmong('users.id', userIds)),
+      ),
 );
 
 function contentOf(notice: Notice, record: StoredRecord): Pick<NotificationRow, 'title' | 'serialNo' | 'actorId'> {

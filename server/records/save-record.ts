@@ -13,7 +13,7 @@ import {
 } from '@form-approval/core';
 import type { Parsed } from '@form-approval/core/api';
 import type { Insertable } from 'kysely';
-import { prepared, type Tx } from '../db';
+import { prepared, type Placeholders, type Tx } from '../db';
 import type { RecordRow } from '../db/tables/forms';
 import { publishDraftChange } from '../notifications/changes';
 import type { Services } from '../services';
@@ -69,7 +69,7 @@ function draftColumns({ caller, input, now }: Save, template: Template): Pick<Re
   };
 }
 
-const insertUnlessTaken = prepared((db, row: Insertable<RecordRow>) =>
+const insertUnlessTaken = prepared((db, row: Placeholders<Insertable<RecordRow>>) =>
   db
     .insertInto('records')
     .values(row)

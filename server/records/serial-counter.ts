@@ -1,8 +1,8 @@
 import { serialNumber } from '@form-approval/core';
 import { sql } from 'kysely';
-import { prepared, type Tx } from '../db';
+import { prepared, type Placeholders, type Tx } from '../db';
 
-const countOne = prepared((db, { series }: { series: string }) =>
+const countOne = prepared((db, { series }: Placeholders<{ series: string }>) =>
   db
     .insertInto('serialCounters')
     .values({ series, count: 1 })

@@ -1,12 +1,12 @@
 import { lastEvent, SEGMENT_OF, type Flow, type FlowContext, type Outcome } from '@form-approval/core';
-import { prepared, type Tx } from '../db';
+import { prepared, type Placeholders, type Tx } from '../db';
 import type { RecordRow } from '../db/tables/forms';
 import { announce } from './announce';
 import { waitingPosition } from './positions';
 import type { StoredRecord } from './stored-record';
 import { taskWrites } from './task-writes';
 
-const updateRecord = prepared((db, { id, ...columns }: Partial<RecordRow> & { id: string }) =>
+const updateRecord = prepared((db, { id, ...columns }: Placeholders<Partial<RecordRow> & { id: string }>) =>
   db.updateTable('records').set(columns).where('id', '=', id),
 );
 

@@ -9,7 +9,7 @@ import {
   type User,
   type Values,
 } from '@form-approval/core';
-import { prepared, Tx, type CompanyDb } from '../db';
+import { prepared, Tx, type CompanyDb, type Placeholders } from '../db';
 import type { RecordRow } from '../db/tables/forms';
 import type { Services } from '../services';
 import { findCurrent, mayBrowse } from '../templates/find-templates';
@@ -62,10 +62,10 @@ export async function recordFrom(
   };
 }
 
-const selectRecord = prepared((db, { id }: { id: string }) =>
+const selectRecord = prepared((db, { id }: Placeholders<{ id: string }>) =>
   db.selectFrom('records').select(RECORD_COLUMNS).where('id', '=', id),
 );
-const lockRecord = prepared((db, { id }: { id: string }) =>
+const lockRecord = prepared((db, { id }: Placeholders<{ id: string }>) =>
   db.selectFrom('records').select(RECORD_COLUMNS).where('id', '=', id).forUpdate(),
 );
 

@@ -1,6 +1,6 @@
 import { pendingApprovals, type Approval, type Flow } from '@form-approval/core';
-import { sql, type Compilable } from 'kysely';
-import { prepared, type Tx } from '../db';
+import type { Compilable } from 'kysely';
+import { prepared, type Placeholders, type Tx } from '../db';
 import { taskPosition } from './positions';
 import type { StoredRecord } from './stored-record';
 
@@ -11,18 +11,18 @@ interface TaskGroup {
   holderIds: string[];
 }
 
-const deleteTasks = prepared((db, { position, holderIds }: TaskGroup) =>
+const deleteTasks = prepared((db, { position, holderIds }: Placeholders<TaskGroup>) =>
   db.deleteFrom('tasks').where(db.isAmong('approverId', holderIds)).where('position', '=', position),
 );
 
-const insertTasks = prepared((db, { recordId, position, holderIds }: TaskGroup) =>
+const insertTasks = prepared((db, { recordId, position, holderIds }: Placeholders<TaskGroup>) =>
   db
     .insertInto('tasks')
     .columns(['approverId', 'position', 'recordId'])
     .expression(
       db
         .selectFrom('users')
-        .select(['users.id', sql.val(position).as('position'), sql.val(recordId).as('recordId')])
+        .select(['users.id', position.as('position'), recordId.as('recordId')])
         .where(db.isAmong('users.id', holderIds)),
     ),
 );

@@ -7,7 +7,7 @@ import {
   type Template,
   type User,
 } from '@form-approval/core';
-import { prepared, type CompanyDb } from '../db';
+import { prepared, type CompanyDb, type Placeholders } from '../db';
 import type { TemplateRow } from '../db/tables/forms';
 import type { Services } from '../services';
 import type { Caller } from '../sessions/authenticate';
@@ -20,7 +20,7 @@ async function latestVersion({ templates }: Services, db: CompanyDb, { id, statu
   return status === template.status ? template : { ...template, status };
 }
 
-const selectHead = prepared((db, { id }: { id: string }) =>
+const selectHead = prepared((db, { id }: Placeholders<{ id: string }>) =>
   db.selectFrom('templates').select(['id', 'status', 'version']).where('id', '=', id),
 );
 

@@ -1,0 +1,18 @@
+import { sql, type AliasedRawBuilder, type Expression, type OperationNode } from 'kysely';
+
+/** Stands for an argument of a `prepared` query. It is an SQL expression, and holds no value to look into. */
+export class Placeholder<Value> implements Expression<Value> {
+  declare readonly expressionType: Value | undefined;
+
+  constructor(readonly name: string) {}
+
+  as<Alias extends string>(alias: Alias): AliasedRawBuilder<Value, Alias> {
+    return sql<Value>`${this}`.as(alias);
+  }
+
+  toOperationNode(): OperationNode {
+    return sql.val(this).toOperationNode();
+  }
+}
+
+export type Placeholders<Args> = { [Name in keyof Args]: Placeholder<Exclude<Args[Name], undefined>> };
