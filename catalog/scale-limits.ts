@@ -1,4 +1,4 @@
-import type { Condition, Field, TemplateDefinition } from '@form-approval/core';
+import { isAmount, type Condition, type Field, type TemplateDefinition } from '@form-approval/core';
 
 /**
  * The template with its limits on money multiplied: in conditions, in maximums, and where a help text quotes one.
@@ -15,7 +15,7 @@ export function scaleLimits(template: TemplateDefinition, factor: number): Templ
   }
 
   function scaleCondition(condition: Condition | undefined, fields: Field[]): void {
-    const isOnMoney = fields.some(({ key, type }) => key === condition?.field && type === 'money');
+    const isOnMoney = fields.some((field) => field.key === condition?.field && isAmount(field));
     if (isOnMoney && typeof condition?.value === 'number') condition.value = scale(condition.value);
   }
 
@@ -24,7 +24,7 @@ export function scaleLimits(template: TemplateDefinition, factor: number): Templ
   for (const group of fieldGroups) {
     for (const field of group) {
       scaleCondition(field.showIf, group);
-      if (field.type === 'money' && field.max !== undefined) field.max = scale(field.max);
+      if (isAmount(field) && field.max !== undefined) field.max = scale(field.max);
     }
   }
   for (const field of fieldGroups.flat()) {

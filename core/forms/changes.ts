@@ -1,6 +1,5 @@
-import { isBlank } from './kinds';
+import { gistOf, isBlank, kindOf } from './kinds';
 import type { Field, Values } from './schema';
-import type { FieldType } from './vocabulary';
 
 function spell({ key, type }: Field, values: Values): string {
   return isBlank(type, values[key]) ? '' : JSON.stringify(values[key]);
@@ -20,9 +19,6 @@ export interface ComparedRow {
   old?: Values;
 }
 
-/** Unrelated rows often share a value of these types, such as a quantity of 1 or the day of one trip. */
-const OFTEN_SHARED = new Set<FieldType>(['number', 'date', 'select', 'multiselect', 'checkbox']);
-
 /**
  * Whether a row is an edit of an earlier one. It is if they are about the same thing, going by their first line of text
  * or else their first cell that is no number. It also is if most cells agree, and that could hardly be chance.
@@ -33,10 +29,10 @@ function isSameRow(columns: readonly Field[], old: string[], cells: string[]): b
   if (kept.length === filled.length) return true;
 
   const subject =
-    filled.find(({ type, multiline }) => type === 'text' && !multiline) ?? filled.find(({ type }) => type !== 'number');
+    filled.find((column) => gistOf(column) === 'title') ?? filled.find((column) => gistOf(column) !== 'quantity');
   if (subject && kept.includes(subject)) return true;
   return (
-    kept.length > filled.length / 2 && kept.some((column) => column === filled[0] || !OFTEN_SHARED.has(column.type))
+    kept.length > filled.length / 2 && kept.some((column) => column === filled[0] || !kindOf(column.type).oftenShared)
   );
 }
 

@@ -2,23 +2,14 @@ import { isBlank, kindOf } from './kinds';
 import type { Condition, Field } from './schema';
 import type { ConditionOp, FieldType } from './vocabulary';
 
-const MATCHING = ['eq', 'ne', 'in'] as const;
-const ORDERING = ['eq', 'ne', 'gt', 'gte', 'lt', 'lte', 'in'] as const;
-
-/** The comparisons that make sense on each field type. */
-export const OPS_BY_TYPE: Partial<Record<FieldType, readonly ConditionOp[]>> = {
-  text: MATCHING,
-  select: MATCHING,
-  multiselect: MATCHING,
-  user: MATCHING,
-  checkbox: ['eq', 'ne'],
-  number: ORDERING,
-  money: ORDERING,
-  date: ORDERING,
-};
+/** The comparisons that make sense on a field type. */
+export function opsFor(type: FieldType): readonly ConditionOp[] {
+  return kindOf(type).comparison?.ops ?? [];
+}
 
 function compare({ op, value: wanted }: Condition, type: FieldType, actual: unknown): boolean {
-  const equals = (one: unknown, other: unknown): boolean => kindOf(type).equals?.(one, other) ?? one === other;
+  const equals = (one: unknown, other: unknown): boolean =>
+    kindOf(type).comparison?.equals?.(one, other) ?? one === other;
   const matches = [actual].flat().some((one) => [wanted].flat().some((other) => equals(one, other)));
   if (op === 'eq' || op === 'in') return matches;
   if (op === 'ne') return !matches;
@@ -34,7 +25,8 @@ function compare({ op, value: wanted }: Condition, type: FieldType, actual: unkn
  * answer, "no", and a multiselect matches when any of its choices does.
  */
 export function testCondition(condition: Condition, field: Field, value: unknown): boolean | undefined {
-  if (field.type === 'checkbox') return compare(condition, field.type, value === true);
-  if (isBlank(field.type, value) || !kindOf(field.type).accepts(value)) return undefined;
-  return compare(condition, field.type, field.type === 'money' ? Number(value) : value);
+  const { type } = field;
+  const kind = kindOf(type);
+  const answer = !isBlank(type, value) && kind.accepts(value) ? value : kind.untouched;
+  return answer === undefined ? undefined : compare(condition, type, kind.arithmetic ? Number(answer) : answer);
 }

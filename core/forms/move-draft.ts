@@ -1,8 +1,7 @@
 import { fieldIdentity, type FormVersion } from './field-history';
-import { isBlank, rowsOf, valueAs } from './kinds';
+import { isBlank, isTable, kindOf, rowsOf } from './kinds';
 import { columnKey } from './references';
 import type { Field, Values } from './schema';
-import type { FieldType } from './vocabulary';
 
 export interface MovedDraft {
   values: Values;
@@ -46,7 +45,10 @@ function describeRuleChanges(old: Field, field: Field): string[] {
   return [
     old.label !== field.label && `“${old.label}” is now called “${field.label}”.`,
     field.required && !old.required && `“${field.label}” is now required.`,
-    (old.min !== field.min || old.max !== field.max) && `“${field.label}” has new limits.`,
+    (old.min !== field.min || old.max !== field.max || old.decimals !== field.decimals) &&
+      `“${field.label}” has new limits.`,
+    (old.format !== field.format || old.mask !== field.mask) && `“${field.label}” has a new format.`,
+    old.currencyField !== field.currencyField && `Check the currency of “${field.label}”.`,
   ].filter((change) => change !== false);
 }
 
@@ -56,49 +58,25 @@ function moveValue(old: Field, field: Field, value: unknown, isSame: IsSameField
     return { value: undefined, changes: [`“${field.label}” takes another kind of answer, so yours was cleared.`] };
   }
 
-  if (field.type === 'table') {
+  if (isTable(field)) {
     const isSameColumn: IsSameField = (key) => isSame(columnKey(field.key, key));
     const rows = rowsOf(old, value).map((row) => moveFields(old.columns ?? [], field.columns ?? [], row, isSameColumn));
     return { value: rows.map((row) => row.values), changes: rows.flatMap((row) => row.changes) };
   }
-  if (field.type === 'select' || field.type === 'multiselect') {
-    const { kept, changes } = moveChoices(field, [valueAs(field.type, value) ?? []].flat());
-    return { value: field.type === 'select' ? kept[0] : kept, changes };
-  }
-  return { value, changes: [] };
+  const kind = kindOf(field.type);
+  if (!kind.move) return { value, changes: [] };
+  return kind.accepts(value) ? kind.move(value, field) : { value: undefined, changes: [] };
 }
 
-function moveChoices(
-  { label, options = [], rewordings = [] }: Field,
-  choices: string[],
-): { kept: string[]; changes: string[] } {
-  const kept = new Set<string>();
-  const changes = [];
-  for (const choice of choices) {
-    const wordings = [choice, rewordings.find(({ from }) => from === choice)?.to];
-    const option = wordings.find((wording) => wording !== undefined && options.includes(wording));
-    if (option === undefined) changes.push(`“${choice}” is no longer an option for “${label}”.`);
-    else if (option !== choice) changes.push(`“${choice}” is now called “${option}” in “${label}”.`);
-    if (option !== undefined) kept.add(option);
-  }
-  return { kept: [...kept], changes };
-}
-
-/** These are evidence about one form, so they never carry over to another. */
-const NOT_COPIED = new Set<FieldType>(['attachment', 'signature', 'location']);
-
-/** A box that must be ticked is a declaration, which is made afresh each time. */
-const isDeclaration = ({ type, required }: Field): boolean => type === 'checkbox' && required;
-
-/** The values that "Use as a new form" starts from. */
+/** The values that "Use as a new form" starts from. Evidence about one form, such as a signature, stays behind. */
 export function copyValues(fields: readonly Field[], values: Values): Values {
   const copied = fields.filter(
-    (field) => field.key in values && !field.computed && !NOT_COPIED.has(field.type) && !isDeclaration(field),
+    (field) => field.key in values && !field.computed && kindOf(field.type).isCopied?.(field) !== false,
   );
   return Object.fromEntries(
     copied.map((field) => [
       field.key,
-      field.type === 'table'
+      isTable(field)
         ? rowsOf(field, values[field.key]).map((row) => copyValues(field.columns ?? [], row))
         : values[field.key],
     ]),

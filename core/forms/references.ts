@@ -1,8 +1,9 @@
-import { rowsOf, valueAs } from './kinds';
+import { kindOf, rowsOf } from './kinds';
+import { isString, type ReferenceTarget } from './kinds/kind';
 import type { Field, Values } from './schema';
 import { cellPath } from './validate';
 
-/** A person or a file that a value names. */
+/** A person, a file or a form that a value names. */
 export interface Reference {
   id: string;
   /** Where an error about it belongs. */
@@ -15,14 +16,24 @@ export function columnKey(tableKey: string, key: string): string {
   return `${tableKey}.${key}`;
 }
 
-export function referencesIn(fields: readonly Field[], values: Values, type: 'user' | 'attachment'): Reference[] {
+/** The ids in a value, or undefined unless it is a well-formed reference to such things. */
+function idsIn({ type }: Field, value: unknown, target: ReferenceTarget): string[] | undefined {
+  const kind = kindOf(type);
+  return kind.refersTo === target && kind.accepts(value) ? [value].flat().filter(isString) : undefined;
+}
+
+/** Whether any field or column can refer to such things. */
+export function canReferTo(fields: readonly Field[], target: ReferenceTarget): boolean {
+  return fields.some(({ type, columns = [] }) => kindOf(type).refersTo === target || canReferTo(columns, target));
+}
+
+export function referencesIn(fields: readonly Field[], values: Values, target: ReferenceTarget): Reference[] {
   return fields.flatMap((field): Reference[] => {
     const { key } = field;
-    if (field.type === type) {
-      return [valueAs(type, values[key]) ?? []].flat().map((id) => ({ id, path: key, fieldKey: key }));
-    }
+    const ids = idsIn(field, values[key], target);
+    if (ids) return ids.map((id) => ({ id, path: key, fieldKey: key }));
     return rowsOf(field, values[key]).flatMap((row, index) =>
-      referencesIn(field.columns ?? [], row, type).map(({ id, path }) => ({
+      referencesIn(field.columns ?? [], row, target).map(({ id, path }) => ({
         id,
         path: cellPath(key, index, path),
         fieldKey: columnKey(key, path),
@@ -47,7 +58,7 @@ export function renameFiles(
 ): Values {
   const renamed = { ...values };
   for (const field of fields) {
-    const ids = field.type === 'attachment' && valueAs('attachment', values[field.key]);
+    const ids = idsIn(field, values[field.key], 'attachment');
     const rows = rowsOf(field, values[field.key]);
     if (ids) renamed[field.key] = ids.flatMap((id) => newIdOf(id) ?? []);
     if (rows.length > 0) renamed[field.key] = rows.map((row) => renameFiles(field.columns ?? [], row, newIdOf));

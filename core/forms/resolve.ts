@@ -1,5 +1,5 @@
 import { testCondition } from './conditions';
-import { isBlank, kindOf, rowsOf } from './kinds';
+import { isBlank, kindOf, normalizeValue, rowsOf } from './kinds';
 import type { Field, Values } from './schema';
 import { computeValue } from './totals';
 
@@ -35,13 +35,12 @@ export function resolveForm(fields: readonly Field[], typed: Values): ResolvedFo
   function valueOf(field: Field): unknown {
     if (field.computed) return computeValue(field, fields, (key) => settle(key)?.value);
     const value = typed[field.key];
-    if (value === false && field.type === 'checkbox') return value;
+    if (value === kindOf(field.type).untouched) return value;
     if (isBlank(field.type, value)) return undefined;
 
     const rows = rowsOf(field, value);
     if (rows.length > 0) return rows.map((row) => resolveRow(field, row).values);
-    const kind = kindOf(field.type);
-    return kind.normalize && kind.accepts(value) ? kind.normalize(value) : value;
+    return normalizeValue(field, value);
   }
 
   const shown = fields.filter(({ key }) => settle(key));
@@ -85,7 +84,8 @@ export function groupBySection(fields: readonly Field[], shown: readonly Field[]
 export function withUntickedBoxes(fields: readonly Field[], typed: Values): Values {
   const values = { ...typed };
   for (const field of fields) {
-    if (field.type === 'checkbox') values[field.key] ??= false;
+    const { untouched } = kindOf(field.type);
+    if (untouched !== undefined) values[field.key] ??= untouched;
     const rows = rowsOf(field, typed[field.key]);
     if (rows.length > 0) values[field.key] = rows.map((row) => withUntickedBoxes(field.columns ?? [], row));
   }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { listUpTo, textUpTo } from '../schema-parts';
-import { CONDITION_OPS, FIELD_TYPES } from './vocabulary';
+import { id, listUpTo, textUpTo } from '../schema-parts';
+import { CONDITION_OPS, FIELD_TYPES, TEXT_FORMATS } from './vocabulary';
 
 const key = z
   .string()
@@ -36,6 +36,15 @@ const columnSchema = z.object({
   rewordings: listUpTo(rewordingSchema, LIMITS.optionsPerField, 'rewordings').optional(),
   min: z.number().optional(),
   max: z.number().optional(),
+  /** The most decimals that a number may have. With 0 it is a whole number. */
+  decimals: z.int().min(0).max(LIMITS.decimals).optional(),
+  /** The key of the choice that gives an amount its currency: in its row, or else on the form. */
+  currencyField: z.string().max(64).optional(),
+  format: z.enum(TEXT_FORMATS).optional(),
+  /** `#` is a digit, `A` a letter, and all else itself. */
+  mask: textUpTo(LIMITS.nameLength).optional(),
+  /** The templates that a related form may be of. With none, it may be of any. */
+  templateIds: listUpTo(id, LIMITS.relatedTemplates, 'templates').optional(),
   help: textUpTo(LIMITS.textLength).optional(),
   /** A heading that starts at this field and runs to the next different one. */
   section: textUpTo(LIMITS.nameLength).optional(),

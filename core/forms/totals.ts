@@ -8,9 +8,9 @@ type ReadValue = (key: string) => unknown;
 /** A number that its own field refuses, such as a negative amount, enters no calculation. */
 function toDecimal(fields: readonly Field[], key: string, value: unknown): Big | undefined {
   const field = fields.find((candidate) => candidate.key === key);
-  if (field?.type !== 'number' && field?.type !== 'money') return undefined;
-  const numeric = valueAs(field.type, value);
-  return numeric === undefined || kindOf(field.type).check?.(numeric, field) ? undefined : new Big(numeric);
+  if (!field) return undefined;
+  const kind = kindOf(field.type);
+  return kind.arithmetic && kind.accepts(value) && !kind.check?.(value, field) ? new Big(String(value)) : undefined;
 }
 
 function calculate(computed: Computed, siblings: readonly Field[], read: ReadValue): Big | undefined {
@@ -34,9 +34,10 @@ function calculate(computed: Computed, siblings: readonly Field[], read: ReadVal
 }
 
 /** A computed field's value, in exact decimal arithmetic, or undefined while its inputs are missing. */
-export function computeValue({ type, computed }: Field, siblings: readonly Field[], read: ReadValue): unknown {
-  const result = computed && calculate(computed, siblings, read);
-  return type === 'money' ? result?.toFixed(2, Big.roundHalfUp) : result?.toNumber();
+export function computeValue(field: Field, siblings: readonly Field[], read: ReadValue): unknown {
+  const result = field.computed && calculate(field.computed, siblings, read);
+  const { arithmetic } = kindOf(field.type);
+  return result && arithmetic?.fromDecimal(result.toFixed(arithmetic.decimals(field), Big.roundHalfUp));
 }
 
 /** The keys, among its siblings, of the fields that a computed field reads. */

@@ -16,9 +16,9 @@ export function cellPath(tableKey: string, rowIndex: number, columnKey: string):
 
 /** The problem with one resolved value, leaving aside a table's cells. */
 export function checkValue(field: Field, value: unknown): string | undefined {
-  if (isBlank(field.type, value)) return field.required ? REQUIRED_MESSAGE : undefined;
-  if (isUnreadableNumber(value)) return UNREADABLE_MESSAGES[value.problem];
   const kind = kindOf(field.type);
+  if (isBlank(field.type, value)) return field.required && !kind.holdsNoValue ? REQUIRED_MESSAGE : undefined;
+  if (isUnreadableNumber(value)) return UNREADABLE_MESSAGES[value.problem];
   return kind.accepts(value) ? kind.check?.(value, field) : kind.expected;
 }
 

@@ -3,6 +3,8 @@ export const FIELD_TYPES = [
   'number',
   'money',
   'date',
+  'time',
+  'datetime',
   'daterange',
   'select',
   'multiselect',
@@ -12,9 +14,31 @@ export const FIELD_TYPES = [
   'signature',
   'checkbox',
   'table',
+  'record',
+  'note',
 ] as const;
+
+/** The settings that only some types take. Each kind lists its own. */
+export const TYPE_SETTINGS = [
+  'options',
+  'rewordings',
+  'columns',
+  'min',
+  'max',
+  'computed',
+  'decimals',
+  'currencyField',
+  'multiline',
+  'format',
+  'mask',
+  'templateIds',
+] as const;
+
+export const TEXT_FORMATS = ['email', 'phone', 'url', 'iban'] as const;
 
 export const CONDITION_OPS = ['eq', 'ne', 'gt', 'gte', 'lt', 'lte', 'in'] as const;
 
 export type FieldType = (typeof FIELD_TYPES)[number];
 export type ConditionOp = (typeof CONDITION_OPS)[number];
+export type TextFormat = (typeof TEXT_FORMATS)[number];
+export type TypeSetting = (typeof TYPE_SETTINGS)[number];

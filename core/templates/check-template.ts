@@ -1,12 +1,18 @@
 import { isEmptyScope } from '../access/scope';
-import { inputsOf, isDay, OPS_BY_TYPE, type Computed, type Condition, type Field } from '../forms';
+import {
+  inputsOf,
+  isTable,
+  kindOf,
+  type Computed,
+  type Condition,
+  type Field,
+  type SettingProblems as Problems,
+} from '../forms';
 import type { FieldErrors } from '../refusal';
 import { isBlankText } from '../text';
 import type { RouteStep, TemplateDefinition } from './schema';
 
-type Problems = Record<string, string | false | undefined>;
-
-const isNumeric = (field: Field | undefined): boolean => field?.type === 'number' || field?.type === 'money';
+const isNumeric = (field: Field | undefined): boolean => !!field && kindOf(field.type).operand === 'number';
 const byKey = (fields: readonly Field[] | undefined, key: string): Field | undefined =>
   fields?.find((field) => field.key === key);
 
@@ -29,28 +35,21 @@ function checkEach<T>(path: string, items: readonly T[], check: (item: T) => Pro
   );
 }
 
-function checkField(field: Field, siblings: readonly Field[]): Problems {
-  const { type, min, max, options = [], showIf, computed } = field;
-  const columns = type === 'table' ? (field.columns ?? []) : [];
+function checkField(field: Field, siblings: readonly Field[], outer: readonly Field[] = []): Problems {
+  const { type, min, max, showIf, computed } = field;
+  const columns = isTable(field) ? (field.columns ?? []) : [];
   const loop = dependsOnItself(field, siblings) && 'This field depends on itself.';
   return {
     key: byKey(siblings, field.key) !== field && `Another field has the key “${field.key}”.`,
     label: isBlankText(field.label) && 'Enter a label.',
     min: min !== undefined && max !== undefined && min > max && 'The minimum is above the maximum.',
-    options: (type === 'select' || type === 'multiselect') && checkOptions(options),
+    ...kindOf(type).checkSettings?.(field, [...siblings, ...outer]),
     showIf: showIf && (checkCondition(showIf, siblings) ?? loop),
     computed: computed && (checkComputed(field, computed, siblings) ?? loop),
-    columns: type === 'table' && columns.length === 0 && 'Add at least one column.',
     ...checkEach('columns', columns, (column) =>
-      column.type === 'table' ? { type: 'A table cannot hold a table.' } : checkField(column, columns),
+      isTable(column) ? { type: 'A table cannot hold a table.' } : checkField(column, columns, siblings),
     ),
   };
-}
-
-function checkOptions(options: string[]): string | undefined {
-  if (options.length === 0) return 'Add at least one option.';
-  if (options.some(isBlankText)) return 'An option is empty.';
-  return new Set(options).size < options.length ? 'Two options are the same.' : undefined;
 }
 
 function checkStep({ approverType, approverRef, secondChoice, when }: RouteStep, fields: readonly Field[]): Problems {
@@ -69,19 +68,12 @@ function checkStep({ approverType, approverRef, secondChoice, when }: RouteStep,
 function checkCondition({ field: key, op, value }: Condition, fields: readonly Field[]): string | undefined {
   const field = byKey(fields, key);
   if (!field) return 'The condition names a field that does not exist.';
-  if (!OPS_BY_TYPE[field.type]?.includes(op)) return `“${field.label}” cannot be compared in that way.`;
+  const { comparison } = kindOf(field.type);
+  if (!comparison?.ops.includes(op)) return `“${field.label}” cannot be compared in that way.`;
 
   const comparands = [value].flat();
-  const fits = Array.isArray(value) === (op === 'in') && comparands.every((one) => canEqual(field, one));
+  const fits = Array.isArray(value) === (op === 'in') && comparands.every((one) => comparison.canEqual(one, field));
   return fits && comparands.length > 0 ? undefined : `Compare with a value that “${field.label}” can have.`;
-}
-
-function canEqual(field: Field, comparand: unknown): boolean {
-  if (isNumeric(field)) return typeof comparand === 'number';
-  if (field.type === 'checkbox') return typeof comparand === 'boolean';
-  if (field.type === 'date') return isDay(comparand);
-  if (typeof comparand !== 'string' || isBlankText(comparand)) return false;
-  return field.type === 'text' || field.type === 'user' || (field.options ?? []).includes(comparand);
 }
 
 function checkComputed(field: Field, computed: Computed, siblings: readonly Field[]): string | undefined {
@@ -89,15 +81,17 @@ function checkComputed(field: Field, computed: Computed, siblings: readonly Fiel
   switch (computed.op) {
     case 'sum': {
       const table = byKey(siblings, computed.field);
-      const fits = table?.type === 'table' && isNumeric(byKey(table.columns, computed.column));
+      const fits = table && isTable(table) && isNumeric(byKey(table.columns, computed.column));
       return fits ? undefined : 'The total needs a number or amount column of a table on this form.';
     }
     case 'product':
       return computed.columns.every((key) => isNumeric(byKey(siblings, key)))
         ? undefined
         : 'The product needs two numbers or amounts beside this field.';
-    case 'days':
-      return byKey(siblings, computed.field)?.type === 'daterange' ? undefined : 'Counting days needs a date range.';
+    case 'days': {
+      const range = byKey(siblings, computed.field);
+      return range && kindOf(range.type).operand === 'range' ? undefined : 'Counting days needs a date range.';
+    }
   }
 }
 

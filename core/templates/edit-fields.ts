@@ -1,4 +1,12 @@
-import { inputsOf, type Condition, type Field, type FieldType, type Rewording } from '../forms';
+import {
+  inputsOf,
+  takesSetting,
+  TYPE_SETTINGS,
+  type Condition,
+  type Field,
+  type FieldType,
+  type Rewording,
+} from '../forms';
 import { LIMITS } from '../limits';
 import { renumber } from './ordering';
 import type { RouteStep, TemplateDefinition } from './schema';
@@ -12,11 +20,9 @@ export interface FieldPlace {
 
 /** The field as another type, without the settings that no longer apply. */
 export function withType(field: Field, type: FieldType): Field {
-  const { options = [], rewordings, columns = [], min, max, computed, multiline, ...common } = field;
-  if (type === 'select' || type === 'multiselect') return { ...common, type, options, rewordings };
-  if (type === 'number' || type === 'money') return { ...common, type, min, max, computed };
-  if (type === 'table') return { ...common, type, columns };
-  return type === 'text' ? { ...common, type, multiline } : { ...common, type };
+  const lapsed: readonly string[] = TYPE_SETTINGS.filter((setting) => !takesSetting(type, setting));
+  const settings = Object.entries({ ...field, options: field.options ?? [], columns: field.columns ?? [], type });
+  return Object.fromEntries(settings.filter(([setting]) => !lapsed.includes(setting))) as Field;
 }
 
 /** The form's fields, or one table's columns. */

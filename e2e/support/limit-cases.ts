@@ -45,7 +45,7 @@ function templateCases({ admin }: TestCompany): LimitCase[] {
     { name: '501 options', mentions: '500', exceed: oneField({ type: 'select', options: many(501, String) }) },
     { name: '900,000 options', mentions: '500', exceed: oneField({ type: 'select', options: many(900_000, () => 0) }) },
     { name: '21 steps', mentions: '20', exceed: save({ route: many(21, step) }) },
-    { name: '13 columns', mentions: '12', exceed: oneField({ type: 'table', columns: many(13, textField) }) },
+    { name: '21 columns', mentions: '20', exceed: oneField({ type: 'table', columns: many(21, textField) }) },
   ].map((limit) => ({ ...limit, status: 422 }));
 }
 

@@ -1,4 +1,5 @@
 import { LIMITS } from '../../limits';
+import { countOf } from '../../text';
 import { isSetOfStrings, type FieldKind } from './kind';
 
 export function checkFileCount(count: number): string | undefined {
@@ -13,8 +14,14 @@ export function checkFileSize(sizeBytes: number): string | undefined {
 }
 
 export const attachment: FieldKind<string[]> = {
+  name: 'Photos or files',
   accepts: isSetOfStrings,
   expected: 'Attach files.',
   check: (value) => checkFileCount(value.length),
+  refersTo: 'attachment',
+  isCopied: () => false,
   display: (value, { nameOf }) => value.map((id) => nameOf(id) ?? 'File').join(', '),
+  digest: (value) => countOf(value.length, 'file'),
+  exportCell: (value) => value.length,
+  sample: (_, id) => [id],
 };

@@ -14,13 +14,19 @@ export function countDays({ start, end }: DateRange): number {
 }
 
 export const daterange: FieldKind<DateRange> = {
+  name: 'Date range',
   accepts: (value): value is DateRange => isObject(value) && isDay(value.start) && isDay(value.end),
   expected: 'Choose a start date and an end date.',
   check: ({ start, end }) => (end < start ? 'The end date cannot be before the start date.' : undefined),
   normalize: ({ start, end }) => ({ start, end }),
+  operand: 'range',
+  gist: () => 'period',
   display({ start, end }) {
     if (start === end) return formatDay(start);
     const sameYear = start.slice(0, 4) === end.slice(0, 4);
     return `${formatDay(start, sameYear ? 'd MMM' : undefined)} – ${formatDay(end)}`;
   },
+  searchText: ({ start, end }) => `${start} ${end}`,
+  exportCell: ({ start, end }) => `${start} to ${end}`,
+  sample: () => ({ start: '2027-03-01', end: '2027-03-05' }),
 };

@@ -8,6 +8,7 @@ export interface LocationValue {
 }
 
 export const location: FieldKind<LocationValue> = {
+  name: 'Location',
   accepts: (value): value is LocationValue =>
     isObject(value) &&
     isBetween(value.lat, -90, 90) &&
@@ -18,5 +19,7 @@ export const location: FieldKind<LocationValue> = {
     !Number.isNaN(Date.parse(value.capturedAt)),
   expected: 'Capture a location.',
   normalize: ({ lat, lng, accuracyM, capturedAt }) => ({ lat, lng, accuracyM, capturedAt }),
+  isCopied: () => false,
   display: ({ lat, lng, accuracyM }) => `${lat.toFixed(5)}, ${lng.toFixed(5)} (±${Math.round(accuracyM)} m)`,
+  sample: () => ({ lat: 25.03, lng: 121.56, accuracyM: 12, capturedAt: '2027-01-05T08:00:00.000Z' }),
 };

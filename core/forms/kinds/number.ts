@@ -1,6 +1,8 @@
+import Big from 'big.js';
+import { countOf } from '../../text';
 import { formatNumber } from '../number-format';
 import type { Field } from '../schema';
-import type { FieldKind } from './kind';
+import { ORDERING_OPS, type Comparison, type FieldKind } from './kind';
 
 /** Below this, an amount with two decimals has 15 digits, which a double holds exactly. */
 const TOO_LARGE = 1e13;
@@ -14,9 +16,34 @@ export function checkBounds(value: number, { min, max }: Field): string | undefi
   return low ? `Out of range: must be at least ${low}.` : `Out of range: must be at most ${String(high)}.`;
 }
 
+function checkDecimals(value: number, { decimals }: Field): string | undefined {
+  if (decimals === undefined || new Big(value).round(decimals).eq(value)) return undefined;
+  return decimals === 0 ? 'Enter a whole number.' : `Use at most ${countOf(decimals, 'decimal')}.`;
+}
+
+export const numberComparison: Comparison<unknown> = {
+  ops: ORDERING_OPS,
+  canEqual: (comparand) => typeof comparand === 'number',
+  describe: (comparand, { locale }) => (typeof comparand === 'number' ? formatNumber(comparand, locale) : ''),
+};
+
+/** A bare figure says nothing. */
+export const digestWithLabel = (_: unknown, shown: string, { label }: Field): string => `${label} ${shown}`;
+
 export const number: FieldKind<number> = {
+  name: 'Number',
+  settings: ['min', 'max', 'computed', 'decimals'],
   accepts: (value): value is number => Number.isFinite(value),
   expected: 'Enter a number.',
-  check: checkBounds,
+  check: (value, field) => checkBounds(value, field) ?? checkDecimals(value, field),
+  operand: 'number',
+  comparison: numberComparison,
+  arithmetic: { decimals: ({ decimals }) => decimals, fromDecimal: Number },
+  gist: () => 'quantity',
+  oftenShared: true,
   display: (value, { locale }) => formatNumber(value, locale),
+  digest: digestWithLabel,
+  searchText: (value) => String(value),
+  exportCell: (value) => value,
+  sample: ({ min = -Infinity, max = Infinity }) => Math.max(min, Math.min(max, 20)),
 };

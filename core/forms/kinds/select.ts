@@ -1,10 +1,21 @@
+import { choiceTraits, moveChoices } from './choices';
 import { isString, type FieldKind } from './kind';
 
 const expected = 'Choose one of the options.';
 
 export const select: FieldKind<string> = {
+  ...choiceTraits,
+  name: 'One choice',
   accepts: isString,
   expected,
   check: (value, { options }) => (options?.includes(value) ? undefined : expected),
+  move(value, field) {
+    const { kept, changes } = moveChoices(field, [value]);
+    return { value: kept[0], changes };
+  },
+  operand: 'text',
+  gist: () => 'choice',
   display: (value) => value,
+  searchText: (value) => value,
+  sample: ({ options }) => options?.at(-1) ?? '',
 };

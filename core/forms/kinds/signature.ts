@@ -20,6 +20,7 @@ function isDot([start, ...rest]: Point[]): boolean {
 }
 
 export const signature: FieldKind<Signature> = {
+  name: 'Signature',
   accepts: (value): value is Signature =>
     isObject(value) &&
     Array.isArray(value.strokes) &&
@@ -31,5 +32,14 @@ export const signature: FieldKind<Signature> = {
       ? 'The signature is too detailed. Clear it and sign again.'
       : undefined,
   normalize: ({ strokes }) => ({ strokes }),
+  isCopied: () => false,
   display: () => 'Signed',
+  sample: () => ({
+    strokes: [
+      [
+        [0.1, 0.6],
+        [0.8, 0.3],
+      ],
+    ],
+  }),
 };
