@@ -15,6 +15,7 @@ export const choiceTraits = {
   comparison: {
     ops: MATCHING_OPS,
     canEqual: (comparand, { options = [] }) => isString(comparand) && options.includes(comparand),
+    describe: String,
   },
   oftenShared: true,
 } satisfies Partial<FieldKind<unknown>>;

@@ -1,4 +1,4 @@
-import { OPS_BY_TYPE, type Condition, type ConditionOp, type Field } from '@form-approval/core';
+import { opsFor, type Condition, type ConditionOp, type Field } from '@form-approval/core';
 import type { ReactElement } from 'react';
 
 import { PersonSelect } from '@/components/people/person-select';
@@ -38,10 +38,10 @@ function withOp(condition: Condition, op: ConditionOp): Condition {
 }
 
 export function ConditionEditor({ label, help, fields, value, error, onChange }: ConditionEditorProps): ReactElement {
-  const testable = fields.filter(({ type }) => OPS_BY_TYPE[type]);
+  const testable = fields.filter(({ type }) => opsFor(type).length > 0);
   const tested = testable.find(({ key }) => key === value?.field);
   const startOn = (field: Field | undefined): void => onChange(field && firstConditionOn(field));
-  const ops = tested && OPS_BY_TYPE[tested.type]?.filter((op) => op !== 'in' || tested.options || op === value?.op);
+  const ops = tested && opsFor(tested.type).filter((op) => op !== 'in' || tested.options || op === value?.op);
   return (
     <>
       <SwitchRow

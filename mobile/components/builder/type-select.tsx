@@ -1,9 +1,7 @@
-import { FIELD_TYPES, type FieldType } from '@form-approval/core';
+import { FIELD_TYPES, isTable, kindOf, type FieldType } from '@form-approval/core';
 import type { ReactElement } from 'react';
 
 import { ShortSelect } from '@/components/ui/short-select';
-
-import { FIELD_TYPE_LABELS } from './words';
 
 interface TypeSelectProps {
   value: FieldType;
@@ -12,9 +10,9 @@ interface TypeSelectProps {
 }
 
 export function TypeSelect({ value, inTable, onChange }: TypeSelectProps): ReactElement {
-  const options = FIELD_TYPES.filter((type) => !inTable || type !== 'table').map((type) => ({
+  const options = FIELD_TYPES.filter((type) => !inTable || !isTable({ type })).map((type) => ({
     value: type,
-    label: FIELD_TYPE_LABELS[type],
+    label: kindOf(type).name,
   }));
   return <ShortSelect label="Type" options={options} value={value} onChange={(type) => onChange(type ?? value)} />;
 }

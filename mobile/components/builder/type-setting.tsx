@@ -1,10 +1,9 @@
-import { countOf, withType, type Field, type FieldType } from '@form-approval/core';
+import { countOf, kindOf, withType, type Field, type FieldType } from '@form-approval/core';
 import { useState, type ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 
 import { TypeSelect } from './type-select';
-import { FIELD_TYPE_LABELS } from './words';
 
 /** What the field has that it would not have as the other type, or "". */
 function describeLoss(field: Field, changed: Field): string {
@@ -13,8 +12,11 @@ function describeLoss(field: Field, changed: Field): string {
   return [
     loses('columns') && columns.length > 0 && countOf(columns.length, 'column'),
     loses('options') && options.length > 0 && countOf(options.length, 'option'),
-    (loses('min') || loses('max')) && 'limits',
+    (loses('min') || loses('max') || loses('decimals')) && 'limits',
     loses('computed') && 'calculation',
+    (loses('format') || loses('mask')) && 'format',
+    loses('currencyField') && 'currency',
+    loses('templateIds') && 'choice of forms',
   ]
     .filter(Boolean)
     .join(' and ');
@@ -43,7 +45,7 @@ export function TypeSetting({ field, inTable, onChange }: TypeSettingProps): Rea
         <ConfirmDialog
           visible
           destructive
-          title={`Change the type to ${FIELD_TYPE_LABELS[proposed.type]}?`}
+          title={`Change the type to ${kindOf(proposed.type).name}?`}
           message={`Its ${describeLoss(field, proposed)} will be removed.`}
           confirmLabel="Change"
           onConfirm={() => {

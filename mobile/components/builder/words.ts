@@ -2,6 +2,7 @@ import {
   countOf,
   displayValue,
   EMPLOYEE_ROLE,
+  kindOf,
   roleLabel,
   trimText,
   type Condition,
@@ -14,22 +15,6 @@ import {
 } from '@form-approval/core';
 
 import type { Tone } from '@/constants/theme';
-
-export const FIELD_TYPE_LABELS: Record<FieldType, string> = {
-  text: 'Text',
-  number: 'Number',
-  money: 'Money',
-  date: 'Date',
-  daterange: 'Date range',
-  select: 'One choice',
-  multiselect: 'Several choices',
-  user: 'Person',
-  attachment: 'Photos or files',
-  location: 'Location',
-  signature: 'Signature',
-  checkbox: 'Checkbox',
-  table: 'Table',
-};
 
 const OP_WORDS: Record<ConditionOp, string> = {
   eq: 'is',
@@ -44,7 +29,7 @@ const OP_WORDS: Record<ConditionOp, string> = {
 const DATE_OP_WORDS = { ...OP_WORDS, gt: 'is after', gte: 'is on or after', lt: 'is before', lte: 'is on or before' };
 
 export function opWords(op: ConditionOp, type: FieldType): string {
-  return (type === 'date' ? DATE_OP_WORDS : OP_WORDS)[op];
+  return (kindOf(type).temporal ? DATE_OP_WORDS : OP_WORDS)[op];
 }
 
 export function nameOfField({ label }: Field): string {
@@ -68,21 +53,18 @@ export function describeCondition(
 ): string | undefined {
   const field = fields.find(({ key }) => key === condition?.field);
   if (!condition || !field) return undefined;
-  const spell = (value: unknown): string => {
-    if (typeof value === 'boolean') return value ? 'ticked' : 'not ticked';
-    if (field.type === 'user') return 'a chosen person';
-    return displayValue(typeof value === 'number' ? 'number' : field.type === 'date' ? 'date' : 'text', value, context);
-  };
+  const spell = (value: unknown): string =>
+    kindOf(field.type).comparison?.describe?.(value, context) ?? displayValue(field.type, value, context);
   const values = [condition.value].flat().map(spell).join(', ');
   return `Only if “${nameOfField(field)}” ${opWords(condition.op, field.type)} ${values || '…'}`;
 }
 
 export function describeField({ type, required, computed, options, columns }: Field): string {
   return [
-    FIELD_TYPE_LABELS[type],
+    kindOf(type).name,
     options && countOf(options.length, 'option'),
     columns && countOf(columns.length, 'column'),
-    computed ? 'Calculated' : required ? 'Required' : 'Optional',
+    !kindOf(type).holdsNoValue && (computed ? 'Calculated' : required ? 'Required' : 'Optional'),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -1,4 +1,4 @@
-import { isBlank, kindOf, rowsOf, type Field, type Values } from '@form-approval/core';
+import { isBlank, isTable, normalizeValue, rowsOf, type Field, type Values } from '@form-approval/core';
 import { hashKey } from '@tanstack/react-query';
 
 /** The part of a form's content that the server stores. */
@@ -10,14 +10,13 @@ export interface Answers {
 /** What the user has said in a field. Totals, blanks, empty rows and the spelling of an amount say nothing. */
 function meaningOf(field: Field, value: unknown): unknown {
   if (field.computed || isBlank(field.type, value)) return undefined;
-  if (field.type === 'table') {
+  if (isTable(field)) {
     const rows = rowsOf(field, value)
       .map((row) => (field.columns ?? []).map((column) => meaningOf(column, row[column.key])))
       .filter((cells) => cells.some((cell) => cell !== undefined));
     return rows.length > 0 ? rows : undefined;
   }
-  const kind = kindOf(field.type);
-  return kind.normalize && kind.accepts(value) ? kind.normalize(value) : value;
+  return normalizeValue(field, value);
 }
 
 /** The fields that two sets of values, as typed, answer differently. */

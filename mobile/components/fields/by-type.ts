@@ -12,10 +12,11 @@ import type { FieldParts } from './parts';
 import { select } from './select';
 import { signature } from './signature';
 import { text } from './text';
+import { unknown } from './unknown';
 import { user } from './user';
 
 /** Every type but the table, which is made of the others. */
-export const PARTS_BY_TYPE: Record<Exclude<FieldType, 'table'>, FieldParts> = {
+const PARTS: Partial<Record<FieldType, FieldParts>> = {
   text,
   number,
   money,
@@ -29,3 +30,7 @@ export const PARTS_BY_TYPE: Record<Exclude<FieldType, 'table'>, FieldParts> = {
   signature,
   checkbox,
 };
+
+export function partsOf(type: FieldType): FieldParts {
+  return PARTS[type] ?? unknown;
+}

@@ -1,7 +1,7 @@
 import type { Field } from '@form-approval/core';
 import { memo, type ReactElement } from 'react';
 
-import { PARTS_BY_TYPE } from './by-type';
+import { partsOf } from './by-type';
 import { ComputedField } from './computed';
 import { errorAt, inputName, valueAt, type Address } from './form-store';
 import { ScrollTarget } from './scroll-target';
@@ -24,14 +24,12 @@ export const FieldInput = memo(function FieldInput({ field, row }: FieldInputPro
 });
 
 /** It renders again only when its own value or error changes. */
-function TypedField({ field, address }: { field: Field; address: Address }): ReactElement | null {
+function TypedField({ field, address }: { field: Field; address: Address }): ReactElement {
   const { type, label, required, help } = field;
   const { change, visit } = useFormStore().getState();
   const value = useOpenForm((state) => valueAt(state, state.content.values, address));
   const error = useOpenForm((state) => errorAt(state, field, address));
-  if (type === 'table') return null;
-
-  const { Editor } = PARTS_BY_TYPE[type];
+  const { Editor } = partsOf(type);
   return (
     <Editor
       field={field}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Text } from '@/components/ui/text';
 
-import { PARTS_BY_TYPE } from './by-type';
+import { partsOf } from './by-type';
 import type { ValueProps } from './parts';
 
 /** One field's or cell's value, read-only. */
@@ -12,7 +12,7 @@ export function FieldValue(props: ValueProps): ReactElement {
   if (field.type === 'checkbox') return <Text>{displayValue('checkbox', value === true, context)}</Text>;
   if (isBlank(field.type, value)) return <Text color="muted">Not filled in</Text>;
 
-  const Value = field.type !== 'table' && PARTS_BY_TYPE[field.type].Value;
+  const { Value } = partsOf(field.type);
   if (Value) return <Value {...props} />;
   return (
     <Text selectable variant={field.computed ? 'strong' : 'body'}>

@@ -18,7 +18,7 @@ import { Text } from '@/components/ui/text';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 
-import { PARTS_BY_TYPE } from './by-type';
+import { partsOf } from './by-type';
 import { FieldValue } from './field-value';
 import type { ValueContext, ValueProps } from './parts';
 import { RowHeading } from './row-heading';
@@ -105,7 +105,7 @@ function Cells({ columns, cells, context }: { columns: Field[]; cells: Values; c
 }
 
 function needsFullWidth({ type, multiline }: Field): boolean {
-  return !!multiline || type === 'table' || PARTS_BY_TYPE[type].Value !== undefined;
+  return !!multiline || partsOf(type).Value !== undefined;
 }
 
 const useStyles = themedStyles((colors) => ({
