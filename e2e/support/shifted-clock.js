@@ -1,4 +1,6 @@
 // Loaded ahead of a server by `clockAt`. Its clock then starts at CLOCK_START and runs at the usual pace.
+import process from 'node:process';
+
 const RealDate = Date;
 const offsetMs = RealDate.parse(process.env.CLOCK_START ?? '') - RealDate.now();
 const now = () => RealDate.now() + offsetMs;
