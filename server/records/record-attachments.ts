@@ -29,7 +29,7 @@ export async function loadAttachments(db: CompanyDb, { flow, template }: StoredR
   return db.selectFrom('attachments').selectAll().where('recordId', '=', flow.id).orderBy('createdAt').execute();
 }
 
-/** Releases the files that an earlier save named and this one does not. Those never named yet may still be. */
+/** Releases the files that an earlier save named and this one does not. A file that no save has named yet is kept. */
 export async function settleSavedFiles(
   services: Services,
   tx: Tx,

@@ -7,7 +7,7 @@ const useEntry = create(() => ({ email: '' }));
 // The next person to use the phone is not offered the last one's address.
 onSessionEnd(() => offerEmail(''));
 
-/** The address that one screen of the way in hands to the next, so that it is typed once. It stays out of links. */
+/** The email address that the entry screens pass to each other, so that it is typed once. It stays out of links. */
 export function useOfferedEmail(): string {
   return useEntry((state) => state.email);
 }

@@ -1,6 +1,6 @@
 import { useKeyboardTop } from '@/hooks/use-keyboard-top';
 
-/** Never on the web, which does not tell. */
+/** Whether the on-screen keyboard is open. It is always false on the web, where browsers do not report it. */
 export function useKeyboardOpen(): boolean {
   return useKeyboardTop() !== undefined;
 }

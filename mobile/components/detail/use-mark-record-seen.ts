@@ -11,7 +11,7 @@ import { keepRecord } from '@/lib/cache/record-cache';
 
 import { useForeground } from './use-foreground';
 
-/** What follows from the user having a form in front of them: "Opened" on its timeline, and its notifications read. */
+/** While the form is on screen, notes "Opened" on its timeline and marks its notifications as read. */
 export function useMarkRecordSeen(record: FormRecord, userId: string): void {
   const { id } = record;
   const onTop = useIsFocused();

@@ -55,7 +55,7 @@ export function useQueue(record: FormRecord, { isApprover, offered, end }: Task,
     });
   }
 
-  // Only at the moment of the user's own deed: a form that arrives later must not slide under their thumb.
+  // The next form opens only right after the user's own action. One that opened later could catch a stray tap.
   const isDone = run !== undefined && end !== undefined && end !== 'gone';
   const onDone = useEffectEvent(goOn);
   useLayoutEffect(() => {

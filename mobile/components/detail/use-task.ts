@@ -2,7 +2,7 @@ import { pendingApprovalOf, type Approval, type Decision } from '@form-approval/
 import type { FormRecord } from '@form-approval/core/api';
 import { useState } from 'react';
 
-/** How a task ended. `gone`: not by its holder's doing, as when a colleague decided first. */
+/** How a task ended. It is `gone` if its holder did not end it, as when a colleague decided first. */
 export type TaskEnd = Decision | 'passed' | 'gone';
 
 /** "You approved this form." */
@@ -14,7 +14,7 @@ export function describeTaskEnd(end: TaskEnd, form?: string): string {
 export interface Task {
   /** Whether the user has a task, or had one on this visit. */
   isApprover: boolean;
-  /** The user's task, as far as they have taken it in. The buttons act on this one and no other. */
+  /** The task that the user has been shown. The buttons act on this one and no other. */
   offered: Approval | undefined;
   /** A task that took the place of the one on screen. It waits until the user has looked again. */
   replacement: { task: Approval; isNewRound: boolean } | undefined;

@@ -38,7 +38,7 @@ export function startLiveUpdates(userId: string): () => void {
 
   startAlerts();
   deliverMissed();
-  // The app works without either: the badge and the list need no permission.
+  // A failure here is ignored, since the badge and the list work without any permission.
   void Promise.allSettled([scheduleBackgroundCheck(), systemNotifications.asksAtSignIn && systemNotifications.ask()]);
 
   const stop = followStream({

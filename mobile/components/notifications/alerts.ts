@@ -12,7 +12,7 @@ import { reportTap, tapOf } from './taps';
 
 let recordOnScreen: string | undefined;
 
-/** Form Detail shows its own form's changes, so they need no banner. Returns how to take that back. */
+/** Form Detail shows its own form's changes, so they need no banner. Returns a function that ends this. */
 export function watchOnScreen(recordId: string): () => void {
   recordOnScreen = recordId;
   return () => {
@@ -48,7 +48,7 @@ export function startAlerts(): void {
   beforeSignOut(() => pushGateway.unregister());
   onSessionEnd(() => {
     void pushGateway.forget();
-    // After an expiry they stay, and a tap opens the form once the same user has signed in again.
+    // Notifications stay after a session expires. A tap opens the form once the same user has signed in again.
     if (useSession.getState().ended !== 'expired') void systemNotifications.clear();
   });
   void systemNotifications.listen();

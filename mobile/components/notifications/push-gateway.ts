@@ -19,14 +19,14 @@ export interface PushGateway {
 interface Registration {
   userId: string;
   pushId: string;
-  /** When the newest notification was made as this device registered. Nothing up to then is news. */
+  /** The time of the newest notification when this device registered. Only later ones are delivered. */
   newsAfter?: string;
   /** The latest notifications that were handed on, since each may come both by the stream and in the list. */
   deliveredIds: string[];
 }
 
 const REMEMBERED_IDS = 100;
-/** After a long absence the rest are left to the list. */
+/** After a long absence only this many are delivered. The rest show in the list. */
 const MOST_AT_ONCE = 5;
 const PLATFORM = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'web';
 

@@ -12,7 +12,7 @@ import type { FormRecord } from '@form-approval/core/api';
 import { listNames } from '@/lib/format/list-names';
 import { describeMoment, describeSpan } from '@/lib/format/time-words';
 
-/** Who reads the words, and when. */
+/** A record, with the user who is looking at it and the present time. The wording depends on all three. */
 export interface RecordView {
   record: FormRecord;
   userId: string;

@@ -28,7 +28,7 @@ export async function rememberEndedSession(token: string): Promise<void> {
   await unconfirmed.update((hashes) => [...hashes, hash]);
 }
 
-/** Tells the server now, and whenever the network or the app comes back, for the life of the process. */
+/** Reports unconfirmed sign-outs now, and whenever the network or the app comes back, for the life of the process. */
 export function watchEndedSessions(): void {
   for (const manager of [onlineManager, focusManager]) manager.subscribe((isBack) => isBack && confirmEndedSessions());
   confirmEndedSessions();
