@@ -7,3 +7,5 @@ export * from './refusal';
 export * from './search';
 export * from './templates';
 export * from './text';
+export * from './version';
+export * from './with-fallback';

@@ -13,6 +13,7 @@ export const REFUSAL_STATUS = {
   too_large: 413,
   invalid: 422,
   no_approver: 422,
+  update_required: 426,
   rate_limited: 429,
   unavailable: 503,
 } as const;

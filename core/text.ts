@@ -33,3 +33,8 @@ export function isSameText(a: string, b: string): boolean {
 export function countOf(count: number, noun: string): string {
   return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 }
+
+/** "set_aside" as "Set aside". */
+export function wordsOfCode(code: string): string {
+  return code.charAt(0).toUpperCase() + code.slice(1).replaceAll('_', ' ');
+}

@@ -1,3 +1,6 @@
+import { wordsOfCode } from '../text';
+import { withFallback } from '../with-fallback';
+
 export const RECORD_STATUSES = [
   'draft',
   'submitted',
@@ -69,12 +72,15 @@ export const SEGMENT_OF: Record<RecordStatus, Segment> = {
   returned: 'returned',
 };
 
-export const RECORD_STATUS_LABELS: Record<RecordStatus, string> = {
-  draft: 'Draft',
-  submitted: 'Submitted',
-  in_review: 'In review',
-  approved: 'Approved',
-  rejected: 'Rejected',
-  returned: 'Returned',
-  withdrawn: 'Withdrawn',
-};
+export const RECORD_STATUS_LABELS = withFallback<RecordStatus, string>(
+  {
+    draft: 'Draft',
+    submitted: 'Submitted',
+    in_review: 'In review',
+    approved: 'Approved',
+    rejected: 'Rejected',
+    returned: 'Returned',
+    withdrawn: 'Withdrawn',
+  },
+  wordsOfCode,
+);

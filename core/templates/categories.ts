@@ -1,3 +1,6 @@
+import { wordsOfCode } from '../text';
+import { withFallback } from '../with-fallback';
+
 export const CATEGORIES = [
   'admin',
   'business',
@@ -10,12 +13,15 @@ export const CATEGORIES = [
 
 export type Category = (typeof CATEGORIES)[number];
 
-export const CATEGORY_LABELS: Record<Category, string> = {
-  admin: 'Administration',
-  business: 'Business',
-  finance: 'Finance',
-  personnel: 'Personnel',
-  information: 'Information',
-  production: 'Production',
-  external: 'External customer',
-};
+export const CATEGORY_LABELS = withFallback<Category, string>(
+  {
+    admin: 'Administration',
+    business: 'Business',
+    finance: 'Finance',
+    personnel: 'Personnel',
+    information: 'Information',
+    production: 'Production',
+    external: 'External customer',
+  },
+  wordsOfCode,
+);

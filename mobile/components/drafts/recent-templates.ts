@@ -17,6 +17,8 @@ const storage = {
 const useRecent = create(
   persist<Record<string, string[] | undefined>>(() => ({}), {
     name: 'recent-templates',
+    // Release 0.1.0 stored version 0. A new shape needs the next number, and a `migrate`.
+    version: 0,
     storage: createJSONStorage(() => storage),
   }),
 );

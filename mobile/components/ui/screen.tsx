@@ -10,6 +10,7 @@ import { AboveKeyboard } from './above-keyboard';
 import { FormScrollView } from './form-scroll-view';
 import { keyboardScroll } from './keyboard-scroll';
 import { OfflineBanner } from './offline-banner';
+import { UpdateBanner } from './update-banner';
 
 /** True above the tab bar, which keeps clear of the home bar by itself. */
 export const AboveTabBarContext = createContext(false);
@@ -28,7 +29,7 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** The frame of every screen: safe areas, the Offline banner, the keyboard, and a centred column on wide screens. */
+/** The frame of every screen: safe areas, the banners, the keyboard, and a centred column on wide screens. */
 export function Screen({
   header,
   footer,
@@ -56,6 +57,7 @@ export function Screen({
         ]}
       >
         <OfflineBanner />
+        <UpdateBanner />
         {header}
         {scroll ? (
           <FormScrollView

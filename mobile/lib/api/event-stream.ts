@@ -4,7 +4,7 @@ import { createParser } from 'eventsource-parser';
 import { fetch } from 'expo/fetch';
 
 import { hasCode } from './api-error';
-import { authHeaders, failureOf, serverUrl } from './http';
+import { callHeaders, failureOf, serverUrl } from './http';
 
 export const POLL_MS = 15_000;
 const HEARTBEAT_MS = 15_000;
@@ -38,16 +38,16 @@ function retryDelay(failures: number): number {
 
 /** Reads one connection. It resolves if the server ends it, and rejects if it is refused, cut or aborted. */
 async function read(options: StreamOptions, signal: AbortSignal, onSignOfLife: () => void): Promise<void> {
-  const authorization = authHeaders();
+  const sentHeaders = callHeaders();
   const lastEventId = options.resumeAfter?.();
   const headers = {
-    ...authorization,
+    ...sentHeaders,
     ...options.headers,
     Accept: 'text/event-stream',
     ...(lastEventId !== undefined && { 'Last-Event-ID': String(lastEventId) }),
   };
   const response = await fetch(serverUrl(options.path), { headers, signal });
-  if (!response.ok || !response.body) throw failureOf(await response.text(), authorization);
+  if (!response.ok || !response.body) throw failureOf(await response.text(), sentHeaders);
 
   // Only what parses as a stream counts: a Wi-Fi portal's page does not.
   const parser = createParser({

@@ -1,6 +1,8 @@
+import { APP_VERSION, APP_VERSION_HEADER } from '@form-approval/core';
 import type { ErrorBody } from '@form-approval/core/api';
 import axios, { type AxiosRequestConfig } from 'axios';
 
+import { useIsOutdated } from '@/stores/outdated';
 import { endSession, useSession } from '@/stores/session';
 
 import { ApiError, unreachable } from './api-error';
@@ -13,9 +15,10 @@ export function serverUrl(path: string): string {
   return serverOrigin() + path;
 }
 
-export function authHeaders(): Record<string, string> {
+/** What every call says of the app and its user. */
+export function callHeaders(): Record<string, string> {
   const { token } = useSession.getState();
-  return token ? { Authorization: `Bearer ${token}` } : {};
+  return { [APP_VERSION_HEADER]: APP_VERSION, ...(!!token && { Authorization: `Bearer ${token}` }) };
 }
 
 function readErrorBody(body: unknown): ErrorBody | undefined {
@@ -30,13 +33,14 @@ function readErrorBody(body: unknown): ErrorBody | undefined {
 
 /**
  * Turns the body of a failed reply into an error, and ends the session if that is what it says. Calls that cannot go
- * through `callServer`, such as streams, pass their failures here with the `authHeaders()` that they sent.
+ * through `callServer`, such as streams, pass their failures here with the `callHeaders()` that they sent.
  */
 export function failureOf(body: unknown, sentHeaders: Record<string, string>): ApiError {
   const refusal = readErrorBody(body);
   // A proxy or a Wi-Fi portal answered in the server's place.
   if (!refusal) return unreachable();
   const error = new ApiError(refusal);
+  if (error.code === 'update_required') useIsOutdated.setState(true, true);
   if (isCurrentSession(sentHeaders)) {
     if (error.code === 'company_suspended') endSession('suspended');
     if (error.code === 'unauthenticated' && sentHeaders.Authorization) endSession('expired');
@@ -45,7 +49,7 @@ export function failureOf(body: unknown, sentHeaders: Record<string, string>): A
 }
 
 function isCurrentSession(sentHeaders: Record<string, string>): boolean {
-  return sentHeaders.Authorization === authHeaders().Authorization;
+  return sentHeaders.Authorization === callHeaders().Authorization;
 }
 
 /** A reply meant for the last user must never reach the next one. */
@@ -59,7 +63,7 @@ export function requireSameSession(sentHeaders: Record<string, string>): void {
  * and an upload (FormData) or a download (`responseType: 'arraybuffer'`) after 30 seconds without progress.
  */
 export async function callServer<Data>(config: AxiosRequestConfig & { url: string }): Promise<Data> {
-  const headers = authHeaders();
+  const headers = callHeaders();
   const controller = new AbortController();
   const abort = (): void => controller.abort();
   let timer = setTimeout(abort, TIMEOUT_MS);

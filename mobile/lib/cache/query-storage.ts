@@ -1,23 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { InfiniteData, Query, QueryKey } from '@tanstack/react-query';
+import { hashKey, type InfiniteData, type Query, type QueryKey } from '@tanstack/react-query';
+
+import { storedFormat } from '@/lib/device/stored-format';
 
 import { queryClient } from './query-client';
-import { upgradeCachedAnswer } from './upgrade-cached-answer';
+import { upgradeCachedAnswer, type CachedAnswer } from './upgrade-cached-answer';
 
 const PREFIX = 'cache/';
 /** In characters. The whole storage holds 2.5 million in Safari, and drafts need their share. */
 const BUDGET = 1_200_000;
 const LARGEST_ENTRY = 600_000;
 /** Without these a new form cannot be started offline, so they are the last to go. */
-const ESSENTIAL = ['GET /templates', 'GET /users'];
+const ESSENTIAL = ['GET /templates', 'GET /templates/summaries', 'GET /users'];
 
 for (const name of ESSENTIAL) queryClient.setQueryDefaults([name], { gcTime: Infinity });
 
-interface Entry {
-  queryKey: QueryKey;
-  data: unknown;
-  updatedAt: number;
-}
+const format = storedFormat<CachedAnswer>([upgradeCachedAnswer]);
 
 /** What the storage holds, with the least recently written first. */
 const stored = new Map<string, { length: number; essential: boolean }>();
@@ -54,7 +52,7 @@ function isWorthKeeping({ queryKey, meta }: Query): boolean {
 async function save(key: string, { queryKey, state }: Query): Promise<void> {
   const { pages, pageParams } = state.data as Partial<InfiniteData<unknown>>;
   const data = pages && pageParams ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) } : state.data;
-  const json = JSON.stringify({ queryKey, data, updatedAt: state.dataUpdatedAt } satisfies Entry);
+  const json = format.serialize({ queryKey, data, updatedAt: state.dataUpdatedAt });
   if (json.length > LARGEST_ENTRY) return remove([key]);
   track(key, json, queryKey);
   await Promise.all([remove(overBudget()), AsyncStorage.setItem(key, json)]);
@@ -70,11 +68,20 @@ export async function openQueryStorage(owner: string): Promise<void> {
   const keys = await cacheKeys();
   await remove(keys.filter((key) => !key.startsWith(prefix)));
   const pairs = await AsyncStorage.multiGet(keys.filter((key) => key.startsWith(prefix)));
-  const entries = pairs.flatMap(([key, json]) => (json ? [{ key, json, ...(JSON.parse(json) as Entry) }] : []));
+  const entries = pairs.flatMap(([key, json]) => {
+    const answer = format.parse(json);
+    return json && answer ? { key, json, ...answer } : [];
+  });
   for (const { key, json, queryKey, data, updatedAt } of entries.sort((a, b) => a.updatedAt - b.updatedAt)) {
     track(key, json, queryKey);
-    queryClient.setQueryData(queryKey, upgradeCachedAnswer(queryKey, data), { updatedAt });
+    queryClient.setQueryData(queryKey, data, { updatedAt });
   }
+  // An upgrade may have changed an answer's key. Its old copy stays until there is one under the new key.
+  const superseded = entries.filter(({ key, queryKey }) => {
+    const currentKey = prefix + hashKey(queryKey);
+    return key !== currentKey && stored.has(currentKey);
+  });
+  await remove([...superseded.map(({ key }) => key), ...keys.filter((key) => !stored.has(key))]);
 
   stopSaving?.();
   stopSaving = queryClient.getQueryCache().subscribe((event) => {

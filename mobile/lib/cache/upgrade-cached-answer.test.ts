@@ -17,10 +17,9 @@ test('a form that the first version kept on the device shows its steps', () => {
       { ...stamp, seq: 2, type: 'step_opened', step: 1 },
     ],
   };
-  const upgraded: any = upgradeCachedAnswer(['GET /records/:id'], kept);
+  const upgraded: any = upgradeCachedAnswer({ queryKey: ['GET /records/:id'], data: kept, updatedAt: 0 }).data;
   expect(describeRound(upgraded)).toMatchObject([
     { name: 'Manager', state: 'current', approvals: [{ approverId: 'bob' }], events: [{ seq: 2 }] },
     { name: 'HR', state: 'upcoming' },
   ]);
-  expect(upgradeCachedAnswer(['GET /records/:id'], upgraded)).toBe(upgraded);
 });

@@ -1,10 +1,23 @@
 import { withSteps } from '@form-approval/core';
-import type { FormRecord } from '@form-approval/core/api';
+import type { EndpointName, FormRecord } from '@form-approval/core/api';
 import type { QueryKey } from '@tanstack/react-query';
 
-/** Brings an answer that version 0.1.0 stored on the device into today's shape, so that it still opens offline. */
-export function upgradeCachedAnswer([name]: QueryKey, answer: unknown): unknown {
-  if (name !== 'GET /records/:id') return answer;
-  const { steps, template } = answer as Partial<FormRecord>;
-  return template && !steps ? withSteps(answer as Omit<FormRecord, 'steps'>, template.route) : answer;
+/** One of the server's answers, as the device keeps it. */
+export interface CachedAnswer {
+  queryKey: QueryKey;
+  data: unknown;
+  updatedAt: number;
+}
+
+/** By endpoint, what differs today from what release 0.1.0 kept: the data, the key that it is found by, or both. */
+const CHANGES: Partial<Record<EndpointName, (answer: CachedAnswer) => Partial<CachedAnswer>>> = {
+  'GET /records/:id'({ data }) {
+    const record = data as Omit<FormRecord, 'steps'>;
+    return { data: withSteps(record, record.template.route) };
+  },
+};
+
+/** Brings an answer that release 0.1.0 kept into today's shape, so that it still shows offline. */
+export function upgradeCachedAnswer(answer: CachedAnswer): CachedAnswer {
+  return { ...answer, ...CHANGES[answer.queryKey[0] as EndpointName]?.(answer) };
 }

@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 
 import { api } from '@/lib/api';
 import { ApiError, unreachable } from '@/lib/api/api-error';
-import { authHeaders, requireSameSession, serverUrl, TIMEOUT_MS } from '@/lib/api/http';
+import { callHeaders, requireSameSession, serverUrl, TIMEOUT_MS } from '@/lib/api/http';
 import { newId } from '@/lib/ids';
 
 /** A failed download keeps no reply, and names its status only in its message. */
@@ -17,7 +17,7 @@ async function explain(error: unknown): Promise<unknown> {
 
 /** The system writes the reply straight to disk. The file takes its name only once it is whole. */
 export async function downloadTo(file: File, path: string): Promise<void> {
-  const headers = authHeaders();
+  const headers = callHeaders();
   const arriving = new File(file.parentDirectory, `${newId()}.part`);
   const stalled = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
