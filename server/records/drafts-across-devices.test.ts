@@ -32,6 +32,18 @@ test('a save for a round that has been submitted does not change the returned fo
   expect((await ann.call('POST /records', { body: { ...body, round: 2 } })).values).toEqual(body.values);
 });
 
+test('a draft that is deleted and saved again refuses every revision from before', async () => {
+  const { id } = await saveDraft(ann, template);
+  const params = { id };
+  for (const stale of [1, 2]) {
+    await ann.call('DELETE /records/:id', { params });
+    expect((await saveDraft(ann, template, { amount: '7' }, { id, revision: 0 })).revision).toBe(stale + 1);
+    const body = { id, templateId: template.id, revision: stale, values: { amount: '8' } };
+    expect((await ann.refusal('POST /records', { body })).error).toBe('stale_revision');
+  }
+  expect(await reread(ann, params)).toMatchObject({ revision: 3, values: { amount: '7' } });
+});
+
 test('saves and deletions reach only the streams of the applicant that ask for them', async () => {
   const asking = (person) => ({
     fetch: (path, init) => person.fetch(path, { ...init, headers: { prefer: 'draft-events' } }),

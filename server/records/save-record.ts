@@ -21,6 +21,7 @@ import type { Caller } from '../sessions/authenticate';
 import { companyDay } from '../support/company-day';
 import { findCurrent, mayUse } from '../templates/find-templates';
 import { requireUsable } from '../templates/require-usable';
+import { resumeRevisions } from './delete-draft';
 import { listPosition } from './positions';
 import { settleSavedFiles } from './record-attachments';
 import { findRecord, isVisible, type StoredRecord } from './stored-record';
@@ -99,8 +100,9 @@ async function createDraft(save: Save, template: Template): Promise<StoredRecord
     rounds: '[]',
   }).execute();
   if (!inserted) return undefined;
+  const revision = await resumeRevisions(save.tx, id);
   publishDraftChange(save.tx, 'saved', flow);
-  return { flow, template, urgent, revision: 1, createdAt, edits: values, rounds: [] };
+  return { flow, template, urgent, revision, createdAt, edits: values, rounds: [] };
 }
 
 /** Whether the record holds this save already, as when its reply, or that of the submit after it, was lost. */

@@ -3,6 +3,7 @@ import { accountDetails } from './account-details';
 import { accounts } from './accounts';
 import { attachments } from './attachments';
 import { confidentialRouting } from './confidential-routing';
+import { deletedDrafts } from './deleted-drafts';
 import { forms } from './forms';
 import { jobs } from './jobs';
 import { live } from './live';
@@ -26,4 +27,5 @@ export const migrations: Record<string, Migration> = {
   standIns,
   recordSteps,
   confidentialRouting,
+  deletedDrafts,
 };

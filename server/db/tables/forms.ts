@@ -50,6 +50,9 @@ export interface RecordRow {
   rounds: string;
 }
 
+/** All that is left of a deleted draft. If it is saved again, its revisions go on from here. */
+type DeletedDraftRow = Pick<RecordRow, 'id' | 'revision'>;
+
 /** One pending approval: a row of someone's To Do. */
 export interface TaskRow {
   approverId: string;
@@ -66,6 +69,7 @@ export interface FormTables {
   templates: TemplateRow;
   templateVersions: TemplateVersionRow;
   records: RecordRow;
+  deletedDrafts: DeletedDraftRow;
   tasks: TaskRow;
   serialCounters: SerialCounterRow;
 }
