@@ -5,6 +5,7 @@ import { ApiError, hasCode } from '@/lib/api/api-error';
 import { attachmentUri } from '@/lib/files/attachments';
 import { deviceFiles } from '@/lib/files/device-files';
 import type { FileInfo } from '@/lib/files/file-info';
+import { sendFile } from '@/lib/files/send-file';
 import { newId } from '@/lib/ids';
 import { useUploads } from '@/stores/uploads';
 
@@ -38,19 +39,21 @@ async function uploadFile(
   report: (share: number) => void,
 ): Promise<boolean> {
   const info = requireDraft(recordId).content.files[id];
-  const file = info && (await deviceFiles.uploadPart(id, info));
-  if (!file) return false;
+  if (!info) return false;
+  const { fileName } = info;
 
-  const body = new FormData();
-  for (const [name, text] of Object.entries({ recordId, fieldKey, id, fileName: info.fileName }))
-    body.append(name, text);
-  body.append('file', file);
+  function post(file: Blob): Promise<unknown> {
+    const body = new FormData();
+    for (const [name, text] of Object.entries({ recordId, fieldKey, id, fileName })) body.append(name, text);
+    body.append('file', file);
+    return api('POST /attachments', { body, onUploadProgress: ({ progress }) => report(progress ?? 0) });
+  }
   try {
-    await api('POST /attachments', { body, onUploadProgress: ({ progress }) => report(progress ?? 0) });
+    if (!(await sendFile(id, info, post))) return false;
   } catch (error) {
-    throw hasCode(error, 'invalid', 'too_large')
-      ? refusedFields({ [path]: `“${info.fileName}”: ${error.message}` })
-      : error;
+    const refusal = (problem: string): ApiError => refusedFields({ [path]: `“${fileName}”: ${problem}` });
+    if (error instanceof RangeError) throw refusal('The picture is damaged.');
+    throw hasCode(error, 'invalid', 'too_large') ? refusal(error.message) : error;
   }
   updateDraft(recordId, (draft) => ({ ...draft, uploadedIds: [...draft.uploadedIds, id] }));
   return true;

@@ -67,7 +67,9 @@ class Device {
       deviceFiles: {
         keep: async (id, word) => this.keepFile(id, word),
         keptIds: async () => [...disk.keys()],
-        uploadPart: async (id) => (disk.has(id) ? new Blob([disk.get(id)]) : undefined),
+        uriOf: async (id) => disk.get(id),
+        read: async (word) => Buffer.from(word),
+        uploadPart: async (word) => new Blob([word]),
         release: async (ids) => ids.forEach((id) => disk.delete(id)),
         forgetDownloads() {},
       },

@@ -56,9 +56,8 @@ export const deviceFiles = {
   },
 
   /** React Native streams such a part from disk. The real name travels in a field of its own. */
-  async uploadPart(id: string, { mime }: FileInfo): Promise<Blob | undefined> {
-    const file = find(id);
-    return file && ({ uri: file.uri, name: id, type: mime } as unknown as Blob);
+  async uploadPart(uri: string, { mime }: FileInfo): Promise<Blob> {
+    return { uri, name: 'file', type: mime } as unknown as Blob;
   },
 
   async keptIds(): Promise<string[]> {

@@ -55,7 +55,7 @@ export const deviceFiles: typeof onPhone = {
 
   read: async (uri) => (await blobAt(uri)).arrayBuffer(),
 
-  uploadPart: find,
+  uploadPart: blobAt,
 
   async keptIds() {
     const prefix = keyOf('');
