@@ -1,7 +1,7 @@
 import { checkComment, isBlankText } from '@form-approval/core';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Entry } from '@/components/timeline/entry';
 import { personName, type RecordView } from '@/components/timeline/progress-words';
@@ -83,7 +83,7 @@ function Composer({ recordId, keepInSight }: { recordId: string; keepInSight: ()
             onFocus={() => setFocused(true)}
             onContentSizeChange={() => focused && keyboardOpen && keepInSight()}
             onBlur={() => setFocused(false)}
-            style={[styles.input, Platform.OS === 'web' && growing]}
+            style={styles.input}
           />
         </View>
         <IconButton
@@ -116,9 +116,6 @@ function Stranded({ recordId }: { recordId: string }): ReactElement | null {
     </Notice>
   );
 }
-
-/** A phone's input grows with its text by itself. */
-const growing: object = { fieldSizing: 'content' };
 
 const styles = StyleSheet.create({
   thread: { gap: space.lg, paddingVertical: space.xs },

@@ -7,6 +7,7 @@ import { BareInput, type BareInputProps } from './bare-input';
 import { FieldFrame, type FieldProps } from './field-frame';
 import { Text } from './text';
 import { TextBox } from './text-box';
+import { useGrowingInput } from './use-growing-input';
 
 export interface TextFieldProps extends FieldProps, BareInputProps {
   /** Shown before the text, such as a currency. */
@@ -23,11 +24,12 @@ export function TextField(props: TextFieldProps): ReactElement {
   // Given a return key, iOS draws a Done bar above the pads that have none.
   const needsDoneBar =
     Platform.OS === 'ios' && PADS_WITHOUT_RETURN.includes(input.inputMode ?? input.keyboardType ?? '');
+  const rowRef = useGrowingInput(input.value);
   return (
     <FieldFrame {...{ label, labelHidden, required, help, error, errorHidden }}>
       <TextBox invalid={!!error} readOnly={input.readOnly}>
         {(box) => (
-          <View style={styles.row}>
+          <View ref={rowRef} style={styles.row}>
             {!!prefix && (
               <Text color="muted" style={styles.prefix}>
                 {prefix}
@@ -61,5 +63,10 @@ export function TextField(props: TextFieldProps): ReactElement {
 const styles = StyleSheet.create({
   row: { minHeight: size.control, flexDirection: 'row', alignItems: 'center' },
   prefix: { paddingLeft: space.md, marginRight: -space.xs },
-  multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 96,
+    paddingVertical: space.md,
+    textAlignVertical: 'top',
+    ...Platform.select({ web: { maxHeight: 240 } }),
+  },
 });
