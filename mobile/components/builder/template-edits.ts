@@ -38,8 +38,8 @@ export const BLANK_TEMPLATE: TemplateDefinition = {
   browseScope: NOBODY,
 };
 
-const memory = deviceMemory<Record<string, EditsById>>('template-edits', {});
 const useEdits = create<Record<string, EditsById>>(() => ({}));
+const memory = deviceMemory<Record<string, EditsById>>('template-edits', {}, (edits) => useEdits.setState(edits, true));
 void memory.read().then((kept) => useEdits.setState((madeSince) => ({ ...kept, ...madeSince })));
 
 /** Like drafts, edits outlast the screen, the process and the session, and open only for their owner. */

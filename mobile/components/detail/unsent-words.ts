@@ -15,8 +15,8 @@ type WordsByPlace = Record<string, Words>;
 /** The ones typed longest ago make way. */
 const MOST_KEPT = 50;
 
-const memory = deviceMemory<WordsByPlace>('unsent-words', {});
 const useWords = create<WordsByPlace>(() => ({}));
+const memory = deviceMemory<WordsByPlace>('unsent-words', {}, (words) => useWords.setState(words, true));
 const restored = memory.read().then((kept) => useWords.setState((typedSince) => ({ ...kept, ...typedSince }), true));
 
 function keep(place: string, text: string): void {

@@ -1,10 +1,12 @@
 // The one place where a draft is written on the device. Each draft has one form, which every screen on it shares.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 
 import { createFormStore, type FormStore } from '@/components/fields/form-store';
 import { ApiError } from '@/lib/api/api-error';
 import { writeWithPriority } from '@/lib/cache/query-storage';
+import { onOtherTabWrite } from '@/lib/device/other-tabs';
 import { deviceFiles } from '@/lib/files/device-files';
 import { currentOwner, ownerKey, useMe } from '@/stores/session';
 
@@ -23,7 +25,8 @@ const useDrafts = create<DraftsState>(() => ({ drafts: {}, unwritten: {} }));
 const forms = new Map<string, FormStore>();
 const writes = new Map<string, Promise<void>>();
 
-const keyOf = (id: string, owner = currentOwner()): string => `draft/${owner}/${id}`;
+const KEY_PREFIX = 'draft/';
+const keyOf = (id: string, owner = currentOwner()): string => `${KEY_PREFIX}${owner}/${id}`;
 const draftAt = (key: string): Draft | undefined => useDrafts.getState().drafts[key];
 
 export function useDraft<Part>(id: string, select: (draft: Draft | undefined, writeFailed: boolean) => Part): Part {
@@ -116,12 +119,29 @@ export async function loadDrafts(id = ''): Promise<{ isComplete: boolean }> {
     if (!json || isBeingWritten) continue;
     const draft = parseDraft(json);
     if (!draft) isComplete = false;
-    else if (!held?.isKept || draft.updatedAt > held.updatedAt) {
-      showInForm(key, draft);
-      hold(key, draft);
+    else if (!held?.isKept || json !== serializeDraft(held)) {
+      // Answers that are the same keep their identity, so that the form is not drawn afresh under the user's hands.
+      const latest = replaceEqualDeep(held, draft);
+      showInForm(key, latest);
+      hold(key, latest);
     }
   }
   return { isComplete };
+}
+
+// A tab that fell behind would write its whole older draft over the other's at the next keystroke.
+onOtherTabWrite(KEY_PREFIX, (key, isRemoved) => {
+  const held = draftAt(key);
+  if (!held) return;
+  if (isRemoved) {
+    forms.delete(key);
+    hold(key, undefined);
+  } else loadDrafts(held.id).catch(() => undefined);
+});
+
+/** Hears of another tab that submits, deletes or erases the draft. Returns how to stop listening. */
+export function onClosedInOtherTab(id: string, listener: () => void): () => void {
+  return onOtherTabWrite(keyOf(id), (_key, isRemoved) => isRemoved && listener());
 }
 
 /** Passes on to the form a change that was not made in it. */

@@ -189,7 +189,14 @@ async function sendDraft(
   }
 
   const uploadedIds = record.attachments.map((file) => file.id);
-  updateDraft(id, (draft) => ({ ...draft, revision: record.revision, base: draft.sent, sent: undefined, uploadedIds }));
+  // Another tab may have seen the save arrive first.
+  updateDraft(id, (draft) => ({
+    ...draft,
+    revision: record.revision,
+    base: draft.sent ?? draft.base,
+    sent: undefined,
+    uploadedIds,
+  }));
   const named = referencesIn(record.template.fields, record.values, 'attachment');
   const due = named.filter((file) => !uploadedIds.includes(file.id));
   return { outcome: 'saved', record, missing: await uploadFiles(id, due) };

@@ -1,8 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { showToast } from '@/components/ui/toast';
 
-import { loadDrafts } from './draft-store';
+import { loadDrafts, onClosedInOtherTab } from './draft-store';
 import { refreshDraft } from './draft-sync';
 import { openDraft } from './open-draft';
 
@@ -27,5 +28,10 @@ export function useOpenDraft(id: string, templateId: string | undefined): UseQue
     enabled: opening.isSuccess,
     gcTime: 0,
   });
+
+  useEffect(
+    () => onClosedInOtherTab(id, () => showToast('This draft was closed in another tab.', { tone: 'warning' })),
+    [id],
+  );
   return opening;
 }

@@ -2,14 +2,19 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { writeWithPriority } from '@/lib/cache/query-storage';
 
+import { onOtherTabWrite } from './other-tabs';
+
 export interface DeviceMemory<Value> {
   read: () => Promise<Value>;
   /** Changes run one after another, so none is lost. */
   update: (change: (value: Value) => Value) => Promise<Value>;
 }
 
-/** A small value that outlasts the app's process. If the storage fails, it lasts for as long as the process. */
-export function deviceMemory<Value>(key: string, initial: Value): DeviceMemory<Value> {
+/**
+ * A small value that outlasts the app's process. If the storage fails, it lasts for as long as the process.
+ * `follow` is given what another browser tab makes of it.
+ */
+export function deviceMemory<Value>(key: string, initial: Value, follow?: (value: Value) => void): DeviceMemory<Value> {
   let current: Promise<Value> | undefined;
   const read = (): Promise<Value> =>
     (current ??= AsyncStorage.getItem(key)
@@ -21,5 +26,9 @@ export function deviceMemory<Value>(key: string, initial: Value): DeviceMemory<V
       if (value !== before) await writeWithPriority(key, JSON.stringify(value)).catch(() => undefined);
       return value;
     }));
+  onOtherTabWrite(key, () => {
+    current = undefined;
+    void read().then(follow);
+  });
   return { read, update };
 }

@@ -3,7 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { api } from '@/lib/api';
 import { closeQueryStorage, openQueryStorage, writeWithPriority } from '@/lib/cache/query-storage';
-import { endSession, ownerKey, useSession } from '@/stores/session';
+import { onOtherTabWrite } from '@/lib/device/other-tabs';
+import { endSession, ownerKey, useSession, type SessionEnd } from '@/stores/session';
 
 import { confirmEndedSessions, rememberEndedSession, watchEndedSessions } from './ended-sessions';
 import { tokenVault } from './token-vault';
@@ -15,6 +16,8 @@ interface StoredAccount {
   companyCode?: string;
   suspendedCode?: string;
   me?: Me;
+  /** For the browser's other tabs. */
+  ended?: SessionEnd;
 }
 
 const signOutTasks = new Set<() => Promise<unknown>>();
@@ -26,17 +29,26 @@ function ignoreFailure(work: Promise<unknown>): Promise<unknown> {
 }
 
 function keepDeviceInStep(): void {
-  useSession.subscribe(({ companyCode, suspendedCode, token, me }, previous) => {
-    const account: StoredAccount = { companyCode, suspendedCode, me: token ? me : undefined };
+  useSession.subscribe(({ companyCode, suspendedCode, token, me, ended }, previous) => {
+    const account: StoredAccount = { companyCode, suspendedCode, me: token ? me : undefined, ended };
     void ignoreFailure(writeWithPriority(ACCOUNT_KEY, JSON.stringify(account)));
     if (token === previous.token) return;
     void ignoreFailure(token ? tokenVault.write(token) : Promise.all([tokenVault.erase(), closeQueryStorage()]));
   });
 }
 
+async function readAccount(): Promise<StoredAccount> {
+  return JSON.parse((await AsyncStorage.getItem(ACCOUNT_KEY)) ?? '{}') as StoredAccount;
+}
+
+/** The server may be out of reach, so a tab does not wait for it to say that another tab has ended the session. */
+async function followOtherTab(): Promise<void> {
+  const { ended } = await readAccount();
+  if (ended === 'signed_out' && useSession.getState().token) endSession(ended);
+}
+
 async function readDevice(): Promise<void> {
-  const [token, json] = await Promise.all([tokenVault.read(), AsyncStorage.getItem(ACCOUNT_KEY)]);
-  const { companyCode, suspendedCode, me } = JSON.parse(json ?? '{}') as StoredAccount;
+  const [token, { companyCode, suspendedCode, me }] = await Promise.all([tokenVault.read(), readAccount()]);
   // The iOS keychain outlives an uninstall, so a token alone is no session.
   const session = token && me ? { token, me } : undefined;
   if (session) await ignoreFailure(openQueryStorage(ownerKey(session.me)));
@@ -48,6 +60,7 @@ export function restoreSession(): Promise<void> {
   restoring ??= ignoreFailure(readDevice()).then(() => {
     useSession.setState({ restored: true });
     keepDeviceInStep();
+    onOtherTabWrite(ACCOUNT_KEY, () => void ignoreFailure(followOtherTab()));
     watchEndedSessions();
   });
   return restoring;
