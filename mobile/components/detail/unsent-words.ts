@@ -12,7 +12,7 @@ interface Words {
 
 type WordsByPlace = Record<string, Words>;
 
-/** The ones typed longest ago make way. */
+/** Past this many, the texts typed longest ago are dropped. */
 const MOST_KEPT = 50;
 
 const useWords = create<WordsByPlace>(() => ({}));

@@ -10,7 +10,7 @@ const KEPT = 12;
 const storage = {
   getItem: (key: string) => AsyncStorage.getItem(key),
   removeItem: (key: string) => AsyncStorage.removeItem(key),
-  // Only the order of a list is at stake.
+  // A failed write is ignored, since it affects only the order of a list.
   setItem: (key: string, json: string) => writeWithPriority(key, json).catch(() => undefined),
 };
 

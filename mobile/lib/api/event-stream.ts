@@ -70,7 +70,7 @@ export function followStream(options: StreamOptions): () => void {
   let liveSince: number | undefined;
   let lastHeard = 0;
   let failures = 0;
-  /** While connected it waits for silence, and otherwise for the next try. */
+  /** While connected, this timer detects a silent stream. Otherwise it schedules the next try. */
   let timer: ReturnType<typeof setTimeout> | undefined;
   let poller: ReturnType<typeof setInterval> | undefined = setInterval(options.poll, POLL_MS);
 
