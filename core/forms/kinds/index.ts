@@ -61,6 +61,10 @@ export function isTable({ type }: Pick<Field, 'type'>): boolean {
   return kindOf(type) === table;
 }
 
+export function holdsValue({ type }: Pick<Field, 'type'>): boolean {
+  return !kindOf(type).holdsNoValue;
+}
+
 export function gistOf(field: Field): Gist | undefined {
   return kindOf(field.type).gist?.(field);
 }
@@ -88,9 +92,10 @@ export function isBlank(type: FieldType, value: unknown): boolean {
   return kind.isBlank !== undefined && kind.accepts(value) && kind.isBlank(value);
 }
 
-/** Whether a shown field has something to show. An unticked box has: it says "no". */
-export function isAnswered({ type }: Field, value: unknown): boolean {
-  return kindOf(type).untouched !== undefined || !isBlank(type, value);
+/** A field that is filled in has. So has a note, and an unticked box, which says "no". */
+export function hasSomethingToShow({ type }: Field, value: unknown): boolean {
+  const { holdsNoValue = false, untouched } = kindOf(type);
+  return holdsNoValue || untouched !== undefined || !isBlank(type, value);
 }
 
 /** The value in the one spelling in which it is stored. One of the wrong shape stays as it is. */
@@ -103,6 +108,14 @@ export function normalizeValue(field: Field, value: unknown): unknown {
 export function displayValue(type: FieldType, value: unknown, context: DisplayContext): string {
   const kind = kindOf(type);
   return kind.accepts(value) ? kind.display(value, context) : '';
+}
+
+/** A list row's value. An amount in a chosen currency brings that currency with it. */
+export function displayKeyValue(
+  { type, value, currency }: { type: FieldType; value: unknown; currency?: string },
+  context: DisplayContext,
+): string {
+  return displayValue(type, value, currency ? { ...context, currency } : context);
 }
 
 /** A shown field's answer as one piece of text, or "" if there is none. It follows the field's settings. */

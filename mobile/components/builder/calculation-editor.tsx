@@ -1,4 +1,4 @@
-import type { Computed, Field } from '@form-approval/core';
+import { kindOf, type Computed, type Field } from '@form-approval/core';
 import type { ReactElement } from 'react';
 
 import { Select } from '@/components/ui/select';
@@ -15,7 +15,7 @@ interface CalculationEditorProps {
 }
 
 const numeric = (fields: readonly Field[] = []): Field[] =>
-  fields.filter(({ type }) => type === 'number' || type === 'money');
+  fields.filter(({ type }) => kindOf(type).operand === 'number');
 
 function idOf(computed: Computed | undefined): string {
   if (computed?.op === 'sum') return `sum ${computed.field} ${computed.column}`;
@@ -26,7 +26,7 @@ function idOf(computed: Computed | undefined): string {
 function calculationsOver(fields: readonly Field[]): { label: string; computed?: Computed }[] {
   const [first, second] = numeric(fields);
   const ofOneField = fields.flatMap((field): { label: string; computed: Computed }[] =>
-    field.type === 'daterange'
+    kindOf(field.type).operand === 'range'
       ? [{ label: `Days in ${nameOfField(field)}`, computed: { op: 'days', field: field.key } }]
       : numeric(field.columns).map((column) => ({
           label: `Total of ${nameOfField(column)} in ${nameOfField(field)}`,

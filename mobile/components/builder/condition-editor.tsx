@@ -1,16 +1,12 @@
-import { opsFor, type Condition, type ConditionOp, type Field } from '@form-approval/core';
+import { kindOf, opsFor, type Condition, type ConditionOp, type Field } from '@form-approval/core';
 import type { ReactElement } from 'react';
 
-import { PersonSelect } from '@/components/people/person-select';
+import { partsOf } from '@/components/fields/by-type';
 import { Card } from '@/components/ui/card';
-import { DayInput } from '@/components/ui/day-input';
-import { MultiSelect } from '@/components/ui/multi-select';
 import { Select, type Option } from '@/components/ui/select';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { TextField } from '@/components/ui/text-field';
 import { space } from '@/constants/theme';
 
-import { NumberSetting } from './number-setting';
 import { nameOfField, opWords } from './words';
 
 interface ConditionEditorProps {
@@ -28,8 +24,9 @@ export function fieldOptions(fields: readonly Field[]): Option[] {
 }
 
 function firstConditionOn({ key, type, options }: Field): Condition {
-  const op = type === 'number' || type === 'money' ? 'gt' : 'eq';
-  return { field: key, op, value: type === 'checkbox' ? true : (options?.[0] ?? '') };
+  const { operand } = kindOf(type);
+  const op = operand === 'number' ? 'gt' : 'eq';
+  return { field: key, op, value: operand === 'boolean' ? true : (options?.[0] ?? '') };
 }
 
 function withOp(condition: Condition, op: ConditionOp): Condition {
@@ -42,6 +39,7 @@ export function ConditionEditor({ label, help, fields, value, error, onChange }:
   const tested = testable.find(({ key }) => key === value?.field);
   const startOn = (field: Field | undefined): void => onChange(field && firstConditionOn(field));
   const ops = tested && opsFor(tested.type).filter((op) => op !== 'in' || tested.options || op === value?.op);
+  const { Comparand } = tested ? partsOf(tested.type) : {};
   return (
     <>
       <SwitchRow
@@ -68,57 +66,20 @@ export function ConditionEditor({ label, help, fields, value, error, onChange }:
                 value={value.op}
                 onChange={(op) => op && onChange(withOp(value, op))}
               />
-              <Comparand
-                key={tested.key}
-                field={tested}
-                condition={value}
-                error={error}
-                onChange={(next = '') => onChange({ ...value, value: next })}
-              />
+              {Comparand && (
+                <Comparand
+                  key={tested.key}
+                  field={tested}
+                  multiple={value.op === 'in'}
+                  value={value.value}
+                  frame={{ label: 'Value', error }}
+                  onChange={(next = '') => onChange({ ...value, value: next })}
+                />
+              )}
             </>
           )}
         </Card>
       )}
     </>
   );
-}
-
-interface ComparandProps {
-  field: Field;
-  condition: Condition;
-  error: string | undefined;
-  onChange: (value: Condition['value'] | undefined) => void;
-}
-
-const TICKS = [
-  { value: 'true', label: 'ticked' },
-  { value: 'false', label: 'not ticked' },
-];
-
-function Comparand({ field, condition: { op, value }, error, onChange }: ComparandProps): ReactElement {
-  const frame = { label: 'Value', error };
-  const text = String(value) || undefined;
-  const options = field.options?.map((option) => ({ value: option, label: option }));
-  if (options && op === 'in') {
-    const values = [value]
-      .flat()
-      .map(String)
-      .filter((one) => field.options?.includes(one));
-    return <MultiSelect {...frame} options={options} values={values} onChange={onChange} />;
-  }
-  if (options) return <Select {...frame} options={options} value={text} onChange={onChange} />;
-
-  switch (field.type) {
-    case 'checkbox':
-      return <Select {...frame} options={TICKS} value={text} onChange={(tick) => onChange(tick === 'true')} />;
-    case 'number':
-    case 'money':
-      return <NumberSetting {...frame} initial={typeof value === 'number' ? value : undefined} onChange={onChange} />;
-    case 'date':
-      return <DayInput {...frame} value={text} onChange={onChange} />;
-    case 'user':
-      return <PersonSelect {...frame} value={text} onChange={onChange} />;
-    default:
-      return <TextField {...frame} value={text ?? ''} onChangeText={onChange} />;
-  }
 }

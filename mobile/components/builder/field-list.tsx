@@ -2,11 +2,14 @@ import {
   columnKey,
   fieldsByKey,
   fieldsIn,
+  holdsValue,
   keyFromLabel,
+  kindOf,
   LIMITS,
   moveField,
   withFields,
   withType,
+  type Field,
   type FieldType,
 } from '@form-approval/core';
 import { router } from 'expo-router';
@@ -24,7 +27,11 @@ import { listPath } from './problems';
 import { Reorderable } from './reorderable';
 import { describeCondition, describeField, nameOfField, problemAt } from './words';
 
-const NEED_SETTINGS: readonly FieldType[] = ['select', 'multiselect', 'table'];
+/** Whether a new field is of no use until more has been set. */
+function needsSettings(field: Field): boolean {
+  const problems = kindOf(field.type).checkSettings?.(field, []) ?? {};
+  return !holdsValue(field) || Object.values(problems).some(Boolean);
+}
 
 /** The form's fields, or with `table`, that table's columns. */
 export function FieldList({ editing, table }: EditingProps & { table?: string }): ReactElement {
@@ -47,13 +54,11 @@ export function FieldList({ editing, table }: EditingProps & { table?: string })
     const taken = used
       .filter((fieldKey) => fieldKey.startsWith(prefix))
       .map((fieldKey) => fieldKey.slice(prefix.length));
-    const field = withType(
-      { key: keyFromLabel(label, taken), label, type, required: type !== 'checkbox', order: 0 },
-      type,
-    );
+    const required = holdsValue({ type }) && kindOf(type).untouched === undefined;
+    const field = withType({ key: keyFromLabel(label, taken), label, type, required, order: 0 }, type);
     change(withFields(definition, [...fields, field], table));
     setAdding(false);
-    if (NEED_SETTINGS.includes(type)) open(field.key);
+    if (needsSettings(field)) open(field.key);
   }
 
   const rows = fields.map((field, index) => {

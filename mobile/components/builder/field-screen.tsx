@@ -1,33 +1,28 @@
 import {
   dependentsOf,
   fieldsIn,
-  followOption,
+  holdsValue,
   LIMITS,
   stepAt,
   withField,
   withoutField,
-  withRewording,
   type Field,
   type FieldPlace,
-  type Rewording,
   type TemplateDefinition,
 } from '@form-approval/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Section } from '@/components/ui/section';
+import { partsOf } from '@/components/fields/by-type';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TextField } from '@/components/ui/text-field';
 
-import { CalculationEditor } from './calculation-editor';
 import { ConditionEditor } from './condition-editor';
-import { FieldList } from './field-list';
 import { ItemScreen, MissingItem } from './item-screen';
-import { LimitSetting } from './limit-setting';
 import type { EditingProps } from './open-template';
-import { OptionsEditor } from './options-editor';
 import { fieldPath } from './problems';
 import { TypeSetting } from './type-setting';
+import { TypeSettings } from './type-settings';
 import { nameOfField, nameOfTemplate, problemAt } from './words';
 
 function describeRemoval(definition: TemplateDefinition, place: FieldPlace): string {
@@ -52,16 +47,6 @@ export function FieldScreen({ editing }: EditingProps): ReactElement {
     problemAt(problems, `${fieldPath(definition, { key, table })}.${setting}`);
   const replace = (next: Field): void => change(withField(definition, next, table));
   const set = (changes: Partial<Field>): void => replace({ ...field, ...changes });
-  const setOptions = (options: string[], rewording?: Rewording): void => {
-    if (!rewording) {
-      set({ options });
-      return;
-    }
-    const savedOptions = saved && fieldsIn(saved, table).find((one) => one.key === key)?.options;
-    const reworded = withRewording({ ...field, options }, rewording, savedOptions ?? []);
-    change(followOption(withField(definition, reworded, table), { key, table }, rewording.from, rewording.to));
-  };
-  const { type } = field;
 
   return (
     <ItemScreen
@@ -78,40 +63,18 @@ export function FieldScreen({ editing }: EditingProps): ReactElement {
         onChangeText={(label) => set({ label })}
       />
       <TypeSetting field={field} inTable={!!table} onChange={replace} />
-      {!field.computed && (
+      {!field.computed && holdsValue(field) && (
         <SwitchRow
           label="Required"
-          help={type === 'checkbox' ? 'It must be ticked, as a declaration is.' : undefined}
+          help={partsOf(field.type).requiredHelp}
           value={field.required}
           onChange={(required) => set({ required })}
         />
       )}
-      {type === 'text' && (
-        <SwitchRow label="Several lines" value={!!field.multiline} onChange={(multiline) => set({ multiline })} />
-      )}
-      {(type === 'select' || type === 'multiselect') && (
-        <OptionsEditor initial={field.options ?? []} error={errorOf('options')} onChange={setOptions} />
-      )}
-      {(type === 'number' || type === 'money') && (
-        <>
-          <LimitSetting editing={editing} field={field} table={table} bound="min" />
-          <LimitSetting editing={editing} field={field} table={table} bound="max" />
-          <CalculationEditor
-            fields={others}
-            value={field.computed}
-            error={errorOf('computed')}
-            onChange={(computed) => set({ computed, required: field.required && !computed })}
-          />
-        </>
-      )}
-      {type === 'table' && (
-        <Section title="Columns">
-          <FieldList editing={editing} table={key} />
-        </Section>
-      )}
+      <TypeSettings editing={editing} field={field} table={table} others={others} errorOf={errorOf} set={set} />
       <TextField
-        label="Help text"
-        help="Shown under the field."
+        label={holdsValue(field) ? 'Help text' : 'Text'}
+        help={holdsValue(field) ? 'Shown under the field.' : 'Shown under the label. Nothing is filled in.'}
         multiline
         maxLength={LIMITS.textLength}
         value={field.help ?? ''}

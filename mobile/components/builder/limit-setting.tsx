@@ -1,7 +1,8 @@
 import { withField, type Field, type UnreadableNumber } from '@form-approval/core';
 import type { ReactElement } from 'react';
 
-import { NumberSetting } from './number-setting';
+import { NumberSetting } from '@/components/fields/number-setting';
+
 import type { EditingProps } from './open-template';
 import { fieldPath } from './problems';
 import type { UnreadableLimit } from './template-edits';

@@ -1,4 +1,10 @@
-import { fieldsIn, type FieldErrors, type FieldPlace, type TemplateDefinition } from '@form-approval/core';
+import {
+  fieldsIn,
+  takesSetting,
+  type FieldErrors,
+  type FieldPlace,
+  type TemplateDefinition,
+} from '@form-approval/core';
 
 import type { UnreadableLimit } from './template-edits';
 
@@ -18,7 +24,7 @@ export function fieldPath(definition: TemplateDefinition, { key, table }: FieldP
 
 /** Whether the field is still there, and of a type that has limits. */
 export function takesLimits(definition: TemplateDefinition, { key, table }: FieldPlace): boolean {
-  return fieldsIn(definition, table).some((field) => field.key === key && ['number', 'money'].includes(field.type));
+  return fieldsIn(definition, table).some((field) => field.key === key && takesSetting(field.type, 'min'));
 }
 
 export function limitProblems(definition: TemplateDefinition, limits: readonly UnreadableLimit[]): FieldErrors {

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { ApplicantBar } from './applicant-bar';
 import { DecisionBar } from './decision-bar';
-import type { Popup } from './detail-popup';
 import { NextForm } from './next-form';
+import type { Popup } from './popup';
 import { QueueStrip } from './queue-strip';
 import { TaskChangedNotice } from './task-changed-notice';
 import type { Queue, Run } from './use-queue';

@@ -1,4 +1,4 @@
-import type { Approval, Decision } from '@form-approval/core';
+import type { Approval } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 import type { ReactElement } from 'react';
 
@@ -8,10 +8,8 @@ import { api } from '@/lib/api';
 import { DecisionDialog } from './decision-dialog';
 import { MoreSheet } from './more-sheet';
 import { PassDialog } from './pass-dialog';
+import type { Popup } from './popup';
 import { applyAction } from './record-actions';
-
-/** A dialog keeps the task that it was opened for, so it can never decide a later one. */
-export type Popup = { kind: 'more' } | { kind: 'withdraw' } | { kind: Decision | 'pass'; task: Approval };
 
 interface DetailPopupProps {
   record: FormRecord;
@@ -25,9 +23,7 @@ export function DetailPopup({ record, offered, popup, onChange }: DetailPopupPro
   const close = (): void => onChange(undefined);
   switch (popup.kind) {
     case 'more':
-      return (
-        <MoreSheet record={record} onTask={offered && ((kind) => onChange({ kind, task: offered }))} onClose={close} />
-      );
+      return <MoreSheet record={record} task={offered} onReplace={onChange} />;
     case 'withdraw':
       return (
         <ActionDialog

@@ -17,7 +17,8 @@ import { useMe } from '@/stores/session';
 
 import { Comments } from './comments';
 import { DetailFooter } from './detail-footer';
-import { DetailPopup, type Popup } from './detail-popup';
+import { DetailPopup } from './detail-popup';
+import type { Popup } from './popup';
 import { SubmittedValues } from './submitted-values';
 import { useKeyboardOpen } from './use-keyboard-open';
 import { useMarkRecordSeen } from './use-mark-record-seen';

@@ -1,63 +1,45 @@
+import type { Approval } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { startFromRecord } from '@/components/drafts/open-draft';
 import { ConnectHint } from '@/components/ui/connect-hint';
 import { MenuRow } from '@/components/ui/menu-row';
 import { Sheet } from '@/components/ui/sheet';
-import { showToast } from '@/components/ui/toast';
 import { useOnline } from '@/hooks/use-online';
 
-import { printRecord } from './print/print-record';
+import type { Popup } from './popup';
+import { sheetActionsFor } from './sheet-actions';
 
 interface MoreSheetProps {
   record: FormRecord;
-  /** Given while the user has a task. */
-  onTask: ((action: 'approved' | 'pass') => void) | undefined;
-  onClose: () => void;
+  task: Approval | undefined;
+  /** Puts a dialog in the sheet's place, or nothing. */
+  onReplace: (popup: Popup | undefined) => void;
 }
 
 /** The actions that have no place in the footer. */
-export function MoreSheet({ record, onTask, onClose }: MoreSheetProps): ReactElement {
-  const { actions, serialNo } = record;
+export function MoreSheet({ record, task, onReplace }: MoreSheetProps): ReactElement {
   const online = useOnline();
-
-  function copy(): void {
-    onClose();
-    startFromRecord(record);
-  }
-
-  function print(): void {
-    onClose();
-    printRecord(record).catch(() => showToast('The form was not printed.', { tone: 'warning' }));
-  }
-
+  const actions = sheetActionsFor(record, task);
   return (
-    <Sheet visible title="Actions" subtitle={serialNo} onClose={onClose}>
+    <Sheet visible title="Actions" subtitle={record.serialNo} onClose={() => onReplace(undefined)}>
       <View>
-        {onTask && (
+        {actions.map(({ icon, label, dialogFor, run }) => (
           <MenuRow
+            key={label}
             action
-            icon="rate-review"
-            label="Approve with a comment"
-            disabled={!online}
-            onPress={() => onTask('approved')}
+            icon={icon}
+            label={label}
+            disabled={!!dialogFor && !online}
+            onPress={() => {
+              onReplace(dialogFor?.(task));
+              run?.(record);
+            }}
           />
-        )}
-        {onTask && actions.includes('pass') && (
-          <MenuRow
-            action
-            icon="swap-horiz"
-            label="Pass to a colleague"
-            disabled={!online}
-            onPress={() => onTask('pass')}
-          />
-        )}
-        {actions.includes('copy') && <MenuRow action icon="content-copy" label="Use as a new form" onPress={copy} />}
-        <MenuRow action icon="print" label="Print or save as PDF" onPress={print} />
+        ))}
       </View>
-      {onTask && <ConnectHint />}
+      {actions.some(({ dialogFor }) => dialogFor) && <ConnectHint />}
     </Sheet>
   );
 }

@@ -1,7 +1,8 @@
-import type { Field } from '@form-approval/core';
+import { isTable, type Field } from '@form-approval/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { partsOf } from '@/components/fields/by-type';
 import { FieldValue } from '@/components/fields/field-value';
 import type { FormContent } from '@/components/fields/form-store';
 import { TableValue } from '@/components/fields/table-value';
@@ -19,7 +20,6 @@ import { useDraft } from './draft-store';
 import { chooseVersion } from './draft-sync';
 
 const URGENT: Field = { key: '', label: 'Urgent', type: 'checkbox', required: false, order: 0 };
-const WIDE_TYPES: readonly Field['type'][] = ['table', 'attachment', 'location'];
 
 interface VersionsDialogProps {
   id: string;
@@ -68,11 +68,11 @@ export function VersionsDialog({ id, onKeepBoth, onClose }: VersionsDialogProps)
 
 function Side({ label, field, content }: { label: string; field: Field; content: FormContent }): ReactElement {
   const styles = useStyles();
-  const context = { ...useDisplayContext(content.people), files: content.files };
+  const context = { ...useDisplayContext(content.people), answers: content.values, files: content.files };
   const value = field === URGENT ? content.urgent : content.values[field.key];
-  const Value = field.type === 'table' ? TableValue : FieldValue;
+  const Value = isTable(field) ? TableValue : FieldValue;
   return (
-    <View style={WIDE_TYPES.includes(field.type) ? styles.whole : styles.half}>
+    <View style={isTable(field) || partsOf(field.type).width === 'wide' ? styles.whole : styles.half}>
       <LabelValue label={label}>
         <Value field={field} value={value} context={context} />
       </LabelValue>

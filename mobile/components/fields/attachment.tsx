@@ -121,4 +121,4 @@ const styles = StyleSheet.create({
   square: { aspectRatio: 1 },
 });
 
-export const attachment: FieldParts = { Editor: AttachmentEditor, Value: AttachmentValue };
+export const attachment: FieldParts = { Editor: AttachmentEditor, Value: AttachmentValue, width: 'wide' };

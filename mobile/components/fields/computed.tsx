@@ -1,14 +1,14 @@
-import { displayValue, type Field } from '@form-approval/core';
+import { displayAnswer, type Field } from '@form-approval/core';
 import { startTransition, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FieldFrame } from '@/components/ui/field-frame';
 import { Text } from '@/components/ui/text';
 import { radius, size, space } from '@/constants/theme';
-import { useDisplayContext } from '@/hooks/use-display-context';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { errorAt, valueAt, type Address } from './form-store';
+import { useFormDisplay } from './use-form-display';
 import { useFormStore } from './use-open-form';
 
 /** Follows the form in a transition, so that the key that was pressed is painted first, and the total a moment later. */
@@ -34,7 +34,7 @@ function useWorkedOut(field: Field, address: Address): { value: unknown; error: 
 export function ComputedField({ field, address }: { field: Field; address: Address }): ReactElement {
   const styles = useStyles();
   const { value, error } = useWorkedOut(field, address);
-  const shown = displayValue(field.type, value, useDisplayContext());
+  const shown = displayAnswer(field, value, useFormDisplay([field], address.row));
   return (
     <FieldFrame labelHidden label={field.label} help={field.help} error={error}>
       <View

@@ -1,4 +1,4 @@
-import { displayValue, isBlank } from '@form-approval/core';
+import { displayAnswer, hasSomethingToShow } from '@form-approval/core';
 import type { ReactElement } from 'react';
 
 import { Text } from '@/components/ui/text';
@@ -9,14 +9,13 @@ import type { ValueProps } from './parts';
 /** One field's or cell's value, read-only. */
 export function FieldValue(props: ValueProps): ReactElement {
   const { field, value, context } = props;
-  if (field.type === 'checkbox') return <Text>{displayValue('checkbox', value === true, context)}</Text>;
-  if (isBlank(field.type, value)) return <Text color="muted">Not filled in</Text>;
+  if (!hasSomethingToShow(field, value)) return <Text color="muted">Not filled in</Text>;
 
   const { Value } = partsOf(field.type);
   if (Value) return <Value {...props} />;
   return (
     <Text selectable variant={field.computed ? 'strong' : 'body'}>
-      {displayValue(field.type, value, context)}
+      {displayAnswer(field, value, context)}
     </Text>
   );
 }

@@ -4,6 +4,7 @@ import {
   columnKey,
   emptyRowIndexes,
   findField,
+  isTable,
   resolveForm,
   valueAs,
   type Field,
@@ -89,7 +90,7 @@ export function nameOfRow(table: string, id: number): string {
   return inputName({ key: '', row: { table, id } });
 }
 
-function fieldAt({ fields }: FormState, { key, row }: Address): Field | undefined {
+export function fieldAt({ fields }: FormState, { key, row }: Address): Field | undefined {
   return findField(fields, row ? columnKey(row.table, key) : key);
 }
 
@@ -127,7 +128,7 @@ export function createFormStore(
 
   function viewOf(fields: readonly Field[], loaded: FormContent, earlierIds: FormView['rowIds'] = {}): FormView {
     const values = withFirstRows(fields, loaded.values);
-    const tables = fields.filter(({ type }) => type === 'table').map(({ key }) => key);
+    const tables = fields.filter(isTable).map(({ key }) => key);
     // A table that keeps its length keeps its ids, so that a pending value still finds its row.
     function idsOf(table: string): number[] {
       const [rows, earlier] = [rowsAt(values, table), earlierIds[table]];

@@ -1,10 +1,9 @@
 import {
   changedFields,
   groupBySection,
-  isBlank,
+  hasSomethingToShow,
+  isTable,
   resolveForm,
-  rowsOf,
-  type Field,
   type Values,
 } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
@@ -19,13 +18,14 @@ import { useDisplayContext } from '@/hooks/use-display-context';
 import { themedStyles } from '@/hooks/use-theme';
 import { filesById } from '@/lib/files/file-info';
 
+import { partsOf } from './by-type';
 import { FieldValue } from './field-value';
 import type { ValueProps } from './parts';
 import { SectionHeading } from './section-heading';
 import { TableValue } from './table-value';
 
 interface FormValuesProps {
-  record: Pick<FormRecord, 'template' | 'values' | 'people' | 'attachments' | 'snapshot'>;
+  record: Pick<FormRecord, 'id' | 'template' | 'values' | 'people' | 'attachments' | 'snapshot'>;
   /** Another round's values, in place of the record's own. */
   values?: Values;
   /** The values of the round before. What differs from them is marked, with the old value beside the new. */
@@ -34,15 +34,18 @@ interface FormValuesProps {
 
 /** A form's values, read-only: label over value, under their section headings. Blank ones are left out. */
 export const FormValues = memo(function FormValues(props: FormValuesProps): ReactElement {
-  const { template, people, attachments, snapshot, values: ownValues } = props.record;
+  const { id, template, people, attachments, snapshot, values: ownValues } = props.record;
   const { fields } = template;
   const styles = useStyles();
-  const context = { ...useDisplayContext(people, snapshot?.currency), files: filesById(attachments) };
   const { shown, values } = resolveForm(fields, props.values ?? ownValues);
   const before = props.previous && resolveForm(fields, props.previous).values;
   const changed = before ? changedFields(fields, before, values) : [];
-  const isAnswered = ({ key, type }: Field): boolean => type === 'checkbox' || !isBlank(type, values[key]);
-  const sections = groupBySection(fields, [...shown.filter(isAnswered), ...changed]);
+  const sections = groupBySection(fields, [
+    ...shown.filter((one) => hasSomethingToShow(one, values[one.key])),
+    ...changed,
+  ]);
+  const display = useDisplayContext(people, snapshot?.currency);
+  const context = { ...display, answers: values, files: filesById(attachments), recordId: id };
 
   return (
     <View style={styles.list}>
@@ -51,10 +54,10 @@ export const FormValues = memo(function FormValues(props: FormValuesProps): Reac
           {!!heading && <SectionHeading title={heading} ruled={index > 0} />}
           {fields.map((field) => {
             const now = { field, context, value: values[field.key] };
-            if (changed.includes(field)) return <ChangedValue key={field.key} {...now} old={before?.[field.key]} />;
+            if (before && changed.includes(field)) return <ChangedValue key={field.key} {...now} before={before} />;
             return (
               <LabelValue key={field.key} label={field.label}>
-                {field.type === 'table' ? <TableValue {...now} /> : <FieldValue {...now} />}
+                {isTable(field) ? <TableValue {...now} /> : <FieldValue {...now} />}
               </LabelValue>
             );
           })}
@@ -64,12 +67,10 @@ export const FormValues = memo(function FormValues(props: FormValuesProps): Reac
   );
 });
 
-const SHORT_TYPES: readonly Field['type'][] = ['number', 'money', 'date', 'select', 'user', 'checkbox'];
-
-function ChangedValue({ old, ...now }: ValueProps & { old: unknown }): ReactElement {
+function ChangedValue({ before, ...now }: ValueProps & { before: Values }): ReactElement {
   const styles = useStyles();
-  const { label, type } = now.field;
-  const side = SHORT_TYPES.includes(type) ? styles.half : styles.whole;
+  const { key, label, type } = now.field;
+  const side = partsOf(type).width === 'narrow' ? styles.half : styles.whole;
   return (
     <View role="group" aria-label={`${label}, changed`} style={styles.changed}>
       <View style={styles.changedTop}>
@@ -78,13 +79,13 @@ function ChangedValue({ old, ...now }: ValueProps & { old: unknown }): ReactElem
         </Text>
         <StatusPill label="Changed" tone="warning" />
       </View>
-      {type === 'table' ? (
-        <TableValue {...now} previous={rowsOf(now.field, old)} />
+      {isTable(now.field) ? (
+        <TableValue {...now} previous={before} />
       ) : (
         <View style={styles.sides}>
           <View style={side}>
             <LabelValue label="Before">
-              <FieldValue {...now} value={old} />
+              <FieldValue {...now} value={before[key]} context={{ ...now.context, answers: before }} />
             </LabelValue>
           </View>
           <View style={side}>

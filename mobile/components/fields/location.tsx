@@ -112,4 +112,4 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
 });
 
-export const location: FieldParts = { Editor: LocationEditor, Value: LocationValue };
+export const location: FieldParts = { Editor: LocationEditor, Value: LocationValue, width: 'wide' };

@@ -1,12 +1,13 @@
+import { chosenCurrency } from '@form-approval/core';
 import type { ReactElement } from 'react';
 
-import { useDisplayContext } from '@/hooks/use-display-context';
-
-import { NumberEditor } from './number';
+import { number, NumberEditor } from './number';
 import type { EditorProps, FieldParts } from './parts';
+import { useFormDisplay } from './use-form-display';
 
 function MoneyEditor(props: EditorProps): ReactElement {
-  return <NumberEditor {...props} currency={useDisplayContext().currency} />;
+  const { currency, answers } = useFormDisplay([props.field], props.address.row);
+  return <NumberEditor {...props} currency={chosenCurrency(props.field, answers) ?? currency} />;
 }
 
-export const money: FieldParts = { Editor: MoneyEditor };
+export const money: FieldParts = { ...number, Editor: MoneyEditor };

@@ -7,7 +7,7 @@ import { MultiSelect } from '@/components/ui/multi-select';
 import { SHORT_LIST } from '@/components/ui/option-sheet';
 
 import type { EditorProps, FieldParts } from './parts';
-import { optionsOf } from './select';
+import { ChoiceComparand, optionsOf } from './select';
 
 /** A short list shows every choice, as paper does. A long one opens a searchable sheet. */
 function MultiselectEditor({ field, value, frame, onChange, onDone }: EditorProps): ReactElement {
@@ -42,4 +42,4 @@ function MultiselectEditor({ field, value, frame, onChange, onDone }: EditorProp
   );
 }
 
-export const multiselect: FieldParts = { Editor: MultiselectEditor };
+export const multiselect: FieldParts = { Editor: MultiselectEditor, Comparand: ChoiceComparand };

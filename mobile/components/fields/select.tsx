@@ -1,9 +1,10 @@
 import { valueAs, type Field } from '@form-approval/core';
 import type { ReactElement } from 'react';
 
+import { MultiSelect } from '@/components/ui/multi-select';
 import { Select, type Option } from '@/components/ui/select';
 
-import type { EditorProps, FieldParts } from './parts';
+import type { ComparandProps, EditorProps, FieldParts } from './parts';
 
 export function optionsOf({ options = [] }: Field): Option[] {
   return options.map((option) => ({ value: option, label: option }));
@@ -24,4 +25,11 @@ function SelectEditor({ field, value, frame, onChange, onDone }: EditorProps): R
   );
 }
 
-export const select: FieldParts = { Editor: SelectEditor };
+export function ChoiceComparand({ field, multiple, value, frame, onChange }: ComparandProps): ReactElement {
+  const options = optionsOf(field);
+  const named = field.options?.filter((option) => [value].flat().includes(option)) ?? [];
+  if (multiple) return <MultiSelect {...frame} options={options} values={named} onChange={onChange} />;
+  return <Select {...frame} options={options} value={named[0]} onChange={onChange} />;
+}
+
+export const select: FieldParts = { Editor: SelectEditor, width: 'narrow', Comparand: ChoiceComparand };

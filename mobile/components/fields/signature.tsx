@@ -11,9 +11,11 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
+import { html, type Html } from '@/lib/print/html';
 
 import type { EditorProps, FieldParts, ValueProps } from './parts';
 import { SignatureInk, SignaturePad } from './signature-pad';
+import { SIGNATURE_BOX, SIGNATURE_VIEW_BOX, signaturePath } from './signature-path';
 
 /** The pad opens in a dialog. In the page, a thumb that meant to scroll would scribble on it. */
 function SignatureEditor({ field, value, frame, onChange, onDone }: EditorProps): ReactElement {
@@ -95,6 +97,12 @@ function SignatureValue({ field, value }: ValueProps): ReactElement {
   );
 }
 
+function printSignature(value: unknown): Html {
+  return html`<svg viewBox="${SIGNATURE_VIEW_BOX}" stroke-width="${SIGNATURE_BOX.pen}">
+    <path d="${signaturePath(valueAs('signature', value)?.strokes ?? [])}" />
+  </svg>`;
+}
+
 const useStyles = themedStyles((colors) => ({
   trigger: { minHeight: 80, justifyContent: 'center', gap: space.sm },
   unsigned: { borderStyle: 'dashed' },
@@ -102,4 +110,9 @@ const useStyles = themedStyles((colors) => ({
   framed: { borderRadius: radius.sm, borderWidth: 1, borderColor: colors.rule, backgroundColor: colors.raised },
 }));
 
-export const signature: FieldParts = { Editor: SignatureEditor, Value: SignatureValue };
+export const signature: FieldParts = {
+  Editor: SignatureEditor,
+  Value: SignatureValue,
+  width: 'wide',
+  print: printSignature,
+};

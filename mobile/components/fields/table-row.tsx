@@ -1,9 +1,11 @@
 import {
   checkValue,
   copyValues,
-  displayValue,
+  describeCell,
+  displayAnswer,
   isBlank,
   resolveRow,
+  summarizeRow,
   type Field,
   type Values,
 } from '@form-approval/core';
@@ -18,14 +20,13 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, size, space } from '@/constants/theme';
-import { useDisplayContext } from '@/hooks/use-display-context';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { FieldInput } from './field-input';
 import { nameOfRow, type FormState } from './form-store';
 import { RowHeading } from './row-heading';
-import { describeCell, summarizeRow } from './row-summary';
 import { ScrollTarget } from './scroll-target';
+import { useFormDisplay } from './use-form-display';
 import { useFormStore, useOpenForm } from './use-open-form';
 
 const NO_CELLS: Values = {};
@@ -68,12 +69,12 @@ function RowDigest({ table, id, index }: Omit<TableRowProps, 'canCopy'>): ReactE
   const rowName = nameOfRow(table.key, id);
   const typed = useOpenForm((state) => cellsAt(state, table, index));
   const refusal = useOpenForm(({ refused }) => Object.entries(refused).find(([name]) => name.startsWith(rowName))?.[1]);
-  const display = useDisplayContext(useOpenForm(({ content }) => content.people));
+  const display = useFormDisplay(table.columns ?? [], { table: table.key, id });
 
   const { shown, values } = resolveRow(table, typed);
   const { title, amount, rest } = summarizeRow(shown, values);
   const textOf = (column: Field | undefined): string | undefined =>
-    column && displayValue(column.type, values[column.key], display);
+    column && displayAnswer(column, values[column.key], display);
   const details = rest.map((column) => describeCell(column, values[column.key], display)).filter(Boolean);
   const problem = refusal ?? firstProblem(shown, values);
   return (

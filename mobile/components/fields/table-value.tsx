@@ -1,9 +1,12 @@
 import {
   changedFields,
   compareRows,
-  displayValue,
+  displayAnswer,
+  kindOf,
   resolveRow,
   rowsOf,
+  summarizeRow,
+  withinRow,
   type ComparedRow,
   type Field,
   type Values,
@@ -22,7 +25,6 @@ import { partsOf } from './by-type';
 import { FieldValue } from './field-value';
 import type { ValueContext, ValueProps } from './parts';
 import { RowHeading } from './row-heading';
-import { summarizeRow } from './row-summary';
 import { useGrowingCount } from './use-growing-count';
 
 const MARKS = {
@@ -31,19 +33,21 @@ const MARKS = {
   removed: { label: 'Removed', tone: 'danger' },
 } as const;
 
-/** Given the rows of the round before, it marks the rows that differ from it. */
-export function TableValue({ field, value, context, previous }: ValueProps & { previous?: Values[] }): ReactElement {
+/** Given the form's values of the round before, it marks the rows that differ from it. */
+export function TableValue({ field, value, context, previous }: ValueProps & { previous?: Values }): ReactElement {
   const styles = useStyles();
   // Long tables mount in many steps, and none should compare the rows again.
   const rows = useMemo(() => {
     const now = rowsOf(field, value);
-    return previous ? compareRows(field.columns ?? [], previous, now) : now.map((cells, index) => ({ index, cells }));
+    return previous
+      ? compareRows(field.columns ?? [], rowsOf(field, previous[field.key]), now)
+      : now.map((cells, index) => ({ index, cells }));
   }, [field, value, previous]);
   const mounted = useGrowingCount(rows.length);
   return (
     <View style={styles.rows}>
       {rows.slice(0, mounted).map((row, at) => (
-        <RowCard key={at} table={field} context={context} {...row} />
+        <RowCard key={at} table={field} context={context} previous={previous} {...row} />
       ))}
     </View>
   );
@@ -52,17 +56,20 @@ export function TableValue({ field, value, context, previous }: ValueProps & { p
 interface RowCardProps extends ComparedRow {
   table: Field;
   context: ValueContext;
+  previous: Values | undefined;
 }
 
 const RowCard = memo(function RowCard(props: RowCardProps): ReactElement {
-  const { table, context, index, cells, change, old } = props;
+  const { table, context: formContext, previous, index, cells, change, old } = props;
+  const earlierContext = { ...formContext, answers: previous };
   const styles = useStyles();
   const { title, amount, rest } = summarizeRow(table.columns ?? [], cells);
+  const context = withinRow(change === 'removed' ? earlierContext : formContext, table, cells);
   // An unticked box is an answer too, whether or not the row holds a value for it.
-  const boxes = resolveRow(table, cells).shown.filter(({ type }) => type === 'checkbox');
+  const boxes = resolveRow(table, cells).shown.filter(({ type }) => kindOf(type).untouched !== undefined);
   const listed = (table.columns ?? []).filter((column) => rest.includes(column) || boxes.includes(column));
   const textOf = (column: Field | undefined): string | undefined =>
-    column && displayValue(column.type, cells[column.key], context);
+    column && displayAnswer(column, cells[column.key], context);
   return (
     <Card style={styles.card}>
       {change && <StatusPill {...MARKS[change]} />}
@@ -82,7 +89,11 @@ const RowCard = memo(function RowCard(props: RowCardProps): ReactElement {
           <Text variant="captionStrong" color="warning">
             Before
           </Text>
-          <Cells columns={changedFields(table.columns ?? [], old, cells)} cells={old} context={context} />
+          <Cells
+            columns={changedFields(table.columns ?? [], old, cells)}
+            cells={old}
+            context={withinRow(earlierContext, table, old)}
+          />
         </View>
       )}
     </Card>
@@ -105,7 +116,7 @@ function Cells({ columns, cells, context }: { columns: Field[]; cells: Values; c
 }
 
 function needsFullWidth({ type, multiline }: Field): boolean {
-  return !!multiline || partsOf(type).Value !== undefined;
+  return !!multiline || partsOf(type).width === 'wide';
 }
 
 const useStyles = themedStyles((colors) => ({

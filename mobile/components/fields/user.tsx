@@ -3,13 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PersonPicker } from '@/components/people/person-picker';
+import { PersonSelect } from '@/components/people/person-select';
 import { Avatar } from '@/components/ui/avatar';
 import { SelectTrigger } from '@/components/ui/select-trigger';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 import { useDisplayContext } from '@/hooks/use-display-context';
 
-import type { EditorProps, FieldParts, ValueProps } from './parts';
+import type { ComparandProps, EditorProps, FieldParts, ValueProps } from './parts';
 import { useFormStore, useOpenForm } from './use-open-form';
 
 /** The name is kept with the draft, which must still read well offline and after the caches are gone. */
@@ -59,9 +60,13 @@ function UserValue({ value, context }: ValueProps): ReactElement {
   );
 }
 
+function UserComparand({ value, frame, onChange }: ComparandProps): ReactElement {
+  return <PersonSelect {...frame} value={value ? valueAs('user', value) : undefined} onChange={onChange} />;
+}
+
 const styles = StyleSheet.create({
   person: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   name: { flexShrink: 1 },
 });
 
-export const user: FieldParts = { Editor: UserEditor, Value: UserValue };
+export const user: FieldParts = { Editor: UserEditor, Value: UserValue, width: 'narrow', Comparand: UserComparand };

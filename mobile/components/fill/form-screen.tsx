@@ -1,4 +1,4 @@
-import { groupBySection, type Field } from '@form-approval/core';
+import { groupBySection, isTable, type Field } from '@form-approval/core';
 import { memo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useStore } from 'zustand';
@@ -109,7 +109,7 @@ const Slot = memo(function Slot({ field, heading, isFirst }: SlotProps): ReactEl
           <SectionHeading title={heading} ruled={!isFirst} />
         </View>
       )}
-      {field.type === 'table' ? <TableInput field={field} /> : <FieldInput field={field} />}
+      {isTable(field) ? <TableInput field={field} /> : <FieldInput field={field} />}
     </View>
   );
 });

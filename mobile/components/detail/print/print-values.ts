@@ -1,17 +1,20 @@
 import {
-  displayValue,
+  displayAnswer,
   groupBySection,
-  isBlank,
+  hasSomethingToShow,
+  holdsValue,
+  isTable,
+  kindOf,
   resolveForm,
   resolveRow,
   rowsOf,
-  valueAs,
+  withinRow,
   type DisplayContext,
   type Field,
   type Values,
 } from '@form-approval/core';
 
-import { SIGNATURE_BOX, SIGNATURE_VIEW_BOX, signaturePath } from '@/components/fields/signature-path';
+import { partsOf } from '@/components/fields/by-type';
 import { html, type Html } from '@/lib/print/html';
 
 /** More columns than this cannot be read side by side on an upright page. */
@@ -21,32 +24,30 @@ const MOST_COLUMNS_ACROSS = 6;
 export const typed = (text: string | undefined): Html => html`<bdi>${text}</bdi>`;
 
 function printValue(field: Field, value: unknown, display: DisplayContext): Html {
-  if (field.type === 'checkbox') return typed(displayValue('checkbox', value === true, display));
-  if (isBlank(field.type, value)) return html`–`;
-  if (field.type === 'table') {
+  if (!hasSomethingToShow(field, value)) return html`–`;
+  if (isTable(field)) {
     const fitsAcross = (field.columns ?? []).length <= MOST_COLUMNS_ACROSS;
     return (fitsAcross ? printTable : printRowBlocks)(field, value, display);
   }
-  const signature = field.type === 'signature' && valueAs('signature', value);
-  if (!signature) return typed(displayValue(field.type, value, display));
-  return html`<svg viewBox="${SIGNATURE_VIEW_BOX}" stroke-width="${SIGNATURE_BOX.pen}">
-    <path d="${signaturePath(signature.strokes)}" />
-  </svg>`;
+  return partsOf(field.type).print?.(value, field) ?? typed(displayAnswer(field, value, display));
 }
 
+const classOf = ({ type }: Field): string => (kindOf(type).operand === 'number' ? 'figure' : '');
+
 function printTable(table: Field, value: unknown, display: DisplayContext): Html {
-  const { columns = [] } = table;
+  const columns = table.columns?.filter(holdsValue) ?? [];
   const rows = rowsOf(table, value).map((row, index) => {
     const { shown } = resolveRow(table, row);
+    const inRow = withinRow(display, table, row);
     const cells = columns.map(
-      (one) => html`<td class="${one.type}">${shown.includes(one) && printValue(one, row[one.key], display)}</td>`,
+      (one) => html`<td class="${classOf(one)}">${shown.includes(one) && printValue(one, row[one.key], inRow)}</td>`,
     );
     return html`<tr>
       <td class="place">${index + 1}</td>
       ${cells}
     </tr>`;
   });
-  const headings = columns.map(({ type, label }) => html`<th class="${type}">${label}</th>`);
+  const headings = columns.map((one) => html`<th class="${classOf(one)}">${one.label}</th>`);
   return html`<table>
     <thead>
       <tr>
@@ -66,7 +67,7 @@ function printRowBlocks(table: Field, value: unknown, display: DisplayContext): 
     (row, index) =>
       html`<section class="row">
         <strong>${index + 1}</strong>
-        <div>${printFields(table.columns ?? [], row, display)}</div>
+        <div>${printFields(table.columns ?? [], row, withinRow(display, table, row))}</div>
       </section>`,
   );
   return html`${blocks}`;
@@ -74,11 +75,12 @@ function printRowBlocks(table: Field, value: unknown, display: DisplayContext): 
 
 export function printFields(fields: readonly Field[], answers: Values, display: DisplayContext): Html[] {
   const { shown, values } = resolveForm(fields, answers);
+  const amongValues = { ...display, answers: { ...display.answers, ...values } };
   return groupBySection(fields, shown).map((section) => {
     const pairs = section.fields.map((field) => {
-      const isWide = field.type === 'table' || field.multiline;
+      const isWide = isTable(field) || !holdsValue(field) || field.multiline;
       return html`<div class="${isWide && 'wide'} ${field.computed && 'total'}">
-        <small>${field.label}</small>${printValue(field, values[field.key], display)}
+        <small>${field.label}</small>${printValue(field, values[field.key], amongValues)}
       </div>`;
     });
     return html`${!!section.heading && html`<h2>${section.heading}</h2>`}

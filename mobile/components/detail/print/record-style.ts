@@ -62,8 +62,7 @@ export const RECORD_STYLE = html`<style>
     font-size: 8pt;
     color: #55555a;
   }
-  td.number,
-  td.money,
+  td.figure,
   .place {
     min-width: 0;
     overflow-wrap: normal;
@@ -85,8 +84,7 @@ export const RECORD_STYLE = html`<style>
   svg {
     break-inside: avoid;
   }
-  .number,
-  .money {
+  .figure {
     text-align: end;
   }
   svg {

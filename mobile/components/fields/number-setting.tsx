@@ -7,8 +7,9 @@ import {
 } from '@form-approval/core';
 import { useState, type ReactElement } from 'react';
 
-import { NumberInput } from '@/components/fields/number';
 import type { FieldProps } from '@/components/ui/field-frame';
+
+import { NumberInput } from './number-input';
 
 const ANY_NUMBER: Field = { key: 'setting', label: '', type: 'number', required: false, order: 1 };
 

@@ -4,23 +4,23 @@ import { View } from 'react-native';
 import { fontFamily, radius, size, space, textSize } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-theme';
 
-import type { DayInputProps } from './day-input';
 import { FieldFrame, useControlStyles } from './field-frame';
+import type { MomentInputProps } from './moment-input';
 
-export function DayInput({ value, onChange, onBlur, min, ...field }: DayInputProps): ReactElement {
+export function MomentInput({ mode, value, onChange, onBlur, min, ...field }: MomentInputProps): ReactElement {
   const colors = usePalette();
   const control = useControlStyles();
   return (
     <FieldFrame {...field}>
       <View style={[control.box, !!field.error && control.invalid]}>
         <input
-          type="date"
+          type={mode}
           aria-label={field.label}
           aria-required={field.required}
           aria-invalid={!!field.error}
           value={value ?? ''}
           min={min}
-          max="9999-12-31"
+          max={mode === 'date' ? '9999-12-31' : undefined}
           onChange={(event) => onChange(event.target.value || undefined)}
           onBlur={onBlur}
           style={{ ...layout, color: value ? colors.text : colors.muted }}

@@ -1,0 +1,3 @@
+import { momentParts } from './moment';
+
+export const time = momentParts('time');
