@@ -3,10 +3,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 
+import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 
+import { canEditWhole } from './can-edit-whole';
 import { limitProblems, takesLimits } from './problems';
 import { useProblems, workingCopyQuery } from './save-template';
 import {
@@ -48,6 +50,17 @@ export function OpenTemplate({ screen: Content }: { screen: ComponentType<Editin
     return (
       <Screen header={<Header title="Template" />}>
         <QueryView query={query}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+  if (!canEditWhole(definition)) {
+    return (
+      <Screen header={<Header title={definition.name} />}>
+        <EmptyState
+          icon="system-update"
+          message="Update the app to edit this template."
+          hint="It has parts that this version does not know, and saving it from here could lose them."
+        />
       </Screen>
     );
   }

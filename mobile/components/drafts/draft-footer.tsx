@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import type { FormStore } from '@/components/fields/form-store';
+import { canShowWhole } from '@/components/fields/understood';
 import { ProgressBar } from '@/components/files/progress-bar';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
@@ -26,6 +27,7 @@ export function DraftFooter({ id, store, actions }: DraftFooterProps): ReactElem
   const { save, submit, saving, error, retry } = actions;
   const online = useOnline();
   const submitting = useStore(store, ({ locked }) => locked);
+  const fields = useStore(store, (state) => state.fields);
   const isResubmit = useDraft(id, (draft) => !!draft?.round);
   const isAtRisk = useDraft(id, (draft, writeFailed) => writeFailed && !!draft && hasUnsavedWork(draft));
   return (
@@ -45,7 +47,7 @@ export function DraftFooter({ id, store, actions }: DraftFooterProps): ReactElem
           size="large"
           label={isResubmit ? 'Resubmit' : 'Submit'}
           loading={submitting}
-          disabled={!online}
+          disabled={!online || !canShowWhole(fields)}
           onPress={submit}
         />
       </ButtonRow>

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { canShowWhole } from '@/components/fields/understood';
 import { FormScreen } from '@/components/fill/form-screen';
 import { RoutePreview, useRoutePreview } from '@/components/fill/route-preview';
 import { SwitchRow } from '@/components/ui/switch-row';
@@ -21,6 +22,7 @@ import { useDraftActions } from './use-draft-actions';
 import { VersionsDialog } from './versions-dialog';
 
 const UNAVAILABLE = 'This form is no longer available to you, so it cannot be submitted. Your draft is kept.';
+const TOO_NEW = 'Update the app to submit this form. It has parts that this version cannot show. Your draft is kept.';
 const RETIRED = 'This form has been retired, so it cannot be submitted. Your draft is kept.';
 
 /** Moves a draft to its template's latest version. Gives the reason, if the template can no longer be submitted. */
@@ -51,7 +53,7 @@ export function DraftForm({ id, template }: { id: string; template: Template }):
     <>
       <DraftNotices
         id={id}
-        obstacle={unavailable ?? preview.data?.problem}
+        obstacle={unavailable ?? (canShowWhole(template.fields) ? preview.data?.problem : TOO_NEW)}
         onCompare={() => actions.showDialog('versions')}
       />
       {!!template.description && (

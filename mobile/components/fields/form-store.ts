@@ -16,6 +16,8 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { FileInfo } from '@/lib/files/file-info';
 
+import { canShowWhole } from './understood';
+
 /** Everything that the user has put into a form. */
 export interface FormContent {
   values: Values;
@@ -73,7 +75,7 @@ export interface FormState extends FormView {
   openRow: (table: string, id: number | undefined) => void;
   insertRow: (table: string, index: number, row: Values) => void;
   removeRow: (table: string, id: number) => void;
-  /** Drops empty rows, shows every error and scrolls to the first. True if there is none. */
+  /** Drops empty rows, shows every error and scrolls to the first. True if the form may be submitted. */
   validate: () => boolean;
   showRefusals: (errors: FieldErrors) => void;
 }
@@ -246,6 +248,7 @@ export function createFormStore(
       },
 
       validate() {
+        if (!canShowWhole(get().fields)) return false;
         removeEmptyRows();
         const errors = checkValues(get().fields, get().content.values);
         showErrors(errors);
