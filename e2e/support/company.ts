@@ -88,7 +88,8 @@ export async function createCompany(
     email: 'emma.employee@example.com',
     managerId: manager.id,
   });
-  await admin.api.call('PATCH /company', { body: {} });
+  // Release 0.1.0, which writes the upgrade tests' data, has no such call.
+  await admin.api.attempt('PATCH /company', { body: {} });
   admin.session = { ...admin.session, ...(await admin.api.call('GET /me')) };
 
   return { code, name, admin, employee, manager, finance, addPerson };
