@@ -1,3 +1,4 @@
+import type { Http2SecureServer } from 'node:http2';
 import fastifyMultipart from '@fastify/multipart';
 import { LIMITS, notFound } from '@form-approval/core';
 import fastify, { type FastifyServerOptions } from 'fastify';
@@ -8,6 +9,7 @@ import { createRateLimits } from './http/rate-limits';
 import { readJsonBodies, storableUrl } from './http/request-text';
 import { API_PREFIX, route, type App } from './http/route';
 import { API_HEADERS, WEB_APP_HEADERS } from './http/security-headers';
+import { tuneTlsConnections } from './http/tls-connections';
 import { serveWebApp } from './http/web-app';
 import { areaRoutes } from './routes';
 import type { Services } from './services';
@@ -72,7 +74,9 @@ function createFastify(options: ServerOptions): App {
   // HTTP/2, because on HTTP/1.1 a browser has six connections and streams use them up. Handlers see the same
   // interface on both.
   const secure = { ...common, http2: true, https: { ...options.tls, allowHTTP1: true, minVersion: 'TLSv1.2' } };
-  return fastify(secure as FastifyServerOptions);
+  const app = fastify(secure as FastifyServerOptions);
+  tuneTlsConnections(app.server as unknown as Http2SecureServer);
+  return app;
 }
 
 function serverRoutes(app: App): void {
