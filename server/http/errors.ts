@@ -1,12 +1,13 @@
-import { LIMITS, Refusal, REFUSAL_STATUS } from '@form-approval/core';
+import { Refusal, REFUSAL_STATUS } from '@form-approval/core';
 import type { ErrorBody } from '@form-approval/core/api';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { StoreUnavailableError } from '../db';
+import { bodyTooLarge } from './body-too-large';
 
 const FULL_DISK_CODES = new Set(['ENOSPC', 'EDQUOT', 'EFBIG']);
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const refusal = asRefusal(error);
+  const refusal = asRefusal(error, request);
   const status = refusal ? REFUSAL_STATUS[refusal.code] : 500;
   if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'call failed');
 
@@ -16,14 +17,12 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
   void reply.code(status).type('application/json').removeHeader('content-disposition').send(body);
 }
 
-function asRefusal(error: FastifyError): Refusal | undefined {
+function asRefusal(error: FastifyError, request: FastifyRequest): Refusal | undefined {
   if (error instanceof Refusal) return error;
   if (error instanceof StoreUnavailableError || FULL_DISK_CODES.has(error.code)) {
     return new Refusal('unavailable', 'The server cannot use its storage just now. Try again shortly.');
   }
-  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
-    return new Refusal('too_large', `A request may hold at most ${LIMITS.jsonBodyBytes / 1024 ** 2} MB.`);
-  }
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') return bodyTooLarge(request);
   // Fastify and its plugins mark the faults of a request with a status.
   const { statusCode = 500 } = error;
   if (statusCode >= 500) return undefined;
