@@ -1,12 +1,4 @@
-import {
-  CompiledQuery,
-  sql,
-  type Compilable,
-  type InsertQueryBuilder,
-  type InsertResult,
-  type Kysely,
-  type RawBuilder,
-} from 'kysely';
+import { sql, type Compilable, type InsertQueryBuilder, type InsertResult, type Kysely, type RawBuilder } from 'kysely';
 import type { SqlFlavor } from './compiler';
 import { Placeholder } from './placeholder';
 
@@ -30,18 +22,6 @@ export function isAmongUnindexed(flavor: SqlFlavor, column: string, values: read
   return flavor === 'sqlite'
     ? sql`+${reference} in (select value from json_each(${sql.val(values)}))`
     : sql`(${reference} in (select unnest(${sql.val(values)}::text[]))) is true`;
-}
-
-/** PostgreSQL takes independent writes as one statement. SQLite cannot, and has no round trips to save. */
-export function combineWrites(flavor: SqlFlavor, writes: CompiledQuery[]): CompiledQuery[] {
-  if (flavor === 'sqlite' || writes.length < 2) return writes;
-  let parameters: unknown[] = [];
-  const parts = writes.map((write, index) => {
-    const text = write.sql.replace(/\$(\d+)/g, (_, place: string) => `$${Number(place) + parameters.length}`);
-    parameters = parameters.concat(write.parameters);
-    return `write${index} as (${text})`;
-  });
-  return [CompiledQuery.raw(`with ${parts.join(', ')} select`, parameters)];
 }
 
 /** The rows travel as one JSON parameter, which is several times quicker than a parameter for each value. */

@@ -14,7 +14,7 @@ export interface OpenTransaction {
   /** Runs a query in its turn, without waiting for its result. If it fails, so does the transaction. */
   send: (query: CompiledQuery) => void;
   /** Read once the company's lock is held. 0 for a company that does not exist yet. */
-  directoryVersion: number;
+  directoryVersion: number | Promise<number>;
 }
 
 /** What a database must provide. The store builds everything else on top. */

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Kysely, type Compilable, type Insertable, type RawBuilder } from 'kysely';
-import { bulkUpsert, combineWrites, isAmong, isAmongUnindexed, type PlainRow, type TextList } from './bulk-sql';
+import { bulkUpsert, isAmong, isAmongUnindexed, type PlainRow, type TextList } from './bulk-sql';
 import { CompanyScope } from './company-scope';
 import { dialectOver } from './dialect';
 import type { SqlFlavor } from './compiler';
@@ -13,11 +13,11 @@ const BATCH_ROWS = 500;
 export class CompanyDb extends Kysely<Tables> {
   readonly companyId: string;
   /** The version of the company's people when this handle was made, where that is known. */
-  readonly directoryVersion?: number;
+  readonly directoryVersion?: number | Promise<number>;
   readonly flavor: SqlFlavor;
   readonly run: RunQuery;
 
-  constructor(flavor: SqlFlavor, run: RunQuery, companyId: string, directoryVersion?: number) {
+  constructor(flavor: SqlFlavor, run: RunQuery, companyId: string, directoryVersion?: number | Promise<number>) {
     super({ dialect: dialectOver(run, flavor, new CompanyScope(companyId)) });
     this.companyId = companyId;
     this.directoryVersion = directoryVersion;
@@ -48,12 +48,11 @@ export class Tx extends CompanyDb {
   }
 
   /**
-   * Runs writes along with the unit's next query or its commit, so they cost no round trip of their own. None may
-   * depend on another's effect, or touch the same row. If one fails, so does the unit.
+   * Runs writes in order, along with the unit's next query or its commit, so they cost no round trip of their own. If
+   * one fails, so does the unit.
    */
   applyAll(writes: readonly Compilable[]): Promise<void> {
-    const compiled = writes.map((write) => write.compile());
-    for (const query of combineWrites(this.flavor, compiled)) this.#send(query);
+    for (const write of writes) this.#send(write.compile());
     return Promise.resolve();
   }
 

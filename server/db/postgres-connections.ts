@@ -1,7 +1,8 @@
-import { Socket } from 'node:net';
+import type { Socket } from 'node:net';
 import pg from 'pg';
 import { DEADLINES } from './deadlines';
 import { FairShare } from './fair-share';
+import { GatheringSocket } from './gathering-socket';
 import { connectionConfig } from './postgres-config';
 import { ignore, isConnectionLoss, rethrowAsOutage, rethrowClassified } from './postgres-errors';
 
@@ -94,7 +95,7 @@ export class PostgresConnections {
   }
 
   #newSocket(): Socket {
-    const socket = new Socket();
+    const socket = new GatheringSocket();
     this.#sockets.add(socket);
     return socket.once('close', () => this.#sockets.delete(socket));
   }

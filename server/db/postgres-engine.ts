@@ -1,5 +1,5 @@
 import { crc32 } from 'node:zlib';
-import { CompiledQuery, type QueryResult } from 'kysely';
+import { CompiledQuery, SelectQueryNode, type QueryResult } from 'kysely';
 import pg from 'pg';
 import { StoreSetupError, type CompanyLock, type Engine, type OpenTransaction, type RunQuery } from './engine';
 import { PostgresBroadcast, SERVER_NAME_PREFIX } from './postgres-broadcast';
@@ -36,18 +36,24 @@ export class PostgresEngine implements Engine {
   }
 
   transact<Result>(lock: CompanyLock | null, unit: (transaction: OpenTransaction) => Promise<Result>): Promise<Result> {
-    let hasUnitStarted = false;
-    const attempt = (client: pg.PoolClient): Promise<Result> =>
-      this.#inTransaction(client, `begin; ${lockStatements(lock)}`, (transaction) => {
-        hasUnitStarted = true;
-        return unit(transaction);
+    let hasBegun = false;
+    const attempt = (client: pg.PoolClient): Promise<Result> => {
+      const begun = this.#control(client, `begin; ${lockStatements(lock)}`).then((results) => {
+        hasBegun = true;
+        return [results].flat()[2]?.rows[0]?.directoryVersion ?? 0;
       });
-    return this.#connections.use(`write ${lock?.companyId ?? ''}`, attempt, () => !hasUnitStarted);
+      return this.#inTransaction(client, begun, async (transaction) => {
+        // A unit that shares its lock starts at once, so that its first reads travel with BEGIN.
+        if (!lock || lock.exclusive) await begun;
+        return unit({ ...transaction, directoryVersion: begun });
+      });
+    };
+    return this.#connections.use(`write ${lock?.companyId ?? ''}`, attempt, () => !hasBegun);
   }
 
   snapshot<Result>(reader: (run: RunQuery) => Promise<Result>): Promise<Result> {
     return this.#connections.use('snapshot', (client) =>
-      this.#inTransaction(client, BEGIN_SNAPSHOT, ({ run }) => reader(run)),
+      this.#inTransaction(client, this.#control(client, BEGIN_SNAPSHOT), ({ run }) => reader(run)),
     );
   }
 
@@ -71,30 +77,38 @@ export class PostgresEngine implements Engine {
     await this.#connections.close();
   }
 
+  /** Runs `unit` in the transaction that `begun` opens. Its statements leave in order, and wait for no answers. */
   async #inTransaction<Result>(
     client: pg.PoolClient,
-    begin: string,
-    unit: (transaction: OpenTransaction) => Promise<Result>,
+    begun: Promise<unknown>,
+    unit: (transaction: Pick<OpenTransaction, 'run' | 'send'>) => Promise<Result>,
   ): Promise<Result> {
-    const run = (query: CompiledQuery): Promise<QueryResult<unknown>> => this.#run(client, query);
-    const control = (text: string): Promise<pg.QueryResult<{ directoryVersion?: number }>> =>
-      this.#connections.answer(client.query(text));
-    let sendFailure: unknown;
-    const send = (query: CompiledQuery): void => {
-      holdWrites(client);
-      run(query).catch((error: unknown) => (sendFailure ??= error));
+    // The statements after a failed one fail too, and do not say why.
+    let firstFailure: unknown;
+    const noteFailure = (error: unknown): void => void (firstFailure ??= error);
+    const answered = begun.catch(noteFailure);
+    let hasWritten = false;
+    const run = (query: CompiledQuery): Promise<QueryResult<unknown>> => {
+      // Behind a BEGIN that failed, a write would commit on its own.
+      hasWritten ||= !SelectQueryNode.is(query.query);
+      return hasWritten ? begun.then(() => this.#run(client, query)) : this.#run(client, query);
     };
     try {
-      const opened = [await control(begin)].flat();
-      const result = await unit({ run, send, directoryVersion: opened[2]?.rows[0]?.directoryVersion ?? 0 });
+      const result = await unit({ run, send: (query) => void run(query).catch(noteFailure) });
+      await begun;
       // After a failed statement, PostgreSQL answers a commit by rolling back.
-      const { command } = await control('commit');
+      const { command } = await this.#control(client, 'commit');
       if (command !== 'COMMIT') throw new Error('The transaction was rolled back after a failed statement');
       return result;
     } catch (error) {
-      await control('rollback').catch(ignore);
-      throw sendFailure ?? error;
+      await answered;
+      await this.#control(client, 'rollback').catch(ignore);
+      throw firstFailure ?? error;
     }
+  }
+
+  #control(client: pg.PoolClient, text: string): Promise<pg.QueryResult<{ directoryVersion?: number }>> {
+    return this.#connections.answer(client.query(text));
   }
 
   async #run(client: pg.PoolClient, query: CompiledQuery): Promise<QueryResult<unknown>> {
@@ -119,10 +133,4 @@ function lockStatements(lock: CompanyLock | null): string {
   const acquire = lock.exclusive ? 'pg_advisory_xact_lock' : 'pg_advisory_xact_lock_shared';
   return `select ${acquire}(${LOCK_SPACE.company}, ${crc32(lock.companyId) >>> 1});
     select "directoryVersion" from companies where "companyId" = ${pg.escapeLiteral(lock.companyId)}`;
-}
-
-/** Lets the statements that are issued next leave in the same packet. */
-function holdWrites({ connection: { stream } }: pg.PoolClient): void {
-  stream.cork();
-  process.nextTick(() => stream.uncork());
 }

@@ -37,15 +37,18 @@ export class Store {
     return new CompanyDb(this.flavor, (query) => this.#engine.read(query, companyId), companyId, directoryVersion);
   }
 
-  /** Commits all of `unit` or none. On SQLite every other write waits for it, so await nothing in it but `tx`. */
+  /**
+   * Commits all of `unit` or none. On SQLite every other write waits for it, so await nothing in it but `tx`. If its
+   * connection proves dead before `tx` has answered anything, it is started again.
+   */
   async write<Result>(
     companyId: string,
     unit: (tx: Tx) => Promise<Result>,
     { exclusive = false }: WriteOptions = {},
   ): Promise<Result> {
-    const commitHooks: (() => void)[] = [];
+    let commitHooks: (() => void)[] = [];
     const result = await this.#transact({ companyId, exclusive }, (transaction) =>
-      unit(new Tx(this.#engine, companyId, transaction, commitHooks)),
+      unit(new Tx(this.#engine, companyId, transaction, (commitHooks = []))),
     );
     for (const hook of commitHooks) hook();
     return result;

@@ -52,7 +52,7 @@ export class DirectoryCache {
   }
 
   async #current(db: CompanyDb, knownVersion = db.directoryVersion): Promise<Versioned> {
-    const version = knownVersion ?? (await readVersion(db));
+    const version = await (knownVersion ?? readVersion(db));
     const known = this.#staged.get(db) ?? this.#committed.get(db.companyId) ?? EMPTY;
     if (known.version >= version) return known;
     if (db instanceof Tx) return this.#stage(db, await catchUp(db, known, version));
