@@ -8,6 +8,7 @@ import type * as Backups from './backups';
 import type * as Companies from './companies';
 import type { StorageOptions } from './data-folder';
 import { option, wholeNumberUpTo } from './options';
+import { limitYoungGeneration } from './young-generation';
 
 // Each command loads its own code, so that none waits for the others' libraries.
 const companies = (): Promise<typeof Companies> => import('./companies');
@@ -46,6 +47,7 @@ program
       .default('info'),
   )
   .action(async (_options, command: Command) => {
+    limitYoungGeneration();
     const { serve } = await import('./serve');
     await serve(command.optsWithGlobals(), join(import.meta.dirname, 'web'));
   });
