@@ -29,8 +29,13 @@ export async function startNginx(servers: Pick<Server, 'url'>[]): Promise<Nginx>
     .replace('listen 443', `listen 127.0.0.1:${port}`)
     .replace(/\/etc\/ssl\/\S+\.pem/g, certificate.file);
   const temporaryPaths = TEMPORARY_PATHS.map((name) => `${name}_temp_path ${name};`).join(' ');
-  const oneProcess = 'daemon off; master_process off; pid nginx.pid; error_log error.log; events {}';
-  writeFileSync(join(folder, 'nginx.conf'), `${oneProcess} http { access_log off; ${temporaryPaths}\n${site} }`);
+  const oneProcess = 'daemon off; master_process off; pid nginx.pid; error_log error.log;';
+  // The file's opening comment gives these, indented.
+  const mainSettings = site.match(/(?<=^# {3}).+/gm)?.join(' ') ?? '';
+  writeFileSync(
+    join(folder, 'nginx.conf'),
+    `${oneProcess} ${mainSettings} http { access_log off; ${temporaryPaths}\n${site} }`,
+  );
 
   const options = ['-p', folder, '-c', 'nginx.conf', '-e', 'error.log'];
   const child = spawn(requireProgram('nginx'), options, { stdio: ['ignore', 'ignore', 'inherit'] });
