@@ -1,4 +1,5 @@
 import type { Socket } from 'node:net';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import pg from 'pg';
 import { DEADLINES } from './deadlines';
 import { FairShare } from './fair-share';
@@ -41,6 +42,8 @@ export class PostgresConnections {
   ): Promise<Result> {
     return this.#shares.withPlace(lane, async () => {
       for (let isRepeat = false; ; isRepeat = true) {
+        // Connections that were cut together leave the pool within a turn.
+        if (isRepeat) await nextTurn();
         const client = await this.#pool.connect().catch(rethrowAsOutage);
         try {
           return await work(client);
