@@ -16,9 +16,10 @@ function isTooOld(version: string): boolean {
 }
 
 /** A call that names no version, as other programs' calls do not, is served. */
-export function outdatedAppRefusal({ headers, url }: FastifyRequest): Refusal | undefined {
-  const version = headers[APP_VERSION_HEADER.toLowerCase()];
+export function outdatedAppRefusal(request: FastifyRequest): Refusal | undefined {
+  const version = request.headers[APP_VERSION_HEADER.toLowerCase()];
   if (typeof version !== 'string' || !isTooOld(version)) return undefined;
+  const { url = '' } = request.routeOptions;
   if (!url.startsWith(`${API_PREFIX}/`) || ALWAYS_SERVED.some((name) => addressOf(name).url === url)) return undefined;
   return new Refusal('update_required', 'This version of the app is too old for the server. Update it to go on.');
 }
