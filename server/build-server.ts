@@ -2,6 +2,7 @@ import type { Http2SecureServer } from 'node:http2';
 import fastifyMultipart from '@fastify/multipart';
 import { LIMITS, notFound } from '@form-approval/core';
 import fastify, { type FastifyServerOptions } from 'fastify';
+import { outdatedAppRefusal } from './http/app-version';
 import { sendError } from './http/errors';
 import { finishCallsBeforeClosing } from './http/finish-calls';
 import { loggingOptions, type LogOptions } from './http/logging';
@@ -41,7 +42,7 @@ export async function buildServer(services: Services, options: ServerOptions = {
 
   app.addHook('onRequest', (request, reply, done) => {
     void reply.headers(request.url.startsWith(`${API_PREFIX}/`) ? API_HEADERS : WEB_APP_HEADERS);
-    done();
+    done(outdatedAppRefusal(request));
   });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
