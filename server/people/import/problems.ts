@@ -17,8 +17,3 @@ export function rowsRefusal(problems: RowProblem[]): Refusal {
     { rows },
   );
 }
-
-/** A fault of the file as a whole. */
-export function fileRefusal(message: string, row = 1): Refusal {
-  return new Refusal('invalid', message, { rows: [{ row, message }] });
-}

@@ -1,14 +1,14 @@
-import { extname } from 'node:path';
 import { countOf, LIMITS } from '@form-approval/core';
-import { storableText } from '../../http';
-import { columnHeaded, COLUMNS, isHeaderRow, type Column } from './columns';
-import { fileRefusal } from './problems';
-import { readCsv } from './read-csv';
-import { readXlsx } from './read-xlsx';
+import { fileRefusal } from '../../spreadsheets/file-refusal';
+import { firstRowsOf, readCsv } from '../../spreadsheets/read-csv';
+import { readWorkbook, type WorkbookCell } from '../../spreadsheets/read-workbook';
+import type { SpreadsheetFile } from '../../spreadsheets/receive-spreadsheet';
+import { tidyCell } from '../../spreadsheets/tidy-cell';
+import { columnHeaded, COLUMNS, HEADER_SEARCH_ROWS, isHeaderRow, type Column } from './columns';
 
 /** A spreadsheet has no more. */
 const MAX_SHEET_ROWS = 1024 ** 2;
-const UNREAD_FORMATS = ['.xls', '.ods', '.numbers', '.pdf'];
+const DELIMITERS = [',', ';', '\t', '|'];
 /** What people write in a cell to say that it is empty. */
 const NOTHING = /^(?:[-–—]+|n\/a|none)$/i;
 const FAMILY_NAME_FIRST = /^[\p{Script=Han}\p{Script=Hangul}]+$/u;
@@ -25,15 +25,24 @@ export interface StaffList {
   ignoredColumns: string[];
 }
 
-export async function readStaffList(fileName: string, bytes: Buffer): Promise<StaffList> {
-  const extension = extname(fileName).toLowerCase();
-  if (UNREAD_FORMATS.includes(extension))
-    throw fileRefusal(`A ${extension} file cannot be read. Save it as .xlsx or as CSV UTF-8.`);
+/** The right sheet, or the right delimiter, is the first that yields a header row. */
+async function* rowsOf({ isWorkbook, bytes }: SpreadsheetFile): AsyncGenerator<string[]> {
+  if (isWorkbook) {
+    const asText = (row: WorkbookCell[]): string[] => row.map((cell) => String(cell ?? ''));
+    const sheets = await readWorkbook(bytes);
+    const sheet = sheets.find(({ rows }) => rows.slice(0, HEADER_SEARCH_ROWS).map(asText).some(isHeaderRow));
+    for (const row of sheet?.rows ?? []) yield asText(row);
+  } else {
+    const delimiter = DELIMITERS.find((one) => firstRowsOf(bytes, one, HEADER_SEARCH_ROWS).some(isHeaderRow));
+    if (delimiter) yield* readCsv(bytes, delimiter);
+  }
+}
 
+export async function readStaffList(file: SpreadsheetFile): Promise<StaffList> {
   let header: Header | undefined;
   let row = 0;
   const rows: StaffRow[] = [];
-  for await (const cells of extension === '.xlsx' ? readXlsx(bytes) : readCsv(bytes)) {
+  for await (const cells of rowsOf(file)) {
     row += 1;
     if (!header && isHeaderRow(cells)) header = readHeader(cells, row);
     else if (header) addRow(rows, header, cells, row);
@@ -63,20 +72,20 @@ function readHeader(cells: string[], row: number): Header {
   const columns = cells.map(columnHeaded);
   const repeated = COLUMNS.find((column) => columns.indexOf(column) !== columns.lastIndexOf(column));
   if (repeated) {
-    const [first, second] = cells.filter((_heading, index) => columns[index] === repeated).map(tidy);
+    const [first, second] = cells.filter((_heading, index) => columns[index] === repeated).map(tidyCell);
     throw fileRefusal(`Two columns, "${first}" and "${second}", hold the same thing. Rename or remove one.`, row);
   }
   return {
     positions: COLUMNS.map((column) => [column, columns.indexOf(column)]),
     ignored: cells
       .filter((_heading, index) => !columns[index])
-      .map(tidy)
+      .map(tidyCell)
       .filter(Boolean),
   };
 }
 
 function addRow(rows: StaffRow[], { positions }: Header, cells: string[], row: number): void {
-  const values = positions.map(([column, position]) => [column, tidy(cells[position] ?? '').replace(NOTHING, '')]);
+  const values = positions.map(([column, position]) => [column, tidyCell(cells[position] ?? '').replace(NOTHING, '')]);
   if (values.every(([, value]) => value === '')) return;
   const { firstName, lastName, managerEmail, ...listed } = Object.fromEntries(values) as Record<Column, string>;
   // Lists made for printing repeat their header on each page.
@@ -91,8 +100,4 @@ function addRow(rows: StaffRow[], { positions }: Header, cells: string[], row: n
 
 function fullName(first: string, last: string): string {
   return FAMILY_NAME_FIRST.test(last + first) ? last + first : `${first} ${last}`.trim();
-}
-
-function tidy(cell: string): string {
-  return storableText(cell).normalize().replaceAll('\u200b', '').replace(/\s+/g, ' ').trim();
 }

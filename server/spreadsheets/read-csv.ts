@@ -2,10 +2,8 @@ import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
-import { HEADER_SEARCH_ROWS, isHeaderRow } from './columns';
-import { fileRefusal } from './problems';
+import { fileRefusal } from './file-refusal';
 
-const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_BYTES = 8 * 1024;
 const HEAD_BYTES = 64 * 1024;
 
@@ -17,17 +15,14 @@ const OPTIONS: Options = {
   ltrim: true,
 };
 
-/** Every row, empty ones too. It reads a little at a time, so that other calls go on. */
-export async function* readCsv(bytes: Buffer): AsyncGenerator<string[]> {
-  // The right delimiter is the one that yields a header row.
+/** The first rows as one delimiter splits them, by which a caller finds the right one. */
+export function firstRowsOf(bytes: Buffer, delimiter: string, count: number): string[][] {
   const head = bytes.subarray(0, HEAD_BYTES);
-  const delimiter = DELIMITERS.find((candidate) =>
-    parseAtOnce(head, { ...OPTIONS, delimiter: candidate, to: HEADER_SEARCH_ROWS, skip_records_with_error: true }).some(
-      isHeaderRow,
-    ),
-  );
-  if (!delimiter) return;
+  return parseAtOnce(head, { ...OPTIONS, delimiter, to: count, skip_records_with_error: true });
+}
 
+/** Every row, empty ones too. It reads a little at a time, so that other calls go on. */
+export async function* readCsv(bytes: Buffer, delimiter: string): AsyncGenerator<string[]> {
   const parser = parse({ ...OPTIONS, delimiter, max_record_size: HEAD_BYTES });
   try {
     yield* Readable.from(chunksOf(bytes)).pipe(parser);

@@ -4,8 +4,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { Refusal } from '@form-approval/core';
 import { Unzip, UnzipInflate } from 'fflate';
-import { HEADER_SEARCH_ROWS, isHeaderRow } from './columns';
-import { fileRefusal } from './problems';
+import { fileRefusal } from './file-refusal';
 
 const MEGABYTE = 1024 ** 2;
 const MAX_UNPACKED_MB = 64;
@@ -15,24 +14,27 @@ const READER = { heapMb: 256, timeoutMs: 20_000, outputMb: 32 };
 // The library holds a whole workbook in memory and pads every row to the widest, so one stray cell can cost gigabytes.
 // In a process of its own, that ends only the reading.
 const READER_SCRIPT = `
-  require(process.argv[1])(process.stdin, { parseNumber: String })
-    .then((sheets) => process.stdout.write(JSON.stringify(sheets.map((sheet) => sheet.data))))`;
+  require(process.argv[1])(process.stdin).then((sheets) =>
+    process.stdout.write(JSON.stringify(sheets.map(({ sheet, data }) => ({ name: sheet, rows: data })))))`;
 
-type Cell = string | boolean | null;
+/** A date is ISO text. */
+export type WorkbookCell = string | number | boolean | null;
 
-/** The rows of the first sheet that has a header row. */
-export async function* readXlsx(bytes: Buffer): AsyncGenerator<string[]> {
-  const sheets = await readSheets(bytes).catch((error: unknown) => {
-    if (error instanceof Refusal) throw error;
-    throw fileRefusal(
-      'This workbook is damaged, or too large to read. Copy the staff list into a new workbook, or save it as CSV UTF-8.',
-    );
-  });
-  const sheet = sheets.find((rows) => rows.slice(0, HEADER_SEARCH_ROWS).map(asText).some(isHeaderRow));
-  for (const row of sheet ?? []) yield asText(row);
+interface Sheet {
+  name: string;
+  rows: WorkbookCell[][];
 }
 
-async function readSheets(bytes: Buffer): Promise<Cell[][][]> {
+export function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
+  return readSheets(bytes).catch((error: unknown) => {
+    if (error instanceof Refusal) throw error;
+    throw fileRefusal(
+      'This workbook is damaged, or too large to read. Copy the list into a new workbook, or save it as CSV UTF-8.',
+    );
+  });
+}
+
+async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   await refuseOversizedContent(bytes);
   const library = createRequire(import.meta.url).resolve('read-excel-file/node');
   const reading = promisify(execFile)(
@@ -45,7 +47,7 @@ async function readSheets(bytes: Buffer): Promise<Cell[][][]> {
   );
   // A reader that gives up early closes the pipe, and its exit code tells the rest.
   reading.child.stdin?.on('error', () => undefined).end(bytes);
-  return JSON.parse((await reading).stdout) as Cell[][][];
+  return JSON.parse((await reading).stdout) as Sheet[];
 }
 
 /** A workbook is a zip file, and can unpack to a thousand times its size. */
@@ -69,8 +71,4 @@ async function refuseOversizedContent(bytes: Buffer): Promise<void> {
     }
     await nextTurn();
   }
-}
-
-function asText(row: Cell[]): string[] {
-  return row.map((cell) => String(cell ?? ''));
 }
