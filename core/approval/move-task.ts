@@ -39,7 +39,13 @@ export function move(transition: Transition, { step, task }: Place, details: Mov
   const kept = reason === 'delegated' || reason === 'back' ? task : undefined;
   const ownerId = kept?.onBehalfOfId ?? kept?.approverId;
   transition.ask(step, toId, { onBehalfOfId: ownerId === toId ? undefined : ownerId, role: kept?.role });
-  transition.log({ type: 'reassigned', ...onStep(step), approvalId: task?.id, fromId: task?.approverId, ...details });
+  const { directory } = transition.context;
+  const from = task && {
+    approvalId: task.id,
+    fromId: task.approverId,
+    fromName: directory.refTo(task.approverId).name,
+  };
+  transition.log({ type: 'reassigned', ...onStep(step), ...from, ...details, toName: directory.refTo(toId).name });
 }
 
 interface MoveTask {

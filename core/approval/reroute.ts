@@ -29,8 +29,9 @@ function isSignatureOwed({ timeline }: Flow, { step, task, reason }: Lapse): boo
 
 function cancel(transition: Transition, { step, task, reason }: Lapse): void {
   const { id: approvalId, approverId: fromId, onBehalfOfId } = task;
+  const fromName = transition.context.directory.refTo(fromId).name;
   task.decision = 'cancelled';
-  transition.log({ type: 'task_cancelled', ...onStep(step), reason, approvalId, fromId, onBehalfOfId });
+  transition.log({ type: 'task_cancelled', ...onStep(step), reason, approvalId, fromId, fromName, onBehalfOfId });
 }
 
 /**
@@ -39,9 +40,10 @@ function cancel(transition: Transition, { step, task, reason }: Lapse): void {
  */
 function assign(transition: Transition, step: Step, { people, role }: Choice, places: number): number {
   const asksAll = step.rule === 'any' || liveApprovalsOn(transition.flow, step.id).length === 0;
-  const toIds = (asksAll ? people : people.slice(0, places)).map(({ id }) => id);
+  const asked = asksAll ? people : people.slice(0, places);
+  const toIds = asked.map(({ id }) => id);
   for (const id of toIds) transition.ask(step, id, { role });
-  transition.log({ type: 'assigned', ...onStep(step), toIds });
+  transition.log({ type: 'assigned', ...onStep(step), toIds, toNames: asked.map(({ name }) => name) });
   return asksAll ? 0 : places - toIds.length;
 }
 

@@ -45,7 +45,9 @@ export const eventSchema = z.discriminatedUnion('type', [
     /** The task that moved, and its holder. Both are absent when the step had nobody. */
     approvalId: id.optional(),
     fromId: id.optional(),
+    fromName: z.string().optional(),
     toId: id,
+    toName: z.string().optional(),
     comment: z.string().optional(),
   }),
   stepEvent.extend({
@@ -54,9 +56,10 @@ export const eventSchema = z.discriminatedUnion('type', [
     ...onBehalfOf.shape,
     approvalId: id,
     fromId: id,
+    fromName: z.string(),
   }),
   /** The rules found people for a step that lacked an approver. */
-  stepEvent.extend({ type: z.literal('assigned'), toIds: z.array(id) }),
+  stepEvent.extend({ type: z.literal('assigned'), toIds: z.array(id), toNames: z.array(z.string()) }),
 ]);
 
 export type RecordEvent = z.infer<typeof eventSchema>;
