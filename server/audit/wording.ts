@@ -1,4 +1,11 @@
-import { countOf, describeChanges, type PersonChange, type PersonRef, type User } from '@form-approval/core';
+import {
+  countOf,
+  describeChanges,
+  describeRoles,
+  type PersonChange,
+  type PersonRef,
+  type User,
+} from '@form-approval/core';
 
 /** A person as they were at the time, so that the trail still reads true after they are renamed. */
 export type AuditedPerson = Pick<User, 'id' | 'name' | 'email'>;
@@ -59,6 +66,8 @@ const WORDINGS = {
   user_deactivated: describePersonChange,
   user_made_stand_in: ({ person }: AboutPerson) =>
     `${who(person)} held every job role. Since the upgrade, they only stand in for those that nobody else holds.`,
+  stand_in_lapsed: ({ person, roles }: AboutPerson & { roles: string[] }) =>
+    `${who(person)} no longer stands in for ${describeRoles(roles)}, which someone else now holds.`,
   people_imported: ({ created, updated, newDepartments }: Record<'created' | 'updated' | 'newDepartments', number>) =>
     `Imported a staff list: ${created} invited, ${updated} changed, ${countOf(newDepartments, 'new department')}.`,
   away_changed: ({ person, away }: AboutPerson & { away?: { from: string; to: string; delegate: PersonRef } }) =>

@@ -1,5 +1,5 @@
 import { lapseStandIns, notFound, type Directory, type User } from '@form-approval/core';
-import { auditEntry } from '../audit/audit-entry';
+import { audited, auditEntry } from '../audit/audit-entry';
 import type { AuditFact } from '../audit/wording';
 import type { Tx } from '../db';
 import type { DirectoryRows } from '../directory/directory-rows';
@@ -36,12 +36,13 @@ export function changePeople<Result>(
   const { store, directories, clock } = services;
   const unit = async (tx: Tx): Promise<Result> => {
     const now = clock();
+    const audit: PeopleChange['audit'] = (fact) => auditEntry(tx, now, { ...fact, actorId: user?.id }).execute();
     return change({
       tx,
       now,
       directory: await directories.lock(tx),
-      save: (rows) => saveWithEffects(services, tx, rows, exclusive),
-      audit: (fact) => auditEntry(tx, now, { ...fact, actorId: user?.id }).execute(),
+      save: (rows) => saveWithEffects(services, { tx, audit }, rows, exclusive),
+      audit,
     });
   };
   return store.write(company.id, unit, { exclusive });
@@ -50,7 +51,7 @@ export function changePeople<Result>(
 /** Every change to people comes through here, so what follows from one holds for the editor and the import alike. */
 async function saveWithEffects(
   services: Services,
-  tx: Tx,
+  { tx, audit }: Pick<PeopleChange, 'tx' | 'audit'>,
   { people: edited = [], departments = [] }: Partial<DirectoryRows>,
   exclusive: boolean,
 ): Promise<Directory> {
@@ -59,6 +60,10 @@ async function saveWithEffects(
   const saved = await directories.save(tx, { people: edited, departments });
   const lapsed = lapseStandIns(saved);
   const after = lapsed.length > 0 ? await directories.save(tx, { people: lapsed }) : saved;
+  for (const person of lapsed) {
+    const roles = requirePerson(saved, person.id).standsIn.filter((role) => !person.standsIn.includes(role));
+    await audit({ type: 'stand_in_lapsed', data: { person: audited(person), roles } });
+  }
 
   const people = [...edited, ...lapsed];
   await rerouteAfterPeopleChange(services, tx, { before, after, people, exclusive });

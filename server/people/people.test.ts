@@ -154,6 +154,7 @@ test('the audit trail says who did what, newest first, and holds no secrets', as
   expect([...first.items, ...rest.items].map(({ type }) => type)).toEqual([
     'sign_in_failed',
     'user_changed',
+    'stand_in_lapsed',
     'user_added',
     'user_joined',
     'company_created',

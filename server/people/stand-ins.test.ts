@@ -40,7 +40,7 @@ test.each([
     (admin: Person) => admin.call('PATCH /users/:id', { params: admin, body: { addRoles: ['finance'] } }),
     allBut('finance'),
   ],
-  ['imported', (admin: Person) => importStaff(admin, 'Admin,admin@example.com,finance'), []],
+  ['imported', (admin: Person) => importStaff(admin, 'Admin,admin@example.com,finance'), allBut('finance')],
   [
     'listed afresh',
     (admin: Person) => admin.call('PATCH /users/:id', { params: admin, body: { roles: ['admin', 'finance'] } }),
@@ -60,4 +60,23 @@ test('sending back the roles that were read, with one more or one less, grants n
   expect((await save([...admin.user.roles, 'first aid'])).standsIn).toEqual(JOB_ROLES);
   expect((await save(admin.user.roles.filter((role) => role !== 'it'))).standsIn).toEqual(allBut('it'));
   expect(await browsable(admin)).toEqual([]);
+});
+
+test.each([[['hr']], [['hr', 'legal']]])(
+  'with only %j left, a fresh list still gives a role and a copy does not',
+  async (left) => {
+    const company = await server.addCompany();
+    const { admin } = company;
+    await company.addPerson('Ana', { roles: allBut(...left) });
+    const save = (roles: string[]) => admin.call('PATCH /users/:id', { params: admin, body: { roles } });
+    expect((await save([...(await userOf(admin)).roles, 'first aid'])).standsIn).toEqual(left);
+    expect(await save(['admin', 'hr'])).toMatchObject({ roles: ['employee', 'admin', 'hr'], standsIn: [] });
+  },
+);
+
+test('the audit trail says when standing in lapses', async () => {
+  const { admin } = await server.addCompany();
+  await importStaff(admin, 'Hana,hana@example.com,hr', 'Finn,finn@example.com,finance');
+  const lapses = (await admin.call('GET /audit')).items.filter(({ type }) => type === 'stand_in_lapsed');
+  expect(lapses).toMatchObject([{ summary: expect.stringContaining('no longer stands in for Finance, HR') }]);
 });

@@ -1,4 +1,4 @@
-import { LIMITS } from '@form-approval/core';
+import { LIMITS, heldRoles } from '@form-approval/core';
 import { zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
@@ -60,7 +60,7 @@ test('a preview changes nothing, the import invites the new people, and a second
   );
   expect(again.body).toMatchObject({ updated: 2, newDepartments: [], ignoredColumns: ['Badge'], invitations: [] });
   expect(again.body.changes.map((change: any) => change.changed)).toEqual([['department'], ['roles']]);
-  expect((await company.admin.call('GET /me')).user.roles).toEqual(['employee', 'admin', 'hr']);
+  expect(heldRoles((await company.admin.call('GET /me')).user)).toEqual(['employee', 'admin', 'hr']);
 
   const { email, invitationCode } = invitations[0];
   const joined = await server.stranger.call('POST /auth/register', {

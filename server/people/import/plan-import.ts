@@ -4,9 +4,8 @@ import {
   changeRoles,
   changesBetween,
   departmentKey,
-  EMPLOYEE_ROLE,
   findLoops,
-  isAdmin,
+  heldRoles,
   managerLoopMessage,
   type Department,
   type Directory,
@@ -50,11 +49,11 @@ export function planImport(directory: Directory, rows: StaffRow[], now: Date): I
   return planner.finish();
 }
 
-/** The listed job roles replace a person's own, and are really held. An admin listed with none goes on standing in. */
+/** The listed job roles replace a person's own, and are really held. A stand-in goes on covering the others. */
 function importedRoles(before: User, listed: string[] = []): Pick<User, 'roles' | 'standsIn'> {
   if (listed.length === 0) return { roles: before.roles, standsIn: before.standsIn };
-  const kept = listed.every((role) => role === ADMIN_ROLE || role === EMPLOYEE_ROLE) ? before.standsIn : [];
-  return changeRoles(before, { roles: isAdmin(before) ? [ADMIN_ROLE, ...kept] : kept, addRoles: listed });
+  const removeRoles = heldRoles(before).filter((role) => role !== ADMIN_ROLE && !listed.includes(role));
+  return changeRoles(before, { addRoles: listed, removeRoles });
 }
 
 class Planner {
