@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { startServer, type Person } from '../testing';
+import { openStream } from '../testing/event-stream';
 
 const server = await startServer();
 
@@ -51,4 +52,11 @@ test('a new currency scales the ready-made templates, but none that the company 
 
   await admin.call('PATCH /company', { body: { currency: 'EUR' } });
   expect(await executiveLimit(admin, 'Expense claim')).toBe(5000);
+});
+
+test('a new currency ends the open streams, so that each app fetches it', async () => {
+  const company = await server.addCompany();
+  const stream = await openStream(await company.addPerson('Ana'), '/api/events');
+  await company.admin.call('PATCH /company', { body: { currency: 'JPY' } });
+  expect(await stream.ended).toBe('clean');
 });

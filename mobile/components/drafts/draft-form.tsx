@@ -11,12 +11,14 @@ import { Text } from '@/components/ui/text';
 import { FormCurrency } from '@/hooks/use-display-context';
 import { hasCode } from '@/lib/api/api-error';
 import { templateQuery } from '@/lib/cache/templates';
+import { useMe } from '@/stores/session';
 
 import { onLatestVersion } from './draft';
 import { DraftFooter } from './draft-footer';
 import { DraftHeader } from './draft-header';
 import { DraftNotices } from './draft-notices';
 import { formOf, updateDraft, useDraft } from './draft-store';
+import { followCurrency } from './follow-currency';
 import { PendingDialog } from './pending-dialog';
 import { useDraftActions } from './use-draft-actions';
 import { VersionsDialog } from './versions-dialog';
@@ -38,10 +40,19 @@ function useLatestTemplate(id: string, template: Template, isReturned: boolean):
   return data?.status === 'retired' ? RETIRED : undefined;
 }
 
+function useDraftCurrency(id: string): string | undefined {
+  const { company } = useMe();
+  const currency = useDraft(id, (draft) => draft?.currency);
+  useEffect(() => {
+    if (currency !== company.currency) updateDraft(id, (draft) => followCurrency(draft, company.currency));
+  }, [id, currency, company.currency]);
+  return currency;
+}
+
 export function DraftForm({ id, template }: { id: string; template: Template }): ReactElement {
   const [store] = useState(() => formOf(id));
   const isReturned = useDraft(id, (draft) => !!draft?.round);
-  const currency = useDraft(id, (draft) => draft?.currency);
+  const currency = useDraftCurrency(id);
   const edition = useStore(store, (state) => state.edition);
   const urgent = useStore(store, ({ content }) => content.urgent);
   const actions = useDraftActions(id, store);

@@ -29,7 +29,7 @@ export interface Draft {
   /** What the user has yet to acknowledge: a new template version's changes, or where this copy came from. */
   notes: string[];
   returned?: { by: string; reason: string };
-  /** A returned form keeps the currency that it was submitted with. */
+  /** What its amounts were typed in. A returned form keeps the currency that it was submitted with. */
   currency?: string;
 }
 

@@ -60,6 +60,14 @@ export function WaitingCard({ form, onReassign }: WaitingCardProps): ReactElemen
           action={{ label: 'People', onPress: () => router.push('/admin/people') }}
         />
       )}
+      {offersVacancy && form.confidential && (
+        <Notice
+          tone="warning"
+          title="This step has nobody to ask"
+          message="It names a person or the applicant’s manager, with no second choice. It moves on once that person is active again, or the applicant has a manager. You can also assign it to someone else whom its route names."
+          action={{ label: 'Set-up', onPress: () => router.push('/admin/setup') }}
+        />
+      )}
       {(offersVacancy ? [undefined, ...shown] : shown).map((task) => (
         <View key={task?.approvalId ?? 'nobody'} style={[styles.line, styles.wrapping]}>
           <View style={[styles.words, { minWidth: NARROWEST_NAME * fontScale }]}>

@@ -1,6 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
+import { useConnection } from '@/components/live/connection-store';
 import { api } from '@/lib/api';
+import { refresh } from '@/lib/cache/queries';
 import { updateMe } from '@/lib/session/account';
 
 /** Asks who the user is at each start and return to the app, which also finds an ended session or a suspension. */
@@ -14,4 +17,13 @@ export function useFreshProfile(): void {
       return me;
     },
   });
+
+  // The server ends a user's stream when it takes a role from them or changes the company's currency.
+  useEffect(
+    () =>
+      useConnection.subscribe((state, before) => {
+        if (before === 'reconnecting' && state === 'live') refresh('GET /me');
+      }),
+    [],
+  );
 }
