@@ -48,6 +48,17 @@ async function pickDate(label, date) {
   return new Date(minimumDate);
 }
 
+async function pickTime(label, hours, minutes) {
+  const choice = { action: 'timeSetAction', timestamp: new Date(2001, 0, 15, hours, minutes).getTime(), utcOffset: 0 };
+  native.RNCTimePicker.open.mockResolvedValue(choice);
+  await tap(`${label}: Choose a time`);
+  if (isIos) {
+    fireEvent(nativeView(/RNDateTimePicker/), 'change', { nativeEvent: choice });
+    await tap('Done');
+  }
+  await waitFor(() => expect(screen.queryByRole('button', { name: `${label}: Choose a time` })).toBeNull());
+}
+
 function pickOption(newValue, index) {
   const [name, nativeEvent] = isIos ? ['change', { newValue, newIndex: index }] : ['select', { position: index }];
   fireEvent(nativeView(/^RNC\w*Picker/), name, { nativeEvent });
@@ -61,6 +72,17 @@ function setLocationPermission(status) {
 const layOut = (view, height) =>
   fireEvent(view, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });
 const reportKeyboard = (name) => act(() => void DeviceEventEmitter.emit(name, { endCoordinates: { screenY: 544 } }));
+
+test('the phone’s own pickers fill in a time, and a date with a time', async () => {
+  const submit = await openForm([
+    { key: 'left', label: 'Left', type: 'datetime', required: true },
+    { key: 'back', label: 'Back at', type: 'time', required: true },
+  ]);
+  await pickTime('Left, time', 0, 5);
+  await pickDate('Left, date', new Date(2027, 0, 5, 23, 59));
+  await pickTime('Back at', 18, 45);
+  expect(await submit()).toEqual({ left: '2027-01-05T00:05', back: '18:45' });
+});
 
 test('the phone’s own pickers, keypads and touches fill in dates, choices, numbers and a signature', async () => {
   const submit = await openForm([

@@ -78,7 +78,7 @@ const turboModules = {
   RNCDatePicker: { open: answers({ action: 'dismissedAction' }) },
   RNCMaterialDatePicker: {},
   RNCMaterialTimePicker: {},
-  RNCTimePicker: {},
+  RNCTimePicker: { open: answers({ action: 'dismissedAction' }) },
   RNDocumentViewer: { viewDocument: answers(null) },
 };
 
