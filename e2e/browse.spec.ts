@@ -12,7 +12,7 @@ test('Browse is filtered, searched and exported', async ({ company, openApp }) =
 
   const page = await openApp(finance, { path: '/browse' });
   const rows = button(page, /FIN-\d{8}-\d{4}/);
-  const search = page.getByRole('searchbox', { name: 'Serial number or applicant' });
+  const search = page.getByRole('searchbox', { name: 'Answer, applicant or serial number' });
   await expect(rows).toHaveCount(3);
   await search.fill('marco');
   await expect(rows).toHaveText([/辦公桌/]);

@@ -3,6 +3,7 @@ import type { RecordEvent } from '../approval/schema-events';
 import { NOTIFICATION_TYPES } from '../approval/vocabulary';
 import { id, instant } from '../schema-parts';
 import { pageOf, pageQuery, type Endpoint } from './endpoint';
+import type { RecordSummary } from './record-schemas';
 import { byRecordId } from './records';
 
 /** It holds no form values, so it is fit for a lock screen. */
@@ -21,6 +22,15 @@ const notificationSchema = z.object({
 
 export type Notification = z.infer<typeof notificationSchema>;
 
+/** Where a record stands in one user's lists now, so that their app need not fetch any. */
+export interface ListUpdate {
+  /** Absent when the record is gone, or the user may no longer read it. */
+  row?: Omit<RecordSummary, 'position'>;
+  /** The row's position in each of these views that holds it. */
+  positions: Partial<Record<'todo' | 'mine' | 'browse', string>>;
+  counts: { todo: number; returned: number };
+}
+
 /**
  * The `data` of a message. A record's stream has one for each event. The user's stream has one for each action, with
  * the `type` of its first event and the `seq` of its last.
@@ -31,6 +41,8 @@ export interface StreamMessage extends Pick<RecordEvent, 'seq' | 'status' | 'cur
   type: RecordEvent['type'] | 'saved' | 'deleted';
   /** On the user's stream, when the change comes with a notification for them. */
   notification?: Notification;
+  /** On a user's stream that asks for list updates. */
+  lists?: ListUpdate;
 }
 
 const deviceSchema = z.object({ userId: id, pushId: id, platform: z.enum(['ios', 'android', 'web']) });
@@ -45,7 +57,8 @@ export const liveEndpoints = {
     produces: 'text/event-stream',
   },
   'GET /events': {
-    summary: "The caller's notifications, and changes to their lists. `Prefer: draft-events` adds their drafts",
+    summary:
+      "The caller's notifications, and changes to their lists. `Prefer: draft-events` adds their drafts, and `list-updates` each row",
     access: 'user',
     produces: 'text/event-stream',
   },

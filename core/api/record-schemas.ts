@@ -26,7 +26,7 @@ export const recordSchema = flowSchema.extend({
   /** Given at the first submit. */
   serialNo: z.string().optional(),
   urgent: z.boolean(),
-  /** Goes up by 1 with each save. With the timeline's length, it tells a newer copy from an older. */
+  /** Goes up by 1 with each save. With `version`, it tells a newer copy from an older. */
   revision: z.int(),
   createdAt: instant,
   /** The latest round's values. The applicant of a draft or returned form gets their own edits. */
@@ -35,18 +35,22 @@ export const recordSchema = flowSchema.extend({
   earlierRounds: z.array(z.object({ round: z.int(), values: valuesSchema })),
   attachments: z.array(attachmentSchema),
   comments: z.array(commentSchema),
+  commentCount: z.int(),
   /** Who would be asked at the steps to come, as things stand. */
-  upcoming: z.array(previewStepSchema),
+  upcoming: z.array(previewStepSchema.extend({ approverCount: z.int() })),
   /** The name of everyone whom the record mentions, by id. Those who sent it or acted on it keep the name they had. */
   people: z.record(z.string(), z.string()),
   actions: z.array(z.enum(RECORD_ACTIONS)),
+  /** True when this is a brief record, and some of its history is left out. */
+  partial: z.boolean(),
 });
 
 const progressSchema = z.object({
   /** The latest round's steps, without those left out. */
   steps: z.array(z.enum(STEP_STATES)),
-  /** Who has the form now, and since when. */
+  /** The first few of those who have the form now, how many they are in all, and since when. */
   holders: z.array(personRefSchema),
+  holderCount: z.int(),
   waitingSince: instant.optional(),
 });
 
@@ -69,11 +73,15 @@ export const recordSummarySchema = recordSchema
     category: templateSchema.shape.category,
     icon: templateSchema.shape.icon,
     applicant: personRefSchema,
-    keyValues: z.array(z.object({ label: z.string(), type: z.enum(FIELD_TYPES), value: z.unknown() })),
+    keyValues: z.array(
+      z.object({ label: z.string(), type: z.enum(FIELD_TYPES), value: z.unknown(), currency: z.string().optional() }),
+    ),
     /** The currency that it was submitted with. A draft has none. */
     currency: z.string().optional(),
-    /** The number of the record's latest event. */
+    /** The record's `version`. */
     seq: z.int(),
+    /** Sorts the row into this list: To Do runs from low to high, and the other views from high to low. */
+    position: z.string(),
     updatedAt: instant,
   });
 

@@ -3,7 +3,7 @@ import { DECISIONS, RECORD_STATUSES, SEGMENTS } from '../approval/vocabulary';
 import { valuesSchema } from '../forms/schema';
 import { LIMITS } from '../limits';
 import { clientId, day, id, textUpTo } from '../schema-parts';
-import { pageOf, pageQuery, searchText, type Endpoint } from './endpoint';
+import { pageOf, pageQuery, queryFlag, searchText, type Endpoint } from './endpoint';
 import { commentSchema, recordSchema, recordSummarySchema, waitingFormSchema } from './record-schemas';
 
 export const byRecordId = z.object({ id: id.toLowerCase() });
@@ -16,7 +16,7 @@ const recordFilterSchema = z.object({
   /** Days of the first submit in the company's time zone. Both count. */
   from: day.optional(),
   to: day.optional(),
-  /** The start of a serial number, or part of the applicant's name. */
+  /** The start of a serial number, part of the applicant's name, or words of the submitted values. */
   q: searchText.optional(),
 });
 
@@ -24,15 +24,29 @@ export type RecordFilter = z.infer<typeof recordFilterSchema>;
 
 const exportFilterSchema = recordFilterSchema.extend({ templateId: id });
 
+const count = z.coerce.number<number>().int().min(1).max(1_000_000);
+
+/** How much a brief record lists. It has no effect on a whole one. */
+const recordExtentSchema = z.object({
+  /** How many of the latest comments. */
+  comments: count.optional(),
+  /** How many waiting tasks, and how many of the latest events, on each step. */
+  perStep: count.optional(),
+  /** An earlier round whose values are wanted too. */
+  round: count.optional(),
+});
+
+export type RecordExtent = z.infer<typeof recordExtentSchema>;
+
 const onRecord = { access: 'user', params: byRecordId, reply: recordSchema } as const;
 
 export const recordEndpoints = {
   'GET /records': {
-    summary: 'To Do (urgent first, then longest waiting), My Forms or Browse (newest first)',
+    summary: 'To Do (urgent first, then longest waiting), or My Forms, Browse or Handled (newest first)',
     access: 'user',
     query: pageQuery.extend({
       ...recordFilterSchema.shape,
-      view: z.enum(['todo', 'mine', 'browse']).default('mine'),
+      view: z.enum(['todo', 'mine', 'browse', 'handled']).default('mine'),
       segment: z.enum(SEGMENTS).optional(),
     }),
     reply: pageOf(recordSummarySchema),
@@ -55,9 +69,9 @@ export const recordEndpoints = {
     reply: z.object({ count: z.int(), more: z.boolean() }),
   },
   'GET /records/waiting': {
-    summary: 'Forms in review: those with nobody to act first, then the longest waiting',
+    summary: 'Forms in review: those with nobody to act first, then the longest waiting. `stuck` keeps the former',
     access: 'admin',
-    query: pageQuery,
+    query: pageQuery.extend({ stuck: queryFlag.optional() }),
     reply: pageOf(waitingFormSchema),
   },
   'POST /records': {
@@ -76,7 +90,11 @@ export const recordEndpoints = {
     }),
     reply: recordSchema,
   },
-  'GET /records/:id': { ...onRecord, summary: 'One record' },
+  'GET /records/:id': {
+    ...onRecord,
+    summary: 'One record. `Prefer: brief-records`, here or on an action, cuts a long history short',
+    query: recordExtentSchema,
+  },
   'DELETE /records/:id': { summary: 'Delete a draft', access: 'user', params: byRecordId },
   'GET /records/:id/estimate': {
     summary: "The time within which 4 in 5 of this template's recent rounds were approved",

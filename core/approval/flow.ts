@@ -4,7 +4,17 @@ import type { EventOfType, RecordEvent } from './schema-events';
 import { SEGMENT_OF } from './vocabulary';
 
 export function newFlow(id: string, applicantId: string): Flow {
-  return { id, applicantId, status: 'draft', round: 0, currentStep: 0, steps: [], approvals: [], timeline: [] };
+  return {
+    id,
+    applicantId,
+    version: 0,
+    status: 'draft',
+    round: 0,
+    currentStep: 0,
+    steps: [],
+    approvals: [],
+    timeline: [],
+  };
 }
 
 export function isClosed({ status }: Pick<Flow, 'status'>): boolean {

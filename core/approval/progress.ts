@@ -24,6 +24,18 @@ export function describeRound(flow: Flow, round = flow.round): StepProgress[] {
   }));
 }
 
+/** How many people a step asks, how many of them it waits for and how many have approved, listed or not. */
+export function countApprovals({ approvals, omitted }: StepProgress): Record<'total' | 'pending' | 'approved', number> {
+  const { pending = 0, approved = 0 } = omitted ?? {};
+  const listed = (wanted: Approval['decision']): number =>
+    approvals.filter(({ decision }) => decision === wanted).length;
+  return {
+    total: approvals.length + pending + approved,
+    pending: listed('pending') + pending,
+    approved: listed('approved') + approved,
+  };
+}
+
 /** The decision or withdrawal that ended a round, if it has ended. Only a return lets another round follow. */
 export function endingOf(flow: Flow, round = flow.round): EndingEvent | undefined {
   const status = round < flow.round ? 'returned' : flow.status;

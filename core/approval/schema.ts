@@ -19,6 +19,8 @@ const stepSchema = z.object({
   closedAt: instant.optional(),
   /** On an "all" step, how many approvals it still needs for tasks that were cancelled with nobody to take them. */
   vacancies: z.int().optional(),
+  /** In a brief record, how many of the step's waiting tasks, given approvals and events are not listed. */
+  omitted: z.object({ pending: z.int(), approved: z.int(), events: z.int() }).optional(),
 });
 
 const approvalSchema = z.object({
@@ -54,6 +56,8 @@ const snapshotSchema = z.object({
 export const flowSchema = z.object({
   id,
   applicantId: id,
+  /** The `seq` of the latest event. A copy of the flow may list only some of its comments and views. */
+  version: z.int(),
   status: z.enum(RECORD_STATUSES),
   /** 0 as a draft, 1 at the first submit, and 1 more at each resubmit. */
   round: z.int(),

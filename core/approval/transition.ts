@@ -96,10 +96,10 @@ export class Transition {
   }
 
   finish(): Outcome {
-    const { timeline, round, status, currentStep } = this.flow;
+    const { timeline, version, round, status, currentStep } = this.flow;
     const stamp = { round, at: this.context.now, status, currentStep };
-    const events = this.logged.map((event, index) => ({ seq: timeline.length + index + 1, ...event, ...stamp }));
-    return { flow: { ...this.flow, timeline: [...timeline, ...events] }, events };
+    const events = this.logged.map((event, index) => ({ seq: version + index + 1, ...event, ...stamp }));
+    return { flow: { ...this.flow, version: version + events.length, timeline: [...timeline, ...events] }, events };
   }
 }
 

@@ -4,7 +4,7 @@ import { newStep, stepIdOf } from './steps';
 
 /**
  * Version 0.1.0 stored no steps, and its approvals and events named a step by number alone. This replays such a flow's
- * events to give it its steps. Both the database's migration and the copies on a device go through it.
+ * events to give it its steps. It is for the copies that a device holds.
  */
 export function withSteps<Stored extends Omit<Flow, 'steps'>>(
   flow: Stored,

@@ -46,11 +46,11 @@ export async function admitUpload(tx: Tx, record: StoredRecord, arrival: Arrival
  * needs room somewhere in the field, or in the saved rows of the column. Files that only past rounds name take none.
  */
 function findPlace(
-  { template, edits, rounds }: StoredRecord,
+  { template, edits, submitted }: StoredRecord,
   stored: readonly AttachmentRow[],
   { id, fieldKey }: Arrival,
 ): AttachmentRow['heldBy'] {
-  const values = edits ?? rounds.at(-1) ?? {};
+  const values = edits ?? submitted ?? {};
   const inField = fileReferences(template.fields, values).filter((reference) => reference.fieldKey === fieldKey);
   const path = inField.find((reference) => reference.id === id)?.path;
 

@@ -13,14 +13,16 @@ export interface BackfillOptions<Row> {
   where?: RawBuilder<SqlBool>;
 }
 
+type Connection = Pick<MigrationConnection, 'flavor' | 'run'>;
+
 export type FillBatch<Row> = (rows: Row[], db: BackfillDb) => Promise<unknown>;
 
 /** One company's handle in a migration. It has no table types, since those describe only the latest schema. */
 export class BackfillDb extends Kysely<PlainTables> {
   readonly companyId: string;
-  readonly #connection: MigrationConnection;
+  readonly #connection: Connection;
 
-  constructor(connection: MigrationConnection, companyId: string) {
+  constructor(connection: Connection, companyId: string) {
     super({ dialect: dialectOver(connection.run, connection.flavor, new CompanyScope(companyId)) });
     this.companyId = companyId;
     this.#connection = connection;
@@ -28,7 +30,17 @@ export class BackfillDb extends Kysely<PlainTables> {
 
   /** The rows all have the same columns. */
   async insertAll(table: string, rows: readonly PlainRow[]): Promise<void> {
-    if (rows.length > 0) await bulkInsert(this, this.#connection.flavor, { table, rows }).execute();
+    const [first] = rows;
+    if (!first) return;
+    const { flavor, run } = this.#connection;
+    if (flavor === 'postgres') {
+      await bulkInsert(this, flavor, { table, rows }).execute();
+      return;
+    }
+    // SQLite has no round trips to save, and binds a wide row faster than it reads one from JSON.
+    const columns = Object.keys(first);
+    const insert = this.insertInto(table).values(first).compile();
+    for (const row of rows) await run({ ...insert, parameters: [this.companyId, ...keyOf(row, columns)] });
   }
 
   /** Finds each row by its `key` columns, and sets its other columns. The rows all have the same columns. */
@@ -46,7 +58,6 @@ export class BackfillDb extends Kysely<PlainTables> {
       await run(CompiledQuery.raw(text, [JSON.stringify(rows), this.companyId]));
       return;
     }
-    // SQLite has no round trips to save.
     const text = `${update} where ${company} = ?${matches}`;
     for (const row of rows)
       await run(CompiledQuery.raw(text, [...keyOf(row, changed), this.companyId, ...keyOf(row, key)]));

@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { describe, expect, test } from 'vitest';
 import { setCompanyStatus } from '../companies';
 import { MIGRATIONS_TABLE } from '../db';
-import { Client, startServer, upload } from '../testing';
+import { Client, decideOn, listedIds, reread, startServer, upload } from '../testing';
 import { furnishCompany, sampleCalls, type Furnished, type IdName, type SampleCall } from './testing/sample-calls';
 
 const PUBLIC_ROUTES = [
@@ -28,7 +28,7 @@ const guarded = registered.filter((name) => !PUBLIC_ROUTES.includes(name)) as En
 const { store } = server.services;
 const tables = (await store.unscoped.introspection.getTables())
   .map(({ name }) => name)
-  .filter((name) => name !== MIGRATIONS_TABLE);
+  .filter((name) => name !== MIGRATIONS_TABLE && !name.startsWith('searchIndex'));
 
 const theirs = await furnishCompany(server, THEIR_MARK);
 const suspended = await furnishCompany(server, 'suspended');
@@ -63,6 +63,18 @@ async function send(client: Client, name: EndpointName, { params, query, body, f
 test('the server serves exactly the endpoints table, and each route has a sample call', () => {
   expect(registered.toSorted()).toEqual([...Object.keys(endpoints), 'GET /openapi.json'].sort());
   expect(Object.keys(sampleCalls(theirs.ids)).sort()).toEqual(guarded.toSorted());
+});
+
+test("no view finds another company's records, by a word of their values or by one that both use", async () => {
+  const [ours, twin] = [await furnishCompany(server, 'shared'), await furnishCompany(server, 'shared')];
+  const found = (reader, view) => Promise.all(['shared', THEIR_MARK].map((q) => listedIds(reader, { view, q })));
+  const onlyOurs = [[ours.ids.record], []];
+  expect(await found(ours.admin, 'todo')).toEqual(onlyOurs);
+  for (const { admin, ids } of [ours, twin]) await decideOn(await reread(admin, { id: ids.record }), admin);
+  expect(await listedIds(ours.admin, { view: 'handled' })).toEqual([ours.ids.record]);
+  expect(await found(ours.admin, 'handled')).toEqual(onlyOurs);
+  expect(await found(ours.admin, 'browse')).toEqual(onlyOurs);
+  expect(await found(ours.employee, 'mine')).toEqual(onlyOurs);
 });
 
 describe.each(guarded)('%s', (name) => {

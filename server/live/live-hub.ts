@@ -6,6 +6,7 @@ import type { Services } from '../services';
 import { findEndedSessions, type Caller } from '../sessions/authenticate';
 import { forEachBatch } from '../support/for-each-batch';
 import { EventStream, frameOf, HEARTBEAT } from './event-stream';
+import { ListFeeds } from './list-feeds';
 import { RecordFeeds } from './record-feeds';
 import { StreamGroups } from './stream-groups';
 
@@ -20,6 +21,9 @@ export class LiveHub implements BroadcastListener {
   readonly #userStreams = new StreamGroups<EventStream>();
   /** The user streams that asked for draft events too. */
   readonly #draftStreams = new StreamGroups<EventStream>();
+  /** Those that asked for list updates. */
+  readonly #listStreams = new WeakSet<EventStream>();
+  readonly #lists: ListFeeds;
   readonly #records: RecordFeeds;
   readonly #timer = setInterval(() => this.#beat(), HEARTBEAT_MS).unref();
   #isChecking = false;
@@ -28,13 +32,19 @@ export class LiveHub implements BroadcastListener {
   constructor(services: Services, log: FastifyBaseLogger) {
     this.#services = services;
     this.#logFailure = (error) => log.error({ err: error }, 'updating streams failed');
+    this.#lists = new ListFeeds(services, this.#logFailure);
     this.#records = new RecordFeeds(services, this.#logFailure);
   }
 
-  followUser(reply: FastifyReply, caller: Caller, { withDrafts }: { withDrafts: boolean }): void {
+  followUser(
+    reply: FastifyReply,
+    caller: Caller,
+    { withDrafts, withLists }: Record<'withDrafts' | 'withLists', boolean>,
+  ): void {
     const stream = this.#openStream(reply, caller);
     void stream.closed.then(this.#userStreams.add(stream.userId, stream));
     if (withDrafts) void stream.closed.then(this.#draftStreams.add(stream.userId, stream));
+    if (withLists) this.#listStreams.add(stream);
   }
 
   /** Sends the events after `seenSeq`, and then each new one. The caller must be allowed to see the record. */
@@ -54,7 +64,9 @@ export class LiveHub implements BroadcastListener {
     const streams = isDraftChange(message) ? this.#draftStreams : this.#userStreams;
     for (const [userId, isNotified] of audience) {
       for (const stream of streams.of(userId)) {
-        stream.write(frameOf(isNotified ? { ...message, notification } : message));
+        const own = isNotified ? { ...message, notification } : message;
+        if (this.#listStreams.has(stream)) this.#lists.send(stream, own);
+        else stream.write(frameOf(own));
       }
     }
   }

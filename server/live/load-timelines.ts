@@ -8,12 +8,15 @@ import {
   type Template,
 } from '@form-approval/core';
 import type { CompanyDb } from '../db';
+import { loadSideEvents, withSideEvents, type StoredHistory } from '../records/side-events';
+import { flowFrom } from '../records/stored-record';
 import type { Services } from '../services';
 import { findCurrent, mayBrowse } from '../templates/find-templates';
 
 export interface TimelineRequest {
   userId: string;
   recordId: string;
+  seenSeq: number;
 }
 
 interface FollowedRecord {
@@ -23,8 +26,8 @@ interface FollowedRecord {
 }
 
 /**
- * For each request, the record's timeline, or nothing if it is gone or the user may not see it. The records take one
- * query, which leaves their values unread, and each browsed template one more.
+ * For each request, the end of the record's timeline from `seenSeq` or earlier, or nothing if the record is gone or the
+ * user may not see it. The records take one query, which leaves their values unread, and each browsed template one more.
  */
 export async function loadTimelines(
   services: Services,
@@ -34,11 +37,17 @@ export async function loadTimelines(
   const db = services.store.read(companyId);
   const rows = await db
     .selectFrom('records')
-    .select(['id', 'templateId', 'templateVersion', 'browsable', 'flow'])
+    .select(['id', 'templateId', 'templateVersion', 'browsable', 'version', 'commentCount', 'flow'])
     .where(db.isAmong('id', [...new Set(requests.map(({ recordId }) => recordId))]))
     .execute();
-  const records = new Map(rows.map((row) => [row.id, { ...row, flow: JSON.parse(row.flow) as Flow }]));
+  const records = new Map(rows.map((row) => [row.id, { ...row, flow: flowFrom(row) }]));
   const mayView = viewCheck(services, db);
+  const timelines = new Map<string, RecordEvent[]>();
+  // The follower who is furthest behind decides how much is read.
+  for (const { recordId, seenSeq } of [...requests].sort((a, b) => a.seenSeq - b.seenSeq)) {
+    const record = records.get(recordId);
+    if (record && !timelines.has(recordId)) timelines.set(recordId, await eventsAfter(db, record, seenSeq));
+  }
 
   return Promise.all(
     requests.map(async ({ userId, recordId }) => {
@@ -47,9 +56,16 @@ export async function loadTimelines(
       const { flow, browsable } = record;
       // The usual follower needs neither the directory nor a template.
       const isAllowed = (browsable === 1 && hasTakenPart(flow, userId)) || (await mayView(record, userId));
-      return isAllowed ? flow.timeline : undefined;
+      return isAllowed ? timelines.get(recordId) : undefined;
     }),
   );
+}
+
+async function eventsAfter(db: CompanyDb, record: StoredHistory, afterSeq: number): Promise<RecordEvent[]> {
+  const { flow } = record;
+  const timeline = flow.timeline.filter(({ seq }) => seq > afterSeq);
+  if (afterSeq + timeline.length >= flow.version) return timeline;
+  return withSideEvents({ ...flow, timeline }, await loadSideEvents(db, record, { afterSeq })).timeline;
 }
 
 /** Loads the directory and each template once, and only if asked. */

@@ -68,7 +68,7 @@ export class RecordFeeds {
   }
 
   async #catchUp(companyId: string, followers: Follower[]): Promise<void> {
-    const requests = followers.map(({ stream, recordId }) => ({ userId: stream.userId, recordId }));
+    const requests = followers.map(({ stream, recordId, seenSeq }) => ({ userId: stream.userId, recordId, seenSeq }));
     const timelines = await loadTimelines(this.#services, companyId, requests);
     followers.forEach((follower, index) => {
       const timeline = timelines[index];
@@ -84,10 +84,11 @@ function keyOf(companyId: string, recordId: string): string {
 
 function sendMissed(follower: Follower, timeline: RecordEvent[]): void {
   const { stream, recordId, seenSeq } = follower;
-  if (timeline.length <= seenSeq) return;
-  follower.seenSeq = timeline.length;
-  const frames = timeline
-    .slice(seenSeq)
-    .map(({ seq, type, status, currentStep }) => frameOf({ recordId, seq, type, status, currentStep }, seq));
+  const missed = timeline.filter(({ seq }) => seq > seenSeq);
+  if (missed.length === 0) return;
+  follower.seenSeq += missed.length;
+  const frames = missed.map(({ seq, type, status, currentStep }) =>
+    frameOf({ recordId, seq, type, status, currentStep }, seq),
+  );
   stream.write(frames.join(''));
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { parseInput, route, type App } from '../http';
+import { prefers } from '../http/prefers';
 import { forgetDevice, listDevices, registerDevice } from '../notifications/devices';
 import { listNotifications, markNotificationsRead } from '../notifications/notifications';
 import { loadVisibleRecord } from '../records/stored-record';
@@ -29,12 +30,15 @@ async function streamRoutes(app: App): Promise<void> {
   });
 
   route(app, 'GET /events', ({ caller, request, reply }) =>
-    hub.followUser(reply, caller, { withDrafts: String(request.headers.prefer).includes('draft-events') }),
+    hub.followUser(reply, caller, {
+      withDrafts: prefers(request, 'draft-events'),
+      withLists: prefers(request, 'list-updates'),
+    }),
   );
   route(app, 'GET /records/:id/events', async ({ caller, params, request, reply }) => {
     const { flow } = await loadVisibleRecord(services, caller.db, caller, params.id);
     const { 'last-event-id': lastEventId = Infinity } = parseInput(resumeHeader, request.headers);
     // An id from beyond the end, as after a restore from backup, must not mute the events to come.
-    hub.followRecord(reply, caller, flow.id, Math.min(lastEventId, flow.timeline.length));
+    hub.followRecord(reply, caller, flow.id, Math.min(lastEventId, flow.version));
   });
 }

@@ -36,8 +36,8 @@ export function publishLostAccess(tx: Tx, people: { id: string }[]): void {
 
 /** Tells the applicant's other devices. Unsubmitted values concern nobody else. */
 export function publishDraftChange(tx: Tx, type: 'saved' | 'deleted', flow: Flow): void {
-  const { id: recordId, applicantId, timeline, status, currentStep } = flow;
-  const message = { recordId, seq: timeline.length, type, status, currentStep };
+  const { id: recordId, applicantId, version: seq, status, currentStep } = flow;
+  const message = { recordId, seq, type, status, currentStep };
   publishChange(tx, { companyId: tx.companyId, message, audience: [[applicantId, false]] });
 }
 

@@ -11,7 +11,7 @@ import type { Services } from '../services';
 import type { Caller } from '../sessions/authenticate';
 import { companyDay } from '../support/company-day';
 import { storeOutcome } from './store-outcome';
-import { loadVisibleRecord, type StoredRecord } from './stored-record';
+import { findRecord, requireVisible, type StoredRecord } from './stored-record';
 
 export type Action = (flow: Flow, context: FlowContext) => Outcome;
 
@@ -33,8 +33,8 @@ export function withRecord<Result>(
   unit: (tx: Tx, record: StoredRecord, context: FlowContext) => Promise<Result>,
 ): Promise<Result> {
   return services.store.write(company.id, async (tx) => {
-    const directory = await services.directories.of(tx);
-    const record = await loadVisibleRecord(services, tx, { user, directory }, id);
+    const [directory, found] = await Promise.all([services.directories.of(tx), findRecord(services, tx, id)]);
+    const record = await requireVisible(services, tx, { user, directory }, found);
     return unit(tx, record, contextFor(services, company, directory, record));
   });
 }

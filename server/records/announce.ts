@@ -7,6 +7,7 @@ import {
   type FlowContext,
   type Notice,
   type Outcome,
+  type RecordEvent,
 } from '@form-approval/core';
 import type { Notification } from '@form-approval/core/api';
 import type { Compilable } from 'kysely';
@@ -56,6 +57,13 @@ export function forgetNotifications(tx: Tx, flow: Flow, context: FlowContext): C
   ];
 }
 
+function audienceOf(event: RecordEvent, before: Flow, flow: Flow, context: FlowContext): string[] {
+  // A view changes no list, and on a large step everyone would hear of everyone else's.
+  if (event.type === 'viewed') return [flow.applicantId, event.actorId];
+  // Someone who has just lost the right to the form hears of it once more, so that it leaves their To Do.
+  return [...participantsOf(flow, context), ...pendingApprovals(before).map(({ approverId }) => approverId)];
+}
+
 /** Gives the writes of an action's notifications, for its `applyAll`, and tells the streams once that has committed. */
 export function announce(tx: Tx, before: StoredRecord, outcome: Outcome, context: FlowContext): Compilable[] {
   const { flow, events } = outcome;
@@ -63,11 +71,9 @@ export function announce(tx: Tx, before: StoredRecord, outcome: Outcome, context
   const [event] = events;
   if (!event) return [];
   const { type, status, currentStep } = event;
-  const message = { recordId: flow.id, seq: flow.timeline.length, type, status, currentStep };
+  const message = { recordId: flow.id, seq: flow.version, type, status, currentStep };
 
-  // Someone who has just lost the right to the form hears of it once more, so that it leaves their To Do.
-  const formerHolderIds = pendingApprovals(before.flow).map(({ approverId }) => approverId);
-  const audience = new Map([...participantsOf(flow, context), ...formerHolderIds].map((id) => [id, false]));
+  const audience = new Map(audienceOf(event, before.flow, flow, context).map((id) => [id, false]));
   const tellAudience = (notification?: Notification): void => {
     publishChange(tx, { companyId: tx.companyId, message, notification, audience: [...audience] });
     audience.clear();

@@ -6,6 +6,7 @@ import {
   type Directory,
   type Flow,
 } from '@form-approval/core';
+import { sql, type RawBuilder } from 'kysely';
 
 // A position is text that sorts a record into a list and ends in the record's id. It also serves as the cursor.
 
@@ -19,6 +20,11 @@ const sortableTime = (instant: string): string => Date.parse(instant).toString(3
 export const dayPrefix = (day: string): string => day.replaceAll('-', '');
 
 export const recordIdAt = (position: string): string => position.slice(-UUID_LENGTH);
+
+/** The same in SQL, for a column of positions. */
+export function recordIdIn(column: string): RawBuilder<string> {
+  return sql`substr(${sql.ref(column)}, length(${sql.ref(column)}) - ${sql.lit(UUID_LENGTH - 1)})`;
+}
 
 /** The first submit, or a draft's last save. It starts with the company's day, so a date filter is a range. */
 export function listPosition(id: string, { now, today }: { now: string; today: string }): string {

@@ -22,6 +22,7 @@ import { companyDay } from '../support/company-day';
 import { findCurrent, mayUse } from '../templates/find-templates';
 import { requireUsable } from '../templates/require-usable';
 import { resumeRevisions } from './delete-draft';
+import { flowColumns } from './flow-summary';
 import { listPosition } from './positions';
 import { settleSavedFiles } from './record-attachments';
 import { findRecord, isVisible, type StoredRecord } from './stored-record';
@@ -82,8 +83,10 @@ async function createDraft(save: Save, template: Template): Promise<StoredRecord
   const { id, values, urgent = false } = save.input;
   const flow = newFlow(id, save.caller.user.id);
   const createdAt = save.now.toISOString();
+  const { position, keyValues } = draftColumns(save, template);
   const [inserted] = await insertUnlessTaken(save.tx, {
-    ...draftColumns(save, template),
+    position,
+    keyValues,
     id,
     templateId: template.id,
     templateVersion: template.version,
@@ -95,14 +98,15 @@ async function createDraft(save: Save, template: Template): Promise<StoredRecord
     browsable: 0,
     status: 'draft',
     segment: 'draft',
-    flow: JSON.stringify(flow),
+    version: flow.version,
+    commentCount: 0,
+    ...flowColumns(flow),
     edits: JSON.stringify(values),
-    rounds: '[]',
   }).execute();
   if (!inserted) return undefined;
   const revision = await resumeRevisions(save.tx, id);
   publishDraftChange(save.tx, 'saved', flow);
-  return { flow, template, urgent, revision, createdAt, edits: values, rounds: [] };
+  return { flow, template, urgent, revision, createdAt, position, edits: values, commentCount: 0 };
 }
 
 /** Whether the record holds this save already, as when its reply, or that of the submit after it, was lost. */
@@ -110,7 +114,7 @@ function isRepeat({ values, urgent }: Input, record: StoredRecord, template: Tem
   if (template.version !== record.template.version || (urgent ?? record.urgent) !== record.urgent) return false;
   return isEditable(record.flow)
     ? isDeepStrictEqual(values, record.edits)
-    : isDeepStrictEqual(resolveForm(template.fields, values).values, record.rounds.at(-1));
+    : isDeepStrictEqual(resolveForm(template.fields, values).values, record.submitted);
 }
 
 async function replaceValues(save: Save, record: StoredRecord, template: Template): Promise<StoredRecord> {

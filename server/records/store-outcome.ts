@@ -1,8 +1,12 @@
 import { lastEvent, SEGMENT_OF, type Flow, type FlowContext, type Outcome } from '@form-approval/core';
+import type { Compilable } from 'kysely';
 import { prepared, type Placeholders, type Tx } from '../db';
 import type { RecordRow } from '../db/tables/forms';
 import { announce } from './announce';
+import { flowColumns } from './flow-summary';
+import { participantWrites } from './participant-writes';
 import { waitingPosition } from './positions';
+import { isSideEvent, sideEventWrite } from './side-events';
 import type { StoredRecord } from './stored-record';
 import { taskWrites } from './task-writes';
 
@@ -10,33 +14,48 @@ const updateRecord = prepared((db, { id, ...columns }: Placeholders<Partial<Reco
   db.updateTable('records').set(columns).where('id', '=', id),
 );
 
-/**
- * Writes all that an action changed, in one round trip. `record` is as it was before the action, and `columns` is
- * whatever else the action sets on its row.
- */
+/** Whatever else an action sets on the record's row, or writes elsewhere. */
+interface OtherChanges {
+  columns?: Partial<RecordRow>;
+  writes?: Compilable[];
+}
+
+/** Writes all that an action changed, in one round trip. `record` has the flow as it was before the action. */
 export async function storeOutcome(
   tx: Tx,
   record: StoredRecord,
   outcome: Outcome,
   context: FlowContext,
-  columns: Partial<RecordRow> = {},
+  { columns, writes = [] }: OtherChanges = {},
 ): Promise<StoredRecord> {
   const before = record.flow;
-  const { flow } = outcome;
+  const { id, version } = outcome.flow;
+  const sideEvents = outcome.events.filter(isSideEvent);
+  const flowEvents = outcome.events.filter((event) => !isSideEvent(event));
+  const isFlowChanged = flowEvents.length > 0;
+  const flow = isFlowChanged
+    ? { ...outcome.flow, timeline: [...before.timeline, ...flowEvents] }
+    : { ...before, version };
+  const commentCount = record.commentCount + sideEvents.filter(({ type }) => type === 'commented').length;
+
   await tx.applyAll([
     updateRecord(tx, {
-      id: flow.id,
+      id,
+      version,
+      commentCount,
+      updatedAt: context.now,
       ...columns,
       // SQLite rewrites an index whenever its column is set, changed or not.
       ...(flow.status !== before.status && statusColumns(flow)),
-      waitingPosition: waitingPosition(flow, context.directory),
-      updatedAt: context.now,
-      flow: JSON.stringify(flow),
+      ...(isFlowChanged && { ...flowColumns(flow), waitingPosition: waitingPosition(flow, context.directory) }),
     }),
-    ...taskWrites(tx, record, flow),
+    ...writes,
+    ...sideEvents.map((event) => sideEventWrite(tx, id, event)),
+    ...(isFlowChanged ? taskWrites(tx, record, flow) : []),
+    ...participantWrites(tx, record, flowEvents),
     ...announce(tx, record, outcome, context),
   ]);
-  return { ...record, flow };
+  return { ...record, flow, commentCount };
 }
 
 function statusColumns(flow: Flow): Partial<RecordRow> {

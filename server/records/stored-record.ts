@@ -15,17 +15,20 @@ import type { Services } from '../services';
 import { findCurrent, mayBrowse } from '../templates/find-templates';
 
 export interface StoredRecord {
+  /** Without its comments and views: see `side-events.ts`. */
   flow: Flow;
+  commentCount: number;
   /** The record's own version. */
   template: Template;
   serialNo?: string;
   urgent: boolean;
   revision: number;
   createdAt: string;
+  position: string;
   /** The applicant's unsubmitted values, which nobody else sees. */
   edits?: Values;
-  /** The values that each round was submitted with. */
-  rounds: Values[];
+  /** The values that the latest round was submitted with. */
+  submitted?: Values;
 }
 
 export interface Viewer {
@@ -40,10 +43,18 @@ export const RECORD_COLUMNS = [
   'urgent',
   'revision',
   'createdAt',
+  'position',
+  'version',
+  'commentCount',
   'flow',
   'edits',
-  'rounds',
+  'submitted',
 ] as const;
+
+/** The version has a column of its own, because a comment or a view raises it without rewriting the flow. */
+export function flowFrom({ flow, version }: Pick<RecordRow, 'flow' | 'version'>): Flow {
+  return Object.assign(JSON.parse(flow) as Flow, { version });
+}
 
 export async function recordFrom(
   { templates }: Services,
@@ -51,14 +62,16 @@ export async function recordFrom(
   row: Pick<RecordRow, (typeof RECORD_COLUMNS)[number]>,
 ): Promise<StoredRecord> {
   return {
-    flow: JSON.parse(row.flow) as Flow,
+    flow: flowFrom(row),
+    commentCount: row.commentCount,
     template: await templates.version(db, row.templateId, row.templateVersion),
     serialNo: row.serialNo ?? undefined,
     urgent: row.urgent === 1,
     revision: row.revision,
     createdAt: row.createdAt,
+    position: row.position,
     edits: row.edits === null ? undefined : (JSON.parse(row.edits) as Values),
-    rounds: JSON.parse(row.rounds) as Values[],
+    submitted: row.submitted === null ? undefined : (JSON.parse(row.submitted) as Values),
   };
 }
 
@@ -87,13 +100,21 @@ export async function isVisible(
 }
 
 /** A record that may not be seen is answered like one that does not exist. */
+export async function requireVisible(
+  services: Services,
+  db: CompanyDb,
+  viewer: Viewer,
+  record: StoredRecord | undefined,
+): Promise<StoredRecord> {
+  if (!record || !(await isVisible(services, db, viewer, record))) throw notFound('form');
+  return record;
+}
+
 export async function loadVisibleRecord(
   services: Services,
   db: CompanyDb,
   viewer: Viewer,
   id: string,
 ): Promise<StoredRecord> {
-  const record = await findRecord(services, db, id);
-  if (!record || !(await isVisible(services, db, viewer, record))) throw notFound('form');
-  return record;
+  return requireVisible(services, db, viewer, await findRecord(services, db, id));
 }

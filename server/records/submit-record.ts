@@ -20,6 +20,7 @@ import { requireUsable } from '../templates/require-usable';
 import { withRecord } from './act-on-record';
 import { listPosition } from './positions';
 import { settleSubmittedFiles } from './record-attachments';
+import { earlierRoundWrites, searchEntryWrite } from './rounds';
 import { requireRevision } from './save-record';
 import { nextSerialNumber } from './serial-counter';
 import { storeOutcome } from './store-outcome';
@@ -43,7 +44,7 @@ export function submitRecord(
       if (isFirst) await requireCurrentVersion(services, tx, record, context);
     }
 
-    const typed = record.edits ?? record.rounds.at(-1) ?? {};
+    const typed = record.edits ?? record.submitted ?? {};
     const { currency } = caller.company;
     const outcome = submit(flow, { actorId: caller.user.id, values: typed, currency, round }, context);
     if (outcome.events.length === 0) return record;
@@ -51,14 +52,20 @@ export function submitRecord(
     requirePresentPeople(context, values);
     await settleSubmittedFiles(services, tx, record, values);
 
-    // The counter is locked from here to the commit, so it is taken last.
-    const serialNo = record.serialNo ?? (await nextSerialNumber(tx, serialSeries(template.category, context.today)));
-    const submitted = { ...record, serialNo, edits: undefined, rounds: [...record.rounds, values] };
-    return storeOutcome(tx, submitted, outcome, context, {
-      ...(isFirst && { serialNo, position: listPosition(id, context), browsable: template.confidential ? 0 : 1 }),
+    const position = isFirst ? listPosition(id, context) : record.position;
+    const next = { ...record, position, edits: undefined, submitted: values };
+    const writes = [...earlierRoundWrites(tx, record), searchEntryWrite(tx, next, outcome.flow)];
+    const columns = {
       keyValues: JSON.stringify(keyValuesOf(template.fields, values)),
       edits: null,
-      rounds: JSON.stringify(submitted.rounds),
+      submitted: JSON.stringify(values),
+    };
+
+    // The counter is locked from here to the commit, so it is taken last.
+    const serialNo = record.serialNo ?? (await nextSerialNumber(tx, serialSeries(template.category, context.today)));
+    return storeOutcome(tx, { ...next, serialNo }, outcome, context, {
+      writes,
+      columns: isFirst ? { ...columns, serialNo, position, browsable: template.confidential ? 0 : 1 } : columns,
     });
   });
 }

@@ -11,8 +11,13 @@ export interface EventStream {
   close: () => void;
 }
 
+/** The same client with a `Prefer` header, for `openStream`. */
+export function preferring(api: Client, prefer: string): Pick<Client, 'fetch'> {
+  return { fetch: (path, init) => api.fetch(path, { ...init, headers: { prefer } }) };
+}
+
 /** Opens `/api/events` or `/api/records/ID/events`. */
-export async function openStream(api: Client, path: string, lastEventId?: number): Promise<EventStream> {
+export async function openStream(api: Pick<Client, 'fetch'>, path: string, lastEventId?: number): Promise<EventStream> {
   const abort = new AbortController();
   const headers = lastEventId === undefined ? undefined : { 'last-event-id': String(lastEventId) };
   const reply = await api.fetch(path, { headers, signal: abort.signal });

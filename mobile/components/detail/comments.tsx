@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Entry } from '@/components/timeline/entry';
 import { personName, type RecordView } from '@/components/timeline/progress-words';
+import { MORE_AT_ONCE, useLongerHistory } from '@/components/timeline/use-longer-history';
+import { Button } from '@/components/ui/button';
 import { ConnectHint } from '@/components/ui/connect-hint';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { IconButton } from '@/components/ui/icon-button';
@@ -22,10 +24,27 @@ import { useUnsentWords, type UnsentWords } from './unsent-words';
 import { useKeyboardOpen } from './use-keyboard-open';
 
 export function Comments({ view, scrollToEnd }: { view: RecordView; scrollToEnd: () => void }): ReactElement {
-  const { id, comments, actions } = view.record;
+  const { id, comments: latest, commentCount, actions } = view.record;
+  // Counted from the thread's start, so that a new comment pushes no earlier one out of sight.
+  const [firstShown, setFirstShown] = useState<number>();
+  const longer = useLongerHistory(view, firstShown === undefined ? undefined : { comments: commentCount - firstShown });
+  const comments = [
+    ...new Map([...longer.view.record.comments, ...latest].map((comment) => [comment.id, comment])).values(),
+  ];
+  const hidden = commentCount - comments.length;
   const canComment = actions.includes('comment');
   return (
     <Section title="Comments">
+      {hidden > 0 && (
+        <Button
+          label={`Show earlier comments (${hidden})`}
+          variant="ghost"
+          size="small"
+          loading={longer.isLoading}
+          onPress={() => setFirstShown(Math.max(hidden - MORE_AT_ONCE, 0))}
+        />
+      )}
+      <ErrorNotice error={longer.error} onRetry={longer.retry} />
       <View role="log" aria-label="Comments" style={styles.thread}>
         {comments.map(({ id, authorId, authorName, body, createdAt }) => (
           <Entry

@@ -35,7 +35,7 @@ interface FormDetailProps extends RunProps {
 }
 
 export function FormDetail({ record, stream, notice, commentNews, run, onGoOn }: FormDetailProps): ReactElement {
-  const { round, comments } = record;
+  const { round, commentCount } = record;
   const userId = useMe().user.id;
   const view = { record, userId, now: useNow() };
   const task = useTask(record, userId);
@@ -54,7 +54,7 @@ export function FormDetail({ record, stream, notice, commentNews, run, onGoOn }:
     if (!commentNews) return;
     const frame = requestAnimationFrame(() => page.current?.scrollToEnd({ animated: false }));
     return () => cancelAnimationFrame(frame);
-  }, [commentNews, comments.length]);
+  }, [commentNews, commentCount]);
 
   const header = (
     <Header
@@ -63,7 +63,7 @@ export function FormDetail({ record, stream, notice, commentNews, run, onGoOn }:
       actions={
         <>
           <IconButton
-            icon={comments.length > 0 ? 'chat' : 'chat-bubble-outline'}
+            icon={commentCount > 0 ? 'chat' : 'chat-bubble-outline'}
             label="Go to comments"
             onPress={showComments}
           />
@@ -89,12 +89,9 @@ export function FormDetail({ record, stream, notice, commentNews, run, onGoOn }:
         {!isApplicant && values}
         <Section title={round > 1 ? `Progress, round ${round}` : 'Progress'}>
           <Timeline view={view} round={round} />
-          {record.earlierRounds
-            .filter((earlier) => earlier.round < round)
-            .reverse()
-            .map((earlier) => (
-              <EarlierRound key={earlier.round} view={view} {...earlier} />
-            ))}
+          {Array.from({ length: round - 1 }, (_, index) => round - 1 - index).map((earlier) => (
+            <EarlierRound key={earlier} view={view} round={earlier} />
+          ))}
         </Section>
         {isApplicant && values}
         <Comments view={view} scrollToEnd={showComments} />

@@ -11,6 +11,8 @@ import { cachedRecord, fetchAgain, recordQuery } from '@/lib/cache/record-cache'
 import { coalesce } from '@/lib/coalesce';
 
 const REFRESH_GAP_MS = 100;
+/** Everyone on a large step has the form open while all the others act on it, so their screens follow less closely. */
+const CROWDED_GAP_MS = 3000;
 
 interface LiveRecord {
   query: UseQueryResult<FormRecord>;
@@ -29,11 +31,14 @@ export function useLiveRecord(id: string): LiveRecord {
   const onTop = useIsFocused();
   const canChange = query.data !== undefined && !isClosed(query.data) && !hasCode(query.error, 'not_found');
   const follows = onTop && canChange;
+  const gapMs = query.data?.steps.some(({ state, omitted }) => state === 'current' && omitted)
+    ? CROWDED_GAP_MS
+    : REFRESH_GAP_MS;
 
   useEffect(() => {
     if (!follows) return;
-    const lastSeq = (): number => cachedRecord(id)?.timeline.length ?? 0;
-    const refetch = coalesce(() => fetchAgain(recordQuery(id).queryKey), REFRESH_GAP_MS);
+    const lastSeq = (): number => cachedRecord(id)?.version ?? 0;
+    const refetch = coalesce(() => fetchAgain(recordQuery(id).queryKey), gapMs);
     const stop = followStream({
       path: apiPath('GET /records/:id/events', { id }),
       resumeAfter: lastSeq,
@@ -46,7 +51,7 @@ export function useLiveRecord(id: string): LiveRecord {
       stop();
       setStream('connecting');
     };
-  }, [id, follows]);
+  }, [id, follows, gapMs]);
 
   return { query, stream: follows ? stream : undefined };
 }

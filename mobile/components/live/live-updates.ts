@@ -1,3 +1,6 @@
+import type { Notification, Page } from '@form-approval/core/api';
+import type { InfiniteData } from '@tanstack/react-query';
+
 import { startAlerts } from '@/components/notifications/alerts';
 import { scheduleBackgroundCheck } from '@/components/notifications/background-check';
 import { pushGateway } from '@/components/notifications/push-gateway';
@@ -5,6 +8,7 @@ import { systemNotifications } from '@/components/notifications/system';
 import { apiPath } from '@/lib/api';
 import { isUnreachable } from '@/lib/api/api-error';
 import { followStream } from '@/lib/api/event-stream';
+import { applyListUpdate, patchAnswers } from '@/lib/cache/list-updates';
 import { queryClient } from '@/lib/cache/query-client';
 import { fetchAgain, LIST_REFRESH_GAP_MS, recheckAccess, refreshRecordLists } from '@/lib/cache/record-cache';
 import { coalesce } from '@/lib/coalesce';
@@ -12,6 +16,14 @@ import { coalesce } from '@/lib/coalesce';
 import { useConnection } from './connection-store';
 
 const refreshNotifications = coalesce(() => fetchAgain(['GET /notifications']), LIST_REFRESH_GAP_MS);
+
+function addNotification(notification: Notification): void {
+  patchAnswers<InfiniteData<Page<Notification>>>(['GET /notifications'], (list) => {
+    const [first, ...later] = list.pages;
+    if (!first || list.pages.some(({ items }) => items.some(({ id }) => id === notification.id))) return undefined;
+    return { ...list, pages: [{ ...first, items: [notification, ...first.items] }, ...later] };
+  });
+}
 
 /** Whatever is on screen and found the server out of reach recovers without a tap on Retry. */
 function retryFailed(): void {
@@ -43,11 +55,11 @@ export function startLiveUpdates(userId: string): () => void {
 
   const stop = followStream({
     path: apiPath('GET /events'),
-    headers: { Prefer: 'draft-events' },
-    onMessage({ type, notification }) {
-      if (type !== 'viewed') refreshRecordLists();
+    headers: { Prefer: 'draft-events, list-updates' },
+    onMessage({ recordId, type, lists, notification }) {
+      if (lists && type !== 'viewed') applyListUpdate(recordId, lists);
       if (!notification) return;
-      refreshNotifications();
+      addNotification(notification);
       void pushGateway.deliver(notification);
     },
     onState(state) {

@@ -29,11 +29,15 @@ interface RecordRowProps {
   view: 'todo' | 'mine' | 'browse';
 }
 
-function whereabouts({ status, holders, waitingSince, closedAt, updatedAt }: RecordSummary, now: number): string {
+function whereabouts(
+  { status, holders, holderCount, waitingSince, closedAt, updatedAt }: RecordSummary,
+  now: number,
+): string {
   if (status === 'returned') return `Back with you since ${describeMoment(updatedAt, now)}`;
   if (!waitingSince) return `Closed ${describeMoment(closedAt ?? updatedAt, now)}`;
   if (holders.length === 0) return 'Waiting for an approver to be named';
-  return `With ${listNames(holders.map(({ name }) => name))} for ${describeTimeSince(waitingSince, now)}`;
+  const names = holders.map(({ name }) => name);
+  return `With ${listNames(names, 'and', holderCount)} for ${describeTimeSince(waitingSince, now)}`;
 }
 
 function origin({ applicant, submittedAt, updatedAt }: RecordSummary, now: number): string {

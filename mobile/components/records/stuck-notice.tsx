@@ -10,7 +10,6 @@ import { space } from '@/constants/theme';
 import { apiQuery } from '@/lib/cache/queries';
 import { listNames } from '@/lib/format/list-names';
 
-/** Stuck forms head the waiting list, so its start is enough to find them. */
 const LOOKED_AT = 10;
 
 function needsAdmin({ tasks, vacant, neededRole, canReassign }: WaitingForm): boolean {
@@ -19,7 +18,7 @@ function needsAdmin({ tasks, vacant, neededRole, canReassign }: WaitingForm): bo
 
 /** For admins: says so when forms cannot move until one of them steps in. */
 export function StuckNotice(): ReactElement | null {
-  const { data } = useQuery(apiQuery('GET /records/waiting', { query: { limit: LOOKED_AT } }));
+  const { data } = useQuery(apiQuery('GET /records/waiting', { query: { stuck: 'true', limit: LOOKED_AT } }));
   const stuck = data?.items.filter(needsAdmin) ?? [];
   if (stuck.length === 0) return null;
   const roles = [...new Set(stuck.flatMap(({ neededRole }) => neededRole ?? []))].map(roleLabel);

@@ -1,10 +1,11 @@
-import { endingOf } from '@form-approval/core';
-import type { FormRecord } from '@form-approval/core/api';
+import { endingOf, type Values } from '@form-approval/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FormValues } from '@/components/fields/form-values';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { Icon } from '@/components/ui/icon';
+import { LoadingState } from '@/components/ui/loading-state';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, space } from '@/constants/theme';
@@ -13,11 +14,15 @@ import { describeMoment } from '@/lib/format/time-words';
 
 import { describeEnding, type RecordView } from './progress-words';
 import { Timeline } from './timeline';
+import { useLongerHistory } from './use-longer-history';
 
-type EarlierRoundProps = FormRecord['earlierRounds'][number] & { view: RecordView };
+interface EarlierRoundProps {
+  view: RecordView;
+  round: number;
+}
 
 /** A round that was returned, folded to a line. It opens to its own timeline and values. */
-export function EarlierRound({ view, round, values }: EarlierRoundProps): ReactElement {
+export function EarlierRound({ view, round }: EarlierRoundProps): ReactElement {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   const ending = endingOf(view.record, round);
@@ -39,11 +44,20 @@ export function EarlierRound({ view, round, values }: EarlierRoundProps): ReactE
         <View style={styles.inside}>
           <Timeline view={view} round={round} />
           <Text variant="smallStrong">As submitted in round {round}</Text>
-          <FormValues record={view.record} values={values} />
+          <RoundValues view={view} round={round} />
         </View>
       )}
     </View>
   );
+}
+
+function RoundValues({ view: briefView, round }: EarlierRoundProps): ReactElement {
+  const valuesIn = ({ record }: RecordView): Values | undefined =>
+    record.earlierRounds.find((earlier) => earlier.round === round)?.values;
+  const { view, error, retry } = useLongerHistory(briefView, valuesIn(briefView) ? undefined : { round });
+  const values = valuesIn(view);
+  if (values) return <FormValues record={view.record} values={values} />;
+  return error ? <ErrorNotice error={error} onRetry={retry} /> : <LoadingState />;
 }
 
 const useStyles = themedStyles((colors) => ({

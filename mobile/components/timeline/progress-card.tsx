@@ -62,8 +62,8 @@ export function ProgressCard({ view, stream, onShowComments }: ProgressCardProps
         <Touchable onPress={onShowComments} style={styles.comments}>
           <Icon name="chat-bubble-outline" size={18} color="accent" />
           <Text variant="smallStrong" color="accent" style={styles.commentWords}>
-            {countOf(record.comments.length, 'comment')}
-            {record.comments.length > 1 ? ', the last from ' : ' from '}
+            {countOf(record.commentCount, 'comment')}
+            {record.commentCount > 1 ? ', the last from ' : ' from '}
             {mention(view, lastComment.authorId)}
           </Text>
         </Touchable>

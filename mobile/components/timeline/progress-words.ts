@@ -1,4 +1,5 @@
 import {
+  countApprovals,
   endingOf,
   RECORD_STATUS_LABELS,
   type Approval,
@@ -61,6 +62,7 @@ export function headlineOf(view: RecordView, steps: readonly StepProgress[]): { 
   const names = listNames(
     holders.map(({ approverId }) => mention(view, approverId)),
     current.rule === 'any' ? 'or' : 'and',
+    countApprovals(current).pending,
   );
   // A task that was passed on has not been with its holder since the step opened.
   const [since = current.openedAt] = holders.map(({ assignedAt }) => assignedAt).sort();
@@ -72,12 +74,14 @@ export function headlineOf(view: RecordView, steps: readonly StepProgress[]): { 
 }
 
 /** How a step of several people is decided: "2 of 3 approved". */
-export function describeTally({ rule, state, approvals }: StepProgress): string | undefined {
-  if (approvals.length < 2) return undefined;
-  if (rule === 'any') return state === 'current' ? `Any one of ${approvals.length} may decide` : undefined;
+export function describeTally(step: StepProgress): string | undefined {
+  const { rule, state } = step;
+  const { total, approved } = countApprovals(step);
+  if (total < 2) return undefined;
+  if (rule === 'any') return state === 'current' ? `Any one of ${total} may decide` : undefined;
   // Once a round is cut short, those who had not decided are no longer listed.
   if (state !== 'current' && state !== 'approved') return undefined;
-  return `${approvals.filter(({ decision }) => decision === 'approved').length} of ${approvals.length} approved`;
+  return `${approved} of ${total} approved`;
 }
 
 /** Who will be asked at a step, or why nobody is. */
@@ -97,6 +101,7 @@ export function describeOutlook(view: RecordView, { order, state, rule }: StepPr
   return listNames(
     planned.approvers.map(({ name }) => name),
     rule === 'any' ? 'or' : 'and',
+    planned.approverCount,
   );
 }
 

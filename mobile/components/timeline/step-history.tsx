@@ -1,8 +1,16 @@
-import { RECORD_STATUS_LABELS, type EventOfType, type StepEvent, type StepProgress } from '@form-approval/core';
-import { useState, type ReactElement } from 'react';
+import {
+  countApprovals,
+  describeRound,
+  RECORD_STATUS_LABELS,
+  type EventOfType,
+  type StepEvent,
+  type StepProgress,
+} from '@form-approval/core';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { Text } from '@/components/ui/text';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
@@ -20,6 +28,7 @@ import {
   personName,
   type RecordView,
 } from './progress-words';
+import { MORE_AT_ONCE, useLongerHistory } from './use-longer-history';
 
 const HOLDERS_SHOWN = 4;
 
@@ -36,8 +45,25 @@ function onBehalf(
 }
 
 /** What has happened on a step, in order, and then who has it now. */
-export function StepHistory({ view, step }: StepHistoryProps): ReactElement {
+export function StepHistory({ view: briefView, step: briefStep }: StepHistoryProps): ReactElement {
   const styles = useStyles();
+  const [length, setLength] = useState(0);
+  const { view, isLoading, error, retry } = useLongerHistory(
+    briefView,
+    length > 0 && briefStep.omitted ? { perStep: length } : undefined,
+  );
+  const step = describeRound(view.record, briefStep.round).find(({ id }) => id === briefStep.id) ?? briefStep;
+  const { pending } = countApprovals(step);
+  const holdersShown = Math.max(length, HOLDERS_SHOWN);
+  const moreButton = (label: string): ReactElement => (
+    <Button
+      label={label}
+      variant="ghost"
+      size="small"
+      loading={isLoading}
+      onPress={() => setLength(length + MORE_AT_ONCE)}
+    />
+  );
   const wait = step.state === 'current' && step.openedAt && `Waiting ${describeTimeSince(step.openedAt, view.now)}`;
   const note = [wait, describeTally(step), describeOutlook(view, step)].filter(Boolean).join(' · ');
   return (
@@ -47,10 +73,17 @@ export function StepHistory({ view, step }: StepHistoryProps): ReactElement {
           {note}
         </Text>
       )}
+      {!!step.omitted?.events && moreButton('Show earlier activity')}
       {step.events.map((event) => (
         <EventEntry key={event.seq} view={view} step={step} event={event} />
       ))}
-      {step.state === 'current' && <Holders view={view} step={step} />}
+      {step.state === 'current' && (
+        <Holders view={view} step={step} count={holdersShown}>
+          {(pending > holdersShown || !!step.omitted?.pending) &&
+            moreButton(pending > length + MORE_AT_ONCE ? 'Show more people' : `Show all ${pending}`)}
+        </Holders>
+      )}
+      <ErrorNotice error={error} onRetry={retry} />
     </>
   );
 }
@@ -101,11 +134,14 @@ function EventEntry({ view, step, event }: StepHistoryProps & { event: StepEvent
   }
 }
 
-function Holders({ view, step }: StepHistoryProps): ReactElement {
+function Holders({
+  view,
+  step,
+  count,
+  children,
+}: StepHistoryProps & { count: number; children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const [unfolded, setUnfolded] = useState(false);
   const holders = step.approvals.filter(isWaiting);
-  const shown = unfolded ? holders : holders.slice(0, HOLDERS_SHOWN);
   return (
     <View style={styles.holders}>
       {(holders.length === 0 || !!step.vacancies) && (
@@ -113,7 +149,7 @@ function Holders({ view, step }: StepHistoryProps): ReactElement {
           This step needs {step.approvals.length > 0 ? 'another' : 'an'} approver. Your administrators have been told.
         </Text>
       )}
-      {shown.map((task) => (
+      {holders.slice(0, count).map((task) => (
         <Entry
           key={`${task.id}/${task.viewedAt ?? ''}`}
           title={personName(view, task.approverId)}
@@ -123,9 +159,7 @@ function Holders({ view, step }: StepHistoryProps): ReactElement {
           ]}
         />
       ))}
-      {shown.length < holders.length && (
-        <Button label={`Show all ${holders.length}`} variant="ghost" size="small" onPress={() => setUnfolded(true)} />
-      )}
+      {children}
     </View>
   );
 }

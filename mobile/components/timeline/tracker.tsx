@@ -1,4 +1,4 @@
-import type { StepProgress } from '@form-approval/core';
+import { countApprovals, type StepProgress } from '@form-approval/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,15 +8,14 @@ import { radius, space } from '@/constants/theme';
 import { themedStyles, usePalette } from '@/hooks/use-theme';
 
 import { Appear } from './appear';
-import { isWaiting } from './progress-words';
 
 const MOST_NAMED_STEPS = 4;
 
 /** The current step is partly full for having been reached, and fills up as the people of an "all" step approve. */
-function shareOf({ state, rule, approvals }: StepProgress): number {
-  if (state !== 'current') return 1;
-  const decided = approvals.filter((approval) => !isWaiting(approval)).length;
-  return (decided + 0.5) / (rule === 'all' ? Math.max(approvals.length, 1) : 1);
+function shareOf(step: StepProgress): number {
+  if (step.state !== 'current') return 1;
+  const { total, approved } = countApprovals(step);
+  return (approved + 0.5) / (step.rule === 'all' ? Math.max(total, 1) : 1);
 }
 
 /** The route as one bar. The timeline says the same to a screen reader. */

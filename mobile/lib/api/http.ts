@@ -58,11 +58,13 @@ export function requireSameSession(sentHeaders: Record<string, string>): void {
   throw new ApiError({ error: 'unauthenticated', message: 'You have been signed out.' });
 }
 
+type CallConfig = Omit<AxiosRequestConfig, 'headers'> & { url: string; headers?: Record<string, string> };
+
 /**
  * One call to a path from the server's root. It rejects with an ApiError only. A call is given up after 30 seconds,
  * and an upload (FormData) or a download (`responseType: 'arraybuffer'`) after 30 seconds without progress.
  */
-export async function callServer<Data>(config: AxiosRequestConfig & { url: string }): Promise<Data> {
+export async function callServer<Data>(config: CallConfig): Promise<Data> {
   const headers = callHeaders();
   const controller = new AbortController();
   const abort = (): void => controller.abort();
@@ -90,7 +92,7 @@ export async function callServer<Data>(config: AxiosRequestConfig & { url: strin
       ...config,
       ...(isTransfer && whileTransferring),
       url,
-      headers,
+      headers: { ...headers, Prefer: 'brief-records', ...config.headers },
       signal: controller.signal,
       validateStatus: null,
     })

@@ -2,6 +2,8 @@ import { isClosed } from '@form-approval/core';
 import type { EndpointName, FormRecord, Page, RecordSummary } from '@form-approval/core/api';
 import { replaceEqualDeep, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 
+import { apiPath } from '@/lib/api';
+import { callServer } from '@/lib/api/http';
 import { coalesce } from '@/lib/coalesce';
 
 import { apiQuery } from './queries';
@@ -12,7 +14,7 @@ const LISTS: EndpointName[] = ['GET /records', 'GET /records/counts', 'GET /reco
 export const LIST_REFRESH_GAP_MS = 400;
 
 function isOlder(copy: FormRecord, than: FormRecord): boolean {
-  return (copy.timeline.length - than.timeline.length || copy.revision - than.revision) < 0;
+  return (copy.version - than.version || copy.revision - than.revision) < 0;
 }
 
 // Replies overtake one another. Whichever way a copy reaches the cache, it never replaces a newer one.
@@ -30,9 +32,15 @@ export function cachedRecord(id: string): FormRecord | undefined {
 }
 
 /** Whether a row of To Do is known to be dealt with. A list that was on its way during the decision still holds it. */
-export function isDealtWith({ id, seq }: RecordSummary): boolean {
+export function isDealtWith({ id, seq }: Pick<RecordSummary, 'id' | 'seq'>): boolean {
   const record = cachedRecord(id);
-  return record !== undefined && record.timeline.length > seq && !record.actions.includes('approve');
+  return record !== undefined && record.version > seq && !record.actions.includes('approve');
+}
+
+/** The record with all of its history. It may be very large, so it is not cached. */
+export async function wholeRecordOf(record: FormRecord): Promise<FormRecord> {
+  if (!record.partial) return record;
+  return callServer({ url: apiPath('GET /records/:id', { id: record.id }), headers: { Prefer: 'whole-records' } });
 }
 
 export function prefetchRecord(id: string): void {

@@ -11,6 +11,7 @@ test('a form that the first version kept on the device shows its steps', () => {
   const kept = {
     ...stamp,
     template: { route },
+    comments: [],
     approvals: [{ id: 'r_1', round: 1, step: 1, approverId: 'bob', decision: 'pending' }],
     timeline: [
       { ...stamp, seq: 1, type: 'submitted', actorId: 'ann', leftOutSteps: [] },

@@ -1,7 +1,7 @@
 import { countOf } from '@form-approval/core';
 
-/** "Ana", "Ana and Ben", "Ana or 4 others". */
-export function listNames(names: readonly string[], joiner: 'and' | 'or' = 'and'): string {
-  const [first = '', ...others] = names;
-  return others.length > 1 ? `${first} ${joiner} ${countOf(others.length, 'other')}` : names.join(` ${joiner} `);
+/** "Ana", "Ana and Ben", "Ana or 4 others". With a `total`, the first two names are enough. */
+export function listNames(names: readonly string[], joiner: 'and' | 'or' = 'and', total = names.length): string {
+  const [first = ''] = names;
+  return total > 2 ? `${first} ${joiner} ${countOf(total - 1, 'other')}` : names.join(` ${joiner} `);
 }

@@ -2,14 +2,12 @@ import type { Migration } from '../schema';
 import { accountDetails } from './account-details';
 import { accounts } from './accounts';
 import { attachments } from './attachments';
-import { confidentialRouting } from './confidential-routing';
 import { deletedDrafts } from './deleted-drafts';
 import { forms } from './forms';
 import { jobs } from './jobs';
 import { live } from './live';
 import { newestRecords } from './newest-records';
-import { recordSnapshots } from './record-snapshots';
-import { recordSteps } from './record-steps';
+import { queryableRecords } from './queryable-records';
 import { serialSearch } from './serial-search';
 import { standIns } from './stand-ins';
 
@@ -21,11 +19,9 @@ export const migrations: Record<string, Migration> = {
   live,
   serialSearch,
   newestRecords,
-  recordSnapshots,
   jobs,
   accountDetails,
   standIns,
-  recordSteps,
-  confidentialRouting,
   deletedDrafts,
+  queryableRecords,
 };

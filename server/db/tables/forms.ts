@@ -20,7 +20,7 @@ export interface TemplateVersionRow {
   definition: string;
 }
 
-/** A whole record is one row, so an action is one read and one write. */
+/** All that an action needs of a record is one row, so an action is one read and one batch of writes. */
 export interface RecordRow {
   id: string;
   templateId: string;
@@ -40,14 +40,61 @@ export interface RecordRow {
   segment: Segment;
   waitingPosition: string | null;
   approvedInMs: number | null;
-  /** JSON. */
+  /** The `seq` of the latest event. */
+  version: number;
+  commentCount: number;
+  /** JSON: what a list row shows of the flow. */
+  summary: string;
+  /** JSON: what a list row shows of the values. */
   keyValues: string;
-  /** JSON: the status, approvals and timeline. */
+  /** JSON: the status, steps, approvals and timeline. Comments and views have their own tables. */
   flow: string;
   /** JSON: the applicant's unsubmitted values. */
   edits: string | null;
-  /** JSON: each round's submitted values. */
-  rounds: string;
+  /** JSON: the values of the latest round. */
+  submitted: string | null;
+}
+
+/** The values of a round that another has followed. */
+export interface EarlierRoundRow {
+  recordId: string;
+  round: number;
+  /** JSON. */
+  submitted: string;
+}
+
+export interface CommentRow {
+  recordId: string;
+  seq: number;
+  id: string;
+  authorId: string;
+  /** JSON: the `commented` event. */
+  event: string;
+}
+
+/** The first time that an approver opened a form that waited for them. Those noted by 0.1.0 are still in the flow. */
+export interface TaskViewRow {
+  recordId: string;
+  approvalId: string;
+  seq: number;
+  /** JSON: the `viewed` event. */
+  event: string;
+}
+
+/** A record in a list of those that someone has had a part in. */
+export interface ParticipantRow {
+  userId: string;
+  part: 'handled';
+  /** The record's position and applicant, neither of which changes after the first submit. */
+  position: string;
+  applicantId: string;
+}
+
+/** The words of a record's submitted values. The database keeps its search index in step with these rows. */
+export interface SearchEntryRow {
+  position: string;
+  /** See `entryWords`. */
+  words: string;
 }
 
 /** All that is left of a deleted draft. If it is saved again, its revisions go on from here. */
@@ -70,6 +117,11 @@ export interface FormTables {
   templateVersions: TemplateVersionRow;
   records: RecordRow;
   deletedDrafts: DeletedDraftRow;
+  earlierRounds: EarlierRoundRow;
+  comments: CommentRow;
+  taskViews: TaskViewRow;
+  participants: ParticipantRow;
+  searchEntries: SearchEntryRow;
   tasks: TaskRow;
   serialCounters: SerialCounterRow;
 }

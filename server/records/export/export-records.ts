@@ -6,9 +6,10 @@ import { stringify } from 'csv-stringify';
 import type { Services } from '../../services';
 import type { Caller } from '../../sessions/authenticate';
 import { findCurrent, mayBrowse } from '../../templates/find-templates';
-import { browsePositions } from '../lists/browse';
+import { browseView } from '../lists/browse';
 import { readFilter, type Search } from '../lists/filters';
 import { rowsAt } from '../lists/page';
+import { searchView } from '../lists/search-view';
 import { RECORD_COLUMNS, recordFrom, type StoredRecord } from '../stored-record';
 import type { Cell } from './cells';
 import { ExportLayout } from './layout';
@@ -27,6 +28,7 @@ export async function exportRecords(
   filter: ExportFilter,
 ): Promise<{ fileName: string; csv: Readable }> {
   const template = await requireBrowsable(services, caller, filter.templateId);
+  const search = await readFilter(filter, caller.directory);
   const layout = new ExportLayout();
   for (let version = template.version; version > 0; version--) {
     layout.addVersion(await services.templates.version(caller.db, template.id, version));
@@ -34,7 +36,7 @@ export async function exportRecords(
 
   async function* lines(): AsyncGenerator<Cell[]> {
     yield layout.headings();
-    for await (const record of matchingRecords(services, caller, template, readFilter(filter, caller.directory))) {
+    for await (const record of matchingRecords(services, caller, template, search)) {
       yield layout.rowFor(record, caller.company);
     }
   }
@@ -57,8 +59,8 @@ export async function countExport(
   filter: ExportFilter,
 ): Promise<Reply<'GET /records/export/count'>> {
   const template = await requireBrowsable(services, caller, filter.templateId);
-  const search = readFilter(filter, caller.directory);
-  const { length } = await browsePositions(caller.db, [template], search, MOST_COUNTED + 1);
+  const search = await readFilter(filter, caller.directory);
+  const { length } = await searchView(caller.db, browseView(caller.db, [template]), search, MOST_COUNTED + 1);
   return { count: Math.min(length, MOST_COUNTED), more: length > MOST_COUNTED };
 }
 
@@ -76,7 +78,7 @@ async function* matchingRecords(
 ): AsyncGenerator<StoredRecord> {
   let ceiling: string | undefined = search.ceiling;
   while (ceiling !== undefined) {
-    const positions = await browsePositions(db, [template], { ...search, ceiling }, BATCH_RECORDS);
+    const positions = await searchView(db, browseView(db, [template]), { ...search, ceiling }, BATCH_RECORDS);
     for (const row of await rowsAt(db, positions, ['id', ...RECORD_COLUMNS])) yield await recordFrom(services, db, row);
     ceiling = positions[BATCH_RECORDS - 1];
     await nextTurn();

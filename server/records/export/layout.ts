@@ -38,9 +38,9 @@ export class ExportLayout {
     return distinctHeadings(columns).map((heading) => keepAsText(heading));
   }
 
-  rowFor({ flow, template, serialNo = '', rounds }: StoredRecord, company: Company): Cell[] {
+  rowFor({ flow, template, serialNo = '', submitted = {} }: StoredRecord, company: Company): Cell[] {
     const { names = {}, currency = company.currency, departmentName = '', applicantEmail = '' } = flow.snapshot ?? {};
-    const cells = cellsOf(template.fields, rounds.at(-1) ?? {}, { locale: 'en', currency, nameOf: (id) => names[id] });
+    const cells = cellsOf(template.fields, submitted, { locale: 'en', currency, nameOf: (id) => names[id] });
     const answers = new Map(
       template.fields.map((field) => [
         fieldIdentity(template, field.key),

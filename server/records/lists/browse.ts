@@ -2,25 +2,34 @@ import { SEGMENT_OF, SEGMENTS, type Template } from '@form-approval/core';
 import { sql } from 'kysely';
 import type { CompanyDb } from '../../db';
 import { matching, within, type Condition, type Search, type Span } from './filters';
+import type { View } from './search-view';
 
 /** Looking up one person's forms takes about as long as scanning this many records. */
 const RECORDS_PER_SEEK = 8;
-/** A page is sought among the company's newest records, up to this many for each of its rows. */
-const NEWEST_PER_ROW = 40;
 const LEAST_DEPTH = 8;
 const DEPTH_GROWTH = 4;
 const WHOLE_DAY = 'yyyyMMdd'.length;
 
+type BrowsedTemplate = Pick<Template, 'id' | 'category'>;
+
 /** Written as the partial indexes have it. */
 const isBrowsable: Condition = (eb) => eb('browsable', '=', sql.lit(1));
 
+export function browseView(db: CompanyDb, templates: BrowsedTemplate[]): View {
+  const templateIds = templates.map(({ id }) => id);
+  return {
+    holds: (eb) => eb.and([isBrowsable(eb), db.isAmongUnindexed('templateId', templateIds)]),
+    newest: (search, count) => browsePositions(db, templates, search, count),
+  };
+}
+
 /**
  * The positions of the newest `count` matching records of these templates. One index finds the candidates: the serial
- * numbers', the company's, the applicants' or the templates'. The other filters are checked on each candidate.
+ * numbers', the applicants' or the templates'. The other filters are checked on each candidate.
  */
-export async function browsePositions(
+async function browsePositions(
   db: CompanyDb,
-  templates: Template[],
+  templates: BrowsedTemplate[],
   search: Search,
   count: number,
 ): Promise<string[]> {
@@ -31,7 +40,7 @@ export async function browsePositions(
     // A template may have changed category, so a search within one day, which is cheap, looks in all of them.
     .filter(({ category }) => !serial || isSerialOfOneDay || category === serial.category)
     .map(({ id }) => id);
-  if (templateIds.length === 0 || applicantIds?.length === 0) return [];
+  if (templateIds.length === 0) return [];
 
   const newest = async (conditions: Condition[], span: Span, limit: number): Promise<string[]> => {
     const rows = await db
@@ -58,10 +67,6 @@ export async function browsePositions(
     applicantIds !== undefined && applicantIds.length * RECORDS_PER_SEEK <= depth * templateIds.length;
 
   if (templateIds.length === 1 && !applicantIds) return newest(byTemplate, search, count);
-  if (templateIds.length > 1 && !serial && !arePeopleFew()) {
-    const page = await scanNewest(db, templateIds, search, count);
-    if (page.length === count) return page;
-  }
 
   // Reads ever deeper into the templates' records, unless reading each named person's has become the shorter way.
   const found: string[] = [];
@@ -71,27 +76,6 @@ export async function browsePositions(
     ceiling = floor;
   }
   return found;
-}
-
-/** One short read that fills the page whenever matches are common. Otherwise it gives fewer than `count`. */
-async function scanNewest(db: CompanyDb, templateIds: string[], search: Search, count: number): Promise<string[]> {
-  const { status, applicantIds } = search;
-  const newest = db
-    .selectFrom('records')
-    .select(['position', 'templateId', 'status', 'applicantId'])
-    .where(isBrowsable)
-    .where('templateVersion', '>', sql.lit(0))
-    .where(within(search))
-    .orderBy('position', 'desc')
-    .limit(count * NEWEST_PER_ROW);
-  let query = db
-    .selectFrom(newest.as('newest'))
-    .select('position')
-    .where(db.isAmongUnindexed('templateId', templateIds));
-  if (status) query = query.where('status', '=', status);
-  if (applicantIds) query = query.where(db.isAmongUnindexed('applicantId', applicantIds));
-  const rows = await query.orderBy('position', 'desc').limit(count).execute();
-  return rows.map(({ position }) => position);
 }
 
 /**

@@ -3,6 +3,7 @@ import type { RecordFilter } from '@form-approval/core/api';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import type { CompanyDb, Tables } from '../../db';
 import { findIdsByName } from '../../directory/search-people';
+import { typedWords } from '../../support/search-words';
 import { dayPrefix, END } from '../positions';
 
 export type Condition = (eb: ExpressionBuilder<Tables, 'records'>) => Expression<SqlBool>;
@@ -13,26 +14,42 @@ export interface Span {
   ceiling: string;
 }
 
+/** A record matches `q` by its `serial` or its `applicantIds`, or else by its `words`. */
 export interface Search extends Omit<RecordFilter, 'from' | 'to' | 'q'>, Span {
   serial?: SerialSearch;
   applicantIds?: string[];
+  words: string[];
 }
 
 const later = (a: string, b: string): string => (a > b ? a : b);
 export const earlier = (a: string, b: string): string => (a < b ? a : b);
 
-/** Dates, and the day in a serial number, become a span of positions. Other text is taken for a name. */
-export function readFilter({ from = '', to = '', q, ...rest }: RecordFilter, directory: Directory): Search {
+/** Dates become a span of positions. Text that is not the start of a serial number may be a name. */
+export async function readFilter(
+  { from = '', to = '', q, ...rest }: RecordFilter,
+  directory: Directory,
+): Promise<Search> {
   const serial = q ? readSerialSearch(q) : undefined;
-  const serialDay = serial?.dayStart ?? '';
   return {
     templateId: rest.templateId,
     status: rest.status,
     serial,
-    applicantIds: q && !serial ? findIdsByName(directory, q) : undefined,
-    floor: later(dayPrefix(from), serialDay),
-    ceiling: earlier(dayPrefix(to) + END, serialDay + END),
+    applicantIds: q && !serial ? await findIdsByName(directory, q) : undefined,
+    words: q ? typedWords(q) : [],
+    floor: dayPrefix(from),
+    ceiling: dayPrefix(to) + END,
   };
+}
+
+/** The day in a serial number narrows the span in which to look for it. */
+export function spanOfSerial({ floor, ceiling, serial }: Search): Span {
+  const day = serial?.dayStart ?? '';
+  return { floor: later(floor, day), ceiling: earlier(ceiling, day + END) };
+}
+
+/** The first `count` of these positions, each once, in the order of every view but To Do. */
+export function newestOf(positions: string[], count?: number): string[] {
+  return [...new Set(positions)].sort().reverse().slice(0, count);
 }
 
 export function within({ floor, ceiling }: Span): Condition {

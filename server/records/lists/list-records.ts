@@ -1,91 +1,63 @@
-import { SEGMENT_OF, SEGMENTS, type Segment } from '@form-approval/core';
-import type { Page, Parsed, RecordSummary, Reply } from '@form-approval/core/api';
+import type { Page, Parsed, RecordSummary } from '@form-approval/core/api';
 import type { Services } from '../../services';
 import type { Caller } from '../../sessions/authenticate';
 import { listBrowsable } from '../../templates/find-templates';
-import { END } from '../positions';
-import { browsePositions } from './browse';
-import { earlier, matching, readFilter, within, type Search } from './filters';
-import { pageAt } from './page';
-import { summarize } from './summaries';
+import { END, recordIdAt } from '../positions';
+import { browseView } from './browse';
+import { earlier, readFilter } from './filters';
+import { loadListedRecords } from './listed-records';
+import { myFormsView, participantView, toDoPositions } from './own-views';
+import { nextCursorOf } from './page';
+import { searchView } from './search-view';
+
+type ListQuery = Parsed<'GET /records', 'query'>;
+type FindPositions = (after: string | undefined, count: number) => Promise<string[]>;
+
+async function positionFinder(
+  services: Services,
+  caller: Caller,
+  { view, segment, ...filter }: Omit<ListQuery, 'cursor' | 'limit'>,
+): Promise<FindPositions> {
+  const search = await readFilter(filter, caller.directory);
+  if (view === 'todo') {
+    return (after, count) =>
+      toDoPositions(caller, Object.keys(filter).length > 0 ? search : undefined, after ?? '', count);
+  }
+  const views = {
+    mine: () => myFormsView(caller, segment),
+    handled: () => participantView(caller, 'handled'),
+    browse: async () => browseView(caller.db, await listBrowsable(services, caller)),
+  };
+  const chosen = await views[view]();
+  return (after, count) =>
+    searchView(caller.db, chosen, { ...search, ceiling: earlier(search.ceiling, after ?? END) }, count);
+}
 
 /** Each view finds its positions in an index alone, and only one page of rows is then read. */
 export async function listRecords(
   services: Services,
   caller: Caller,
-  { view, segment, cursor, limit, ...filter }: Parsed<'GET /records', 'query'>,
+  { cursor, limit, ...query }: ListQuery,
 ): Promise<Page<RecordSummary>> {
-  const search = readFilter(filter, caller.directory);
-  const olderThanCursor = { ...search, ceiling: earlier(search.ceiling, cursor ?? END) };
-  const count = limit + 1;
-
-  const views = {
-    todo: () => toDoPositions(caller, Object.keys(filter).length > 0 ? search : undefined, cursor ?? '', count),
-    mine: () => ownPositions(caller, olderThanCursor, segment, count),
-    browse: async () => browsePositions(caller.db, await listBrowsable(services, caller), olderThanCursor, count),
-  };
-  return pageAt(services, caller.db, await views[view](), limit, (listed) => summarize(listed, caller.directory));
-}
-
-async function toDoPositions(
-  { db, user }: Caller,
-  search: Search | undefined,
-  after: string,
-  count: number,
-): Promise<string[]> {
-  let query = db.selectFrom('tasks').select('position').where('approverId', '=', user.id).where('position', '>', after);
-  if (search) {
-    query = query.where((eb) =>
-      eb.exists(
-        eb
-          .selectFrom('records')
-          .select('records.id')
-          .whereRef('records.id', '=', 'tasks.recordId')
-          .where(matching(db, search))
-          .where(within(search)),
-      ),
-    );
-  }
-  return (await query.orderBy('position').limit(count).execute()).map(({ position }) => position);
-}
-
-async function ownPositions(
-  { db, user }: Caller,
-  search: Search,
-  chosen: Segment | undefined,
-  count: number,
-): Promise<string[]> {
-  const only = chosen ?? (search.status && SEGMENT_OF[search.status]);
-  const bySegment = await Promise.all(
-    (only ? [only] : SEGMENTS).map((segment) =>
-      db
-        .selectFrom('records')
-        .select('position')
-        .where('applicantId', '=', user.id)
-        .where('segment', '=', segment)
-        .where(matching(db, search))
-        .where(within(search))
-        .orderBy('position', 'desc')
-        .limit(count)
-        .execute(),
+  const { db, directory, user } = caller;
+  const findPositions = await positionFinder(services, caller, query);
+  const items: RecordSummary[] = [];
+  let after = cursor;
+  // Others take the places of rows that are kept from the caller, so that not even a cursor tells of them.
+  do {
+    const positions = await findPositions(after, limit + 1);
+    const listed = await loadListedRecords(services, db, directory, positions.map(recordIdAt));
+    for (const position of positions) {
+      const record = listed.get(recordIdAt(position));
+      if (record && !record.isKeptFrom(user.id)) items.push({ ...record.row, position });
+    }
+    after = positions[limit];
+  } while (after !== undefined && items.length <= limit);
+  return {
+    items: items.slice(0, limit),
+    nextCursor: nextCursorOf(
+      items.map(({ position }) => position),
+      limit,
     ),
-  );
-  const positions = bySegment.flat().map(({ position }) => position);
-  return positions.sort().reverse().slice(0, count);
-}
-
-export function countRecords({ db, user }: Caller): Promise<Reply<'GET /records/counts'>> {
-  const count = db.fn.countAll<number>().as('count');
-  return db
-    .selectNoFrom([
-      db.selectFrom('tasks').select(count).where('approverId', '=', user.id).as('todo'),
-      db
-        .selectFrom('records')
-        .select(count)
-        .where('applicantId', '=', user.id)
-        .where('segment', '=', 'returned')
-        .as('returned'),
-    ])
-    .$castTo<Reply<'GET /records/counts'>>()
-    .executeTakeFirstOrThrow();
+  };
 }

@@ -104,7 +104,7 @@ export default function BrowseScreen(): ReactElement {
   );
   const header = (
     <TabTitle title="Browse" actions={actions}>
-      <SearchBox label="Serial number or applicant" value={search} onChange={setSearch} />
+      <SearchBox label="Answer, applicant or serial number" value={search} onChange={setSearch} />
       <FilterChips filter={filter} templateName={templateNameOf(filter.templateId)} onChange={setFilter} />
       {exporting.isPending && <Notice icon="file-download" message="Preparing the file…" />}
       <ErrorNotice

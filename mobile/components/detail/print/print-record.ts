@@ -2,6 +2,7 @@ import { describeRound, RECORD_STATUS_LABELS, type DisplayContext } from '@form-
 import type { FormRecord, Me } from '@form-approval/core/api';
 
 import { submittedValuesOf } from '@/components/detail/round-values';
+import { wholeRecordOf } from '@/lib/cache/record-cache';
 import { locale } from '@/lib/device/locale';
 import { instantFormatIn } from '@/lib/format/dates';
 import { html, type Html } from '@/lib/print/html';
@@ -68,7 +69,8 @@ function recordPage(record: FormRecord, company: Me['company']): Html {
 }
 
 /** Prints a form, or saves it as a PDF: its values, tables, signatures and sign-off history. */
-export async function printRecord(record: FormRecord): Promise<void> {
+export async function printRecord(shown: FormRecord): Promise<void> {
+  const record = await wholeRecordOf(shown);
   const company = useSession.getState().me?.company;
   if (company) await printHtml(`${record.serialNo ?? 'Draft'} ${record.template.name}`, recordPage(record, company));
 }

@@ -1,0 +1,116 @@
+import { entryWords } from '../../../support/search-words';
+import type { BackfillDb } from '../../backfill';
+import type { PlainRow } from '../../bulk-sql';
+import { newJobRow } from '../../new-job-row';
+import type { Schema } from '../../schema';
+import { convertFlow, type NewFlow } from './convert-flow';
+import {
+  loadCompany,
+  valuesOfTypes,
+  type OldCompany,
+  type OldFlow,
+  type OldRecordRow,
+  type OldTemplate,
+  type OldValues,
+} from './old-data';
+
+const TABLES = ['records', 'earlierRounds', 'comments', 'participants', 'searchEntries'] as const;
+const OLD_COLUMNS = `id templateId templateVersion applicantId serialNo urgent revision createdAt updatedAt browsable
+  status segment waitingPosition approvedInMs keyValues flow edits rounds`.split(/\s+/) as (keyof OldRecordRow)[];
+const LISTED_HOLDERS = 3;
+
+type NewRows = Record<(typeof TABLES)[number], PlainRow[]>;
+
+export function moveRecords(schema: Schema, oldTable: string): Promise<void> {
+  let company: OldCompany | undefined;
+  return schema.backfill<OldRecordRow>(oldTable, { key: ['position'], read: OLD_COLUMNS }, async (records, db) => {
+    if (company?.id !== db.companyId) company = await loadCompany(db);
+    const converted: NewRows[] = [];
+    for (const record of records) converted.push(convertRecord(record, await company.templateOf(record), company));
+    for (const table of TABLES)
+      await db.insertAll(
+        table,
+        converted.flatMap((rows) => rows[table]),
+      );
+
+    const confidential = records.filter(({ browsable, serialNo }) => browsable === 0 && serialNo !== null);
+    for (const status of new Set(confidential.map(({ status }) => status))) await addReroutingJob(db, status);
+  });
+}
+
+function convertRecord(
+  { rounds: roundsJson, ...record }: OldRecordRow,
+  template: OldTemplate,
+  company: OldCompany,
+): NewRows {
+  const { id: recordId, position, applicantId } = record;
+  const rounds = JSON.parse(roundsJson) as OldValues[];
+  const flow = convertFlow(JSON.parse(record.flow) as OldFlow, rounds, template, company);
+  const { approvals, timeline } = flow;
+  const submitted = rounds.pop();
+  const comments = timeline.filter(({ type }) => type === 'commented');
+  const handlerIds = new Set([
+    ...approvals.filter(({ decidedAt }) => decidedAt).map(({ approverId }) => approverId),
+    ...timeline.filter(({ reason }) => reason === 'passed').flatMap(({ actorId }) => actorId ?? []),
+  ]);
+
+  return {
+    records: [
+      {
+        ...record,
+        version: timeline.length,
+        commentCount: comments.length,
+        summary: summaryOf(flow),
+        flow: JSON.stringify({ ...flow, timeline: timeline.filter(({ type }) => type !== 'commented') }),
+        submitted: submitted ? JSON.stringify(submitted) : null,
+      },
+    ],
+    earlierRounds: rounds.map((values, index) => ({ recordId, round: index + 1, submitted: JSON.stringify(values) })),
+    comments: comments.map((event) => ({
+      recordId,
+      seq: event.seq,
+      id: event.commentId ?? '',
+      authorId: event.actorId ?? '',
+      event: JSON.stringify(event),
+    })),
+    participants: Array.from(handlerIds, (userId) => ({ userId, part: 'handled', position, applicantId })),
+    searchEntries: submitted ? [{ position, words: entryWords(searchTexts(submitted, template, company)) }] : [],
+  };
+}
+
+function summaryOf(flow: NewFlow): string {
+  const { round, currentStep, submittedAt, closedAt, snapshot } = flow;
+  const steps = flow.steps.filter((step) => step.round === round && step.state !== 'left_out');
+  const tasks = flow.approvals.filter(({ decision }) => decision === 'pending');
+  return JSON.stringify({
+    round,
+    currentStep,
+    submittedAt,
+    closedAt,
+    currency: snapshot?.currency,
+    applicantName: snapshot?.names[flow.applicantId],
+    steps: steps.map(({ state }) => state),
+    holderIds: tasks.slice(0, LISTED_HOLDERS).map(({ approverId }) => approverId),
+    holderCount: tasks.length,
+    waitingSince: steps.find(({ state }) => state === 'current')?.openedAt,
+  });
+}
+
+function searchTexts(values: OldValues, { fields }: OldTemplate, { people }: OldCompany): string[] {
+  const of = (...types: string[]): unknown[] => valuesOfTypes(fields, values, types);
+  return [
+    ...of('text', 'select', 'number', 'money', 'date').map(String),
+    ...of('multiselect', 'daterange').flatMap((value) => Object.values(value as Record<string, string>)),
+    ...of('user').map((id) => people.get(String(id))?.name ?? ''),
+  ];
+}
+
+/** The job takes confidential forms from those who may no longer have them. */
+async function addReroutingJob(db: BackfillDb, status: string): Promise<void> {
+  const batch = { selection: { kind: 'confidential', status } };
+  await db
+    .insertInto('jobs')
+    .values({ ...newJobRow('reroute-tasks', batch, { now: new Date(), key: `upgrade ${status}` }) })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}

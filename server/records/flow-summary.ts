@@ -1,0 +1,36 @@
+import { pendingApprovals, stepsOfRound, waitingSince, type Flow, type StepState } from '@form-approval/core';
+import type { RecordRow } from '../db/tables/forms';
+
+const LISTED_HOLDERS = 3;
+
+/** What a list row shows of a flow. It is stored, so a new key must be optional or come with a migration. */
+export interface FlowSummary extends Pick<Flow, 'round' | 'currentStep' | 'submittedAt' | 'closedAt'> {
+  currency?: string;
+  applicantName?: string;
+  steps: StepState[];
+  holderIds: string[];
+  holderCount: number;
+  waitingSince?: string;
+}
+
+function summarizeFlow(flow: Flow): FlowSummary {
+  const { round, currentStep, submittedAt, closedAt, snapshot } = flow;
+  const tasks = pendingApprovals(flow);
+  return {
+    round,
+    currentStep,
+    submittedAt,
+    closedAt,
+    currency: snapshot?.currency,
+    applicantName: snapshot?.names[flow.applicantId],
+    steps: stepsOfRound(flow).flatMap(({ state }) => (state === 'left_out' ? [] : state)),
+    holderIds: tasks.slice(0, LISTED_HOLDERS).map(({ approverId }) => approverId),
+    holderCount: tasks.length,
+    waitingSince: waitingSince(flow),
+  };
+}
+
+/** A flow is always written together with its summary. */
+export function flowColumns(flow: Flow): Pick<RecordRow, 'flow' | 'summary'> {
+  return { flow: JSON.stringify({ ...flow, version: undefined }), summary: JSON.stringify(summarizeFlow(flow)) };
+}
