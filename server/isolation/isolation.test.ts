@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { describe, expect, test } from 'vitest';
 import { setCompanyStatus } from '../companies';
 import { MIGRATIONS_TABLE } from '../db';
-import { Client, decideOn, listedIds, reread, startServer, upload } from '../testing';
+import { Client, decideOn, listedIds, startServer, submitForm, upload } from '../testing';
 import { furnishCompany, sampleCalls, type Furnished, type IdName, type SampleCall } from './testing/sample-calls';
 
 const PUBLIC_ROUTES = [
@@ -66,12 +66,15 @@ test('the server serves exactly the endpoints table, and each route has a sample
 });
 
 test("no view finds another company's records, by a word of their values or by one that both use", async () => {
-  const [ours, twin] = [await furnishCompany(server, 'shared'), await furnishCompany(server, 'shared')];
-  const found = (reader, view) => Promise.all(['shared', THEIR_MARK].map((q) => listedIds(reader, { view, q })));
-  const onlyOurs = [[ours.ids.record], []];
+  const [ours, twin] = [await furnishCompany(server, 'ours'), await furnishCompany(server, 'twin')];
+  const submit = ({ employee, ids }) => submitForm(employee, { id: ids.template }, { note: 'Lisbon' });
+  const [ourClaim, twinClaim] = [await submit(ours), await submit(twin)];
+  const found = (reader, view) => Promise.all(['lisbon', THEIR_MARK].map((q) => listedIds(reader, { view, q })));
+  const onlyOurs = [[ourClaim.id], []];
   expect(await found(ours.admin, 'todo')).toEqual(onlyOurs);
-  for (const { admin, ids } of [ours, twin]) await decideOn(await reread(admin, { id: ids.record }), admin);
-  expect(await listedIds(ours.admin, { view: 'handled' })).toEqual([ours.ids.record]);
+  await decideOn(ourClaim, ours.admin);
+  await decideOn(twinClaim, twin.admin);
+  expect(await listedIds(ours.admin, { view: 'handled' })).toEqual([ourClaim.id]);
   expect(await found(ours.admin, 'handled')).toEqual(onlyOurs);
   expect(await found(ours.admin, 'browse')).toEqual(onlyOurs);
   expect(await found(ours.employee, 'mine')).toEqual(onlyOurs);
