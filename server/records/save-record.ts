@@ -41,8 +41,11 @@ interface Save {
 /** Creates a draft, or replaces the values of a draft or returned form. The value rules wait for the submit. */
 export function saveRecord(services: Services, caller: Caller, input: Input): Promise<StoredRecord> {
   return services.store.write(caller.company.id, async (tx) => {
-    const save = { services, caller, tx, input, directory: await services.directories.of(tx), now: services.clock() };
-    const current = await findCurrent(services, tx, input.templateId);
+    const [directory, current] = await Promise.all([
+      services.directories.of(tx),
+      findCurrent(services, tx, input.templateId),
+    ]);
+    const save = { services, caller, tx, input, directory, now: services.clock() };
     const isUsable = current !== undefined && mayUse(current, caller.user, save.directory);
     // Inserting first settles a race between two tries of one save: the loser finds the winner's row.
     const created = isUsable && (await createDraft(save, await chooseVersion(save, current)));

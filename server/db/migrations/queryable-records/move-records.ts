@@ -39,7 +39,7 @@ export function moveRecords(schema: Schema, oldTable: string): Promise<void> {
 }
 
 function convertRecord(
-  { rounds: roundsJson, ...record }: OldRecordRow,
+  { companyId: _, rounds: roundsJson, ...record }: OldRecordRow,
   template: OldTemplate,
   company: OldCompany,
 ): NewRows {

@@ -3,6 +3,7 @@ import type { BackfillDb } from '../../backfill';
 // These types describe the data as 0.1.0 stored it. They do not follow core's, which will go on changing.
 
 export interface OldRecordRow {
+  companyId: string;
   id: string;
   templateId: string;
   templateVersion: number;
