@@ -14,6 +14,8 @@ export interface Endpoint {
   upload?: z.ZodType;
   /** A JSON reply. With neither this nor `produces`, the reply is empty. */
   reply?: z.ZodType;
+  /** The reply has an `ETag`, and a call that sends it back in `If-None-Match` gets a 304 while nothing has changed. */
+  hasEtag?: boolean;
   /** The media type of a reply that is not JSON. */
   produces?: string;
 }

@@ -2,7 +2,13 @@ import { z } from 'zod';
 import { valuesSchema } from '../forms/schema';
 import { personRefSchema } from '../people/schema';
 import { clientId, id } from '../schema-parts';
-import { routeStepSchema, templateDefinitionSchema, templateSchema, workingCopySchema } from '../templates/schema';
+import {
+  routeStepSchema,
+  templateDefinitionSchema,
+  templateSchema,
+  templateSummarySchema,
+  workingCopySchema,
+} from '../templates/schema';
 import { byId, pageOf, queryFlag, type Endpoint } from './endpoint';
 
 export const previewStepSchema = z.object({
@@ -24,29 +30,45 @@ const routePreviewSchema = z.object({
 export type PreviewStep = z.infer<typeof previewStepSchema>;
 export type RoutePreview = z.infer<typeof routePreviewSchema>;
 
+const manageQuery = z.object({ manage: queryFlag.optional() });
+
 export const templateEndpoints = {
   'GET /templates': {
     summary: 'The published templates that the caller may use. With `manage`, admins get every working copy',
     access: 'user',
-    query: z.object({ manage: queryFlag.optional() }),
+    query: manageQuery.extend({
+      /** Only the templates with these ids, separated by commas. */
+      ids: z.string().optional(),
+    }),
     reply: pageOf(z.union([workingCopySchema, templateSchema])),
+    hasEtag: true,
+  },
+  'GET /templates/summaries': {
+    summary: 'The list of `GET /templates` in brief, without fields, routes or scopes',
+    access: 'user',
+    query: manageQuery,
+    reply: pageOf(templateSummarySchema),
+    hasEtag: true,
   },
   'GET /templates/browsable': {
     summary: 'The templates whose records the caller may browse',
     access: 'user',
     reply: pageOf(templateSchema.pick({ id: true, name: true, category: true, icon: true })),
+    hasEtag: true,
   },
   'GET /templates/:id': {
     summary: "A template's published version",
     access: 'user',
     params: byId,
     reply: templateSchema,
+    hasEtag: true,
   },
   'GET /templates/:id/working-copy': {
     summary: "A template's working copy",
     access: 'admin',
     params: byId,
     reply: workingCopySchema,
+    hasEtag: true,
   },
   'PUT /templates/:id': {
     summary: 'Create a template or save its working copy. A stale `revision` is a 409',

@@ -4,5 +4,6 @@ export * from './check-template';
 export * from './edit-fields';
 export * from './field-keys';
 export * from './ordering';
+export * from './outline';
 export type * from './schema';
 export { moveField } from './sections';

@@ -50,7 +50,17 @@ export const workingCopySchema = templateSchema.omit({ fieldHistory: true }).ext
   retiredKeys: z.array(z.string()),
 });
 
+export const templateSummarySchema = templateSchema
+  .pick({ id: true, name: true, description: true, icon: true, category: true, version: true, status: true })
+  .extend({
+    /** About how many characters the whole template takes as JSON. */
+    size: z.int(),
+    /** Only in the list of working copies. */
+    hasUnpublishedChanges: z.boolean().optional(),
+  });
+
 export type RouteStep = z.infer<typeof routeStepSchema>;
 export type TemplateDefinition = z.infer<typeof templateDefinitionSchema>;
 export type Template = z.infer<typeof templateSchema>;
+export type TemplateSummary = z.infer<typeof templateSummarySchema>;
 export type WorkingCopy = z.infer<typeof workingCopySchema>;

@@ -32,7 +32,8 @@ export async function generateOpenApi(): Promise<object> {
   return app.swagger();
 }
 
-function describe({ summary, access, params, query, body, upload, reply, produces }: Endpoint): FastifySchema {
+function describe(endpoint: Endpoint): FastifySchema {
+  const { summary, access, params, query, body, upload, reply, produces, hasEtag } = endpoint;
   return {
     summary,
     security: access === 'public' ? [] : [{ session: [] }],
@@ -45,6 +46,7 @@ function describe({ summary, access, params, query, body, upload, reply, produce
       ...(reply && { 200: reply }),
       ...(produces && { 200: { content: { [produces]: { schema: file } } } }),
       ...(!reply && !produces && { 204: z.undefined() }),
+      ...(hasEtag && { 304: z.undefined() }),
       default: errorSchema,
     },
   };

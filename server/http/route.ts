@@ -4,13 +4,16 @@ import {
   type Endpoint,
   type EndpointName,
   type Endpoints,
+  type Page,
   type Parsed,
   type Reply,
 } from '@form-approval/core/api';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Services } from '../services';
 import { authenticate, type Caller } from '../sessions/authenticate';
+import { compressionFor } from './compression';
 import type { RateLimits } from './rate-limits';
+import { sendTagged, StreamedPage } from './tagged-reply';
 import { parseInput } from './validation';
 
 declare module 'fastify' {
@@ -37,7 +40,13 @@ export interface Call<Name extends EndpointName> {
 }
 
 /** A download gives its content, a stream hijacks the reply, and a call with nothing to say gives nothing. */
-type Answer<Name extends EndpointName> = Endpoints[Name] extends { reply: unknown } ? Reply<Name> : unknown;
+type Answer<Name extends EndpointName> = Endpoints[Name] extends { reply: unknown }
+  ? Reply<Name> | Streamed<Name>
+  : unknown;
+
+type Streamed<Name extends EndpointName> = [Endpoints[Name], Reply<Name>] extends [{ hasEtag: true }, Page<infer Item>]
+  ? StreamedPage<Item>
+  : never;
 
 export const API_PREFIX = '/api';
 
@@ -67,6 +76,7 @@ export function route<Name extends EndpointName>(
   app.route({
     ...addressOf(name),
     onRequest: endpoint.access === 'public' ? [] : [admit],
+    compress: compressionFor(name, endpoint),
     async handler(request, reply) {
       const answer = await handler({
         services,
@@ -77,7 +87,8 @@ export function route<Name extends EndpointName>(
         request,
         reply,
       } as Call<Name>);
-      if (app.checksReplies) endpoint.reply?.parse(answer);
+      if (app.checksReplies && !(answer instanceof StreamedPage)) endpoint.reply?.parse(answer);
+      if (endpoint.hasEtag) return sendTagged(reply, answer);
       return endpoint.reply || endpoint.produces ? answer : reply.code(204).send();
     },
   });

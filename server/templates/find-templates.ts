@@ -5,6 +5,7 @@ import {
   notFound,
   type Directory,
   type Template,
+  type TemplateOutline,
   type User,
 } from '@form-approval/core';
 import { prepared, type CompanyDb, type Placeholders } from '../db';
@@ -14,8 +15,14 @@ import type { Caller } from '../sessions/authenticate';
 import { loadWorkingCopy } from './working-copy';
 
 type Head = Pick<TemplateRow, 'id' | 'status' | 'version'>;
+type Access = Pick<Template, 'status' | 'confidential' | 'useScope' | 'browseScope'>;
 
-async function latestVersion({ templates }: Services, db: CompanyDb, { id, status, version }: Head): Promise<Template> {
+/** A published version, with the status that its template has now. */
+export async function loadVersion(
+  { templates }: Services,
+  db: CompanyDb,
+  { id, status, version }: Head,
+): Promise<Template> {
   const template = await templates.version(db, id, version);
   return status === template.status ? template : { ...template, status };
 }
@@ -27,28 +34,32 @@ const selectHead = prepared((db, { id }: Placeholders<{ id: string }>) =>
 /** The latest published version, which may be retired. Its scopes are the ones in force. */
 export async function findCurrent(services: Services, db: CompanyDb, id: string): Promise<Template | undefined> {
   const [head] = await selectHead(db, { id }).execute();
-  return head?.version ? latestVersion(services, db, head) : undefined;
+  return head?.version ? loadVersion(services, db, head) : undefined;
 }
 
-export async function listCurrent(services: Services, db: CompanyDb): Promise<Template[]> {
+export async function listCurrent(services: Services, db: CompanyDb): Promise<TemplateOutline[]> {
   const heads = await db.selectFrom('templates').select(['id', 'status', 'version']).where('version', '>', 0).execute();
-  return Promise.all(heads.map((head) => latestVersion(services, db, head)));
+  const outlines = [];
+  for (const { id, status, version } of heads) {
+    outlines.push(Object.assign(await services.templates.outline(db, id, version), { status }));
+  }
+  return outlines;
 }
 
-export function mayUse(current: Template, user: User, directory: Directory): boolean {
+export function mayUse(current: Access, user: User, directory: Directory): boolean {
   return current.status === 'published' && isInScope(current.useScope, user, directory);
 }
 
-export function mayBrowse(current: Template, user: User, directory: Directory): boolean {
+export function mayBrowse(current: Access, user: User, directory: Directory): boolean {
   return !current.confidential && isInBrowseScope(current.browseScope, user, directory);
 }
 
-export async function listUsable(services: Services, { db, user, directory }: Caller): Promise<Template[]> {
+export async function listUsable(services: Services, { db, user, directory }: Caller): Promise<TemplateOutline[]> {
   return (await listCurrent(services, db)).filter((template) => mayUse(template, user, directory));
 }
 
 /** Retired templates are among them: their records stay readable. */
-export async function listBrowsable(services: Services, { db, user, directory }: Caller): Promise<Template[]> {
+export async function listBrowsable(services: Services, { db, user, directory }: Caller): Promise<TemplateOutline[]> {
   return (await listCurrent(services, db)).filter((template) => mayBrowse(template, user, directory));
 }
 
@@ -58,10 +69,4 @@ export async function getTemplate(services: Services, { db, user, directory }: C
   if (isAdmin(user)) return current ?? loadWorkingCopy(services, db, id);
   if (current && (isInScope(current.useScope, user, directory) || mayBrowse(current, user, directory))) return current;
   throw notFound('template');
-}
-
-const collator = new Intl.Collator('en');
-
-export function sortByName<T extends { name: string }>(templates: T[]): T[] {
-  return templates.sort((a, b) => collator.compare(a.name, b.name));
 }

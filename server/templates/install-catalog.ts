@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { TemplateDefinition } from '@form-approval/core';
 import type { Tx } from '../db';
 import type { Services } from '../services';
-import { isSameDefinition, listWorkingCopies } from './working-copy';
+import { isSameDefinition, listWorkingCopies, loadWorkingCopy } from './working-copy';
 
 /** Only this file needs the catalog, so a server starts without loading it. */
 async function loadCatalog(currency: string): Promise<TemplateDefinition[]> {
@@ -44,7 +44,8 @@ export async function rescaleCatalog(
   for (const template of await listWorkingCopies(services, tx)) {
     const [before, after] = [installed, wanted].map((catalog) => catalog.find(({ name }) => name === template.name));
     if (!before || isDeepStrictEqual(before, after)) continue;
-    if (template.hasUnpublishedChanges || !isSameDefinition(template, before)) continue;
+    if (template.hasUnpublishedChanges) continue;
+    if (!isSameDefinition(await loadWorkingCopy(services, tx, template.id), before)) continue;
 
     const version = template.version + 1;
     await tx.applyAll([

@@ -5,6 +5,7 @@ import {
   Refusal,
   type FormVersion,
   type TemplateDefinition,
+  type TemplateOutline,
   type WorkingCopy,
 } from '@form-approval/core';
 import { templateDefinitionSchema } from '@form-approval/core/api';
@@ -12,6 +13,9 @@ import { z } from 'zod';
 import type { CompanyDb } from '../db';
 import type { TemplateRow } from '../db/tables/forms';
 import type { Services } from '../services';
+import { outlineOf } from '../services/template-cache';
+
+type WorkingCopyOutline = TemplateOutline & Pick<WorkingCopy, 'revision' | 'hasUnpublishedChanges'>;
 
 export async function workingCopyFrom({ templates }: Services, db: CompanyDb, row: TemplateRow): Promise<WorkingCopy> {
   const { id, status, version, revision, updatedAt, workingCopy } = row;
@@ -35,9 +39,26 @@ export async function loadWorkingCopy(services: Services, db: CompanyDb, id: str
   return workingCopy;
 }
 
-export async function listWorkingCopies(services: Services, db: CompanyDb): Promise<WorkingCopy[]> {
-  const rows = await db.selectFrom('templates').selectAll().execute();
-  return Promise.all(rows.map((row) => workingCopyFrom(services, db, row)));
+/** Undefined if the changes have just been published or dropped. */
+async function outlineChanges(db: CompanyDb, id: string): Promise<ReturnType<typeof outlineOf> | undefined> {
+  const row = await db.selectFrom('templates').select('workingCopy').where('id', '=', id).executeTakeFirst();
+  const json = row?.workingCopy;
+  return json ? outlineOf(JSON.parse(json) as TemplateDefinition, json.length) : undefined;
+}
+
+export async function listWorkingCopies({ templates }: Services, db: CompanyDb): Promise<WorkingCopyOutline[]> {
+  const heads = await db
+    .selectFrom('templates')
+    .select(['id', 'status', 'version', 'revision', 'updatedAt'])
+    .select((eb) => eb('workingCopy', 'is not', null).as('isChanged'))
+    .execute();
+  const outlines = [];
+  for (const { isChanged, ...head } of heads) {
+    const changed = isChanged ? await templates.oneAtATime(db, () => outlineChanges(db, head.id)) : undefined;
+    const outline = changed ?? (head.version > 0 && (await templates.outline(db, head.id, head.version)));
+    if (outline) outlines.push({ ...outline, ...head, companyId: db.companyId, hasUnpublishedChanges: !!changed });
+  }
+  return outlines;
 }
 
 /** A stored name may be one that is no longer accepted, and must still open so that it can be changed. */

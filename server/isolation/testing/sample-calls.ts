@@ -104,6 +104,7 @@ export function sampleCalls(ids: Furnished['ids']): Record<SignedInEndpoint, Sam
     'GET /audit': { by },
 
     'GET /templates': { by, query: { manage: 'true' } },
+    'GET /templates/summaries': { by, query: { manage: 'true' } },
     'GET /templates/browsable': { by },
     'GET /templates/:id': template,
     'GET /templates/:id/working-copy': { by, ...template },
