@@ -11,6 +11,7 @@ import {
   startForm,
   takePhoto,
 } from './support/filling';
+import { untilTemplatesKept } from './support/kept-templates';
 import { CLAIM } from './support/sample-forms';
 
 async function recordsOf(person, segment) {
@@ -32,7 +33,7 @@ test('Acceptance check 10: Offline behavior', async ({ company, openApp }) => {
   await openSegment(page, 'In Progress');
   await expect(shown(page, serialNo)).toBeVisible();
   // New has not been opened, yet its templates reach the device.
-  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('"GET /templates"')));
+  await untilTemplatesKept(page, PURCHASE.name);
   await page.waitForFunction(() => navigator.serviceWorker.controller);
 
   await page.context().setOffline(true);

@@ -54,7 +54,7 @@ test('a list or a form that was seen before is whole in its first frame', async 
 });
 
 test('To Do opens without the other screens, which offer Retry until they arrive', async ({ openApp, company }) => {
-  const laterScreens = '**/all-routes-*.js';
+  const laterScreens = '**/later-code-*.js';
   const page = await openApp(company.manager, {
     prepare: (blank) => blank.route(laterScreens, (route) => route.abort()),
   });

@@ -3,6 +3,6 @@ module.exports = (api) => ({
   plugins: api.env('test')
     ? // Jest runs CommonJS, where `import()` has to become `require`.
       ['babel-plugin-dynamic-import-node']
-    : // Rewrites Paper's imports to single files, so that only the components in use are bundled.
-      ['react-native-paper/babel'],
+    : // These lead imports from Paper and from core to single files, so that only what is in use is bundled.
+      ['react-native-paper/babel', './bundling/name-core-imports'],
 });

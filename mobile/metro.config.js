@@ -1,5 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const resolveNamedExport = require('./bundling/resolve-named-export');
+
 const config = getDefaultConfig(__dirname);
 
 // The server's address is inlined into cached modules, so a new address needs a new cache.
@@ -14,6 +16,6 @@ config.transformer.getTransformOptions = async () => ({
 config.resolver.resolveRequest = (context, name, platform) =>
   name.endsWith('vector-icons/MaterialCommunityIcons')
     ? { type: 'sourceFile', filePath: require.resolve('./components/ui/paper-icons.tsx') }
-    : context.resolveRequest(context, name, platform);
+    : resolveNamedExport(context, name, platform);
 
 module.exports = config;

@@ -3,6 +3,7 @@ import fastifyMultipart from '@fastify/multipart';
 import { LIMITS, notFound } from '@form-approval/core';
 import fastify, { type FastifyServerOptions } from 'fastify';
 import { outdatedAppRefusal } from './http/app-version';
+import { offerCompression } from './http/compression';
 import { sendError } from './http/errors';
 import { finishCallsBeforeClosing } from './http/finish-calls';
 import { loggingOptions, type LogOptions } from './http/logging';
@@ -50,6 +51,7 @@ export async function buildServer(services: Services, options: ServerOptions = {
   });
   readJsonBodies(app);
   await app.register(fastifyMultipart, { limits: { files: 1, fields: 10, fieldSize: 4096 } });
+  await offerCompression(app);
 
   serverRoutes(app);
   for (const addRoutes of areaRoutes) await addRoutes(app);

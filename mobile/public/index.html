@@ -34,15 +34,14 @@
       #root {
         display: flex;
       }
-      /* Fades in late, so that a quick start shows no flash of it. */
+      /* Fades in late, so that a quick start shows no flash of it. The app's own font would delay the app's code. */
       #splash {
         display: grid;
         justify-items: center;
         gap: 16px;
         margin: auto;
         font:
-          600 1.25rem 'Inter Variable',
-          system-ui,
+          600 1.25rem system-ui,
           sans-serif;
         animation: appear 200ms 500ms backwards;
       }

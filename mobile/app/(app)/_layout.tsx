@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { SendToSignIn } from '@/components/account/send-to-sign-in';
+import { OfflineKit } from '@/components/launch/later-parts';
 import { SessionUpkeep } from '@/components/shell/session-upkeep';
 import { useSignedIn } from '@/stores/session';
 
@@ -16,7 +17,9 @@ export default function SessionGate(): ReactElement {
   if (!signedIn) return <SendToSignIn byLink={!enteredSignedIn} />;
   return (
     <>
-      <SessionUpkeep />
+      <SessionUpkeep>
+        <OfflineKit />
+      </SessionUpkeep>
       <Stack screenOptions={{ headerShown: false }} />
     </>
   );

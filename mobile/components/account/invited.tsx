@@ -7,22 +7,20 @@ import { LoadingState } from '@/components/ui/loading-state';
 import { CheckFailure } from './check-failure';
 import { requireActiveCompany } from './company-check';
 import { EntryFrame } from './entry-frame';
-import type { InvitationLink } from './invitation-link';
-import { JoinForm } from './join-form';
+import { JoinForm, type JoinFormProps } from './join-form';
 
-interface InvitedProps {
-  invitation: InvitationLink;
+interface InvitedProps extends JoinFormProps {
   onLeave: () => void;
 }
 
 /** The screen of an invitation link, which passes the company check like a typed code. */
-export function Invited({ invitation, onLeave }: InvitedProps): ReactElement {
+export function Invited({ invitation, SignOut, onLeave }: InvitedProps): ReactElement {
   const check = useQuery({
     queryKey: ['invitation', invitation.companyCode],
     queryFn: () => requireActiveCompany(invitation.companyCode).then(() => true),
     gcTime: 0,
   });
-  if (check.data) return <JoinForm invitation={invitation} />;
+  if (check.data) return <JoinForm invitation={invitation} SignOut={SignOut} />;
   return (
     <EntryFrame title="Your invitation" subtitle={`Company code ${invitation.companyCode}`}>
       {check.error ? (

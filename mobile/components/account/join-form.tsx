@@ -1,5 +1,5 @@
 import { checkPassword } from '@form-approval/core';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
@@ -14,9 +14,15 @@ import { EmailField, PasswordField } from './credential-fields';
 import { EntryFrame } from './entry-frame';
 import type { InvitationLink } from './invitation-link';
 import { offerEmail } from './offered-email';
-import { SignOutButton } from './sign-out-button';
+import type { SignOutButton } from './sign-out-button';
 
-export function JoinForm({ invitation }: { invitation: InvitationLink }): ReactElement {
+export interface JoinFormProps {
+  invitation: InvitationLink;
+  /** For a screen that a signed-in user can reach. It is passed in, so that its code is not part of the first download. */
+  SignOut?: (props: ComponentProps<typeof SignOutButton>) => ReactNode;
+}
+
+export function JoinForm({ invitation, SignOut }: JoinFormProps): ReactElement {
   const signedInAs = useSession((state) => (state.token ? state.me?.user.email : undefined));
   const form = useForm({
     initial: { password: '' },
@@ -42,7 +48,7 @@ export function JoinForm({ invitation }: { invitation: InvitationLink }): ReactE
         subtitle={`Your account is ${signedInAs}. ${isOwn ? 'You need this link only if your password was just reset.' : `This invitation is for ${invitation.email}.`}`}
       >
         <Button label="Stay signed in" variant={isOwn ? 'filled' : 'grey'} onPress={() => startAfreshAt('/todo')} />
-        <SignOutButton label="Sign out and use this link" variant={isOwn ? 'grey' : 'filled'} />
+        {SignOut && <SignOut label="Sign out and use this link" variant={isOwn ? 'grey' : 'filled'} />}
       </EntryFrame>
     );
   }

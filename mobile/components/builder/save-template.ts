@@ -3,8 +3,9 @@ import { create } from 'zustand';
 
 import { api } from '@/lib/api';
 import { fieldErrors, hasCode, isUnreachable } from '@/lib/api/api-error';
-import { apiQuery, refresh } from '@/lib/cache/queries';
+import { apiQuery } from '@/lib/cache/queries';
 import { queryClient } from '@/lib/cache/query-client';
+import { refreshTemplates } from '@/lib/cache/templates';
 
 import { editOf, setEdit, updateEdit, type TemplateEdit } from './template-edits';
 
@@ -37,7 +38,7 @@ async function accept(saved: WorkingCopy): Promise<WorkingCopy> {
   // A read that set out before this write would put the older copy back.
   await queryClient.cancelQueries({ queryKey });
   const cached = queryClient.setQueryData<WorkingCopy>(queryKey, saved);
-  refresh('GET /templates', 'GET /templates/:id', 'GET /templates/browsable');
+  refreshTemplates();
   return cached ?? saved;
 }
 
@@ -107,7 +108,7 @@ export async function revertTemplate({ id, revision }: WorkingCopy): Promise<voi
 
 export async function deleteTemplate(id: string): Promise<void> {
   await api('DELETE /templates/:id', { params: { id } });
-  refresh('GET /templates');
+  refreshTemplates();
 }
 
 export async function retireTemplate(id: string): Promise<WorkingCopy> {

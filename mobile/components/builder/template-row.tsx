@@ -1,4 +1,4 @@
-import { CATEGORY_LABELS, type TemplateDefinition, type WorkingCopy } from '@form-approval/core';
+import { CATEGORY_LABELS, type TemplateSummary } from '@form-approval/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -9,9 +9,8 @@ import { StatusPill } from '@/components/ui/status-pill';
 
 import { nameOfTemplate, statusOf } from './words';
 
-export interface ListedTemplate extends TemplateDefinition {
-  id: string;
-  saved?: WorkingCopy;
+export interface ListedTemplate extends Pick<TemplateSummary, 'id' | 'name' | 'description' | 'icon' | 'category'> {
+  saved?: TemplateSummary;
   isChanged: boolean;
 }
 

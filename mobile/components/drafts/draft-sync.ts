@@ -228,7 +228,7 @@ async function postSubmit({ id, round, revision, templateId }: FormRecord): Prom
     await applyRecord(id, record);
   } catch (error) {
     if (hasCode(error, 'stale_revision')) await fetchAndReconcile(id);
-    if (hasCode(error, 'template_changed', 'template_unavailable')) refresh('GET /templates');
+    if (hasCode(error, 'template_changed', 'template_unavailable')) refresh('GET /templates/summaries');
     if (hasCode(error, 'template_changed')) {
       const latest = await api('GET /templates/:id', { params: { id: templateId } });
       updateDraft(id, (draft) => onLatestVersion(draft, latest));

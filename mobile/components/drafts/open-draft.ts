@@ -1,32 +1,33 @@
-import { copyValues, type Template } from '@form-approval/core';
+import { copyValues } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 import { router } from 'expo-router';
 
 import { EMPTY_CONTENT } from '@/components/fields/form-store';
+import { currentKeptTemplate, findTemplate } from '@/lib/cache/kept-templates';
 import { queryClient } from '@/lib/cache/query-client';
 import { cachedRecord, recordQuery } from '@/lib/cache/record-cache';
-import { findTemplate } from '@/lib/cache/templates';
 import { newId } from '@/lib/ids';
 
 import { draftOf, newDraft, type Draft } from './draft';
 import { findDraft, loadDrafts, putDraft } from './draft-store';
 
 /** Opens Form Fill on a blank form. Nothing is stored until the user fills something in. */
-export function startForm(template: Template): void {
-  const draft = newDraft(newId(), template);
-  putDraft(draft);
-  // With the template in it, the address survives a reload.
-  router.push(`/fill/${draft.id}?template=${template.id}`);
+export function startForm(templateId: string): void {
+  const id = newId();
+  const template = currentKeptTemplate(templateId);
+  if (template) putDraft(newDraft(id, template));
+  // With the template in it, the address survives a reload, and the screen fetches one that the device lacks.
+  router.push(`/fill/${id}?template=${templateId}`);
 }
 
 /** "Use as a new form": opens Form Fill on a new draft with the values of one of the user's own records. */
-export function startFromRecord({ template, values, people, serialNo }: FormRecord): void {
+export function startFromRecord({ template, values, people, serialNo, snapshot }: FormRecord): void {
   const draft = newDraft(newId(), template, { ...EMPTY_CONTENT, people, values: copyValues(template.fields, values) });
   const notes = [
     `Copied from ${serialNo ?? 'a draft'}`,
     'Check each answer. Files, signatures, locations and declarations are not copied.',
   ];
-  putDraft({ ...draft, isKept: true, notes });
+  putDraft({ ...draft, isKept: true, notes, currency: snapshot?.currency });
   router.push(`/fill/${draft.id}`);
 }
 

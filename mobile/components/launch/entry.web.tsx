@@ -2,13 +2,19 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { GLYPHS } from '@/components/ui/glyph';
+import { fontFamily } from '@/constants/theme';
 import { restoreSession } from '@/lib/session/account';
 
+import { loadLaterCode } from './load-later-code';
 import { prepareApp } from './prepare-app';
-import { loadLaterScreens, webRoutes } from './web-routes';
+import { webRoutes } from './web-routes';
 
-/** Late enough not to compete with the first screen. */
-const OFFLINE_COPY_DELAY_MS = 2000;
+/** The first screen's code has arrived by now, so the fonts have the connection to themselves while it runs. */
+function fetchFonts(): void {
+  const anIcon = String.fromCodePoint(Number(GLYPHS.check));
+  void Promise.allSettled([document.fonts.load(`1em ${fontFamily}`), document.fonts.load('1em material', anIcon)]);
+}
 
 function keepAppForOffline(): void {
   if (!('serviceWorker' in navigator)) return;
@@ -24,6 +30,7 @@ function App(): ReactElement {
 if (location.pathname === '/') history.replaceState(null, '', '/todo');
 const firstAddress = new URL(location.href);
 
-void prepareApp().then(loadLaterScreens);
+fetchFonts();
+// On a poor connection, each of these would slow the one before it.
+void prepareApp().then(loadLaterCode).then(keepAppForOffline);
 void restoreSession().then(() => registerRootComponent(App));
-setTimeout(keepAppForOffline, OFFLINE_COPY_DELAY_MS);

@@ -1,4 +1,4 @@
-import type { Template } from '@form-approval/core';
+import type { TemplateSummary } from '@form-approval/core';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,16 +8,25 @@ import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
+import { useOnline } from '@/hooks/use-online';
+import { useIsTemplateKept } from '@/lib/cache/kept-templates';
 
-export const TemplateCard = memo(function TemplateCard({ template }: { template: Template }): ReactElement {
+export const TemplateCard = memo(function TemplateCard({ template }: { template: TemplateSummary }): ReactElement {
+  const online = useOnline();
+  const isKept = useIsTemplateKept(template.id);
   return (
-    <Card onPress={() => startForm(template)} style={styles.card}>
+    <Card onPress={() => startForm(template.id)} style={styles.card}>
       <IconTile {...templateLook(template)} size={52} />
       <View style={styles.words}>
         <Text variant="strong">{template.name}</Text>
         {!!template.description && (
           <Text variant="small" color="muted" numberOfLines={2}>
             {template.description}
+          </Text>
+        )}
+        {!online && !isKept && (
+          <Text variant="small" color="warning">
+            Not on this device. Connect to open it.
           </Text>
         )}
       </View>

@@ -1,4 +1,4 @@
-import { CATEGORIES, CATEGORY_LABELS, type Category, type Template } from '@form-approval/core';
+import { CATEGORIES, CATEGORY_LABELS, type Category, type TemplateSummary } from '@form-approval/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
@@ -17,7 +17,7 @@ import { templatesQuery } from '@/lib/cache/templates';
 import { arrangeTemplates } from './arrange-templates';
 import { TemplateCard } from './template-card';
 
-type Item = Template | string;
+type Item = TemplateSummary | string;
 
 function renderItem({ item }: { item: Item }): ReactElement {
   if (typeof item !== 'string') return <TemplateCard template={item} />;

@@ -8,6 +8,8 @@ export interface GlyphProps {
   color: string;
 }
 
+export const GLYPHS = MaterialIcons.glyphMap;
+
 /** The box holds the glyph's place while the font loads. */
 export function Glyph({ name, size, color }: GlyphProps): ReactElement {
   return (

@@ -1,15 +1,14 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ReactElement } from 'react';
 
 import type { ColorName } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-theme';
 
-import { Glyph, type GlyphProps } from './glyph';
+import { Glyph, GLYPHS, type GlyphProps } from './glyph';
 
 export type IconName = GlyphProps['name'];
 
 export function isIconName(name: string | undefined): name is IconName {
-  return name !== undefined && Object.hasOwn(MaterialIcons.glyphMap, name);
+  return name !== undefined && Object.hasOwn(GLYPHS, name);
 }
 
 interface IconProps {

@@ -2,6 +2,7 @@ import type { EndpointName, Reply, Sent } from '@form-approval/core/api';
 import type { AxiosProgressEvent } from 'axios';
 
 import { callServer } from './http';
+import { revalidatingAdapter } from './revalidate';
 
 /** A part of a call: absent if the endpoint has none, optional if it may be empty. */
 type Part<Key extends string, Value> = [Value] extends [undefined]
@@ -42,7 +43,16 @@ export function send<Data>(name: EndpointName, input: UntypedInput = {}, respons
   const [method] = name.split(' ');
   // Given no body, axios would still announce one on some platforms, which the server refuses.
   const data = body ?? (method === 'POST' ? {} : undefined);
-  return callServer<Data>({ ...options, method, url: apiPath(name, params), params: query, data, responseType });
+  const reading = method === 'GET' && !responseType ? { adapter: revalidatingAdapter } : {};
+  return callServer<Data>({
+    ...options,
+    ...reading,
+    method,
+    url: apiPath(name, params),
+    params: query,
+    data,
+    responseType,
+  });
 }
 
 /** Calls an endpoint: `api('POST /records/:id/submit', { params: { id }, body })`. Uploads take FormData as `body`. */

@@ -1,22 +1,22 @@
-import { CATEGORY_LABELS, searchFor, type Template, type TemplateDefinition } from '@form-approval/core';
+import { CATEGORY_LABELS, searchFor, type TemplateSummary } from '@form-approval/core';
 
-import { apiQuery } from './queries';
-import { queryClient } from './query-client';
+import { apiQuery, refresh } from './queries';
 
-/** The templates that the user may use, with their fields, so that any of them can be started offline. */
-export const templatesQuery = apiQuery('GET /templates');
+type Described = Pick<TemplateSummary, 'name' | 'description' | 'category'>;
+
+/** The templates that the user may use, in brief. */
+export const templatesQuery = apiQuery('GET /templates/summaries');
 
 export function templateQuery(id: string): ReturnType<typeof apiQuery<'GET /templates/:id'>> {
   return apiQuery('GET /templates/:id', { params: { id } });
 }
 
-export async function findTemplate(id: string): Promise<Template> {
-  const listed = queryClient.getQueryData(templatesQuery.queryKey)?.items.find((template) => template.id === id);
-  return listed ?? queryClient.query(templateQuery(id));
+export function refreshTemplates(): void {
+  refresh('GET /templates/summaries', 'GET /templates/:id', 'GET /templates/browsable');
 }
 
 /** The templates that hold every word. Those with all of them in the name come first; otherwise the order is kept. */
-export function searchTemplates<T extends TemplateDefinition>(templates: readonly T[], search: string): T[] {
+export function searchTemplates<T extends Described>(templates: readonly T[], search: string): T[] {
   const { matches } = searchFor(search);
   const found = templates.filter((one) => matches(`${one.name} ${one.description} ${CATEGORY_LABELS[one.category]}`));
   return [...new Set([...found.filter(({ name }) => matches(name)), ...found])];

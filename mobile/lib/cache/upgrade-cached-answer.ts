@@ -15,6 +15,9 @@ const CHANGES: Partial<Record<EndpointName, (answer: CachedAnswer) => Partial<Ca
     const record = data as Omit<FormRecord, 'steps'>;
     return { data: withSteps(record, record.template.route) };
   },
+  // This is the admins' list, which is paged. `kept-templates.ts` takes over the New tab's.
+  'GET /templates': ({ queryKey: [, input, paged] }) =>
+    paged ? { queryKey: ['GET /templates/summaries', input, paged] } : {},
 };
 
 /** Brings an answer that release 0.1.0 kept into today's shape, so that it still shows offline. */

@@ -2,6 +2,7 @@ import type { Me, SignedIn } from '@form-approval/core/api';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { api } from '@/lib/api';
+import { eraseKeptTemplates } from '@/lib/cache/kept-templates';
 import { closeQueryStorage, openQueryStorage, writeWithPriority } from '@/lib/cache/query-storage';
 import { onOtherTabWrite } from '@/lib/device/other-tabs';
 import { endSession, ownerKey, useSession, type SessionEnd } from '@/stores/session';
@@ -33,7 +34,9 @@ function keepDeviceInStep(): void {
     const account: StoredAccount = { companyCode, suspendedCode, me: token ? me : undefined, ended };
     void ignoreFailure(writeWithPriority(ACCOUNT_KEY, JSON.stringify(account)));
     if (token === previous.token) return;
-    void ignoreFailure(token ? tokenVault.write(token) : Promise.all([tokenVault.erase(), closeQueryStorage()]));
+    void ignoreFailure(
+      token ? tokenVault.write(token) : Promise.all([tokenVault.erase(), closeQueryStorage(), eraseKeptTemplates()]),
+    );
   });
 }
 

@@ -11,7 +11,8 @@ import { Select, type Option } from '@/components/ui/select';
 import { showToast } from '@/components/ui/toast';
 import { useForm } from '@/hooks/use-form';
 import { api } from '@/lib/api';
-import { apiQuery, refresh } from '@/lib/cache/queries';
+import { apiQuery } from '@/lib/cache/queries';
+import { refreshTemplates } from '@/lib/cache/templates';
 import { goBack } from '@/lib/navigation';
 import { updateMe } from '@/lib/session/account';
 import { useMe } from '@/stores/session';
@@ -25,7 +26,7 @@ export default function CompanyScreen(): ReactElement {
     initial: { timeZone, currency },
     async send(_values, body) {
       updateMe({ ...me, company: await api('PATCH /company', { body }) });
-      refresh('GET /templates', 'GET /templates/:id');
+      refreshTemplates();
       showToast('Saved.');
       goBack();
     },

@@ -1,9 +1,10 @@
 import { CATEGORY_LABELS, type TemplateDefinition } from '@form-approval/core';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { SearchBar } from '@/components/admin/search-bar';
+import { workingCopyQuery } from '@/components/builder/save-template';
 import { isUntouched, startTemplate, useTemplateEdits } from '@/components/builder/template-edits';
 import { TemplateRow, type ListedTemplate } from '@/components/builder/template-row';
 import { Button } from '@/components/ui/button';
@@ -13,7 +14,10 @@ import { Header } from '@/components/ui/header';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
+import { showToast } from '@/components/ui/toast';
+import { describeError } from '@/lib/api/api-error';
 import { apiPages } from '@/lib/cache/queries';
+import { queryClient } from '@/lib/cache/query-client';
 import { searchTemplates } from '@/lib/cache/templates';
 
 /** Unfinished work comes first, and retired templates last. */
@@ -22,18 +26,20 @@ function rankOf({ isChanged, saved }: ListedTemplate): number {
   return saved?.status === 'retired' ? 2 : 1;
 }
 
+function start(source?: TemplateDefinition): void {
+  router.push(`/admin/templates/${startTemplate(source)}`);
+}
+
 export default function TemplatesScreen(): ReactElement {
   const [search, setSearch] = useState('');
   const [copying, setCopying] = useState(false);
   const edits = useTemplateEdits();
   const query = useInfiniteQuery({
-    ...apiPages('GET /templates', { query: { manage: 'true' } }),
+    ...apiPages('GET /templates/summaries', { query: { manage: 'true' } }),
     select: ({ pages, pageParams }) => ({
       pageParams,
       pages: pages.map(({ items }) => ({
-        items: items
-          .filter((one) => 'revision' in one)
-          .map((saved): ListedTemplate => ({ ...saved, saved, isChanged: saved.id in edits })),
+        items: items.map((saved): ListedTemplate => ({ ...saved, saved, isChanged: saved.id in edits })),
       })),
     }),
   });
@@ -43,9 +49,15 @@ export default function TemplatesScreen(): ReactElement {
     .map(([id, { definition }]): ListedTemplate => ({ ...definition, id, isChanged: true }));
   const templates = [...unsaved, ...stored].sort((a, b) => rankOf(a) - rankOf(b) || a.name.localeCompare(b.name));
 
-  function start(source?: TemplateDefinition): void {
+  const source = useMutation({
+    mutationFn: (id: string) => queryClient.query(workingCopyQuery(id)),
+    onError: (error) => showToast(describeError(error), { tone: 'danger' }),
+  });
+
+  function copy(id: string): void {
     setCopying(false);
-    router.push(`/admin/templates/${startTemplate(source)}`);
+    // A callback given here does not run once the admin has left the screen.
+    source.mutate(id, { onSuccess: (template) => start(template) });
   }
 
   const footer = (
@@ -55,6 +67,7 @@ export default function TemplatesScreen(): ReactElement {
         variant="outline"
         label="From a copy"
         disabled={stored.length === 0}
+        loading={source.isPending}
         onPress={() => setCopying(true)}
       />
       <Button size="large" label="Start blank" onPress={() => start()} />
@@ -80,7 +93,7 @@ export default function TemplatesScreen(): ReactElement {
             detail: CATEGORY_LABELS[category],
           }))}
           selected={[]}
-          onPick={(picked) => start(stored.find(({ id }) => id === picked)?.saved)}
+          onPick={copy}
           onClose={() => setCopying(false)}
         />
       )}

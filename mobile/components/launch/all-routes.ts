@@ -1,1 +1,0 @@
-export const allRoutes = require.context('../../app', true, /\.tsx$/);
