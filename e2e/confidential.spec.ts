@@ -2,6 +2,7 @@ import { decide, expect, publishTemplate, submitForm, test } from './support';
 import { choose, openPart, publish } from './support/building';
 import { button, input, landedRecordId, shown, startForm } from './support/filling';
 import { stop, untilLive } from './support/form-detail';
+import { storedText } from './support/signing-in';
 
 const setRoles = ({ admin }, { id }, roles) => admin.api.call('PATCH /users/:id', { params: { id }, body: { roles } });
 
@@ -32,7 +33,10 @@ test('a confidential form goes to its second choice, waits for a holder and move
   await employee.getByRole('radio', { name: 'Hana Personnel' }).tap();
   await expect(route).toContainText('Lena Legal');
   await button(employee, 'Submit').tap();
-  await landedRecordId(employee);
+  const approver = await openApp(lena, { path: `/records/${await landedRecordId(employee)}` });
+  await expect(shown(approver, 'Hana Personnel').first()).toBeVisible();
+  await expect.poll(() => storedText(employee)).toContain('GET /records/:id');
+  expect(await storedText(approver)).not.toContain('GET /records/:id');
 
   await setRoles(company, lena, []);
   const step = stop(employee, 'Step 1, Hearing');
@@ -58,6 +62,7 @@ test('Browse and a closed form empty on screen when the right to browse goes', a
 
   await setRoles(company, company.finance, []);
   await expect(shown(page, 'This form was not found.')).toBeVisible();
+  await expect.poll(() => storedText(page)).not.toContain('GET /records/:id');
   await button(page, 'Back').tap();
   await expect(shown(page, 'No records to browse.')).toBeVisible();
 });

@@ -1,6 +1,8 @@
+import type { FormRecord } from '@form-approval/core/api';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { hashKey, type InfiniteData, type Query, type QueryKey } from '@tanstack/react-query';
 
+import { hasCode } from '@/lib/api/api-error';
 import { storedFormat } from '@/lib/device/stored-format';
 
 import { queryClient } from './query-client';
@@ -49,6 +51,13 @@ function isWorthKeeping({ queryKey, meta }: Query): boolean {
   return String(name).startsWith('GET ') && !input?.query?.q && meta?.persist !== false;
 }
 
+/** An approver may lose the right to a confidential form while their device is offline, so it is never stored there. */
+function isOthersSecret(owner: string, [name]: QueryKey, data: unknown): boolean {
+  if (name !== 'GET /records/:id') return false;
+  const { template, applicantId } = data as Partial<FormRecord>;
+  return !!template?.confidential && !owner.endsWith(`/${String(applicantId)}`);
+}
+
 async function save(key: string, { queryKey, state }: Query): Promise<void> {
   const { pages, pageParams } = state.data as Partial<InfiniteData<unknown>>;
   const data = pages && pageParams ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) } : state.data;
@@ -70,7 +79,7 @@ export async function openQueryStorage(owner: string): Promise<void> {
   const pairs = await AsyncStorage.multiGet(keys.filter((key) => key.startsWith(prefix)));
   const entries = pairs.flatMap(([key, json]) => {
     const answer = format.parse(json);
-    return json && answer ? { key, json, ...answer } : [];
+    return json && answer && !isOthersSecret(owner, answer.queryKey, answer.data) ? { key, json, ...answer } : [];
   });
   for (const { key, json, queryKey, data, updatedAt } of entries.sort((a, b) => a.updatedAt - b.updatedAt)) {
     track(key, json, queryKey);
@@ -87,9 +96,17 @@ export async function openQueryStorage(owner: string): Promise<void> {
   stopSaving = queryClient.getQueryCache().subscribe((event) => {
     const query = event.query as Query;
     const key = prefix + query.queryHash;
+    const action = event.type === 'updated' ? event.action : undefined;
+    const isRefused = action?.type === 'error' && hasCode(action.error, 'not_found', 'forbidden');
+    // The next failure may be only a lost connection, and a screen would then show the copy again.
+    if (isRefused) query.setState({ data: undefined });
     // A copy that cannot be written or removed costs only its use offline.
-    if (event.type === 'removed' && stored.has(key)) remove([key]).catch(() => undefined);
-    if (event.type === 'updated' && event.action.type === 'success' && isWorthKeeping(query)) {
+    if ((event.type === 'removed' || isRefused) && stored.has(key)) remove([key]).catch(() => undefined);
+    if (
+      action?.type === 'success' &&
+      isWorthKeeping(query) &&
+      !isOthersSecret(owner, query.queryKey, query.state.data)
+    ) {
       save(key, query).catch(() => stored.delete(key));
     }
   });
