@@ -18,6 +18,8 @@ test('Browse is filtered, searched and exported', async ({ company, openApp }) =
   await expect(rows).toHaveText([/辦公桌/]);
   await search.fill(rejected.serialNo!);
   await expect(rows).toHaveText([/=1\+1/]);
+  await search.fill('公桌 420');
+  await expect(rows).toHaveText([/辦公桌/]);
   await search.clear();
 
   await button(page, 'Filters').tap();

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { button, input, shown } from '../support/filling';
 import { decide, publishTemplate, submitForm } from '../support/forms';
 import { pathOfForm, type Stage, type Stop } from './harness';
+import { longHistoryStops } from './long-history';
 
 async function tapAll(page: Page, ...names: (string | RegExp)[]): Promise<void> {
   for (const name of names) await button(page, name).first().click();
@@ -37,6 +38,7 @@ async function goAway({ long: { admin, finance } }: Stage): Promise<string> {
 }
 
 export const progressStops: Stop[] = [
+  ...longHistoryStops,
   { name: 'My Forms', who: 'employee', path: '/my-forms' },
   { name: 'A form in review', steps: (page) => tapAll(page, /^Leave request/, 'Remind') },
   {

@@ -25,11 +25,11 @@ function fetchSoon(queryKey: QueryKey): void {
   fetchOutdated();
 }
 
-/** Changes each cached answer of an endpoint in place. One that is missing or known to be out of date is fetched. */
+/** Changes each cached answer of an endpoint in place. One that was out of date already is also fetched. */
 export function patchAnswers<Data>(queryKey: QueryKey, patch: (data: Data, key: QueryKey) => Data | undefined): void {
   function apply({ queryKey: key, state }: Query): void {
-    if (state.data !== undefined && !state.isInvalidated) queryClient.setQueryData(key, patch(state.data as Data, key));
-    else if (state.fetchStatus === 'idle') fetchSoon(key);
+    if (state.data !== undefined) queryClient.setQueryData(key, patch(state.data as Data, key));
+    if (state.fetchStatus === 'idle' && (state.isInvalidated || state.error)) fetchSoon(key);
   }
 
   for (const query of queryClient.getQueryCache().findAll({ queryKey })) {

@@ -13,7 +13,8 @@ export interface CachedAnswer {
 const CHANGES: Partial<Record<EndpointName, (answer: CachedAnswer) => Partial<CachedAnswer>>> = {
   'GET /records/:id'({ data }) {
     const record = data as Omit<FormRecord, 'steps'>;
-    return { data: withSteps(record, record.template.route) };
+    const counts = { version: record.timeline.length, commentCount: record.comments.length, partial: false };
+    return { data: withSteps({ ...record, ...counts }, record.template.route) };
   },
   // This is the admins' list, which is paged. `kept-templates.ts` takes over the New tab's.
   'GET /templates': ({ queryKey: [, input, paged] }) =>
