@@ -53,7 +53,13 @@ async function iconRules(web: string): Promise<string> {
   );
 }
 
-/** Writes the fonts' files, and gives the tag that declares them. A browser fetches none until it is asked for. */
-export async function fontsTag(web: string): Promise<string> {
-  return `<style>${await iconRules(web)}${await interRules(web)}</style>`;
+/**
+ * Writes the fonts' files, and gives the tags that declare them. The links to those of the first screen lie idle in a
+ * template until the app starts, so that they take nothing from the download of its code.
+ */
+export async function fontTags(web: string): Promise<string> {
+  const rules = (await iconRules(web)) + (await interRules(web));
+  const firstFonts = await glob('assets/fonts/*-{icons,inter-latin-wght-normal}.woff2', { cwd: web });
+  const links = firstFonts.sort().map((path) => `<link rel="preload" as="font" crossorigin href="/${path}" />`);
+  return `<style>${rules}</style><template id="first-fonts">${links.join('')}</template>`;
 }

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { glob } from 'tinyglobby';
-import { fontsTag } from './build-web-fonts';
+import { fontTags } from './build-web-fonts';
 import { addCompileHints, routeListTag } from './build-web-start';
 import { expoExport } from './expo-export';
 import { DIST } from './paths';
@@ -37,7 +37,7 @@ async function completeServiceWorker(page: string): Promise<void> {
 export async function buildWeb(): Promise<void> {
   await rm(WEB, { recursive: true, force: true });
   await expoExport(['web'], WEB);
-  const tags = (await fontsTag(WEB)) + (await routeListTag());
+  const tags = (await fontTags(WEB)) + (await routeListTag());
   const page = (await readFile(PAGE, 'utf8')).replace('</head>', `${tags}</head>`);
   await writeFile(PAGE, page);
   await addCompileHints(WEB);

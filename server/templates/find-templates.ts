@@ -59,13 +59,8 @@ export async function listUsable(services: Services, { db, user, directory }: Ca
 }
 
 /** Retired templates are among them: their records stay readable. */
-export async function listBrowsable(
-  services: Services,
-  { db, user, directory }: Caller,
-): Promise<(TemplateOutline & Template)[]> {
-  return (await listCurrent(services, db)).filter((template) =>
-    mayBrowse(template, user, directory),
-  ) as (TemplateOutline & Template)[];
+export async function listBrowsable(services: Services, { db, user, directory }: Caller): Promise<TemplateOutline[]> {
+  return (await listCurrent(services, db)).filter((template) => mayBrowse(template, user, directory));
 }
 
 /** For those who use or browse it. Admins see any template, and of one never published, its working copy. */

@@ -2,8 +2,6 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { GLYPHS } from '@/components/ui/glyph';
-import { fontFamily } from '@/constants/theme';
 import { restoreSession } from '@/lib/session/account';
 
 import { loadLaterCode } from './load-later-code';
@@ -12,8 +10,8 @@ import { webRoutes } from './web-routes';
 
 /** The first screen's code has arrived by now, so the fonts have the connection to themselves while it runs. */
 function fetchFonts(): void {
-  const anIcon = String.fromCodePoint(Number(GLYPHS.check));
-  void Promise.allSettled([document.fonts.load(`1em ${fontFamily}`), document.fonts.load('1em material', anIcon)]);
+  const links = document.querySelector<HTMLTemplateElement>('#first-fonts');
+  if (links) document.head.append(links.content);
 }
 
 function keepAppForOffline(): void {
