@@ -15,8 +15,9 @@ export function scaleLimits(template: TemplateDefinition, factor: number): Templ
   }
 
   function scaleCondition(condition: Condition | undefined, fields: Field[]): void {
-    const isOnMoney = fields.some((field) => field.key === condition?.field && isAmount(field));
-    if (isOnMoney && typeof condition?.value === 'number') condition.value = scale(condition.value);
+    if (!condition || !('op' in condition)) return;
+    const isOnMoney = fields.some((field) => field.key === condition.field && isAmount(field));
+    if (isOnMoney && typeof condition.value === 'number') condition.value = scale(condition.value);
   }
 
   const fieldGroups: Field[][] = [scaled.fields, ...scaled.fields.map(({ columns = [] }) => columns)];

@@ -1,5 +1,6 @@
 export * from './access';
 export * from './approval';
+export * from './calendar';
 export * from './forms';
 export * from './limits';
 export * from './people';

@@ -8,6 +8,15 @@ export const LIMITS = {
   tableColumns: 20,
   decimals: 10,
   relatedTemplates: 20,
+  formulaLength: 1000,
+  formulaLevels: 32,
+  /** Fields, values and signs in all of a form's rules. Those of a column count once for each row that it may have. */
+  formulaPartsPerForm: 250_000,
+  /** In one form, the steps of arithmetic whose results have a long denominator, and so are slow. */
+  longFractionSteps: 5000,
+  conditionsPerGroup: 50,
+  checksPerTemplate: 100,
+  holidays: 1000,
   nameLength: 200,
   textLength: 2000,
   commentLength: 2000,

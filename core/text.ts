@@ -21,12 +21,16 @@ export function trimText(text: string): string {
   return isBlankText(text) ? '' : text.trim();
 }
 
-/** Whether two texts say the same. Letter case, outer spaces and invisible characters do not count, but accents do. */
-export function isSameText(a: string, b: string): boolean {
+/** What is left of a text to compare. Letter case, outer spaces, invisible characters and a quote's curl are not. */
+export function comparableText(text: string): string {
+  const plain = text.replace(INVISIBLE, '').normalize('NFKC').replace(/[‘’]/g, "'").replace(/[“”„]/g, '"').trim();
   // Going through both cases makes ß match SS and ς match σ. A Turkish İ leaves a dot behind in lower case.
-  const fold = (text: string): string =>
-    text.replace(INVISIBLE, '').normalize('NFKC').trim().toLowerCase().replaceAll('i\u0307', 'i').toUpperCase();
-  return fold(a) === fold(b);
+  return plain.toLowerCase().replaceAll('i\u0307', 'i').toUpperCase();
+}
+
+/** Whether two texts say the same. Accents count. */
+export function isSameText(a: string, b: string): boolean {
+  return comparableText(a) === comparableText(b);
 }
 
 /** "1 file", "2 files". */

@@ -4,16 +4,31 @@ import type { Scope } from './schema';
 export const NOBODY: Scope = { departmentIds: [], userIds: [], roles: [] };
 export const EVERYONE: Scope = { ...NOBODY, roles: [EMPLOYEE_ROLE] };
 
+/** All that a scope asks about a person. The app knows this much of its user without the directory. */
+export interface ScopeMember {
+  id: string;
+  roles: readonly string[];
+  /** Their own department, and those above it. */
+  departmentIds: readonly string[];
+}
+
+export function scopeMemberOf({ id, roles, departmentId }: User, directory: Directory): ScopeMember {
+  return { id, roles, departmentIds: directory.lineageOf(departmentId) };
+}
+
 /** A scope is the union of its lists. A department includes those below it, and exclusions override the rest. */
-export function isInScope(scope: Scope, person: User, directory: Directory): boolean {
-  const lineage = directory.lineageOf(person.departmentId);
-  const worksIn = (departmentId: string): boolean => lineage.includes(departmentId);
+export function includesMember(scope: Scope, member: ScopeMember): boolean {
+  const worksIn = (departmentId: string): boolean => member.departmentIds.includes(departmentId);
   if (scope.excludeDepartmentIds?.some(worksIn)) return false;
   return (
-    scope.userIds.includes(person.id) ||
-    scope.roles.some((role) => person.roles.includes(role)) ||
+    scope.userIds.includes(member.id) ||
+    scope.roles.some((role) => member.roles.includes(role)) ||
     scope.departmentIds.some(worksIn)
   );
+}
+
+export function isInScope(scope: Scope, person: User, directory: Directory): boolean {
+  return includesMember(scope, scopeMemberOf(person, directory));
 }
 
 /** For a scope that lets people read others' forms, where standing in for a role does not count. */

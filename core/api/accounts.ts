@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { checkPassword } from '../people/credentials';
-import { awaySchema, companySchema, userSchema } from '../people/schema';
+import { awaySchema, companySchema, userSchema, workCalendarSchema } from '../people/schema';
 import { name, rule } from '../schema-parts';
 import type { Endpoint } from './endpoint';
 
@@ -22,6 +22,8 @@ const meSchema = z.object({
   user: userSchema,
   company: companySchema,
   departmentName: z.string(),
+  /** The user's own department, then those above it. */
+  departmentIds: z.array(z.string()),
   managerName: z.string().optional(),
   delegateName: z.string().optional(),
   notificationSettings: notificationSettingsSchema,
@@ -46,9 +48,9 @@ export const accountEndpoints = {
     reply: z.object({ active: z.boolean() }),
   },
   'PATCH /company': {
-    summary: "Confirm or change the company's time zone and currency",
+    summary: "Confirm or change the company's time zone, currency and working week",
     access: 'admin',
-    body: z.object({ timeZone: code, currency: code }).partial(),
+    body: z.object({ timeZone: code, currency: code, ...workCalendarSchema.shape }).partial(),
     reply: companySchema,
   },
   'GET /company/choices': {

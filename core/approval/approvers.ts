@@ -5,7 +5,7 @@ import type { Flow } from './schema';
 
 /** What it takes to say who signs one applicant's form. */
 export interface Routing {
-  template: Pick<TemplateDefinition, 'fields' | 'route' | 'confidential'>;
+  template: Pick<TemplateDefinition, 'fields' | 'checks' | 'route' | 'confidential'>;
   directory: Directory;
   applicant: User;
 }

@@ -1,4 +1,4 @@
-import { referencesIn, resolveForm, type Values } from '../forms';
+import { referencesIn, type Values } from '../forms';
 import { firstChoiceOf, secondChoiceOf, type Routing } from './approvers';
 import type { Approval, Flow, Step } from './schema';
 import { neededRouteSteps, pendingApprovalsOn } from './steps';
@@ -8,19 +8,19 @@ function superiorsOf({ directory, applicant }: Routing): string[] {
   return [applicant.managerId, directory.headOf(applicant)?.id].filter((id) => id !== undefined);
 }
 
-/** The people whom these answers keep a form from: those chosen in the person fields of a confidential one. */
-export function findExcludedPeople({ confidential, fields }: Routing['template'], typed: Values): string[] {
-  return confidential ? referencesIn(fields, resolveForm(fields, typed).values, 'user').map(({ id }) => id) : [];
+/** The people whom these resolved values keep a form from: those chosen in the person fields of a confidential one. */
+export function findExcludedPeople({ confidential, fields }: Routing['template'], values: Values): string[] {
+  return confidential ? referencesIn(fields, values, 'user').map(({ id }) => id) : [];
 }
 
 /**
  * Whom a confidential form is kept from once it is submitted with these answers. Nobody ever leaves these lists: a
  * reader sees the earlier rounds too, and a complaint may be about a manager whom the applicant no longer has.
  */
-export function exclusionsAfterSubmit({ exclusions }: Flow, typed: Values, routing: Routing): Flow['exclusions'] {
+export function exclusionsAfterSubmit({ exclusions }: Flow, values: Values, routing: Routing): Flow['exclusions'] {
   if (!routing.template.confidential) return undefined;
   return {
-    namedIds: [...new Set([...(exclusions?.namedIds ?? []), ...findExcludedPeople(routing.template, typed)])],
+    namedIds: [...new Set([...(exclusions?.namedIds ?? []), ...findExcludedPeople(routing.template, values)])],
     superiorIds: [...new Set([...(exclusions?.superiorIds ?? []), ...superiorsOf(routing)])],
   };
 }

@@ -1,4 +1,4 @@
-import { resolveForm, testCondition, type Values } from '../forms';
+import type { Condition, ResolvedForm } from '../forms';
 import { firstChoiceOf, lastChoiceOf, secondChoiceOf, type Choice, type Routing } from './approvers';
 import { eligibilityFor, exclusionsAfterSubmit } from './eligibility';
 import type { Flow, Step } from './schema';
@@ -16,16 +16,11 @@ interface RoutePlan {
   problem?: string;
 }
 
-/** The steps whose conditions are false. A blank or hidden value keeps its step, so it never dodges a signature. */
-export function findLeftOutSteps({ fields, route }: Routing['template'], typed: Values): number[] {
-  if (!route.some(({ when }) => when)) return [];
-  const { values } = resolveForm(fields, typed);
-  return route
-    .filter(({ when }) => {
-      const field = fields.find(({ key }) => key === when?.field);
-      return when && field && field.key in values && testCondition(when, field, values[field.key]) === false;
-    })
-    .map(({ order }) => order);
+/** The steps whose conditions are false. One that is blank or unknown keeps its step, so it never dodges a signature. */
+export function findLeftOutSteps(route: Routing['template']['route'], form: ResolvedForm): number[] {
+  // A program that leaves a checkbox out of its values is promised the steps that plainly test it.
+  const lacksValue = (when: Condition): boolean => 'op' in when && !(when.field in form.values);
+  return route.filter(({ when }) => when && !lacksValue(when) && form.test(when) === false).map(({ order }) => order);
 }
 
 /** Whom a step could ask, best first. The step that is added for review takes the skipped steps' second choices. */
@@ -68,11 +63,11 @@ export function planUpcomingSteps(flow: Flow, routing: Routing): PlannedStep[] {
 }
 
 /** Gives the flow its next round and that round's steps. If nobody would be asked, a last step is added for review. */
-export function addRound(flow: Flow, typed: Values, routing: Routing): RoutePlan {
+export function addRound(flow: Flow, form: ResolvedForm, routing: Routing): RoutePlan {
   const { route } = routing.template;
-  const leftOut = findLeftOutSteps(routing.template, typed);
+  const leftOut = findLeftOutSteps(route, form);
   flow.round += 1;
-  flow.exclusions = exclusionsAfterSubmit(flow, typed, routing);
+  flow.exclusions = exclusionsAfterSubmit(flow, form.values, routing);
   for (const { order } of route) {
     flow.steps.push({ ...newStep(route, flow.round, order), state: leftOut.includes(order) ? 'left_out' : 'upcoming' });
   }
@@ -93,6 +88,6 @@ export function addRound(flow: Flow, typed: Values, routing: Routing): RoutePlan
 }
 
 /** The whole route as a submit with these values would find it. */
-export function planNextRound(flow: Flow, typed: Values, routing: Routing): RoutePlan {
-  return addRound({ ...flow, steps: [] }, typed, routing);
+export function planNextRound(flow: Flow, form: ResolvedForm, routing: Routing): RoutePlan {
+  return addRound({ ...flow, steps: [] }, form, routing);
 }

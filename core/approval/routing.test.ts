@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import {
   estimateDuration,
   findLeftOutSteps,
+  resolveForm,
   pendingApprovals,
   readSerialSearch,
   reassignTask,
@@ -39,7 +40,7 @@ describe('who is asked', () => {
       { key: 'amount', type: 'money', showIf: { field: 'paid', op: 'eq', value: true } },
     );
     const route = [{ ...user('ceo'), when: { field: 'amount', op: 'gt', value: 5000 } }, user('bob')];
-    const leftOut = (values) => findLeftOutSteps({ fields, route: renumber(route) }, values);
+    const leftOut = (values) => findLeftOutSteps(renumber(route), resolveForm(fields, values));
     expect([leftOut({ paid: true }), leftOut({ amount: '1' }), leftOut({ paid: true, amount: '5000.01' })]).toEqual([
       [],
       [],

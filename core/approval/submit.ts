@@ -1,4 +1,4 @@
-import { checkValues, type Values } from '../forms';
+import { checkForm, resolveForm, type FormulaContext, type Values } from '../forms';
 import { Refusal, refuseIfInvalid } from '../refusal';
 import { advance } from './advance';
 import { addRound } from './plan-route';
@@ -11,10 +11,16 @@ import { Transition, unchanged, type FlowContext, type Outcome } from './transit
 interface Submit {
   actorId: string;
   values: Values;
+  formulaContext: FormulaContext;
   /** The company's currency today. */
   currency: string;
   /** The round that this starts. One that has started already marks a retry. */
   round?: number;
+}
+
+interface Submitted extends Outcome {
+  /** What the round stores, with everything worked out. A retry has none. */
+  values?: Values;
 }
 
 export function isSubmitRetry(flow: Flow, round: number | undefined): boolean {
@@ -22,22 +28,24 @@ export function isSubmitRetry(flow: Flow, round: number | undefined): boolean {
 }
 
 /** Starts a round at step 1, passing through `submitted` to `in_review` in one move. */
-export function submit(before: Flow, { actorId, values, currency, round }: Submit, context: FlowContext): Outcome {
+export function submit(before: Flow, command: Submit, context: FlowContext): Submitted {
+  const { actorId, currency, round } = command;
   requireActor('submit', before, actorId);
   if (isSubmitRetry(before, round)) return unchanged(before);
   const transition = Transition.ofCommand(before.round === 0 ? 'submit' : 'resubmit', before, { actorId }, context);
   if (round !== undefined && round !== before.round + 1) throw movedOn(before);
 
-  refuseIfInvalid(checkValues(context.template.fields, values), 'Some fields need your attention.');
+  const form = resolveForm(context.template.fields, command.values, command.formulaContext, context.template.checks);
+  refuseIfInvalid(checkForm(form), 'Some fields need your attention.');
   const { flow } = transition;
-  const { problem } = addRound(flow, values, context);
+  const { problem } = addRound(flow, form, context);
   if (problem) throw new Refusal('no_approver', problem);
 
   flow.status = 'in_review';
   flow.submittedAt ??= context.now;
-  flow.snapshot = takeSnapshot(before, values, currency, context);
+  flow.snapshot = takeSnapshot(before, form.values, currency, context);
   const leftOutSteps = stepsOfRound(flow).flatMap(({ state, order }) => (state === 'left_out' ? [order] : []));
   transition.log({ type: 'submitted', actorId, leftOutSteps });
   advance(transition);
-  return transition.finish();
+  return { ...transition.finish(), values: form.values };
 }

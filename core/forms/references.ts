@@ -1,7 +1,6 @@
 import { kindOf, rowsOf } from './kinds';
 import { isString, type ReferenceTarget } from './kinds/kind';
 import type { Field, Values } from './schema';
-import { cellPath } from './validate';
 
 /** A person, a file or a form that a value names. */
 export interface Reference {
@@ -10,6 +9,11 @@ export interface Reference {
   path: string;
   /** The field's key, or `table.column` for a cell. An attachment is uploaded under this. */
   fieldKey: string;
+}
+
+/** Names one cell of a table in `FieldErrors`. Rows count from 0. */
+export function cellPath(tableKey: string, rowIndex: number, key: string): string {
+  return `${tableKey}.${rowIndex}.${key}`;
 }
 
 export function columnKey(tableKey: string, key: string): string {

@@ -1,66 +1,46 @@
-import { testCondition } from './conditions';
-import { isBlank, kindOf, normalizeValue, rowsOf } from './kinds';
-import type { Field, Values } from './schema';
-import { computeValue } from './totals';
+import { Calculation, type CalculationInput } from './formulas/calculation';
+import type { FormulaContext } from './formulas/context';
+import type { ResolvedFields } from './formulas/sheet';
+import { isBlank, kindOf, rowsOf } from './kinds';
+import type { Check, Condition, Field, Values } from './schema';
 
-export interface ResolvedForm {
-  /** The fields that their conditions show, in order. */
-  shown: Field[];
-  /** What would be submitted: computed values filled in, hidden and blank ones left out. */
-  values: Values;
+export interface ResolvedForm extends ResolvedFields {
+  fields: readonly Field[];
+  /** The rows of each shown table, by its key. */
+  rows: Record<string, ResolvedFields[] | undefined>;
+  /** Whether a condition, such as a step's, holds. There is no answer while it is blank or unknown. */
+  test: (condition: Condition) => boolean | undefined;
+  /** The same form with other values. It works out only what they change, and an unchanged row keeps its object. */
+  withValues: (typed: Values, context: FormulaContext) => ResolvedForm;
 }
 
-/** Applies conditions and totals to a form's values, or with a table's columns, to one of its rows. */
-export function resolveForm(fields: readonly Field[], typed: Values): ResolvedForm {
-  const byKey = new Map(fields.map((field) => [field.key, field]));
-  // A field may depend on a later one, so each is settled on first use. Null means hidden.
-  const settled = new Map<string, { value: unknown } | null>();
-
-  function settle(key: string): { value: unknown } | null {
-    const field = byKey.get(key);
-    if (field && !settled.has(key)) {
-      settled.set(key, null);
-      if (isShown(field)) settled.set(key, { value: valueOf(field) });
-    }
-    return settled.get(key) ?? null;
-  }
-
-  function isShown({ showIf }: Field): boolean {
-    if (!showIf) return true;
-    const tested = byKey.get(showIf.field);
-    const state = settle(showIf.field);
-    return tested !== undefined && state !== null && testCondition(showIf, tested, state.value) === true;
-  }
-
-  function valueOf(field: Field): unknown {
-    if (field.computed) return computeValue(field, fields, (key) => settle(key)?.value);
-    const value = typed[field.key];
-    if (value === kindOf(field.type).untouched) return value;
-    if (isBlank(field.type, value)) return undefined;
-
-    const rows = rowsOf(field, value);
-    if (rows.length > 0) return rows.map((row) => resolveRow(field, row).values);
-    return normalizeValue(field, value);
-  }
-
-  const shown = fields.filter(({ key }) => settle(key));
-  const values: Values = {};
-  for (const { key } of shown) {
-    const value = settle(key)?.value;
-    if (value !== undefined) values[key] = value;
-  }
-  return { shown, values };
+/** Applies a form's conditions, calculations and checks to values that have yet to be submitted. */
+export function resolveForm(
+  fields: readonly Field[],
+  typed: Values,
+  context: FormulaContext,
+  checks?: readonly Check[],
+): ResolvedForm {
+  return resolve({ fields, typed, context, checks });
 }
 
-const resolvedRows = new WeakMap<Values, { table: Field; row: ResolvedForm }>();
+function resolve(input: CalculationInput, previous?: Calculation): ResolvedForm {
+  const calculation = new Calculation(input, previous);
+  return {
+    ...calculation.form,
+    fields: input.fields,
+    rows: calculation.rows,
+    test: (condition) => calculation.test(condition),
+    withValues: (typed, context) => resolve({ ...input, typed, context }, calculation),
+  };
+}
 
-/** An edit replaces its row and leaves the others as they are, so a keystroke in a long table resolves one row. */
-export function resolveRow(table: Field, typed: Values): ResolvedForm {
-  const known = resolvedRows.get(typed);
-  if (known?.table === table) return known.row;
-  const row = resolveForm(table.columns ?? [], typed);
-  resolvedRows.set(typed, { table, row });
-  return row;
+/**
+ * The fields that a submitted round showed, or with a table's columns, that one of its rows did. It reads the stored
+ * values alone, so the answer stays the same whatever becomes of the date, the calendar, the lists and the applicant.
+ */
+export function shownAsSubmitted(fields: readonly Field[], values: Values): Field[] {
+  return new Calculation({ fields, typed: values, isSubmitted: true }).form.shown;
 }
 
 export interface Section {
@@ -96,12 +76,11 @@ export function withUntickedBoxes(fields: readonly Field[], typed: Values): Valu
  * The rows that the app drops before a submit, since nothing was put in them. A table that needs a row keeps its first
  * where that has cells to ask for.
  */
-export function emptyRowIndexes(table: Field, value: unknown): number[] {
-  const rows = rowsOf(table, value);
-  const empty = rows.flatMap((row, index) => {
-    const { shown, values } = resolveRow(table, row);
-    return shown.every(({ key, type }) => isBlank(type, values[key])) ? index : [];
-  });
+export function emptyRowIndexes(form: ResolvedForm, table: Field): number[] {
+  const rows = form.rows[table.key] ?? [];
+  const empty = rows.flatMap(({ shown, values }, index) =>
+    shown.every(({ key, type, computed }) => computed ?? isBlank(type, values[key])) ? index : [],
+  );
   const keepsFirst = empty.length === rows.length && table.required && table.columns?.some(({ required }) => required);
   return keepsFirst ? empty.slice(1) : empty;
 }

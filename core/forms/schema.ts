@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { scopeSchema } from '../access/schema';
 import { LIMITS } from '../limits';
 import { id, listUpTo, textUpTo } from '../schema-parts';
-import { CONDITION_OPS, FIELD_TYPES, TEXT_FORMATS } from './vocabulary';
+import { CONDITION_OPS, DEFAULT_SOURCES, FIELD_TYPES, TEXT_FORMATS } from './vocabulary';
 
 const key = z
   .string()
@@ -10,16 +11,42 @@ const key = z
 
 const comparand = z.union([z.string().max(LIMITS.textLength), z.number(), z.boolean()]);
 
-export const conditionSchema = z.object({
+const fieldConditionSchema = z.object({
   field: z.string().max(64),
   op: z.enum(CONDITION_OPS),
   value: z.union([comparand, listUpTo(comparand, LIMITS.optionsPerField, 'values')]),
 });
 
+// A working copy may hold one that is too long, so that it is kept. Publish refuses it.
+const formula = z.string().max(10 * LIMITS.formulaLength);
+
+const singleConditionSchema = z.union([
+  fieldConditionSchema,
+  z.object({ formula }),
+  z.object({ applicantIn: scopeSchema }),
+]);
+
+const conditions = listUpTo(
+  z.lazy(() => conditionSchema),
+  LIMITS.conditionsPerGroup,
+  'conditions',
+);
+
+export const conditionSchema: z.ZodType<Condition, Condition> = z
+  .union(
+    [...singleConditionSchema.options, z.object({ all: conditions }), z.object({ any: conditions })],
+    'A condition is {field, op, value}, {all}, {any}, {formula} or {applicantIn}.',
+  )
+  .meta({ id: 'Condition' });
+
+/** `field` shows the message. With `table.column` there, the check is made in each row. */
+export const checkSchema = z.object({ formula, message: textUpTo(LIMITS.textLength), field: z.string().max(129) });
+
 const computedSchema = z.discriminatedUnion('op', [
   z.object({ op: z.literal('sum'), field: z.string().max(64), column: z.string().max(64) }),
   z.object({ op: z.literal('product'), columns: z.tuple([z.string().max(64), z.string().max(64)]) }),
   z.object({ op: z.literal('days'), field: z.string().max(64) }),
+  z.object({ op: z.literal('formula'), formula }),
 ]);
 
 const option = textUpTo(LIMITS.nameLength);
@@ -32,6 +59,8 @@ const columnSchema = z.object({
   required: z.boolean().default(false),
   order: z.int(),
   options: listUpTo(option, LIMITS.optionsPerField, 'options').optional(),
+  /** The shared list whose items are the options. */
+  listId: id.optional(),
   /** What options were called before, so that a draft's choice follows the new wording. */
   rewordings: listUpTo(rewordingSchema, LIMITS.optionsPerField, 'rewordings').optional(),
   min: z.number().optional(),
@@ -50,11 +79,20 @@ const columnSchema = z.object({
   section: textUpTo(LIMITS.nameLength).optional(),
   multiline: z.boolean().optional(),
   showIf: conditionSchema.optional(),
+  requiredIf: conditionSchema.optional(),
   computed: computedSchema.optional(),
+  default: z
+    .union(
+      [z.strictObject({ from: z.enum(DEFAULT_SOURCES) }), z.strictObject({ value: z.unknown() })],
+      'A default is {value} or {from}.',
+    )
+    .optional(),
+  inSummary: z.boolean().optional(),
 });
 
 export const fieldSchema = columnSchema.extend({
   columns: listUpTo(columnSchema, LIMITS.tableColumns, 'columns').optional(),
+  fixedRows: z.boolean().optional(),
 });
 
 /** What a published version knows of the versions before it. A `fieldKey` is a key, or `table.column` for a column. */
@@ -80,7 +118,10 @@ export const valuesSchema = z
     `A form has at most ${LIMITS.fieldsPerTemplate} fields.`,
   );
 
-export type Condition = z.infer<typeof conditionSchema>;
+export type FieldCondition = z.infer<typeof fieldConditionSchema>;
+export type SingleCondition = z.infer<typeof singleConditionSchema>;
+export type Condition = SingleCondition | { all: Condition[] } | { any: Condition[] };
+export type Check = z.infer<typeof checkSchema>;
 export type Computed = z.infer<typeof computedSchema>;
 export type Field = z.infer<typeof fieldSchema>;
 export type FieldHistory = z.infer<typeof fieldHistorySchema>;

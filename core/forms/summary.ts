@@ -1,7 +1,6 @@
 import { displayAnswer, gistOf, isAmount, isBlank, kindOf } from './kinds';
 import type { DisplayContext, Gist } from './kinds/kind';
 import { chosenCurrency } from './kinds/money';
-import { resolveForm } from './resolve';
 import type { Field, Values } from './schema';
 import type { FieldType } from './vocabulary';
 
@@ -25,10 +24,9 @@ const KEY_GISTS: (Gist | undefined)[][] = [
   ['title', 'prose'],
 ];
 
-/** The one or two values that a list row shows: the amount, the dates, or else what the form is about. */
-export function keyValuesOf(fields: readonly Field[], typed: Values): KeyValue[] {
-  const { shown, values } = resolveForm(fields, typed);
-  const filled = shown.filter(({ key, type }) => !isBlank(type, values[key]) && kindOf(type).accepts(values[key]));
+/** The one or two resolved values that a list row shows: the amount, the dates, or else what the form is about. */
+export function keyValuesOf(fields: readonly Field[], values: Values): KeyValue[] {
+  const filled = fields.filter(({ key, type }) => !isBlank(type, values[key]) && kindOf(type).accepts(values[key]));
   const picked: Field[] = [];
   for (const gists of KEY_GISTS) {
     // Two unlabelled values of one type could be mistaken for each other.

@@ -27,9 +27,10 @@ test('a total leaves out a negative amount, which is an error, and counts a nega
 test('a row is empty until something is put in it, and a table that needs a row keeps its first', () => {
   const unreadable = { cost: { typed: 'ten', problem: 'malformed' } };
   const rows = [{}, { what: ' ', billable: false }, { hours: 0 }, unreadable, { billable: true }];
-  expect(emptyRowIndexes(table, rows)).toEqual([0, 1]);
-  expect(emptyRowIndexes(table, [{}, {}])).toEqual([0, 1]);
-  expect(emptyRowIndexes({ ...table, required: true }, [{}, {}])).toEqual([1]);
+  const emptyOf = (items, required) => emptyRowIndexes(resolveForm(fields, { items }), { ...table, required });
+  expect(emptyOf(rows, false)).toEqual([0, 1]);
+  expect(emptyOf([{}, {}], false)).toEqual([0, 1]);
+  expect(emptyOf([{}, {}], true)).toEqual([1]);
   expect(resolveForm(fields, { items: [{}, {}] }).values.items).toHaveLength(2);
 });
 

@@ -36,6 +36,8 @@ export const TYPE_SETTINGS = [
 
 export const TEXT_FORMATS = ['email', 'phone', 'url', 'iban'] as const;
 
+export const DEFAULT_SOURCES = ['today', 'now', 'me', 'manager', 'department', 'staffNo', 'jobTitle', 'last'] as const;
+
 export const CONDITION_OPS = ['eq', 'ne', 'gt', 'gte', 'lt', 'lte', 'in'] as const;
 
 export type FieldType = (typeof FIELD_TYPES)[number];

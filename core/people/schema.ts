@@ -1,5 +1,15 @@
 import { z } from 'zod';
-import { day, id, instant } from '../schema-parts';
+import { LIMITS } from '../limits';
+import { day, id, instant, listUpTo } from '../schema-parts';
+
+const clockTime = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Use a time from 00:00 to 24:00.');
+const WEEKDAY = 'Use 1 for Monday to 7 for Sunday.';
+
+export const workCalendarSchema = z.object({
+  workdays: listUpTo(z.int().min(1, WEEKDAY).max(7, WEEKDAY), 7, 'days'),
+  workHours: z.object({ from: clockTime, to: clockTime }),
+  holidays: listUpTo(day, LIMITS.holidays, 'holidays'),
+});
 
 export const companySchema = z.object({
   id,
@@ -10,6 +20,7 @@ export const companySchema = z.object({
   currency: z.string(),
   /** An admin has confirmed the time zone and the currency. */
   settingsConfirmed: z.boolean(),
+  ...workCalendarSchema.shape,
 });
 
 export const departmentSchema = z.object({

@@ -2,6 +2,9 @@ import type { Scope } from '../access/schema';
 import type { Directory } from '../people';
 import type { FieldErrors } from '../refusal';
 import type { TemplateDefinition } from './schema';
+import { rulesOf, singlesOf } from './template-rules';
+
+const NOT_OURS = "Choose from your company's people and departments.";
 
 /** A template may name only its own company's people and departments. */
 export function checkTemplatePeople(template: TemplateDefinition, { people, departments }: Directory): FieldErrors {
@@ -16,7 +19,10 @@ export function checkTemplatePeople(template: TemplateDefinition, { people, depa
     userIds.every((id) => people.has(id)) &&
     [...departmentIds, ...excludeDepartmentIds].every((id) => departments.has(id));
   for (const scope of ['useScope', 'browseScope'] as const) {
-    if (!isKnown(template[scope])) errors[scope] = "Choose from your company's people and departments.";
+    if (!isKnown(template[scope])) errors[scope] = NOT_OURS;
+  }
+  for (const rule of rulesOf(template)) {
+    if (singlesOf(rule).some((one) => 'applicantIn' in one && !isKnown(one.applicantIn))) errors[rule.path] = NOT_OURS;
   }
   return errors;
 }

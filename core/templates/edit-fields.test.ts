@@ -39,7 +39,7 @@ test('a new type keeps the settings that still apply, and no others', () => {
 test('removing a column frees its total, and removing the total frees its step', () => {
   const claim = named('Expense claim');
   const column = { table: 'items', key: 'amount' };
-  expect(dependentsOf(claim, column).calculated.map(({ key }) => key)).toEqual(['total']);
+  expect(dependentsOf(claim, column)).toMatchObject([{ rule: { field: { key: 'total' } }, fate: 'dropped' }]);
   expect(withoutField(claim, column).fields.find(({ key }) => key === 'total')?.computed).toBeUndefined();
   expect(withoutField(claim, column).route).toEqual(claim.route);
   expect(withoutField(claim, { key: 'total' }).route.map(({ when }) => when)).toEqual([

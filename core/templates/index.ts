@@ -1,7 +1,9 @@
 export * from './categories';
 export * from './check-people';
+export { checkCondition, withoutPosition } from './check-rules';
 export * from './check-template';
 export * from './edit-fields';
+export * from './edit-rules';
 export * from './field-keys';
 export * from './ordering';
 export * from './outline';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { scopeSchema } from '../access/schema';
-import { conditionSchema, fieldHistorySchema, fieldSchema } from '../forms/schema';
+import { checkSchema, conditionSchema, fieldHistorySchema, fieldSchema } from '../forms/schema';
 import { LIMITS } from '../limits';
 import { id, instant, listUpTo, name, textUpTo } from '../schema-parts';
 import { CATEGORIES } from './categories';
@@ -26,6 +26,7 @@ export const templateDefinitionSchema = z.object({
   category: z.enum(CATEGORIES),
   confidential: z.boolean().default(false),
   fields: listUpTo(fieldSchema, LIMITS.fieldsPerTemplate, 'fields'),
+  checks: listUpTo(checkSchema, LIMITS.checksPerTemplate, 'checks').optional(),
   route: listUpTo(routeStepSchema, LIMITS.stepsPerRoute, 'steps'),
   useScope: scopeSchema,
   browseScope: scopeSchema,

@@ -1,7 +1,14 @@
-import { Directory, renumber, type Department, type Field, type User } from '..';
+import { DEFAULT_CALENDAR, Directory, renumber, type Department, type Field, type FormulaContext, type User } from '..';
 
 export const fieldsOf = (...fields: (Partial<Field> & Pick<Field, 'key' | 'type'>)[]): Field[] =>
   renumber(fields.map((field) => ({ label: field.key, required: false, order: 0, ...field })));
+
+export const formulaContext: FormulaContext = {
+  today: '2027-03-02',
+  calendar: DEFAULT_CALENDAR,
+  applicant: { id: 'ann', roles: ['employee'], departmentIds: ['sales', 'root'] },
+  lookUp: () => undefined,
+};
 
 /** Accounts are as old as their place in `people`. Everyone is in the department "root" unless they say otherwise. */
 export function directoryOf(

@@ -19,7 +19,7 @@ const NO_TOOLS = {
   message: 'The product does not use its tests or tools.',
 };
 const NO_IO = {
-  regex: '^(?!\\.|@form-approval/|(big\\.js|crc-32|date-fns|zod)(/|$))',
+  regex: '^(?!\\.|@form-approval/|(big\\.js|crc-32|date-fns|fraction\\.js|zod)(/|$))',
   message: 'The phone and the server both run this code, so it does no I/O and uses no framework.',
 };
 const NO_DRIVERS = { regex: '^(pg|better-sqlite3)(/|$)', message: 'Only server/db knows which database is in use.' };

@@ -22,6 +22,7 @@ export async function describeMe({ clock }: Services, { user: stored, company, d
     user,
     company,
     ...placeOf(directory, user),
+    departmentIds: directory.lineageOf(user.departmentId),
     delegateName: user.away && directory.refTo(user.away.delegateId).name,
     notificationSettings: readNotificationSettings(row.notificationSettings),
     standInNotice: row.standInNotice === 1,

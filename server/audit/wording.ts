@@ -45,6 +45,8 @@ const WORDINGS = {
   company_changed: ({ timeZone, currency, rescaled }: { timeZone: string; currency: string; rescaled: number }) =>
     `Set the time zone to ${timeZone} and the currency to ${currency}` +
     (rescaled > 0 ? `, which changed the limits in ${countOf(rescaled, 'ready-made template')}.` : '.'),
+  calendar_changed: ({ workdays, hours, holidays }: { workdays: number; hours: string; holidays: number }) =>
+    `Set the working week to ${countOf(workdays, 'day')}, ${hours}, with ${countOf(holidays, 'holiday')}.`,
 
   signed_in: ({ email }: { email: string }) => `Signed in as ${email}.`,
   signed_out_elsewhere: ({ email }: { email: string }) => `Signed ${email} out of other devices.`,

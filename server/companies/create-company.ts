@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { ADMIN_ROLE, invalidField, JOB_ROLES, normalizeCode, type Company, type User } from '@form-approval/core';
+import {
+  ADMIN_ROLE,
+  DEFAULT_CALENDAR,
+  invalidField,
+  JOB_ROLES,
+  normalizeCode,
+  type Company,
+  type User,
+} from '@form-approval/core';
 import { isUniqueViolation } from '../db';
 import { parseInput } from '../http';
 import { newUser } from '../people/add-user';
@@ -19,7 +27,14 @@ export interface CreatedCompany {
 /** A company that works at once: its first admin heads the root department and stands in for every job role. */
 export async function createCompany(services: Services, input: NewCompany): Promise<CreatedCompany> {
   const { adminEmail, adminName, code = randomCode(2), ...details } = parseInput(newCompanySchema, input);
-  const company: Company = { id: randomUUID(), code, status: 'active', settingsConfirmed: false, ...details };
+  const company: Company = {
+    id: randomUUID(),
+    code,
+    status: 'active',
+    settingsConfirmed: false,
+    ...DEFAULT_CALENDAR,
+    ...details,
+  };
 
   try {
     return await changePeople(services, { company }, async ({ tx, now, directory, save, audit }) => {

@@ -1,8 +1,10 @@
-import { newFlow, notFound, planNextRound, routingOf, type PlannedStep } from '@form-approval/core';
+import { newFlow, notFound, planNextRound, resolveForm, routingOf, type PlannedStep } from '@form-approval/core';
 import type { Parsed, PreviewStep, RoutePreview } from '@form-approval/core/api';
 import type { Services } from '../services';
 import type { Caller } from '../sessions/authenticate';
+import { companyDay } from '../support/company-day';
 import { getTemplate } from '../templates/find-templates';
+import { formulaContextFor } from './formula-context';
 import { findRecord } from './stored-record';
 
 export function presentSteps(steps: PlannedStep[]): PreviewStep[] {
@@ -27,6 +29,9 @@ export async function previewRoute(
   if (template.id !== templateId) throw notFound('template');
 
   const flow = isOwnResubmit ? record.flow : newFlow('preview', caller.user.id);
-  const { steps, problem } = planNextRound(flow, values, routingOf(flow, template, caller.directory));
+  const routing = routingOf(flow, template, caller.directory);
+  const today = companyDay(caller.company, services.clock());
+  const form = resolveForm(template.fields, values, formulaContextFor(caller.company, { ...routing, today }));
+  const { steps, problem } = planNextRound(flow, form, routing);
   return { steps: presentSteps(steps), problem };
 }

@@ -10,6 +10,7 @@ import {
   resolveForm,
   type Directory,
   type Template,
+  type Values,
 } from '@form-approval/core';
 import type { Parsed } from '@form-approval/core/api';
 import type { Insertable } from 'kysely';
@@ -23,6 +24,7 @@ import { findCurrent, mayUse } from '../templates/find-templates';
 import { requireUsable } from '../templates/require-usable';
 import { resumeRevisions } from './delete-draft';
 import { flowColumns } from './flow-summary';
+import { formulaContextFor } from './formula-context';
 import { listPosition } from './positions';
 import { settleSavedFiles } from './record-attachments';
 import { findRecord, isVisible, type StoredRecord } from './stored-record';
@@ -67,10 +69,17 @@ async function chooseVersion({ services, tx, input }: Save, current: Template): 
   return services.templates.version(tx, current.id, version);
 }
 
-function draftColumns({ caller, input, now }: Save, template: Template): Pick<RecordRow, 'position' | 'keyValues'> {
+/** What a submit of the saved values would store today. */
+function resolvedValues({ caller: { company, user }, directory, input, now }: Save, template: Template): Values {
+  const context = formulaContextFor(company, { today: companyDay(company, now), applicant: user, directory });
+  return resolveForm(template.fields, input.values, context).values;
+}
+
+function draftColumns(save: Save, template: Template): Pick<RecordRow, 'position' | 'keyValues'> {
+  const { caller, input, now } = save;
   return {
     position: listPosition(input.id, { now: now.toISOString(), today: companyDay(caller.company, now) }),
-    keyValues: JSON.stringify(keyValuesOf(template.fields, input.values)),
+    keyValues: JSON.stringify(keyValuesOf(template.fields, resolvedValues(save, template))),
   };
 }
 
@@ -113,16 +122,17 @@ async function createDraft(save: Save, template: Template): Promise<StoredRecord
 }
 
 /** Whether the record holds this save already, as when its reply, or that of the submit after it, was lost. */
-function isRepeat({ values, urgent }: Input, record: StoredRecord, template: Template): boolean {
+function isRepeat(save: Save, record: StoredRecord, template: Template): boolean {
+  const { values, urgent } = save.input;
   if (template.version !== record.template.version || (urgent ?? record.urgent) !== record.urgent) return false;
   return isEditable(record.flow)
     ? isDeepStrictEqual(values, record.edits)
-    : isDeepStrictEqual(resolveForm(template.fields, values).values, record.submitted);
+    : isDeepStrictEqual(resolvedValues(save, template), record.submitted);
 }
 
 async function replaceValues(save: Save, record: StoredRecord, template: Template): Promise<StoredRecord> {
   const { tx, caller, input, now } = save;
-  if (record.flow.applicantId === caller.user.id && isRepeat(input, record, template)) return record;
+  if (record.flow.applicantId === caller.user.id && isRepeat(save, record, template)) return record;
   requireAction('edit', record.flow, caller.user.id, now.toISOString());
   requireRevision(record, input.revision);
   // A submit and a return leave the revision as it was.

@@ -5,7 +5,6 @@ import {
   referencesIn,
   Refusal,
   refuseIfInvalid,
-  resolveForm,
   serialSeries,
   submit,
   type FlowContext,
@@ -18,6 +17,7 @@ import type { Caller } from '../sessions/authenticate';
 import { findCurrent } from '../templates/find-templates';
 import { requireUsable } from '../templates/require-usable';
 import { withRecord } from './act-on-record';
+import { formulaContextFor } from './formula-context';
 import { listPosition } from './positions';
 import { settleSubmittedFiles } from './record-attachments';
 import { earlierRoundWrites, searchEntryWrite } from './rounds';
@@ -46,9 +46,10 @@ export function submitRecord(
 
     const typed = record.edits ?? record.submitted ?? {};
     const { currency } = caller.company;
-    const outcome = submit(flow, { actorId: caller.user.id, values: typed, currency, round }, context);
-    if (outcome.events.length === 0) return record;
-    const { values } = resolveForm(template.fields, typed);
+    const formulaContext = formulaContextFor(caller.company, context);
+    const command = { actorId: caller.user.id, values: typed, formulaContext, currency, round };
+    const { values, ...outcome } = submit(flow, command, context);
+    if (!values) return record;
     requirePresentPeople(context, values);
     await settleSubmittedFiles(services, tx, record, values);
 

@@ -1,4 +1,4 @@
-import type { Company } from '@form-approval/core';
+import { DEFAULT_CALENDAR, type Company, type WorkCalendar } from '@form-approval/core';
 import type { CompanyRow } from '../db/tables/accounts';
 
 export const COMPANY_COLUMNS = [
@@ -9,6 +9,7 @@ export const COMPANY_COLUMNS = [
   'timeZone',
   'currency',
   'settingsConfirmedAt',
+  'calendar',
   'directoryVersion',
 ] as const;
 
@@ -16,5 +17,9 @@ export type CompanyColumns = Omit<CompanyRow, 'codeKey' | 'createdAt'> & { compa
 
 export function companyFrom(row: CompanyColumns): Company {
   const { companyId, code, name, status, timeZone, currency, settingsConfirmedAt } = row;
-  return { id: companyId, code, name, status, timeZone, currency, settingsConfirmed: settingsConfirmedAt !== null };
+  const { workdays, workHours, holidays } = row.calendar
+    ? (JSON.parse(row.calendar) as WorkCalendar)
+    : DEFAULT_CALENDAR;
+  const settingsConfirmed = settingsConfirmedAt !== null;
+  return { id: companyId, code, name, status, timeZone, currency, settingsConfirmed, workdays, workHours, holidays };
 }

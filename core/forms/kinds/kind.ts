@@ -26,12 +26,10 @@ export const MATCHING_OPS = ['eq', 'ne', 'in'] as const;
 export const ORDERING_OPS = ['eq', 'ne', 'gt', 'gte', 'lt', 'lte', 'in'] as const;
 
 /** How a simple condition tests a value. */
-export interface Comparison<T> {
+export interface Comparison {
   ops: readonly ConditionOp[];
   /** Whether the field can ever have the value that a condition names. */
   canEqual(comparand: unknown, field: Field): boolean;
-  /** By default the value must be exactly the one named. */
-  equals?(value: T, comparand: unknown): boolean;
   /** The named value in words. By default it is shown as an answer is. */
   describe?(comparand: unknown, context: DisplayContext): string;
 }
@@ -73,7 +71,7 @@ export interface FieldKind<T> {
   move?(value: T, field: Field): { value: T | undefined; changes: string[] };
 
   operand?: OperandType;
-  comparison?: Comparison<T>;
+  comparison?: Comparison;
   arithmetic?: Arithmetic<T>;
   /** It is a date or a time: conditions say "before" and "after", and spreadsheets may read it as one. */
   temporal?: true;

@@ -110,7 +110,7 @@ describe('an amount in a chosen currency', () => {
   });
 
   test('brings it to a list row', () => {
-    const [first] = keyValuesOf(fieldsOf(currency, cost), { currency: 'GBP', cost: '9' });
+    const [first] = keyValuesOf(fieldsOf(currency, cost), { currency: 'GBP', cost: '9.00' });
     expect(first).toMatchObject({ value: '9.00', currency: 'GBP' });
   });
 

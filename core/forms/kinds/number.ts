@@ -21,7 +21,7 @@ function checkDecimals(value: number, { decimals }: Field): string | undefined {
   return decimals === 0 ? 'Enter a whole number.' : `Use at most ${countOf(decimals, 'decimal')}.`;
 }
 
-export const numberComparison: Comparison<unknown> = {
+export const numberComparison: Comparison = {
   ops: ORDERING_OPS,
   canEqual: (comparand) => typeof comparand === 'number',
   describe: (comparand, { locale }) => (typeof comparand === 'number' ? formatNumber(comparand, locale) : ''),

@@ -1,11 +1,11 @@
 import { LIMITS } from '../../limits';
-import { checkLength, isBlankText, isSameText } from '../../text';
+import { checkLength, isBlankText } from '../../text';
 import { isString, MATCHING_OPS, type FieldKind } from './kind';
 import { checkMask, textShapeOf } from './text-shapes';
 
 export const text: FieldKind<string> = {
   name: 'Text',
-  settings: ['multiline', 'format', 'mask'],
+  settings: ['multiline', 'format', 'mask', 'computed'],
   checkSettings: ({ format, mask }) => ({
     mask: mask !== undefined && (format ? 'Use a format or a pattern, not both.' : checkMask(mask)),
   }),
@@ -23,7 +23,6 @@ export const text: FieldKind<string> = {
   comparison: {
     ops: MATCHING_OPS,
     canEqual: (comparand) => isString(comparand) && !isBlankText(comparand),
-    equals: (value, comparand) => isString(comparand) && isSameText(value, comparand),
   },
   gist: ({ multiline, format }) => (multiline || format ? 'prose' : 'title'),
   display: (value, _, field) => (field && textShapeOf(field)?.display?.(value)) ?? value,

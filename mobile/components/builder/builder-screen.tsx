@@ -32,7 +32,7 @@ import { nameOfTemplate, problemAt, statusOf } from './words';
 
 const PARTS = [
   { value: 'details', label: 'Details', paths: ['name', 'description'], Content: Details },
-  { value: 'fields', label: 'Fields', paths: ['fields'], Content: FieldList },
+  { value: 'fields', label: 'Fields', paths: ['fields', 'checks'], Content: FieldList },
   { value: 'route', label: 'Route', paths: ['route'], Content: StepList },
   { value: 'access', label: 'Access', paths: ['useScope', 'browseScope'], Content: AccessSettings },
 ] as const;

@@ -7,6 +7,7 @@ import {
   kindOf,
   LIMITS,
   moveField,
+  reachIn,
   withFields,
   withType,
   type Field,
@@ -25,7 +26,9 @@ import { NewFieldDialog } from './new-field-dialog';
 import type { EditingProps } from './open-template';
 import { listPath } from './problems';
 import { Reorderable } from './reorderable';
-import { describeCondition, describeField, nameOfField, problemAt } from './words';
+import { checkPathsOn, StrayChecks } from './rules/checks-editor';
+import { describeCondition } from './rules/describe-rules';
+import { describeField, nameOfField, problemAt } from './words';
 
 /** Whether a new field is of no use until more has been set. */
 function needsSettings(field: Field): boolean {
@@ -54,17 +57,23 @@ export function FieldList({ editing, table }: EditingProps & { table?: string })
     const taken = used
       .filter((fieldKey) => fieldKey.startsWith(prefix))
       .map((fieldKey) => fieldKey.slice(prefix.length));
+    // A column with the key of one of the form's fields would take its place in the table's formulas.
+    const formKeys = definition.fields.map(({ key }) => key);
     const required = holdsValue({ type }) && kindOf(type).untouched === undefined;
-    const field = withType({ key: keyFromLabel(label, taken), label, type, required, order: 0 }, type);
+    const field = withType(
+      { key: keyFromLabel(label, [...taken, ...formKeys]), label, type, required, order: 0 },
+      type,
+    );
     change(withFields(definition, [...fields, field], table));
     setAdding(false);
     if (needsSettings(field)) open(field.key);
   }
 
   const rows = fields.map((field, index) => {
-    const problem = problemAt(problems, `${path}.${index}`);
+    const paths = [`${path}.${index}`, ...checkPathsOn(definition, { key: field.key, table })];
+    const problem = paths.map((one) => problemAt(problems, one)).find(Boolean);
     const name = nameOfField(field);
-    const condition = describeCondition(field.showIf, fields, context);
+    const condition = describeCondition(field.showIf, reachIn(definition, table), context);
     const content = (
       <ItemSummary
         heading={field.section}
@@ -81,6 +90,7 @@ export function FieldList({ editing, table }: EditingProps & { table?: string })
   return (
     <>
       {!!problems[path] && <Notice tone="danger" message={problems[path]} />}
+      {!table && <StrayChecks editing={editing} />}
       {fields.length === 0 ? (
         <Text color="muted">
           {table ? 'Add a column for each thing that a row holds.' : 'Add a field for each thing that the form asks.'}

@@ -1,14 +1,12 @@
 import {
-  dependentsOf,
+  columnKey,
   fieldsIn,
   holdsValue,
   LIMITS,
-  stepAt,
+  reachIn,
   withField,
   withoutField,
   type Field,
-  type FieldPlace,
-  type TemplateDefinition,
 } from '@form-approval/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -17,23 +15,15 @@ import { partsOf } from '@/components/fields/by-type';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TextField } from '@/components/ui/text-field';
 
-import { ConditionEditor } from './condition-editor';
 import { ItemScreen, MissingItem } from './item-screen';
 import type { EditingProps } from './open-template';
 import { fieldPath } from './problems';
+import { ChecksEditor } from './rules/checks-editor';
+import { ConditionEditor } from './rules/condition-editor';
+import { describeRemoval } from './rules/describe-rules';
 import { TypeSetting } from './type-setting';
 import { TypeSettings } from './type-settings';
 import { nameOfField, nameOfTemplate, problemAt } from './words';
-
-function describeRemoval(definition: TemplateDefinition, place: FieldPlace): string {
-  const { conditional, calculated, steps } = dependentsOf(definition, place);
-  return [
-    ...conditional.map((field) => `“${nameOfField(field)}” will always be shown.`),
-    ...calculated.map((field) => `“${nameOfField(field)}” will be typed in, not calculated.`),
-    ...steps.map(({ order }) => `The step “${stepAt(definition.route, order).name}” will always be asked.`),
-    'Forms already submitted keep it.',
-  ].join(' ');
-}
 
 export function FieldScreen({ editing }: EditingProps): ReactElement {
   const { field: key, table } = useLocalSearchParams<{ field: string; table?: string }>();
@@ -43,6 +33,10 @@ export function FieldScreen({ editing }: EditingProps): ReactElement {
   if (!field) return <MissingItem title="This field was removed" />;
 
   const others = siblings.filter((one) => one !== field);
+  const inReach = [...others, ...definition.fields.filter((outer) => !siblings.some((one) => one.key === outer.key))];
+  const place = reachIn(definition, table);
+  const fieldKey = table ? columnKey(table, key) : key;
+  const isTyped = !field.computed && holdsValue(field);
   const errorOf = (setting: keyof Field): string | undefined =>
     problemAt(problems, `${fieldPath(definition, { key, table })}.${setting}`);
   const replace = (next: Field): void => change(withField(definition, next, table));
@@ -63,12 +57,12 @@ export function FieldScreen({ editing }: EditingProps): ReactElement {
         onChangeText={(label) => set({ label })}
       />
       <TypeSetting field={field} inTable={!!table} onChange={replace} />
-      {!field.computed && holdsValue(field) && (
+      {isTyped && (
         <SwitchRow
           label="Required"
           help={partsOf(field.type).requiredHelp}
           value={field.required}
-          onChange={(required) => set({ required })}
+          onChange={(required) => set({ required, requiredIf: undefined })}
         />
       )}
       <TypeSettings editing={editing} field={field} table={table} others={others} errorOf={errorOf} set={set} />
@@ -94,11 +88,26 @@ export function FieldScreen({ editing }: EditingProps): ReactElement {
       <ConditionEditor
         label="Show only if…"
         help="A hidden field is neither required nor submitted."
-        fields={others}
+        place={{ ...place, decides: field }}
+        fields={inReach}
         value={field.showIf}
         error={errorOf('showIf')}
         onChange={(showIf) => set({ showIf })}
       />
+      {(isTyped || field.requiredIf) && (
+        <ConditionEditor
+          label="Require only if…"
+          help="Otherwise it may be left empty."
+          place={place}
+          fields={inReach}
+          value={field.requiredIf}
+          error={errorOf('requiredIf')}
+          onChange={(requiredIf) => set({ requiredIf, required: false })}
+        />
+      )}
+      {(holdsValue(field) || definition.checks?.some((check) => check.field === fieldKey)) && (
+        <ChecksEditor editing={editing} fieldKey={fieldKey} place={place} />
+      )}
     </ItemScreen>
   );
 }

@@ -11,7 +11,8 @@ import { useDisplayContext } from '@/hooks/use-display-context';
 import { ItemSummary } from './item-summary';
 import type { Editing, EditingProps } from './open-template';
 import { Reorderable } from './reorderable';
-import { describeCondition, nameOfRole, problemAt } from './words';
+import { describeCondition } from './rules/describe-rules';
+import { nameOfRole, problemAt } from './words';
 
 function openStep({ id }: Editing, step: number): void {
   router.push({ pathname: '/admin/templates/[id]/step', params: { id, step } });
@@ -68,7 +69,7 @@ function StepSummary({ editing, step, problem }: EditingProps & { step: RouteSte
     <ItemSummary
       title={`${order}. ${stepAt(route, order).name || 'Untitled step'}`}
       detail={who[approverType]}
-      condition={describeCondition(when, fields, useDisplayContext())}
+      condition={describeCondition(when, { fields }, useDisplayContext())}
       problem={problem}
       onPress={() => openStep(editing, order)}
     />

@@ -9,9 +9,9 @@ import { ShortSelect } from '@/components/ui/short-select';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TextField } from '@/components/ui/text-field';
 
-import { ConditionEditor } from './condition-editor';
 import { ItemScreen, MissingItem } from './item-screen';
 import type { EditingProps } from './open-template';
+import { ConditionEditor } from './rules/condition-editor';
 import { SecondChoice } from './second-choice';
 import { useRoleOptions } from './use-role-options';
 import { nameOfTemplate, problemAt } from './words';
@@ -83,6 +83,7 @@ export function StepScreen({ editing: { definition, problems, change } }: Editin
       <ConditionEditor
         label="Ask only if…"
         help="If that field is left empty or hidden, the step is asked."
+        place={{ fields }}
         fields={fields}
         value={step.when}
         error={errorOf('when')}

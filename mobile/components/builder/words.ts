@@ -1,19 +1,18 @@
 import {
   countOf,
-  displayValue,
   EMPLOYEE_ROLE,
   kindOf,
   roleLabel,
   trimText,
-  type Condition,
+  withoutPosition,
   type ConditionOp,
-  type DisplayContext,
   type Field,
   type FieldErrors,
   type FieldType,
   type WorkingCopy,
 } from '@form-approval/core';
 
+import type { Option } from '@/components/ui/select';
 import type { Tone } from '@/constants/theme';
 
 const OP_WORDS: Record<ConditionOp, string> = {
@@ -36,6 +35,10 @@ export function nameOfField({ label }: Field): string {
   return trimText(label) || 'Untitled field';
 }
 
+export function fieldOptions(fields: readonly Field[]): Option[] {
+  return fields.map((field) => ({ value: field.key, label: nameOfField(field) }));
+}
+
 export function nameOfTemplate({ name }: { name: string }): string {
   return trimText(name) || 'Untitled template';
 }
@@ -45,26 +48,13 @@ export function nameOfRole(role: string): string {
   return role === EMPLOYEE_ROLE ? 'Everyone' : roleLabel(role);
 }
 
-/** Only if “Total” is above 5,000 */
-export function describeCondition(
-  condition: Condition | undefined,
-  fields: readonly Field[],
-  context: DisplayContext,
-): string | undefined {
-  const field = fields.find(({ key }) => key === condition?.field);
-  if (!condition || !field) return undefined;
-  const spell = (value: unknown): string =>
-    kindOf(field.type).comparison?.describe?.(value, context) ?? displayValue(field.type, value, context);
-  const values = [condition.value].flat().map(spell).join(', ');
-  return `Only if “${nameOfField(field)}” ${opWords(condition.op, field.type)} ${values || '…'}`;
-}
-
-export function describeField({ type, required, computed, options, columns }: Field): string {
+export function describeField({ type, required, requiredIf, computed, options, columns }: Field): string {
   return [
     kindOf(type).name,
     options && countOf(options.length, 'option'),
     columns && countOf(columns.length, 'column'),
-    !kindOf(type).holdsNoValue && (computed ? 'Calculated' : required ? 'Required' : 'Optional'),
+    !kindOf(type).holdsNoValue &&
+      (computed ? 'Calculated' : required ? 'Required' : requiredIf ? 'Sometimes required' : 'Optional'),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -78,5 +68,6 @@ export function statusOf(saved: Pick<WorkingCopy, 'status' | 'version'> | undefi
 
 /** The first problem at a path or anywhere below it. */
 export function problemAt(problems: FieldErrors, path: string): string | undefined {
-  return Object.entries(problems).find(([key]) => key === path || key.startsWith(`${path}.`))?.[1];
+  const problem = Object.entries(problems).find(([key]) => key === path || key.startsWith(`${path}.`))?.[1];
+  return problem && withoutPosition(problem);
 }

@@ -65,7 +65,7 @@ export function formOf(id: string): FormStore {
   if (existing) return existing;
 
   const { template, content: start } = requireDraft(id);
-  const form = createFormStore(template.fields, start, (content) => {
+  const form = createFormStore(template, start, (content) => {
     const draft = draftAt(key);
     if (!draft || forms.get(key) !== form || key !== keyOf(id)) return;
     store(key, { ...draft, content, isKept: true, updatedAt: new Date().toISOString() });
@@ -148,7 +148,7 @@ export function onClosedInOtherTab(id: string, listener: () => void): () => void
 function showInForm(key: string, { template, content }: Draft): void {
   const [form, before] = [forms.get(key), draftAt(key)];
   if (!form || !before) return;
-  if (content.values !== before.content.values) form.getState().load(template.fields, content);
+  if (content.values !== before.content.values) form.getState().load(template, content);
   else if (content.files !== before.content.files) {
     form.setState((state) => ({ content: { ...state.content, files: content.files } }));
   }

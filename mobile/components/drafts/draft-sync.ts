@@ -9,6 +9,7 @@ import {
 } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 
+import { currentFormulaContext } from '@/components/fields/formula-context';
 import { showToast } from '@/components/ui/toast';
 import { api } from '@/lib/api';
 import { ApiError, hasCode } from '@/lib/api/api-error';
@@ -216,7 +217,8 @@ async function postAnswers(id: string): Promise<FormRecord> {
 /** A missing file in a hidden field is not submitted, so it stops nothing. */
 function requireShownFiles(draft: Draft, missing: readonly Reference[]): void {
   const { fields } = draft.template;
-  const shown = referencesIn(fields, resolveForm(fields, draft.content.values).values, 'attachment');
+  const { values } = resolveForm(fields, draft.content.values, currentFormulaContext());
+  const shown = referencesIn(fields, values, 'attachment');
   const needed = missing.filter((file) => shown.some(({ id }) => id === file.id));
   if (needed.length > 0) throw refusedFields(describeMissingFiles(draft, needed));
 }

@@ -1,6 +1,8 @@
 import { isEditable, resolveForm, withUntickedBoxes } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 
+import { currentFormulaContext } from '@/components/fields/formula-context';
+
 import { areSameAnswers, differingFields } from './answers';
 import { draftOf, hasChanges, newDraft, onLatestVersion, type Draft } from './draft';
 
@@ -61,6 +63,6 @@ function hasLateChanges(draft: Draft, record: FormRecord): boolean {
   const { fields } = template;
   const changedHere = base ? differingFields(fields, base.values, content.values) : fields;
   const submitted = record.earlierRounds.find(({ round }) => round === draft.round + 1)?.values ?? record.values;
-  const { values } = resolveForm(fields, withUntickedBoxes(fields, content.values));
+  const { values } = resolveForm(fields, withUntickedBoxes(fields, content.values), currentFormulaContext());
   return differingFields(changedHere, submitted, values).length > 0;
 }

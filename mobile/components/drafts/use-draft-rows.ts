@@ -1,8 +1,9 @@
-import { keyValuesOf } from '@form-approval/core';
+import { keyValuesOf, resolveForm } from '@form-approval/core';
 import type { RecordSummary } from '@form-approval/core/api';
 import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 
+import { currentFormulaContext } from '@/components/fields/formula-context';
 import { useRecordList } from '@/components/records/use-record-list';
 
 import { hasUnsavedWork, type Draft } from './draft';
@@ -23,7 +24,7 @@ const isListed = ({ round, isKept }: Draft): boolean => round === 0 && isKept;
 function rowOf(draft: Draft): DraftRow {
   const { id, template, content, updatedAt } = draft;
   const { name: title, category, icon, fields } = template;
-  const keyValues = keyValuesOf(fields, content.values);
+  const keyValues = keyValuesOf(fields, resolveForm(fields, content.values, currentFormulaContext()).values);
   const onDeviceOnly = hasUnsavedWork(draft);
   return { id, title, category, icon, keyValues, updatedAt, urgent: content.urgent, onDeviceOnly };
 }

@@ -30,7 +30,7 @@ function useWorkedOut(field: Field, address: Address): { value: unknown; error: 
   return { value, error };
 }
 
-/** A total, a product or a count of days. It follows the other fields and cannot be typed in. */
+/** A calculated value. It follows the other fields and cannot be typed in. */
 export function ComputedField({ field, address }: { field: Field; address: Address }): ReactElement {
   const styles = useStyles();
   const { value, error } = useWorkedOut(field, address);

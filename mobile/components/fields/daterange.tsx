@@ -23,7 +23,7 @@ function RangeEditor({ field, value, frame, onChange, onDone }: EditorProps): Re
             errorHidden
             error={start && !end ? undefined : frame.error}
             label={`${field.label}, from`}
-            required={field.required}
+            required={frame.required}
             value={start}
             onChange={(day) => change({ start: day, end })}
             onBlur={end ? onDone : undefined}
@@ -35,7 +35,7 @@ function RangeEditor({ field, value, frame, onChange, onDone }: EditorProps): Re
             errorHidden
             error={end && !start ? undefined : frame.error}
             label={`${field.label}, to`}
-            required={field.required}
+            required={frame.required}
             value={end}
             min={start}
             onChange={(day) => change({ start, end: day })}

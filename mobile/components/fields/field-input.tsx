@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 
 import { partsOf } from './by-type';
 import { ComputedField } from './computed';
-import { errorAt, inputName, valueAt, type Address } from './form-store';
+import { errorAt, inputName, isRequiredAt, valueAt, type Address } from './form-store';
 import { ScrollTarget } from './scroll-target';
 import { useFormStore, useOpenForm } from './use-open-form';
 
@@ -23,12 +23,13 @@ export const FieldInput = memo(function FieldInput({ field, row }: FieldInputPro
   );
 });
 
-/** It renders again only when its own value or error changes. */
+/** It renders again only when its own value, error or required mark changes. */
 function TypedField({ field, address }: { field: Field; address: Address }): ReactElement {
-  const { type, label, required, help } = field;
+  const { type, label, help } = field;
   const { change, visit } = useFormStore().getState();
   const value = useOpenForm((state) => valueAt(state, state.content.values, address));
   const error = useOpenForm((state) => errorAt(state, field, address));
+  const required = useOpenForm((state) => isRequiredAt(state, field, address));
   const { Editor } = partsOf(type);
   return (
     <Editor

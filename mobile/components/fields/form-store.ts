@@ -1,21 +1,27 @@
 import {
-  checkValue,
-  checkValues,
+  checkForm,
   columnKey,
   emptyRowIndexes,
   findField,
+  isBlank,
+  isRequired,
   isTable,
+  problemWith,
   resolveForm,
   valueAs,
+  withoutStaleRates,
   type Field,
   type FieldErrors,
+  type ResolvedFields,
   type ResolvedForm,
+  type TemplateDefinition,
   type Values,
 } from '@form-approval/core';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { FileInfo } from '@/lib/files/file-info';
 
+import { currentFormulaContext } from './formula-context';
 import { canShowWhole } from './understood';
 
 /** Everything that the user has put into a form. */
@@ -28,6 +34,8 @@ export interface FormContent {
 }
 
 export const EMPTY_CONTENT: FormContent = { values: {}, urgent: false, files: {}, people: {} };
+
+type FormRules = Pick<TemplateDefinition, 'fields' | 'checks'>;
 
 /** Names a field, or a cell. A row's id stays with it when rows above it come and go. */
 export interface Address {
@@ -54,6 +62,8 @@ interface FormView {
   visited: Record<string, true>;
   /** Errors that only the server or an upload could find, by `inputName`. Each lasts until its input changes. */
   refused: Record<string, string>;
+  /** The input that the user changed last, by `inputName`. */
+  lastChanged?: string;
   /** The input to scroll to. A new object asks again. */
   target?: { name: string };
 }
@@ -71,7 +81,9 @@ export interface FormState extends FormView {
   setUrgent: (urgent: boolean) => void;
   awaitValue: (address: Address, arrival: PendingValue['arrival']) => void;
   /** Shows content that was not entered here, such as another device's. */
-  load: (fields: readonly Field[], content: FormContent) => void;
+  load: (rules: FormRules, content: FormContent) => void;
+  /** Works the form out again, for when the day, the calendar, the applicant or a list may have changed. */
+  recalculate: () => void;
   openRow: (table: string, id: number | undefined) => void;
   insertRow: (table: string, index: number, row: Values) => void;
   removeRow: (table: string, id: number) => void;
@@ -106,12 +118,26 @@ export function valueAt({ rowIds }: FormState, values: Values, { key, row }: Add
   return (values[row.table] as Values[] | undefined)?.[rowIds[row.table]?.indexOf(row.id) ?? -1]?.[key];
 }
 
-/** An error waits until the user has left the field. A computed field is never entered, so it waits for a value. */
+/** What the rules make of the fields beside an input: those of its row, or the form's own. */
+function resolvedAround({ resolved, rowIds }: FormState, { row }: Address): ResolvedFields | undefined {
+  return row ? resolved.rows[row.table]?.[rowIds[row.table]?.indexOf(row.id) ?? -1] : resolved;
+}
+
+export function isRequiredAt(state: FormState, field: Field, address: Address): boolean {
+  const around = field.requiredIf && resolvedAround(state, address);
+  return around ? isRequired(around, field) : field.required;
+}
+
+/**
+ * An error waits until the user has left the field. One that follows from other answers, as a calculated field's or a
+ * check's does, waits only until its own field has a value.
+ */
 export function errorAt(state: FormState, field: Field, address: Address): string | undefined {
   const name = inputName(address);
-  const value = valueAt(state, state.resolved.values, address);
-  const isDue = name in state.visited || (!!field.computed && Number(value) > 0);
-  return state.refused[name] ?? (isDue ? checkValue(field, value) : undefined);
+  const around = resolvedAround(state, address);
+  const followsOthers = field.computed ?? (around?.failedChecks[field.key] && (state.lastChanged ?? name) !== name);
+  const isDue = name in state.visited || (followsOthers && !isBlank(field.type, around?.values[field.key]));
+  return state.refused[name] ?? (around && isDue ? problemWith(around, field) : undefined);
 }
 
 /** A table that needs a row starts with one, which saves a tap. */
@@ -122,13 +148,13 @@ function withFirstRows(fields: readonly Field[], values: Values): Values {
 
 /** `onEdit` hears of each change that the user makes. */
 export function createFormStore(
-  startFields: readonly Field[],
+  startRules: FormRules,
   start = EMPTY_CONTENT,
   onEdit?: (content: FormContent) => void,
 ): FormStore {
   let lastRowId = 0;
 
-  function viewOf(fields: readonly Field[], loaded: FormContent, earlierIds: FormView['rowIds'] = {}): FormView {
+  function viewOf({ fields, checks }: FormRules, loaded: FormContent, earlierIds: FormView['rowIds'] = {}): FormView {
     const values = withFirstRows(fields, loaded.values);
     const tables = fields.filter(isTable).map(({ key }) => key);
     // A table that keeps its length keeps its ids, so that a pending value still finds its row.
@@ -140,11 +166,12 @@ export function createFormStore(
     return {
       fields,
       content: { ...loaded, values },
-      resolved: resolveForm(fields, values),
+      resolved: resolveForm(fields, values, currentFormulaContext(), checks),
       rowIds,
       openRows: Object.fromEntries(tables.map((key) => [key, rowIds[key]?.length === 1 ? rowIds[key][0] : undefined])),
       visited: {},
       refused: {},
+      lastChanged: undefined,
       target: undefined,
     };
   }
@@ -156,19 +183,24 @@ export function createFormStore(
       onEdit?.(content);
     }
 
-    function setValue(key: string, value: unknown, also: Partial<FormState>, named?: Partial<FormContent>): void {
-      const { fields, content } = get();
-      const { [key]: _old, ...others } = content.values;
-      const values = value === undefined ? others : { ...content.values, [key]: value };
+    function valuesWith(key: string, value: unknown): Values {
+      const { values } = get().content;
+      const { [key]: _old, ...others } = values;
+      return value === undefined ? others : { ...values, [key]: value };
+    }
+
+    function setValues(values: Values, also: Partial<FormState>, named?: Partial<FormContent>): void {
+      const { content } = get();
+      const resolved = get().resolved.withValues(values, currentFormulaContext());
       const files = named?.files ? { ...content.files, ...named.files } : content.files;
       const people = named?.people ? { ...content.people, ...named.people } : content.people;
-      edit({ ...content, values, files, people }, { ...also, resolved: resolveForm(fields, values) });
+      edit({ ...content, values, files, people }, { ...also, resolved });
     }
 
     function removeEmptyRows(): void {
-      const { fields, content, rowIds, removeRow } = get();
+      const { fields, resolved, rowIds, removeRow } = get();
       for (const table of fields) {
-        const empty = emptyRowIndexes(table, content.values[table.key]);
+        const empty = emptyRowIndexes(resolved, table);
         for (const id of rowIds[table.key]?.filter((_, index) => empty.includes(index)) ?? []) removeRow(table.key, id);
       }
     }
@@ -190,7 +222,7 @@ export function createFormStore(
     }
 
     return {
-      ...viewOf(startFields, start),
+      ...viewOf(startRules, start),
       edition: 0,
       pending: {},
       locked: false,
@@ -206,7 +238,9 @@ export function createFormStore(
           rowsAt(state.content.values, table).map((cells, index) =>
             state.rowIds[table]?.[index] === id ? { ...cells, [key]: value } : cells,
           );
-        setValue(row?.table ?? key, row ? withCell(row) : value, { refused }, named);
+        const changed = valuesWith(row?.table ?? key, row ? withCell(row) : value);
+        const values = withoutStaleRates(state.fields, state.content.values, changed);
+        setValues(values, { refused, lastChanged: inputName(address) }, named);
       },
 
       visit: (address) => set(({ visited }) => ({ visited: { ...visited, [inputName(address)]: true } })),
@@ -220,8 +254,11 @@ export function createFormStore(
         void arrival.finally(() => set(({ pending: { [name]: _settled, ...pending } }) => ({ pending })));
       },
 
-      load: (fields, content) =>
-        set(({ rowIds, edition }) => ({ ...viewOf(fields, content, rowIds), edition: edition + 1 })),
+      load: (rules, content) =>
+        set(({ rowIds, edition }) => ({ ...viewOf(rules, content, rowIds), edition: edition + 1 })),
+
+      recalculate: () =>
+        set(({ resolved, content }) => ({ resolved: resolved.withValues(content.values, currentFormulaContext()) })),
 
       openRow: (table, id) => set(({ openRows }) => ({ openRows: { ...openRows, [table]: id }, target: undefined })),
 
@@ -229,7 +266,7 @@ export function createFormStore(
         const { content, rowIds, openRows } = get();
         const id = ++lastRowId;
         const insert = <T>(list: T[], item: T): T[] => [...list.slice(0, index), item, ...list.slice(index)];
-        setValue(table, insert(rowsAt(content.values, table), row), {
+        setValues(valuesWith(table, insert(rowsAt(content.values, table), row)), {
           rowIds: { ...rowIds, [table]: insert(rowIds[table] ?? [], id) },
           openRows: { ...openRows, [table]: id },
           target: { name: nameOfRow(table, id) },
@@ -241,7 +278,7 @@ export function createFormStore(
         const ids = rowIds[table] ?? [];
         const rows = rowsAt(content.values, table).filter((_, index) => ids[index] !== id);
         const { [table]: _mended, ...stillRefused } = refused;
-        setValue(table, rows, {
+        setValues(valuesWith(table, rows), {
           rowIds: { ...rowIds, [table]: ids.filter((other) => other !== id) },
           refused: stillRefused,
         });
@@ -249,8 +286,9 @@ export function createFormStore(
 
       validate() {
         if (!canShowWhole(get().fields)) return false;
+        get().recalculate();
         removeEmptyRows();
-        const errors = checkValues(get().fields, get().content.values);
+        const errors = checkForm(get().resolved);
         showErrors(errors);
         return Object.keys(errors).length === 0;
       },

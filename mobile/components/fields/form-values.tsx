@@ -3,7 +3,7 @@ import {
   groupBySection,
   hasSomethingToShow,
   isTable,
-  resolveForm,
+  shownAsSubmitted,
   type Values,
 } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
@@ -37,8 +37,8 @@ export const FormValues = memo(function FormValues(props: FormValuesProps): Reac
   const { id, template, people, attachments, snapshot, values: ownValues } = props.record;
   const { fields } = template;
   const styles = useStyles();
-  const { shown, values } = resolveForm(fields, props.values ?? ownValues);
-  const before = props.previous && resolveForm(fields, props.previous).values;
+  const { values = ownValues, previous: before } = props;
+  const shown = shownAsSubmitted(fields, values);
   const changed = before ? changedFields(fields, before, values) : [];
   const sections = groupBySection(fields, [
     ...shown.filter((one) => hasSomethingToShow(one, values[one.key])),

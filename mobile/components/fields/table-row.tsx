@@ -1,12 +1,12 @@
 import {
-  checkValue,
   copyValues,
   describeCell,
   displayAnswer,
   isBlank,
-  resolveRow,
+  problemWith,
   summarizeRow,
   type Field,
+  type ResolvedFields,
   type Values,
 } from '@form-approval/core';
 import { memo, useState, type ReactElement } from 'react';
@@ -29,7 +29,7 @@ import { ScrollTarget } from './scroll-target';
 import { useFormDisplay } from './use-form-display';
 import { useFormStore, useOpenForm } from './use-open-form';
 
-const NO_CELLS: Values = {};
+const NO_ROW: ResolvedFields = { typed: {}, shown: [], values: {}, requiredKeys: [], failedChecks: {} };
 
 interface TableRowProps {
   table: Field;
@@ -38,8 +38,8 @@ interface TableRowProps {
   canCopy: boolean;
 }
 
-function cellsAt({ content }: FormState, table: Field, index: number): Values {
-  return (content.values[table.key] as Values[] | undefined)?.[index] ?? NO_CELLS;
+function rowAt({ resolved }: FormState, table: Field, index: number): ResolvedFields {
+  return resolved.rows[table.key]?.[index] ?? NO_ROW;
 }
 
 /** A row's card. Its top and its cells listen to the form separately, so that typing renders little. */
@@ -67,16 +67,16 @@ function RowTop({ table, id, index, open }: TableRowProps & { open: boolean }): 
 /** A closed row in two lines. */
 function RowDigest({ table, id, index }: Omit<TableRowProps, 'canCopy'>): ReactElement {
   const rowName = nameOfRow(table.key, id);
-  const typed = useOpenForm((state) => cellsAt(state, table, index));
+  const row = useOpenForm((state) => rowAt(state, table, index));
   const refusal = useOpenForm(({ refused }) => Object.entries(refused).find(([name]) => name.startsWith(rowName))?.[1]);
   const display = useFormDisplay(table.columns ?? [], { table: table.key, id });
 
-  const { shown, values } = resolveRow(table, typed);
+  const { shown, values } = row;
   const { title, amount, rest } = summarizeRow(shown, values);
   const textOf = (column: Field | undefined): string | undefined =>
     column && displayAnswer(column, values[column.key], display);
   const details = rest.map((column) => describeCell(column, values[column.key], display)).filter(Boolean);
-  const problem = refusal ?? firstProblem(shown, values);
+  const problem = refusal ?? firstProblem(row);
   return (
     <RowHeading brief index={index} title={textOf(title)} amount={textOf(amount)}>
       {(!!problem || details.length > 0) && (
@@ -92,10 +92,10 @@ function RowCells({ table, id, index, canCopy }: TableRowProps): ReactElement {
   const styles = useStyles();
   const store = useFormStore();
   const { key, columns = [] } = table;
-  const shown = useOpenForm(useShallow((state) => resolveRow(table, cellsAt(state, table, index)).shown));
+  const shown = useOpenForm(useShallow((state) => rowAt(state, table, index).shown));
   const [asking, setAsking] = useState(false);
   const { insertRow, removeRow } = store.getState();
-  const typed = (): Values => cellsAt(store.getState(), table, index);
+  const typed = (): Values => rowAt(store.getState(), table, index).typed;
 
   function remove(): void {
     if (columns.every((column) => isBlank(column.type, typed()[column.key]))) removeRow(key, id);
@@ -132,9 +132,9 @@ function RowCells({ table, id, index, canCopy }: TableRowProps): ReactElement {
 }
 
 /** Closing a row is leaving its cells, so what is wrong inside shows on the outside. */
-function firstProblem(shown: readonly Field[], values: Values): string | undefined {
-  return shown.flatMap((column) => {
-    const problem = checkValue(column, values[column.key]);
+function firstProblem(row: ResolvedFields): string | undefined {
+  return row.shown.flatMap((column) => {
+    const problem = problemWith(row, column);
     return problem ? `${column.label}: ${problem}` : [];
   })[0];
 }

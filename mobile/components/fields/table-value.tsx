@@ -3,8 +3,8 @@ import {
   compareRows,
   displayAnswer,
   kindOf,
-  resolveRow,
   rowsOf,
+  shownAsSubmitted,
   summarizeRow,
   withinRow,
   type ComparedRow,
@@ -66,7 +66,7 @@ const RowCard = memo(function RowCard(props: RowCardProps): ReactElement {
   const { title, amount, rest } = summarizeRow(table.columns ?? [], cells);
   const context = withinRow(change === 'removed' ? earlierContext : formContext, table, cells);
   // An unticked box is an answer too, whether or not the row holds a value for it.
-  const boxes = resolveRow(table, cells).shown.filter(({ type }) => kindOf(type).untouched !== undefined);
+  const boxes = shownAsSubmitted(table.columns ?? [], cells).filter(({ type }) => kindOf(type).untouched !== undefined);
   const listed = (table.columns ?? []).filter((column) => rest.includes(column) || boxes.includes(column));
   const textOf = (column: Field | undefined): string | undefined =>
     column && displayAnswer(column, cells[column.key], context);

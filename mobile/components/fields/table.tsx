@@ -7,7 +7,7 @@ import { FieldFrame } from '@/components/ui/field-frame';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 
-import { errorAt } from './form-store';
+import { errorAt, isRequiredAt } from './form-store';
 import { blockFlow, LongColumn } from './long-column';
 import { ScrollTarget } from './scroll-target';
 import { TableRow } from './table-row';
@@ -17,11 +17,12 @@ const ROW_HEIGHT = 78;
 
 /** A card per row. One is open at a time and the rest are a line each, so a long table stays short and quick. */
 export const TableInput = memo(function TableInput({ field }: { field: Field }): ReactElement {
-  const { key, label, required, help } = field;
+  const { key, label, help } = field;
   const { insertRow } = useFormStore().getState();
   const rowIds = useOpenForm((state) => state.rowIds[key]) ?? [];
   const openId = useOpenForm((state) => state.openRows[key]);
   const error = useOpenForm((state) => errorAt(state, field, { key }));
+  const required = useOpenForm((state) => isRequiredAt(state, field, { key }));
   const isFull = rowIds.length >= LIMITS.tableRows;
 
   return (

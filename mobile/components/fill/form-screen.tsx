@@ -1,5 +1,5 @@
 import { groupBySection, isTable, type Field } from '@form-approval/core';
-import { memo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -12,6 +12,7 @@ import { TableInput } from '@/components/fields/table';
 import { FormContext, useOpenForm } from '@/components/fields/use-open-form';
 import { Screen } from '@/components/ui/screen';
 import { space } from '@/constants/theme';
+import { useMe } from '@/stores/session';
 
 const FIELD_HEIGHT = 100;
 /** Further than this the form jumps, since a glide would mount everything on the way. */
@@ -35,6 +36,8 @@ export function FormScreen({ store, header, footer, intro, children }: FormScree
   const offset = useRef(0);
   const locked = useStore(store, (state) => state.locked);
   const [watchers] = useState(() => new Set<() => void>());
+  const me = useMe();
+  useEffect(() => store.getState().recalculate(), [store, me]);
 
   function scrollTo(view: View): void {
     if (!body.current) return;

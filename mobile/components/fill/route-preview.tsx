@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
 import type { FormState, FormStore } from '@/components/fields/form-store';
+import { currentFormulaContext } from '@/components/fields/formula-context';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { radius, space } from '@/constants/theme';
@@ -27,8 +28,9 @@ const TYPING_PAUSE_MS = 250;
 export function useRoutePreview(store: FormStore, template: Template, recordId?: string): UseQueryResult<Preview> {
   const valuesOf = ({ content }: FormState): Values => withUntickedBoxes(template.fields, content.values);
   function readRouteKey(): string {
-    const values = valuesOf(store.getState());
-    return [...findLeftOutSteps(template, values), ...findExcludedPeople(template, values)].join();
+    const state = store.getState();
+    const form = state.resolved.withValues(valuesOf(state), currentFormulaContext());
+    return [...findLeftOutSteps(template.route, form), ...findExcludedPeople(template, form.values)].join();
   }
   const [routeKey, setRouteKey] = useState(readRouteKey);
   const follow = useDebouncedCallback(() => setRouteKey(readRouteKey()), TYPING_PAUSE_MS);

@@ -9,7 +9,7 @@ import { showToast } from '@/components/ui/toast';
 import { FormScreen } from './form-screen';
 
 interface TrialFormProps {
-  template: Pick<TemplateDefinition, 'name' | 'fields'>;
+  template: Pick<TemplateDefinition, 'name' | 'fields' | 'checks'>;
   onBack?: () => void;
   /** Shown above the fields. */
   intro?: ReactNode;
@@ -19,7 +19,7 @@ interface TrialFormProps {
 
 /** A whole screen on which a template can be tried as employees will fill it in. Nothing is saved or sent. */
 export function TrialForm({ template, onBack, intro, children }: TrialFormProps): ReactElement {
-  const [store] = useState(() => createFormStore(template.fields));
+  const [store] = useState(() => createFormStore(template));
 
   function check(): void {
     if (store.getState().validate()) showToast('These answers could be submitted.');

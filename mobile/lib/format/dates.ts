@@ -24,6 +24,12 @@ export function instantFormatIn(timeZone: string): (instant: string) => string {
   return (instant) => clock.format(new Date(instant));
 }
 
+/** The day that a date falls on in that zone, as `yyyy-MM-dd`. */
+export function dayIn(timeZone: string, date: Date): string {
+  const calendar = new Intl.DateTimeFormat('en-GB', { timeZone, day: '2-digit', month: '2-digit', year: 'numeric' });
+  return calendar.format(date).split('/').reverse().join('-');
+}
+
 /** The day that a date falls on where the device is, as `yyyy-MM-dd`. */
 export function toDay(date: Date): string {
   return format(date, 'yyyy-MM-dd');

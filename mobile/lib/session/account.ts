@@ -1,3 +1,4 @@
+import { DEFAULT_CALENDAR } from '@form-approval/core';
 import type { Me, SignedIn } from '@form-approval/core/api';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
@@ -50,10 +51,15 @@ async function followOtherTab(): Promise<void> {
   if (ended === 'signed_out' && useSession.getState().token) endSession(ended);
 }
 
+/** Release 0.1.0 kept less of the user. The rest stands in until the server can be asked. */
+function upgradeMe(me: Omit<Me, 'departmentIds'>): Me {
+  return { departmentIds: [me.user.departmentId], ...me, company: { ...DEFAULT_CALENDAR, ...me.company } };
+}
+
 async function readDevice(): Promise<void> {
   const [token, { companyCode, suspendedCode, me }] = await Promise.all([tokenVault.read(), readAccount()]);
   // The iOS keychain outlives an uninstall, so a token alone is no session.
-  const session = token && me ? { token, me } : undefined;
+  const session = token && me ? { token, me: upgradeMe(me) } : undefined;
   if (session) await ignoreFailure(openQueryStorage(ownerKey(session.me)));
   useSession.setState({ companyCode, suspendedCode, ...session });
 }

@@ -10,6 +10,7 @@ import { newestRecords } from './newest-records';
 import { queryableRecords } from './queryable-records';
 import { serialSearch } from './serial-search';
 import { standIns } from './stand-ins';
+import { workCalendar } from './work-calendar';
 
 /** Applied in this order and remembered by name. Once released, a migration never changes: add another. */
 export const migrations: Record<string, Migration> = {
@@ -24,4 +25,5 @@ export const migrations: Record<string, Migration> = {
   standIns,
   deletedDrafts,
   queryableRecords,
+  workCalendar,
 };

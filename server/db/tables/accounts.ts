@@ -10,6 +10,8 @@ export interface CompanyRow {
   currency: string;
   /** When an admin last saved the time zone and the currency. */
   settingsConfirmedAt: string | null;
+  /** A `WorkCalendar` as JSON. Without one, the company has the default. */
+  calendar: string | null;
   /** Grows with each change to people or departments, whose rows are stamped with it. */
   directoryVersion: number;
   createdAt: string;

@@ -1,7 +1,7 @@
 import {
   displayValue,
-  resolveForm,
   rowsOf,
+  shownAsSubmitted,
   valueAs,
   type DisplayContext,
   type Field,
@@ -20,7 +20,7 @@ export function cellsOf(fields: readonly Field[], values: Values, context: Displ
   for (const field of fields) {
     const value = values[field.key];
     if (value !== undefined) cells.set(field.key, cellFor(field, value, context));
-    else if (field.type === 'checkbox' && (shown ??= resolveForm(fields, values).shown).includes(field)) {
+    else if (field.type === 'checkbox' && (shown ??= shownAsSubmitted(fields, values)).includes(field)) {
       cells.set(field.key, cellFor(field, false, context));
     }
   }

@@ -67,6 +67,7 @@ export default function AdminScreen(): ReactElement {
       href: '/admin/waiting',
     },
     { title: 'Company', detail: 'Time zone and currency', icon: 'public', href: '/admin/company' },
+    { title: 'Working week', detail: 'Days, hours and holidays', icon: 'event', href: '/admin/calendar' },
     { title: 'Audit trail', detail: 'Sign-ins and changes', icon: 'history', href: '/admin/audit' },
   ];
   return (

@@ -1,9 +1,9 @@
-import { kindOf, type TypeSetting } from '@form-approval/core';
+import { kindOf, reachIn, type TypeSetting } from '@form-approval/core';
 import { createElement, type ComponentType, type ReactElement } from 'react';
 
-import { CalculationEditor } from '@/components/builder/calculation-editor';
 import { FieldList } from '@/components/builder/field-list';
 import { LimitSetting } from '@/components/builder/limit-setting';
+import { CalculationEditor } from '@/components/builder/rules/calculation-editor';
 import { Section } from '@/components/ui/section';
 
 import { CurrencySetting, DecimalsSetting } from './number-settings';
@@ -23,10 +23,11 @@ const EDITORS: Record<TypeSetting, ComponentType<SettingProps>> = {
   ),
   min: (props) => <LimitSetting {...props} bound="min" />,
   max: (props) => <LimitSetting {...props} bound="max" />,
-  computed: ({ field, others, errorOf, set }) => (
+  computed: ({ editing, field, table, others, errorOf, set }) => (
     <CalculationEditor
       fields={others}
-      value={field.computed}
+      field={field}
+      place={reachIn(editing.definition, table)}
       error={errorOf('computed')}
       onChange={(computed) => set({ computed, required: field.required && !computed })}
     />

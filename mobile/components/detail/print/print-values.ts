@@ -5,9 +5,8 @@ import {
   holdsValue,
   isTable,
   kindOf,
-  resolveForm,
-  resolveRow,
   rowsOf,
+  shownAsSubmitted,
   withinRow,
   type DisplayContext,
   type Field,
@@ -37,7 +36,7 @@ const classOf = ({ type }: Field): string => (kindOf(type).operand === 'number' 
 function printTable(table: Field, value: unknown, display: DisplayContext): Html {
   const columns = table.columns?.filter(holdsValue) ?? [];
   const rows = rowsOf(table, value).map((row, index) => {
-    const { shown } = resolveRow(table, row);
+    const shown = shownAsSubmitted(table.columns ?? [], row);
     const inRow = withinRow(display, table, row);
     const cells = columns.map(
       (one) => html`<td class="${classOf(one)}">${shown.includes(one) && printValue(one, row[one.key], inRow)}</td>`,
@@ -73,8 +72,8 @@ function printRowBlocks(table: Field, value: unknown, display: DisplayContext): 
   return html`${blocks}`;
 }
 
-export function printFields(fields: readonly Field[], answers: Values, display: DisplayContext): Html[] {
-  const { shown, values } = resolveForm(fields, answers);
+export function printFields(fields: readonly Field[], values: Values, display: DisplayContext): Html[] {
+  const shown = shownAsSubmitted(fields, values);
   const amongValues = { ...display, answers: { ...display.answers, ...values } };
   return groupBySection(fields, shown).map((section) => {
     const pairs = section.fields.map((field) => {

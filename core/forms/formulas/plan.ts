@@ -1,0 +1,81 @@
+import type { Field } from '../schema';
+import { prepareRule, type Rule, type RuleSource } from './rules';
+import { columnsOf } from './targets';
+
+/** A field of the form, or a column of `table`, with its rules ready. One that cannot be read is missing. */
+export interface PlannedField {
+  field: Field;
+  table?: Field;
+  showIf?: Rule;
+  computed?: Rule;
+  requiredIf?: Rule;
+}
+
+/** How a form is worked out. It is made once for each template version. */
+export class Plan {
+  /** Each field comes after those that it reads. Any that are caught in a cycle, or read one that is, come last. */
+  readonly order: PlannedField[] = [];
+  private readonly fields: readonly Field[];
+  /** What each field is still waiting for. After sorting, only those last ones are left. */
+  private readonly waiting = new Map<Field, Set<Field>>();
+  private readonly otherRules = new WeakMap<RuleSource, Rule | undefined>();
+
+  private static readonly made = new WeakMap<readonly Field[], Plan>();
+
+  static of(fields: readonly Field[]): Plan {
+    let plan = Plan.made.get(fields);
+    if (!plan) Plan.made.set(fields, (plan = new Plan(fields)));
+    return plan;
+  }
+
+  private constructor(fields: readonly Field[]) {
+    this.fields = fields;
+    this.sort(fields.flatMap((field) => [this.plan(field), ...columnsOf(field).map((one) => this.plan(one, field))]));
+  }
+
+  /** A rule that no field holds: a step's condition, or a check. */
+  ruleFor(source: RuleSource, table?: Field): Rule | undefined {
+    if (!this.otherRules.has(source)) this.otherRules.set(source, prepareRule(source, { fields: this.fields, table }));
+    return this.otherRules.get(source);
+  }
+
+  /** Whether `from` is `to`, or cannot be worked out before it because of a cycle. */
+  leadsBackTo(from: Field, to: Field): boolean {
+    const reached = new Set(this.waiting.has(to) ? [from] : []);
+    for (const field of reached) {
+      if (field === to) return true;
+      for (const next of this.waiting.get(field) ?? []) reached.add(next);
+    }
+    return false;
+  }
+
+  private plan(field: Field, table?: Field): PlannedField {
+    const [showIf, computed, requiredIf] = [field.showIf, field.computed, field.requiredIf].map(
+      (source) => source && prepareRule(source, { fields: this.fields, table }),
+    );
+    return { field, table, showIf, computed, requiredIf };
+  }
+
+  /** Kahn's sort. It has no recursion, since a chain of thousands of columns would overflow the stack. */
+  private sort(all: PlannedField[]): void {
+    const readers = new Map(all.map(({ field }): [Field, PlannedField[]] => [field, []]));
+    for (const planned of all) {
+      const { field, table, showIf, computed } = planned;
+      const inputs = new Set([...(showIf?.targets ?? []), ...(computed?.targets ?? [])].map((target) => target.field));
+      if (table) inputs.add(table);
+      for (const input of inputs) readers.get(input)?.push(planned);
+      if (inputs.size > 0) this.waiting.set(field, inputs);
+      else this.order.push(planned);
+    }
+    for (const { field } of this.order) {
+      for (const reader of readers.get(field) ?? []) {
+        const inputs = this.waiting.get(reader.field);
+        if (inputs?.delete(field) && inputs.size === 0) {
+          this.waiting.delete(reader.field);
+          this.order.push(reader);
+        }
+      }
+    }
+    this.order.push(...all.filter(({ field }) => this.waiting.has(field)));
+  }
+}

@@ -1,0 +1,44 @@
+import { isTable, kindOf } from '../kinds';
+import type { Field } from '../schema';
+
+/** Where a rule stands: on the form, or with `table`, in each of that table's rows. */
+export interface Reach {
+  fields: readonly Field[];
+  table?: Field;
+}
+
+/** What a `{path}` names. */
+export interface Target {
+  field: Field;
+  /** The table that the field is a column of. */
+  table?: Field;
+  /** It is the whole column, and not the cell of the rule's own row. */
+  isColumn: boolean;
+  rangeEnd?: 'start' | 'end';
+}
+
+export function columnsOf(field: Field | undefined): readonly Field[] {
+  return (field && isTable(field) && field.columns) || [];
+}
+
+const byKey = (fields: readonly Field[], key: string | undefined): Field | undefined =>
+  fields.find((field) => field.key === key);
+
+function withRangeEnd(target: Target, [rangeEnd, ...more]: string[]): Target | undefined {
+  if (rangeEnd === undefined) return target;
+  const isEnd = more.length === 0 && (rangeEnd === 'start' || rangeEnd === 'end');
+  return isEnd && kindOf(target.field.type).operand === 'range' ? { ...target, rangeEnd } : undefined;
+}
+
+/** In a row, that row's cells come before the form's fields. */
+export function findTarget(path: string, { fields, table }: Reach): Target | undefined {
+  const [key, ...rest] = path.split('.');
+  const cell = byKey(columnsOf(table), key);
+  const inRow = cell && withRangeEnd({ field: cell, table, isColumn: false }, rest);
+  const field = byKey(fields, key);
+  if (inRow || !field) return inRow;
+
+  const column = byKey(columnsOf(field), rest[0]);
+  if (column) return withRangeEnd({ field: column, table: field, isColumn: true }, rest.slice(1));
+  return withRangeEnd({ field, isColumn: false }, rest);
+}

@@ -1,0 +1,5 @@
+import type { Migration } from '../schema';
+
+export const workCalendar: Migration = async (schema) => {
+  await schema.addColumn('companies', 'calendar', 'text?');
+};
