@@ -1,4 +1,8 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { StoreUnavailableError } from './engine';
+
+/** A call takes this many turns of the event loop to get from its socket to its write. */
+const QUIET_TURNS = 2;
 
 export interface Waiter {
   reject(error: unknown): void;
@@ -14,6 +18,7 @@ export class FairQueue<Item extends Waiter> {
   /** In the order of their turns. No lane is empty. */
   readonly #lanes = new Map<string, Set<Entry<Item>>>();
   readonly #patienceMs: number;
+  #quietTurns = 0;
 
   constructor(patienceMs: number) {
     this.#patienceMs = patienceMs;
@@ -30,6 +35,17 @@ export class FairQueue<Item extends Waiter> {
     };
     const entry = { item, deadline: setTimeout(giveUp, this.#patienceMs) };
     this.#lanes.set(lane, (this.#lanes.get(lane) ?? new Set()).add(entry));
+    this.#quietTurns = 0;
+  }
+
+  /** Lets the event loop run until items stop arriving, or the time is up. On an idle server that takes microseconds. */
+  async gather(limitMs: number): Promise<void> {
+    const deadline = performance.now() + limitMs;
+    this.#quietTurns = 0;
+    do {
+      this.#quietTurns += 1;
+      await nextTurn();
+    } while (this.#quietTurns < QUIET_TURNS && performance.now() < deadline);
   }
 
   /** Takes the oldest item of the next lane that may go. */

@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { DEADLINES } from './deadlines';
 import { StoreUnavailableError } from './engine';
 import { FairQueue, type Waiter } from './fair-queue';
@@ -6,6 +5,8 @@ import type { SqliteConnection } from './sqlite-connection';
 
 /** A batch takes no further unit after this long, so that a crowd of writes holds up neither replies nor reads. */
 const BATCH_MS = 10;
+/** While units keep arriving, a batch waits this long for more. A sync costs far more than a unit does. */
+const GATHER_MS = 10;
 
 interface WaitingUnit extends Waiter {
   /** Does the work, and gives back how to hand its result over. */
@@ -13,8 +14,8 @@ interface WaitingUnit extends Waiter {
 }
 
 /**
- * Lets the units that arrive in one turn of the event loop share a transaction, and so one sync to disk. They run in
- * turn, each in its own savepoint, and none hears its outcome before the commit. Companies take turns.
+ * Lets the units that arrive together share a transaction, and so one sync to disk. They run in turn, each in its own
+ * savepoint, and none hears its outcome before the commit. Companies take turns.
  */
 export class GroupCommit {
   readonly #connection: SqliteConnection;
@@ -44,7 +45,7 @@ export class GroupCommit {
 
   async #drain(): Promise<void> {
     while (!this.#waiting.isEmpty) {
-      await nextTurn();
+      await this.#waiting.gather(GATHER_MS);
       const first = this.#waiting.take();
       if (first) await (this.#openBatch = this.#commit(first).finally(() => (this.#openBatch = undefined)));
     }

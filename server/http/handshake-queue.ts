@@ -1,5 +1,4 @@
 import type { Server, Socket } from 'node:net';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { FairQueue, type Waiter } from '../db/fair-queue';
 
 /** As long as Node allows for the handshake itself. */
@@ -16,17 +15,11 @@ export function queueHandshakes(server: Server): void {
   const waiting = new FairQueue<Waiter & { socket: Socket }>(PATIENCE_MS);
   // A TLS server starts its handshake on this event.
   const listeners = server.listeners('connection');
-  let arrivals = 0;
   let draining: Promise<void> | undefined;
-
-  async function takeInArrivals(): Promise<void> {
-    const deadline = performance.now() + INTAKE_MS;
-    for (let seen; seen !== arrivals && performance.now() < deadline; await nextTurn()) seen = arrivals;
-  }
 
   async function drain(): Promise<void> {
     while (!waiting.isEmpty) {
-      await takeInArrivals();
+      await waiting.gather(INTAKE_MS);
       const socket = waiting.take()?.socket;
       if (!socket?.writable || !server.listening) socket?.destroy();
       else for (const listener of listeners) listener.call(server, socket);
@@ -37,7 +30,6 @@ export function queueHandshakes(server: Server): void {
   server.removeAllListeners('connection').on('connection', (socket) => {
     const reject = (): void => void socket.destroy();
     waiting.add(socket.remoteAddress ?? '', { socket: socket.on('error', reject), reject });
-    arrivals += 1;
     draining ??= drain();
   });
 }
