@@ -1,7 +1,9 @@
-import { foldForSearch, layerIndex, searchFor, type Directory, type RosterLayer, type User } from '@form-approval/core';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { foldForSearch, layerIndex, searchFor, type Directory, type User } from '@form-approval/core';
 
 /** A position becomes a cursor, which has to stay short. */
 const ORDERED_CHARACTERS = 100;
+const PEOPLE_PER_SEGMENT = 1000;
 
 interface Placed {
   person: User;
@@ -9,8 +11,13 @@ interface Placed {
   position: string;
 }
 
-/** One line a person, in the order of their names. One text is searched many times faster than 10,000 small ones. */
-const linesOf = layerIndex((people) => {
+/** One line a person, in the order of their names. One text is searched many times faster than 1,000 small ones. */
+interface Segment {
+  text: string;
+  peopleByLineStart: Map<number, User>;
+}
+
+function buildSegment(people: User[]): Segment {
   const fold = (text: string): string => foldForSearch(text).replace(/[\t\n]/g, ' ');
   const entries = people.map((person) => {
     const name = fold(person.name);
@@ -23,11 +30,27 @@ const linesOf = layerIndex((people) => {
     start += line.length;
   }
   return { text: entries.map(({ line }) => line).join(''), peopleByLineStart };
+}
+
+/** Built a segment at a time, so that other companies' calls go on while a large one is indexed. */
+const segmentsOfLayer = layerIndex(async (people) => {
+  const segments: Segment[] = [];
+  for (let start = 0; start < people.length; start += PEOPLE_PER_SEGMENT) {
+    if (start > 0) await nextTurn();
+    segments.push(buildSegment(people.slice(start, start + PEOPLE_PER_SEGMENT)));
+  }
+  return segments;
 });
 
+async function segmentsOf({ people }: Directory): Promise<Segment[]> {
+  return (await Promise.all(people.layers.map(segmentsOfLayer))).flat();
+}
+
 /** Those whose line holds the word, by name. `line` and `name` are folded for searching. */
-function* linesWith(layer: RosterLayer, word: string): Generator<{ person: User; line: string; name: string }> {
-  const { text, peopleByLineStart } = linesOf(layer);
+function* linesWith(
+  { text, peopleByLineStart }: Segment,
+  word: string,
+): Generator<{ person: User; line: string; name: string }> {
   for (let at = text.indexOf(word); at >= 0 && at < text.length;) {
     const [start, end] = [text.lastIndexOf('\n', at) + 1, text.indexOf('\n', at)];
     const [person, line] = [peopleByLineStart.get(start), text.slice(start, end)];
@@ -37,12 +60,12 @@ function* linesWith(layer: RosterLayer, word: string): Generator<{ person: User;
 }
 
 /** The ids of everyone, leavers too, whose name matches. */
-export function findIdsByName({ people }: Directory, typed: string): string[] {
+export async function findIdsByName(directory: Directory, typed: string): Promise<string[]> {
   const { longestWord, matchesFolded } = searchFor(typed);
-  const found = people.select((layer) =>
-    [...linesWith(layer, longestWord)].filter(({ name }) => matchesFolded(name)).map(({ person }) => person),
-  );
-  return found.map(({ id }) => id);
+  return (await segmentsOf(directory))
+    .flatMap((segment) => [...linesWith(segment, longestWord)])
+    .filter(({ person, name }) => matchesFolded(name) && directory.people.isCurrent(person))
+    .map(({ person }) => person.id);
 }
 
 interface PeopleQuery {
@@ -55,12 +78,15 @@ interface PeopleQuery {
 }
 
 /** The first people who match, by name. */
-export function findPeople({ people }: Directory, { typed, accepts, after, count }: PeopleQuery): Placed[] {
+export async function findPeople(
+  directory: Directory,
+  { typed, accepts, after, count }: PeopleQuery,
+): Promise<Placed[]> {
   const { longestWord, matchesFolded } = searchFor(typed);
-  const found = people.layers.flatMap((layer) => {
+  const found = (await segmentsOf(directory)).flatMap((segment) => {
     const page: Placed[] = [];
-    for (const { person, line, name } of linesWith(layer, longestWord)) {
-      if (!matchesFolded(line) || !accepts(person) || !people.isCurrent(person)) continue;
+    for (const { person, line, name } of linesWith(segment, longestWord)) {
+      if (!matchesFolded(line) || !accepts(person) || !directory.people.isCurrent(person)) continue;
       const position = positionOf(person, name);
       if (position > after) page.push({ person, position });
       if (page.length === count) break;

@@ -8,7 +8,7 @@ export async function listUsers(
   { q = '', status, cursor = '', limit }: Parsed<'GET /users', 'query'>,
 ): Promise<Page<ListedUser>> {
   if (status === 'deactivated' && !isAdmin(caller.user)) return { items: [], nextCursor: null };
-  const found = findPeople(caller.directory, {
+  const found = await findPeople(caller.directory, {
     typed: q,
     accepts: (person) => (status ? person.status === status : person.status !== 'deactivated'),
     after: Buffer.from(cursor, 'base64url').toString(),
