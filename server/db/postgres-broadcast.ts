@@ -100,8 +100,9 @@ export class PostgresBroadcast extends Broadcast {
 
   #notify(channel: string, messages: string[]): Promise<boolean> {
     const text = 'select pg_notify($1, $2::text || message) from unnest($3::text[]) as message';
+    const query = { name: 'notify', text, values: [channel, this.origin, messages] };
     return this.#connections
-      .use('notify', (client) => this.#connections.promptAnswer(client.query(text, [channel, this.origin, messages])))
+      .use('notify', (client) => this.#connections.promptAnswer(client.query(query)))
       .then(
         () => true,
         () => false,

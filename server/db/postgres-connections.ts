@@ -6,6 +6,7 @@ import { FairShare } from './fair-share';
 import { GatheringSocket } from './gathering-socket';
 import { connectionConfig } from './postgres-config';
 import { ignore, isConnectionLoss, rethrowAsOutage, rethrowClassified } from './postgres-errors';
+import { PREPARE_FOR_LOCKS } from './postgres-locks';
 
 const POOL_SIZE = 16;
 
@@ -28,7 +29,8 @@ export class PostgresConnections {
       idleTimeoutMillis: 0,
       pipeline: true,
       // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits this hook, which its types omit.
-      onConnect: (client) => this.promptAnswer(client.on('error', ignore).query(setDeadlines)),
+      onConnect: (client) =>
+        this.promptAnswer(client.on('error', ignore).query(`${setDeadlines}; ${PREPARE_FOR_LOCKS}`)),
     });
     // A lost connection fails its queries and leaves the pool. Unheard, the event would end the process too.
     this.#pool.on('error', ignore);

@@ -1,11 +1,10 @@
-import { crc32 } from 'node:zlib';
 import { CompiledQuery, SelectQueryNode, type QueryResult } from 'kysely';
-import pg from 'pg';
+import type pg from 'pg';
 import { StoreSetupError, type CompanyLock, type Engine, type OpenTransaction, type RunQuery } from './engine';
 import { PostgresBroadcast, SERVER_NAME_PREFIX } from './postgres-broadcast';
-import { LOCK_SPACE } from './postgres-config';
 import { PostgresConnections } from './postgres-connections';
 import { ignore } from './postgres-errors';
+import { lockStatements } from './postgres-locks';
 
 const MAX_NAMED_STATEMENTS = 500;
 const MAX_NAMED_PARAMETERS = 200;
@@ -125,12 +124,4 @@ export class PostgresEngine implements Engine {
     if (isWorthNaming && names.size < MAX_NAMED_STATEMENTS && !names.has(text)) names.set(text, `s${names.size}`);
     return names.get(text);
   }
-}
-
-/** Literals, not parameters, so that these travel with BEGIN. Each statement sees what committed before it began. */
-function lockStatements(lock: CompanyLock | null): string {
-  if (!lock) return `select pg_advisory_xact_lock(${LOCK_SPACE.database}, 0)`;
-  const acquire = lock.exclusive ? 'pg_advisory_xact_lock' : 'pg_advisory_xact_lock_shared';
-  return `select ${acquire}(${LOCK_SPACE.company}, ${crc32(lock.companyId) >>> 1});
-    select "directoryVersion" from companies where "companyId" = ${pg.escapeLiteral(lock.companyId)}`;
 }
