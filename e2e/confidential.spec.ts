@@ -47,8 +47,11 @@ test('a confidential form goes to its second choice, waits for a holder and move
   await expect(admin.getByText(/Staff concern|Emma|Hearing|FIN-/)).toHaveCount(0);
   await expect.poll(() => company.admin.api.call('GET /notifications')).toMatchObject({ items: [{ read: true }] });
 
+  await button(admin, 'Back').tap();
+  await expect(button(admin, /HR needs a holder/)).toBeVisible();
   await setRoles(company, company.finance, ['hr']);
   await expect(step).toContainText('It went to Fiona Finance');
+  await expect(button(admin, /HR needs a holder/)).toHaveCount(0);
 });
 
 test('Browse and a closed form empty on screen when the right to browse goes', async ({ company, openApp }) => {

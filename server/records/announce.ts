@@ -1,4 +1,6 @@
 import {
+  ADMIN_ROLE,
+  findVacantStep,
   noticesFor,
   participantsOf,
   pendingApprovals,
@@ -57,6 +59,13 @@ export function forgetNotifications(tx: Tx, flow: Flow, context: FlowContext): C
   ];
 }
 
+/** Once the step that lacked an approver no longer does, the admins' notice of it is out of date. */
+function adminsWithStaleNotice(before: Flow, flow: Flow, { directory }: FlowContext): string[] {
+  const wasVacant = findVacantStep(before);
+  if (!wasVacant || wasVacant.id === findVacantStep(flow)?.id) return [];
+  return directory.holdersOf(ADMIN_ROLE).map(({ id }) => id);
+}
+
 function audienceOf(event: RecordEvent, before: Flow, flow: Flow, context: FlowContext): string[] {
   // A view changes no list, and on a large step everyone would hear of everyone else's.
   if (event.type === 'viewed') return [flow.applicantId, event.actorId];
@@ -80,6 +89,12 @@ export function announce(tx: Tx, before: StoredRecord, outcome: Outcome, context
   };
 
   const writes = forgetNotifications(tx, flow, context);
+  const adminIds = adminsWithStaleNotice(before.flow, flow, context);
+  if (adminIds.length > 0) {
+    const theirs = tx.deleteFrom('notifications').where(tx.isAmong('userId', adminIds));
+    writes.push(theirs.where('recordId', '=', flow.id).where('type', '=', 'approver_needed'));
+    for (const adminId of adminIds) audience.set(adminId, false);
+  }
   for (const notice of noticesFor(before.flow, outcome, context)) {
     const row: SharedColumns = {
       id: orderedId(new Date(now)),

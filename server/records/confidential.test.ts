@@ -75,9 +75,12 @@ test('as its holders leave, it waits, admins learn only the role, and an import 
   expect(JSON.stringify([waiting, notifications, inbox.messages])).not.toMatch(
     new RegExp(`Grievance|personnel|PER-|record-voice|Annika|${ann.id}|${record.templateId}`),
   );
-  inbox.close();
 
   await admin.call('POST /users/import', { body: upload('staff.csv', 'Name,Email,Roles\nHugo,hugo@example.com,hr') });
+  expect((await admin.call('GET /notifications')).items).toEqual([]);
+  await vi.waitFor(() => expect(inbox.messages.at(-1)).toMatchObject({ type: 'assigned' }), 20_000);
+  expect(JSON.stringify(inbox.messages)).not.toMatch(/Grievance|Annika/);
+  inbox.close();
   expect((await decideOn(await reread(hugo, record), hugo)).status).toBe('approved');
 });
 

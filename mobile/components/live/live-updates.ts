@@ -25,6 +25,14 @@ function addNotification(notification: Notification): void {
   });
 }
 
+/** The server takes back its notice of a stuck form that has moved on, and those of a form that the user has lost. */
+function mayHoldStaleNotice(recordId: string, canRead: boolean): boolean {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Notification>>>({ queryKey: ['GET /notifications'] })
+    .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
+    .some((notice) => notice.recordId === recordId && (!canRead || notice.type === 'approver_needed'));
+}
+
 /** Whatever is on screen and found the server out of reach recovers without a tap on Retry. */
 function retryFailed(): void {
   void queryClient.refetchQueries(
@@ -58,6 +66,7 @@ export function startLiveUpdates(userId: string): () => void {
     headers: { Prefer: 'draft-events, list-updates' },
     onMessage({ recordId, type, lists, notification }) {
       if (lists && type !== 'viewed') applyListUpdate(recordId, lists);
+      if (mayHoldStaleNotice(recordId, !lists || !!lists.row)) refreshNotifications();
       if (!notification) return;
       addNotification(notification);
       void pushGateway.deliver(notification);
