@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { decideOn, holdersOf, listedIds, reread, startServer, submitForm, upload } from '../testing';
-import { openStream } from '../testing/event-stream';
+import { openStream, preferring } from '../testing/event-stream';
 
 const server = await startServer();
 const ANSWERS = { subject: 'Other', date: '2027-01-05', account: 'It happened.', outcome: 'An apology' };
@@ -61,7 +61,7 @@ test('as its holders leave, it waits, admins learn only the role, and an import 
   const director = await hire('Director', 'executive');
   const [hana, hugo] = [await hire('Hana', 'hr', { managerId: director.id }), await hire('Hugo', 'hr')];
   const record = await file();
-  const inbox = await openStream(admin, '/api/events');
+  const inbox = await openStream(preferring(admin, 'list-updates'), '/api/events');
   await change(hana, { status: 'deactivated' });
   expect(holdersOf(await reread(ann, record))).toEqual([hugo.id]);
   await change(hugo, { roles: [] });

@@ -17,11 +17,12 @@ const putSearchEntry = prepared((db, entry: Placeholders<SearchEntryRow>) =>
 export function searchEntryWrite(
   tx: Tx,
   { position, template, submitted = {} }: StoredRecord,
-  { snapshot }: Flow,
+  { snapshot, applicantId }: Flow,
 ): Compilable {
   const { names = {}, currency = '' } = snapshot ?? {};
   const texts = searchTextsOf(template.fields, submitted, { locale: 'en', currency, nameOf: (id) => names[id] });
-  return putSearchEntry(tx, { position, words: entryWords(texts) });
+  // A row shows the name that its applicant had then, so that name must find it after they are renamed.
+  return putSearchEntry(tx, { position, words: entryWords([names[applicantId] ?? '', ...texts]) });
 }
 
 /** Keeps the values of the record's latest round, which a resubmit is about to replace. */

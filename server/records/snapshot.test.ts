@@ -28,7 +28,7 @@ test('a closed form, its row and its export stay the same when people, departmen
   const record = await decideOn(await submit(), boss);
   const read = async () => ({
     record: await reread(admin, record),
-    rows: (await admin.call('GET /records', { query: { view: 'browse' } })).items,
+    rows: (await admin.call('GET /records', { query: { view: 'browse', q: 'Ann' } })).items,
     csv: await admin.call('GET /records/export', { query: { templateId: template.id } }),
   });
   const before = await read();

@@ -74,7 +74,14 @@ function convertRecord(
       event: JSON.stringify(event),
     })),
     participants: Array.from(handlerIds, (userId) => ({ userId, part: 'handled', position, applicantId })),
-    searchEntries: submitted ? [{ position, words: entryWords(searchTexts(submitted, template, company)) }] : [],
+    searchEntries: submitted
+      ? [
+          {
+            position,
+            words: entryWords([flow.snapshot?.names[applicantId] ?? '', ...searchTexts(submitted, template, company)]),
+          },
+        ]
+      : [],
   };
 }
 
