@@ -29,7 +29,8 @@ export function reconcile(held: Draft, record: FormRecord | undefined): Reconcil
 export function withOwnAnswers(draft: Draft, server: Draft): Draft {
   const { template, content, isKept, updatedAt, notes } = draft;
   const files = { ...content.files, ...server.content.files };
-  return { ...server, template, content: { ...content, files }, isKept, updatedAt, notes };
+  const currency = server.currency ?? draft.currency;
+  return { ...server, template, content: { ...content, files }, isKept, updatedAt, notes, currency };
 }
 
 /** The server's version in the draft's place. It may name files that only this device has, so those stay. */
@@ -40,9 +41,9 @@ export function withServerAnswers({ content, isKept, updatedAt }: Draft, server:
 
 function afterDeletion(draft: Draft): Draft | undefined {
   if (!hasChanges(draft) && !draft.sent) return undefined;
-  const { id, template, content, revision, updatedAt } = draft;
+  const { id, template, content, revision, updatedAt, currency } = draft;
   const told = revision > 0 ? ['This draft was deleted on another device. Your changes are kept here.'] : [];
-  return { ...newDraft(id, template, content), isKept: true, updatedAt, notes: [...draft.notes, ...told] };
+  return { ...newDraft(id, template, content), isKept: true, updatedAt, currency, notes: [...draft.notes, ...told] };
 }
 
 function withinRound(draft: Draft, server: Draft): Draft {
