@@ -7,6 +7,7 @@ export const LIMITS = {
   tableRows: 200,
   tableColumns: 20,
   decimals: 10,
+  relatedForms: 200,
   relatedTemplates: 20,
   formulaLength: 1000,
   formulaLevels: 32,

@@ -18,7 +18,7 @@ test('the session, lists and unsent work that release 0.1.0 stored open with no 
     },
   });
 
-  await button(page, /Team purchase.*Marco Manager.*420\.00/).tap();
+  await button(page, /Team purchase.*420\.00.*Marco Manager/).tap();
   await expect(shown(page, 'It is for the new starter.').first()).toBeVisible();
   await expect(input(page, 'Write a comment')).toHaveValue('Which supplier?');
   await button(page, 'Back').tap();
@@ -61,9 +61,9 @@ test('an app that the server finds too old reloads once, says so, and keeps its 
 const fromNewerServer = (change) => (page) =>
   page.route(/\/api\/(?!.*events)/, async (route) => {
     const request = route.request();
-    if (request.method() !== 'GET') return route.continue();
     const { 'if-none-match': _validator, ...headers } = request.headers();
-    const response = await fetch(request.url(), { headers });
+    const response = await fetch(request.url(), { method: request.method(), headers, body: request.postData() });
+    if (response.status === 204) return route.fulfill({ status: 204 });
     const json = JSON.parse(await response.text(), (_key, value) =>
       value?.constructor === Object ? { ...value, ...change(value) } : value,
     );

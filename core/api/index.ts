@@ -4,6 +4,7 @@ import { attachmentEndpoints } from './attachments';
 import { liveEndpoints } from './live';
 import { peopleEndpoints } from './people';
 import { recordEndpoints } from './records';
+import { relatedFormEndpoints } from './related-forms';
 import { templateEndpoints } from './templates';
 
 export { templateDefinitionSchema } from '../templates/schema';
@@ -14,6 +15,7 @@ export type * from './live';
 export type * from './people';
 export type * from './record-schemas';
 export type * from './records';
+export type * from './related-forms';
 export type * from './templates';
 
 /** The whole HTTP contract. The server registers its routes from it, and the app takes its types. */
@@ -22,6 +24,7 @@ export const endpoints = {
   ...peopleEndpoints,
   ...templateEndpoints,
   ...recordEndpoints,
+  ...relatedFormEndpoints,
   ...attachmentEndpoints,
   ...liveEndpoints,
 };

@@ -38,7 +38,7 @@ export const recordSchema = flowSchema.extend({
   commentCount: z.int(),
   /** Who would be asked at the steps to come, as things stand. */
   upcoming: z.array(previewStepSchema.extend({ approverCount: z.int() })),
-  /** The name of everyone whom the record mentions, by id. Those who sent it or acted on it keep the name they had. */
+  /** By id, the name of each person and related form that it mentions. Those who acted on it keep the name they had. */
   people: z.record(z.string(), z.string()),
   actions: z.array(z.enum(RECORD_ACTIONS)),
   /** True when this is a brief record, and some of its history is left out. */

@@ -48,7 +48,7 @@ const snapshotSchema = z.object({
   departmentId: id,
   departmentName: z.string(),
   applicantEmail: z.string(),
-  /** The names of the applicant and of the people chosen in the fields, by id. */
+  /** The names of the applicant and of the people and forms chosen in the fields, by id. */
   names: z.record(z.string(), z.string()),
 });
 

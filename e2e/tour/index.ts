@@ -1,6 +1,7 @@
 import { builderStops } from './builder';
 import { confidentialStops } from './confidential';
 import { draftsStops } from './drafts';
+import { fieldsStops } from './fields';
 import { formsStops } from './forms';
 import { progressStops } from './progress';
 import { shellStops } from './shell';
@@ -8,6 +9,7 @@ import { shellStops } from './shell';
 /** Every screen and state of the app, by area. */
 export const TOUR = {
   forms: formsStops,
+  fields: fieldsStops,
   drafts: draftsStops,
   progress: progressStops,
   confidential: confidentialStops,

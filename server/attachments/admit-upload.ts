@@ -1,6 +1,7 @@
 import {
   checkFileCount,
   findField,
+  kindOf,
   invalidField,
   Refusal,
   requireAction,
@@ -34,7 +35,8 @@ export async function admitUpload(tx: Tx, record: StoredRecord, arrival: Arrival
   if (earlier) throw idInUse();
 
   requireAction('edit', record.flow, userId, now);
-  if (findField(record.template.fields, fieldKey)?.type !== 'attachment') {
+  const field = findField(record.template.fields, fieldKey);
+  if (!field || kindOf(field.type).refersTo !== 'attachment') {
     throw invalidField('fieldKey', 'This form has no attachment field with that key.');
   }
   const stored = (await loadAttachments(tx, record)).filter((row) => row.fieldKey === fieldKey);

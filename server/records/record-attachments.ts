@@ -1,4 +1,11 @@
-import { referencesIn, refuseIfInvalid, type Field, type Reference, type Values } from '@form-approval/core';
+import {
+  canReferTo,
+  referencesIn,
+  refuseIfInvalid,
+  type Field,
+  type Reference,
+  type Values,
+} from '@form-approval/core';
 import type { Attachment } from '@form-approval/core/api';
 import type { CompanyDb, Tx } from '../db';
 import type { AttachmentRow } from '../db/tables/attachments';
@@ -25,7 +32,7 @@ export async function listAttachments(db: CompanyDb, record: StoredRecord, userI
 
 /** Oldest first. Most templates take no files, and their records cost no query. */
 export async function loadAttachments(db: CompanyDb, { flow, template }: StoredRecord): Promise<AttachmentRow[]> {
-  if (!takesFiles(template.fields)) return [];
+  if (!canReferTo(template.fields, 'attachment')) return [];
   return db.selectFrom('attachments').selectAll().where('recordId', '=', flow.id).orderBy('createdAt').execute();
 }
 
@@ -72,11 +79,7 @@ export async function releaseDraftFiles(services: Services, tx: Tx, draft: Store
 }
 
 export function fileReferences(fields: readonly Field[], values: Values): Reference[] {
-  return takesFiles(fields) ? referencesIn(fields, values, 'attachment') : [];
-}
-
-function takesFiles(fields: readonly Field[]): boolean {
-  return fields.some(({ type, columns }) => type === 'attachment' || (columns !== undefined && takesFiles(columns)));
+  return canReferTo(fields, 'attachment') ? referencesIn(fields, values, 'attachment') : [];
 }
 
 /** A file counts only in the field that it was uploaded to. */

@@ -16,6 +16,7 @@ import { listWaiting } from './lists/list-waiting';
 import { presentRecord } from './present-record';
 import { previewRoute } from './preview-route';
 import { reassignRecord } from './reassign-record';
+import { listRelated } from './related/list-related';
 import { saveRecord } from './save-record';
 import { commentOnRecord, viewRecord } from './side-actions';
 import { loadVisibleRecord, type StoredRecord } from './stored-record';
@@ -62,6 +63,7 @@ function listRoutes(app: App): void {
   route(app, 'GET /records/:id', async (call) =>
     present(call, await loadVisibleRecord(services, call.caller.db, call.caller, call.params.id), call.query),
   );
+  route(app, 'GET /records/:id/related', ({ caller, params }) => listRelated(services, caller, params.id));
   route(app, 'GET /records/:id/estimate', async ({ caller, params }) =>
     estimateFor(caller.db, (await loadVisibleRecord(services, caller.db, caller, params.id)).template.id),
   );

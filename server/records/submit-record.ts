@@ -20,6 +20,7 @@ import { withRecord } from './act-on-record';
 import { formulaContextFor } from './formula-context';
 import { listPosition } from './positions';
 import { settleSubmittedFiles } from './record-attachments';
+import { linkWrites, withRelatedForms } from './related/link-related';
 import { earlierRoundWrites, searchEntryWrite } from './rounds';
 import { requireRevision } from './save-record';
 import { nextSerialNumber } from './serial-counter';
@@ -48,14 +49,20 @@ export function submitRecord(
     const { currency } = caller.company;
     const formulaContext = formulaContextFor(caller.company, context);
     const command = { actorId: caller.user.id, values: typed, formulaContext, currency, round };
-    const { values, ...outcome } = submit(flow, command, context);
+    const { values, ...routed } = submit(flow, command, context);
     if (!values) return record;
     requirePresentPeople(context, values);
+    const applicant = { user: context.applicant, directory: context.directory };
+    const outcome = await withRelatedForms(services, tx, applicant, record, { values, outcome: routed });
     await settleSubmittedFiles(services, tx, record, values);
 
     const position = isFirst ? listPosition(id, context) : record.position;
     const next = { ...record, position, edits: undefined, submitted: values };
-    const writes = [...earlierRoundWrites(tx, record), searchEntryWrite(tx, next, outcome.flow)];
+    const writes = [
+      ...earlierRoundWrites(tx, record),
+      ...linkWrites(tx, record, next),
+      searchEntryWrite(tx, next, outcome.flow),
+    ];
     const columns = {
       keyValues: JSON.stringify(keyValuesOf(template.fields, values)),
       edits: null,

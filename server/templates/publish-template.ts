@@ -16,6 +16,7 @@ import type { TemplateRow } from '../db/tables/forms';
 import type { Services } from '../services';
 import type { Caller } from '../sessions/authenticate';
 import { announceNewVersion } from './announce-new-version';
+import { checkRelatedTemplates } from './check-related-templates';
 import { listCurrent } from './find-templates';
 import { definitionOf, loadWorkingCopy, requireRevision } from './working-copy';
 
@@ -56,7 +57,11 @@ async function addVersion(
   const { id: templateId, fields } = workingCopy;
   const version = workingCopy.version + 1;
   const previous = version > 1 ? await templates.version(tx, templateId, version - 1) : undefined;
-  const problems = { ...(previous && checkKeyReuse(previous, fields)), ...checkTemplate(workingCopy) };
+  const problems = {
+    ...(previous && checkKeyReuse(previous, fields)),
+    ...(await checkRelatedTemplates(tx, workingCopy)),
+    ...checkTemplate(workingCopy),
+  };
   refuseIfInvalid(problems, 'This template cannot be published yet.');
 
   const fieldHistory = previous && extendFieldHistory(previous, fields, version);

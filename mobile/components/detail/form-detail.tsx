@@ -18,6 +18,7 @@ import { useMe } from '@/stores/session';
 import { Comments } from './comments';
 import { DetailFooter } from './detail-footer';
 import { DetailPopup } from './detail-popup';
+import { LaterForms } from './later-forms';
 import type { Popup } from './popup';
 import { SubmittedValues } from './submitted-values';
 import { useKeyboardOpen } from './use-keyboard-open';
@@ -94,6 +95,7 @@ export function FormDetail({ record, stream, notice, commentNews, run, onGoOn }:
           ))}
         </Section>
         {isApplicant && values}
+        <LaterForms recordId={record.id} />
         <Comments view={view} scrollToEnd={showComments} />
       </ChangesAppear>
       {popup && <DetailPopup record={record} offered={task.offered} popup={popup} onChange={setPopup} />}

@@ -4,10 +4,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { SelectTrigger } from '@/components/ui/select-trigger';
+import { Text } from '@/components/ui/text';
 import { recordQuery } from '@/lib/cache/record-cache';
 
-import type { EditorProps, FieldParts } from './parts';
+import type { EditorProps, FieldParts, ValueProps } from './parts';
 import { RecordPicker } from './record-picker';
+import { RelatedFormRow, useRelatedForms } from './related-form-row';
 import { useFormDisplay } from './use-form-display';
 import { useFormStore } from './use-open-form';
 
@@ -50,4 +52,10 @@ function RecordEditor({ field, address, value, frame, onDone }: EditorProps): Re
   );
 }
 
-export const record: FieldParts = { Editor: RecordEditor, width: 'wide' };
+/** Until the server has given its status, and whether the reader may open it, it shows by the name that the form keeps. */
+function RecordValue({ field, value, context }: ValueProps): ReactElement {
+  const form = useRelatedForms(context.recordId)?.earlier.find(({ id }) => id === value);
+  return form ? <RelatedFormRow {...form} /> : <Text selectable>{displayAnswer(field, value, context)}</Text>;
+}
+
+export const record: FieldParts = { Editor: RecordEditor, Value: RecordValue, width: 'wide' };

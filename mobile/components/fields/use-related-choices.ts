@@ -1,6 +1,6 @@
 import { nameOfRelatedForm, searchFor } from '@form-approval/core';
 import type { Page, RecordSummary } from '@form-approval/core/api';
-import { useQuery, type InfiniteData } from '@tanstack/react-query';
+import { useQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 
 import { SEARCH_DELAY_MS } from '@/components/people/use-people';
@@ -8,7 +8,7 @@ import { api } from '@/lib/api';
 import { queryClient } from '@/lib/cache/query-client';
 
 /** The user's own forms come first. */
-const VIEWS = ['mine', 'todo', 'browse'] as const;
+const VIEWS = ['mine', 'todo', 'handled', 'browse'] as const;
 const ROWS_PER_VIEW = 20;
 
 interface RelatedChoices {
@@ -20,34 +20,45 @@ interface RelatedChoices {
   retry: () => void;
 }
 
-function rowsOnDevice(search: string): RecordSummary[] {
-  const { matches } = searchFor(search);
+const rowsIn = (pages?: Page<RecordSummary>[]): RecordSummary[] | undefined => pages?.flatMap(({ items }) => items);
+
+function rowsOnDevice(): RecordSummary[] {
   return queryClient
     .getQueriesData<Partial<InfiniteData<Page<RecordSummary>>>>({ queryKey: ['GET /records'] })
-    .flatMap(([, list]) => list?.pages?.flatMap(({ items }) => items) ?? [])
-    .filter((row) => matches(nameOfRelatedForm(row)));
+    .flatMap(([, list]) => rowsIn(list?.pages) ?? []);
 }
 
-/** The submitted forms that the user can see. Until the server answers, they are those in the device's own lists. */
-export function useRelatedChoices(templateIds: readonly string[], search: string): RelatedChoices {
-  const typed = search.trim();
-  const [q] = useDebounce(typed, SEARCH_DELAY_MS);
+/** The first page of each view, for each of the templates. */
+function useFirstPages(templateIds: readonly string[], q: string): UseQueryResult<Page<RecordSummary>[]> {
   const templates = templateIds.length > 0 ? templateIds : [undefined];
   const queries = VIEWS.flatMap((view) =>
     templates.map((templateId) => ({ view, templateId, q: q || undefined, limit: ROWS_PER_VIEW })),
   );
-  const { data, error, refetch } = useQuery({
+  return useQuery({
     queryKey: ['related choices', queries],
     queryFn: ({ signal }) => Promise.all(queries.map((query) => api('GET /records', { query, signal }))),
   });
-  const pages = q === typed ? data : undefined;
-  const rows = (pages?.flatMap(({ items }) => items) ?? rowsOnDevice(typed)).filter(
+}
+
+/**
+ * The submitted forms that the user can see. The newest are matched here by their names, which the server does not
+ * search, and the server adds those that it finds. Until it answers, the newest are those in the device's own lists.
+ */
+export function useRelatedChoices(templateIds: readonly string[], search: string): RelatedChoices {
+  const typed = search.trim();
+  const [q] = useDebounce(typed, SEARCH_DELAY_MS);
+  const newest = useFirstPages(templateIds, '');
+  const { data, error, refetch } = useFirstPages(templateIds, q);
+  const found = q === typed ? data : undefined;
+  const { matches } = searchFor(typed);
+  const named = (rowsIn(newest.data) ?? rowsOnDevice()).filter((row) => matches(nameOfRelatedForm(row)));
+  const rows = [...named, ...(rowsIn(found) ?? [])].filter(
     ({ status, templateId }) => status !== 'draft' && (templateIds.length === 0 || templateIds.includes(templateId)),
   );
   return {
     forms: [...new Map(rows.map((row) => [row.id, row])).values()],
-    partial: pages?.some(({ nextCursor }) => nextCursor !== null) ?? true,
-    searching: !pages && !error,
+    partial: found?.some(({ nextCursor }) => nextCursor !== null) ?? true,
+    searching: !found && !error,
     error,
     retry: () => void refetch(),
   };

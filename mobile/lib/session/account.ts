@@ -6,6 +6,7 @@ import { api } from '@/lib/api';
 import { eraseKeptTemplates } from '@/lib/cache/kept-templates';
 import { closeQueryStorage, openQueryStorage, writeWithPriority } from '@/lib/cache/query-storage';
 import { onOtherTabWrite } from '@/lib/device/other-tabs';
+import { storedFormat } from '@/lib/device/stored-format';
 import { endSession, ownerKey, useSession, type SessionEnd } from '@/stores/session';
 
 import { confirmEndedSessions, rememberEndedSession, watchEndedSessions } from './ended-sessions';
@@ -22,6 +23,7 @@ interface StoredAccount {
   ended?: SessionEnd;
 }
 
+const accountFormat = storedFormat<StoredAccount>();
 const signOutTasks = new Set<() => Promise<unknown>>();
 let restoring: Promise<void> | undefined;
 
@@ -33,7 +35,7 @@ function ignoreFailure(work: Promise<unknown>): Promise<unknown> {
 function keepDeviceInStep(): void {
   useSession.subscribe(({ companyCode, suspendedCode, token, me, ended }, previous) => {
     const account: StoredAccount = { companyCode, suspendedCode, me: token ? me : undefined, ended };
-    void ignoreFailure(writeWithPriority(ACCOUNT_KEY, JSON.stringify(account)));
+    void ignoreFailure(writeWithPriority(ACCOUNT_KEY, accountFormat.serialize(account)));
     if (token === previous.token) return;
     void ignoreFailure(
       token ? tokenVault.write(token) : Promise.all([tokenVault.erase(), closeQueryStorage(), eraseKeptTemplates()]),
@@ -42,7 +44,7 @@ function keepDeviceInStep(): void {
 }
 
 async function readAccount(): Promise<StoredAccount> {
-  return JSON.parse((await AsyncStorage.getItem(ACCOUNT_KEY)) ?? '{}') as StoredAccount;
+  return accountFormat.parse(await AsyncStorage.getItem(ACCOUNT_KEY)) ?? {};
 }
 
 /** The server may be out of reach, so a tab does not wait for it to say that another tab has ended the session. */

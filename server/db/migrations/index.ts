@@ -8,6 +8,7 @@ import { jobs } from './jobs';
 import { live } from './live';
 import { newestRecords } from './newest-records';
 import { queryableRecords } from './queryable-records';
+import { recordLinks } from './record-links';
 import { serialSearch } from './serial-search';
 import { standIns } from './stand-ins';
 import { workCalendar } from './work-calendar';
@@ -26,4 +27,5 @@ export const migrations: Record<string, Migration> = {
   deletedDrafts,
   queryableRecords,
   workCalendar,
+  recordLinks,
 };

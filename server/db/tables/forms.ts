@@ -100,6 +100,14 @@ export interface SearchEntryRow {
 /** All that is left of a deleted draft. If it is saved again, its revisions go on from here. */
 type DeletedDraftRow = Pick<RecordRow, 'id' | 'revision'>;
 
+/** A record whose latest round names an earlier one as a related form. */
+interface RecordLinkRow {
+  earlierId: string;
+  /** The later record's position and applicant. */
+  position: string;
+  applicantId: string;
+}
+
 /** One pending approval: a row of someone's To Do. */
 export interface TaskRow {
   approverId: string;
@@ -122,6 +130,7 @@ export interface FormTables {
   taskViews: TaskViewRow;
   participants: ParticipantRow;
   searchEntries: SearchEntryRow;
+  recordLinks: RecordLinkRow;
   tasks: TaskRow;
   serialCounters: SerialCounterRow;
 }

@@ -19,6 +19,7 @@ export async function furnishCompany(server: TestServer, mark: string) {
       { key: 'note', type: 'text' },
       { key: 'who', type: 'user' },
       { key: 'file', type: 'attachment' },
+      { key: 'about', type: 'record' },
     ],
     browseScope: { departmentIds: [], userIds: [admin.id], roles: [] },
   });
@@ -31,6 +32,7 @@ export async function furnishCompany(server: TestServer, mark: string) {
     body: upload(`${mark}.txt`, mark, { recordId: draft.id, fieldKey: 'file' }),
   });
   const record = await submitForm(employee, template, { note: mark });
+  await submitForm(employee, template, { note: mark, about: record.id });
   const comment = await employee.call('POST /records/:id/comments', { params: record, body: { body: mark } });
   const device = randomUUID();
   await employee.call('POST /devices', { body: { pushId: device, platform: 'ios' } });
@@ -73,7 +75,7 @@ export function sampleCalls(ids: Furnished['ids']): Record<SignedInEndpoint, Sam
     params: { id },
   }));
   const scope = { departmentIds: [ids.department], userIds: [ids.user], roles: [] };
-  const values = { who: ids.user, file: [ids.attachment] };
+  const values = { who: ids.user, file: [ids.attachment], about: ids.record };
   const task = { approvalId: ids.approval, toId: ids.user };
   return {
     'POST /auth/logout': {},
@@ -130,10 +132,11 @@ export function sampleCalls(ids: Furnished['ids']): Record<SignedInEndpoint, Sam
     'GET /records/waiting': { by },
     'POST /records': {
       body: { id: ids.draft, templateId: ids.template, values },
-      mayBeForeign: ['draft', 'user', 'attachment'],
+      mayBeForeign: ['draft', 'user', 'attachment', 'record'],
     },
     'GET /records/:id': record,
     'DELETE /records/:id': draft,
+    'GET /records/:id/related': record,
     'GET /records/:id/estimate': record,
     'POST /records/:id/submit': draft,
     'POST /records/:id/decision': { by, ...record, body: { approvalId: ids.approval, decision: 'approved' } },

@@ -1,8 +1,12 @@
 import {
-  displayValue,
+  chosenCurrency,
+  displayAnswer,
+  isTable,
+  kindOf,
+  quoteIf,
   rowsOf,
   shownAsSubmitted,
-  valueAs,
+  withinRow,
   type DisplayContext,
   type Field,
   type Values,
@@ -19,51 +23,40 @@ export function cellsOf(fields: readonly Field[], values: Values, context: Displ
   let shown: Field[] | undefined;
   for (const field of fields) {
     const value = values[field.key];
+    const { untouched } = kindOf(field.type);
     if (value !== undefined) cells.set(field.key, cellFor(field, value, context));
-    else if (field.type === 'checkbox' && (shown ??= shownAsSubmitted(fields, values)).includes(field)) {
-      cells.set(field.key, cellFor(field, false, context));
+    else if (untouched !== undefined && (shown ??= shownAsSubmitted(fields, values)).includes(field)) {
+      cells.set(field.key, cellFor(field, untouched, context));
     }
   }
   return cells;
 }
 
-/** Numbers stay numbers, dates are in ISO form, and a table is one line a row. */
+/** A table is one line a row. */
 function cellFor(field: Field, value: unknown, context: DisplayContext): Cell {
-  switch (field.type) {
-    case 'number':
-    case 'money':
-      return Number(value);
-    case 'date':
-      return valueAs('date', value) ?? '';
-    case 'daterange':
-      return Object.values(valueAs('daterange', value) ?? {}).join(' to ');
-    case 'multiselect':
-      return (valueAs('multiselect', value) ?? []).map((choice) => quoteIf(/,|^"/, choice)).join(', ');
-    case 'attachment':
-      return valueAs('attachment', value)?.length ?? 0;
-    case 'table':
-      return rowsOf(field, value)
-        .map((row) => lineFor(field.columns ?? [], row, context))
-        .join('\n');
-    default:
-      return displayValue(field.type, value, context);
+  if (isTable(field)) {
+    return rowsOf(field, value)
+      .map((row) => lineFor(field.columns ?? [], row, withinRow(context, field, row)))
+      .join('\n');
   }
+  const kind = kindOf(field.type);
+  return kind.exportCell && kind.accepts(value) ? kind.exportCell(value) : displayAnswer(field, value, context);
 }
 
 function lineFor(columns: readonly Field[], row: Values, context: DisplayContext): string {
   const cells = cellsOf(columns, row, context);
+  function partFor(column: Field): string {
+    const unit = column.currencyField ? ` ${chosenCurrency(column, context.answers) ?? context.currency}` : '';
+    return `${column.label}: ${quoteIf(/[;\r\n]|^"/, String(cells.get(column.key)))}${unit}`;
+  }
   return columns
     .filter(({ key }) => cells.has(key))
-    .map(({ key, label }) => `${label}: ${quoteIf(/[;\r\n]|^"/, String(cells.get(key)))}`)
+    .map(partFor)
     .join('; ');
-}
-
-/** One part of a cell is put in quotes if it holds what separates the parts, so that it never reads as two. */
-function quoteIf(separators: RegExp, part: string): string {
-  return separators.test(part) ? `"${part.replaceAll('"', '""')}"` : part;
 }
 
 /** A leading apostrophe is how a spreadsheet is told that a cell is text. The CSV writer adds one before formulas. */
 export function keepAsText(cell: Cell, field?: Field): Cell {
-  return typeof cell === 'string' && field?.type !== 'date' && LOOKS_NUMERIC.test(cell) ? `'${cell}` : cell;
+  const isTemporal = field && kindOf(field.type).temporal;
+  return typeof cell === 'string' && !isTemporal && LOOKS_NUMERIC.test(cell) ? `'${cell}` : cell;
 }

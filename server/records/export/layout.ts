@@ -1,7 +1,10 @@
 import {
+  chosenCurrency,
   fieldIdentity,
   fieldsByKey,
   groupBySection,
+  holdsValue,
+  isAmount,
   RECORD_STATUS_LABELS,
   type Company,
   type Template,
@@ -13,21 +16,30 @@ import { distinctHeadings, type Labelled } from './headings';
 
 const LEADING = ['Serial number', 'Status', 'Applicant', 'Department', 'Submitted', 'Closed'];
 
+const currencyColumnOf = (identity: string): string => `${identity} currency`;
+
 /** The columns of one template's export, and what a record puts in them. */
 export class ExportLayout {
   /** By each field's identity, since two fields of different versions may share a key. */
   readonly #fields = new Map<string, Labelled>();
+  /** Whether any amount is in the record's own currency. */
   #hasMoney = false;
 
   /** Adds a column for each field that has none yet. Give the newest version first, so that its labels are used. */
   addVersion(version: Template): void {
     for (const { heading, fields } of groupBySection(version.fields)) {
-      for (const { key, label } of fields) {
-        const identity = fieldIdentity(version, key);
+      const add = (identity: string, label: string): void => {
         if (!this.#fields.has(identity)) this.#fields.set(identity, { label, section: heading });
+      };
+      for (const field of fields.filter(holdsValue)) {
+        const identity = fieldIdentity(version, field.key);
+        add(identity, field.label);
+        if (isAmount(field) && field.currencyField) add(currencyColumnOf(identity), `${field.label} (currency)`);
       }
     }
-    this.#hasMoney ||= [...fieldsByKey(version.fields).values()].some(({ type }) => type === 'money');
+    this.#hasMoney ||= [...fieldsByKey(version.fields).values()].some(
+      (field) => isAmount(field) && !field.currencyField,
+    );
   }
 
   headings(): Cell[] {
@@ -40,13 +52,15 @@ export class ExportLayout {
 
   rowFor({ flow, template, serialNo = '', submitted = {} }: StoredRecord, company: Company): Cell[] {
     const { names = {}, currency = company.currency, departmentName = '', applicantEmail = '' } = flow.snapshot ?? {};
-    const cells = cellsOf(template.fields, submitted, { locale: 'en', currency, nameOf: (id) => names[id] });
-    const answers = new Map(
-      template.fields.map((field) => [
-        fieldIdentity(template, field.key),
-        keepAsText(cells.get(field.key) ?? '', field),
-      ]),
-    );
+    const context = { locale: 'en', currency, nameOf: (id: string) => names[id], answers: submitted };
+    const cells = cellsOf(template.fields, submitted, context);
+    const answers = new Map<string, Cell>();
+    for (const field of template.fields) {
+      const [identity, cell] = [fieldIdentity(template, field.key), cells.get(field.key)];
+      if (cell === undefined) continue;
+      answers.set(identity, keepAsText(cell, field));
+      if (isAmount(field)) answers.set(currencyColumnOf(identity), chosenCurrency(field, submitted) ?? currency);
+    }
     const localTime = (instant?: string): string =>
       instant ? companyTime(company, new Date(instant)).replace('T', ' ') : '';
 

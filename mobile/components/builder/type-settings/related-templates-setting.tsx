@@ -9,7 +9,7 @@ import { apiQuery } from '@/lib/cache/queries';
 import type { SettingProps } from './props';
 
 export function RelatedTemplatesSetting({ field, errorOf, set }: SettingProps): ReactElement {
-  const { data, error } = useQuery(apiQuery('GET /templates', { query: { manage: 'true' } }));
+  const { data, error } = useQuery(apiQuery('GET /templates/summaries', { query: { manage: 'true' } }));
   const { templateIds: chosen = [] } = field;
   const offered = data?.items.filter(({ id, version }) => version > 0 || chosen.includes(id)) ?? [];
   return (
