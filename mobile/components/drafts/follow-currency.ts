@@ -1,11 +1,11 @@
-import { isBlank, rowsOf, type Field, type Values } from '@form-approval/core';
+import { chosenCurrency, isAmount, isBlank, rowsOf, type Field, type Values } from '@form-approval/core';
 
 import type { Draft } from './draft';
 
 function hasAmounts(fields: readonly Field[], values: Values): boolean {
   return fields.some((field) =>
-    field.type === 'money'
-      ? !isBlank(field.type, values[field.key])
+    isAmount(field)
+      ? !isBlank(field.type, values[field.key]) && !chosenCurrency(field, values)
       : rowsOf(field, values[field.key]).some((row) => hasAmounts(field.columns ?? [], row)),
   );
 }

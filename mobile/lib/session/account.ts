@@ -23,7 +23,19 @@ interface StoredAccount {
   ended?: SessionEnd;
 }
 
-const accountFormat = storedFormat<StoredAccount>();
+/** Release 0.1.0 kept less of the user. The rest stands in until the server can be asked. */
+function upgradeFirstAccount({
+  me,
+  ...codes
+}: Omit<StoredAccount, 'me'> & { me?: Omit<Me, 'departmentIds'> }): StoredAccount {
+  if (!me) return codes;
+  return {
+    ...codes,
+    me: { departmentIds: [me.user.departmentId], ...me, company: { ...DEFAULT_CALENDAR, ...me.company } },
+  };
+}
+
+const accountFormat = storedFormat<StoredAccount>([upgradeFirstAccount]);
 const signOutTasks = new Set<() => Promise<unknown>>();
 let restoring: Promise<void> | undefined;
 
@@ -53,15 +65,10 @@ async function followOtherTab(): Promise<void> {
   if (ended === 'signed_out' && useSession.getState().token) endSession(ended);
 }
 
-/** Release 0.1.0 kept less of the user. The rest stands in until the server can be asked. */
-function upgradeMe(me: Omit<Me, 'departmentIds'>): Me {
-  return { departmentIds: [me.user.departmentId], ...me, company: { ...DEFAULT_CALENDAR, ...me.company } };
-}
-
 async function readDevice(): Promise<void> {
   const [token, { companyCode, suspendedCode, me }] = await Promise.all([tokenVault.read(), readAccount()]);
   // The iOS keychain outlives an uninstall, so a token alone is no session.
-  const session = token && me ? { token, me: upgradeMe(me) } : undefined;
+  const session = token && me ? { token, me } : undefined;
   if (session) await ignoreFailure(openQueryStorage(ownerKey(session.me)));
   useSession.setState({ companyCode, suspendedCode, ...session });
 }
