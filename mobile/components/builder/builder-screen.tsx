@@ -23,7 +23,7 @@ import { Details } from './details';
 import { ScrollerContext } from './edge-scroll';
 import { FieldList } from './field-list';
 import type { Editing, EditingProps } from './open-template';
-import { limitProblems } from './problems';
+import { limitProblems, secondChoiceProblems } from './problems';
 import { publishTemplate, restoreTemplate, saveTemplate, showProblems } from './save-template';
 import { StepList } from './step-list';
 import { TemplateMenu } from './template-menu';
@@ -71,7 +71,11 @@ export function BuilderScreen({ editing }: EditingProps): ReactElement {
   });
 
   function publish(): void {
-    const [firstFaulty] = partsWith({ ...checkTemplate(definition), ...limitProblems(definition, unreadableLimits) });
+    const [firstFaulty] = partsWith({
+      ...checkTemplate(definition),
+      ...limitProblems(definition, unreadableLimits),
+      ...secondChoiceProblems(definition),
+    });
     if (firstFaulty) {
       showProblems(id, definition);
       show(firstFaulty);

@@ -9,7 +9,7 @@ import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 
 import { canEditWhole } from './can-edit-whole';
-import { limitProblems, takesLimits } from './problems';
+import { limitProblems, secondChoiceProblems, takesLimits } from './problems';
 import { useProblems, workingCopyQuery } from './save-template';
 import {
   BLANK_TEMPLATE,
@@ -44,7 +44,11 @@ export function OpenTemplate({ screen: Content }: { screen: ComponentType<Editin
   const definition = edit?.definition ?? saved ?? BLANK_TEMPLATE;
   const revision = edit?.revision ?? saved?.revision ?? 0;
   const unreadableLimits = edit?.unreadableLimits ?? [];
-  const problems = { ...useProblems(id, definition), ...limitProblems(definition, unreadableLimits) };
+  const problems = {
+    ...useProblems(id, definition),
+    ...limitProblems(definition, unreadableLimits),
+    ...secondChoiceProblems(definition),
+  };
 
   if (!edit && !saved) {
     return (

@@ -32,3 +32,15 @@ export function limitProblems(definition: TemplateDefinition, limits: readonly U
     limits.map((limit) => [`${fieldPath(definition, limit)}.${limit.bound}`, UNREADABLE_LIMIT[limit.bound]]),
   );
 }
+
+/** A confidential form has no fallback reviewer, so it would wait for ever on a step whose one person has left. */
+export function secondChoiceProblems({ confidential, route }: TemplateDefinition): FieldErrors {
+  const problems: FieldErrors = {};
+  route.forEach(({ approverType, secondChoice }, index) => {
+    if (confidential && approverType === 'user' && !secondChoice) {
+      problems[`route.${index}.secondChoice`] =
+        'Choose a second-choice role, for when this person cannot take the form.';
+    }
+  });
+  return problems;
+}

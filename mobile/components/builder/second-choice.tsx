@@ -13,10 +13,10 @@ interface SecondChoiceProps {
 }
 
 export function SecondChoice({ confidential, ...select }: SecondChoiceProps): ReactElement {
-  const { value, onChange } = select;
+  const { value, error, onChange } = select;
   const roles = useRoleOptions(value ? [value] : []);
   const [isWanted, setWanted] = useState(false);
-  const isOn = isWanted || value !== undefined;
+  const isOn = isWanted || value !== undefined || !!error;
   const when = confidential ? 'the form must be kept from everyone on this step' : 'this step has nobody';
 
   function turn(on: boolean): void {
