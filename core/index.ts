@@ -3,6 +3,7 @@ export * from './approval';
 export * from './calendar';
 export * from './forms';
 export * from './limits';
+export * from './lists';
 export * from './people';
 export * from './refusal';
 export * from './search';

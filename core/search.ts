@@ -44,3 +44,16 @@ export function searchFor(typed: string): TextSearch {
   const longestWord = words.reduce((longest, word) => (word.length > longest.length ? word : longest));
   return { longestWord, matchesFolded, matches: (text) => matchesFolded(foldForSearch(text)) };
 }
+
+/** Makes a search that folds each list only once, which keeps it quick among thousands of items. */
+export function searchAmong<Item>(
+  textOf: (item: Item) => string,
+): <One extends Item>(items: readonly One[], typed: string) => readonly One[] {
+  const foldedByList = new WeakMap<readonly Item[], string[]>();
+  return (items, typed) => {
+    const folded = foldedByList.get(items) ?? items.map((item) => foldForSearch(textOf(item)));
+    foldedByList.set(items, folded);
+    const { matchesFolded } = searchFor(typed);
+    return items.filter((_, index) => matchesFolded(folded[index] ?? ''));
+  };
+}

@@ -3,6 +3,7 @@ import { attachmentRoutes } from './attachments/routes';
 import { auditRoutes } from './audit/routes';
 import { companyRoutes } from './companies/routes';
 import type { App } from './http';
+import { listRoutes } from './lists/routes';
 import { liveRoutes } from './live/routes';
 import { importRoutes } from './people/import/routes';
 import { peopleRoutes } from './people/routes';
@@ -15,6 +16,7 @@ export const areaRoutes: ((app: App) => void | Promise<void>)[] = [
   peopleRoutes,
   importRoutes,
   auditRoutes,
+  listRoutes,
   templateRoutes,
   recordRoutes,
   attachmentRoutes,

@@ -10,6 +10,8 @@ export interface Endpoint {
   query?: z.ZodType;
   /** A JSON body. */
   body?: z.ZodType;
+  /** The limit on that body's size, where it is not the usual one. */
+  bodyBytes?: number;
   /** The text parts that come before `file` in a multipart body. */
   upload?: z.ZodType;
   /** A JSON reply. With neither this nor `produces`, the reply is empty. */

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { accountEndpoints } from './accounts';
 import { attachmentEndpoints } from './attachments';
+import { listEndpoints } from './lists';
 import { liveEndpoints } from './live';
 import { peopleEndpoints } from './people';
 import { recordEndpoints } from './records';
@@ -11,6 +12,7 @@ export { templateDefinitionSchema } from '../templates/schema';
 export type * from './accounts';
 export type * from './attachments';
 export { errorSchema, type Endpoint, type ErrorBody, type Page } from './endpoint';
+export type * from './lists';
 export type * from './live';
 export type * from './people';
 export type * from './record-schemas';
@@ -22,6 +24,7 @@ export type * from './templates';
 export const endpoints = {
   ...accountEndpoints,
   ...peopleEndpoints,
+  ...listEndpoints,
   ...templateEndpoints,
   ...recordEndpoints,
   ...relatedFormEndpoints,

@@ -22,6 +22,7 @@ export const FIELD_TYPES = [
 export const TYPE_SETTINGS = [
   'options',
   'rewordings',
+  'listId',
   'columns',
   'min',
   'max',

@@ -9,11 +9,12 @@ import {
   type FieldCondition,
 } from '../forms';
 import { findMistake, type RulePlace } from '../forms/formulas/check-rule';
-import type { ListColumns } from '../forms/formulas/check-types';
 import type { RuleSource } from '../forms/formulas/rules';
 import { findTarget, type Reach } from '../forms/formulas/targets';
 import { tokenize } from '../forms/formulas/tokenize';
 import { LIMITS } from '../limits';
+import type { Lists } from '../lists';
+import { listLacks } from '../lists/listed-choices';
 import type { FieldErrors } from '../refusal';
 import { isBlankText } from '../text';
 import type { TemplateDefinition } from './schema';
@@ -22,11 +23,11 @@ import { rulesOf, singlesOf, type TemplateRule } from './template-rules';
 const TOO_MUCH = 'This form has more formulas than can be worked out at once. Shorten those in its tables.';
 
 /** What is wrong with a template's conditions, calculations and checks, by path. */
-export function checkRules(definition: TemplateDefinition, listColumns?: ListColumns): FieldErrors {
+export function checkRules(definition: TemplateDefinition, lists?: Lists): FieldErrors {
   const errors: FieldErrors = {};
   let size = 0;
   for (const rule of rulesOf(definition)) {
-    const problem = checkRule(rule, { ...rule.reach, listColumns });
+    const problem = checkRule(rule, { ...rule.reach, lists });
     size += sizeOf(rule);
     if (size > LIMITS.formulaPartsPerForm) return { ...errors, [rule.path]: problem ?? TOO_MUCH };
     if (problem) errors[rule.path] = problem;
@@ -83,14 +84,16 @@ function singleFieldAt(path: string, reach: Reach): Field | undefined {
   return target?.isColumn || target?.rangeEnd ? undefined : target?.field;
 }
 
-function checkComparison({ field: key, op, value }: FieldCondition, reach: Reach): string | undefined {
-  const field = singleFieldAt(key, reach);
+function checkComparison({ field: key, op, value }: FieldCondition, place: RulePlace): string | undefined {
+  const field = singleFieldAt(key, place);
   if (!field) return 'The condition names a field that does not exist.';
   const { comparison } = kindOf(field.type);
   if (!comparison?.ops.includes(op)) return `“${field.label}” cannot be compared in that way.`;
 
   const comparands = [value].flat();
-  const fits = Array.isArray(value) === (op === 'in') && comparands.every((one) => comparison.canEqual(one, field));
+  const isPossible = (one: (typeof comparands)[number]): boolean =>
+    comparison.canEqual(one, field) && !listLacks(field, String(one), place.lists);
+  const fits = Array.isArray(value) === (op === 'in') && comparands.every(isPossible);
   return fits && comparands.length > 0 ? undefined : `Compare with a value that “${field.label}” can have.`;
 }
 

@@ -1,13 +1,14 @@
 import { isEmptyScope } from '../access/scope';
 import { isTable, kindOf, type Field, type SettingProblems as Problems } from '../forms';
-import type { ListColumns } from '../forms/formulas/check-types';
+import type { Lists } from '../lists';
 import type { FieldErrors } from '../refusal';
 import { isBlankText } from '../text';
+import { checkListUse } from './check-list-use';
 import { checkRules } from './check-rules';
 import type { RouteStep, TemplateDefinition } from './schema';
 
 /** What stops a template from being published, by path: `name`, `fields.2.options`, `fields.3.columns.0.key`, `route.0.when`. */
-export function checkTemplate(definition: TemplateDefinition, listColumns?: ListColumns): FieldErrors {
+export function checkTemplate(definition: TemplateDefinition, lists?: Lists): FieldErrors {
   const { name, fields, route, useScope } = definition;
   const problems: Problems = {
     name: isBlankText(name) && 'Enter a name.',
@@ -15,7 +16,8 @@ export function checkTemplate(definition: TemplateDefinition, listColumns?: List
     ...checkEach('fields', fields, (field) => checkField(field, fields)),
     route: route.length === 0 && 'Add at least one step.',
     ...checkEach('route', route, checkStep),
-    ...checkRules(definition, listColumns),
+    ...checkRules(definition, lists),
+    ...(lists && checkListUse(fields, lists)),
     useScope: isEmptyScope(useScope) && 'Choose who may use this form.',
   };
   return Object.fromEntries(Object.entries(problems).filter((entry): entry is [string, string] => Boolean(entry[1])));

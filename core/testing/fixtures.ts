@@ -1,3 +1,4 @@
+import { ListIndex, type ListCell } from '../lists';
 import { DEFAULT_CALENDAR, Directory, renumber, type Department, type Field, type FormulaContext, type User } from '..';
 
 export const fieldsOf = (...fields: (Partial<Field> & Pick<Field, 'key' | 'type'>)[]): Field[] =>
@@ -7,7 +8,7 @@ export const formulaContext: FormulaContext = {
   today: '2027-03-02',
   calendar: DEFAULT_CALENDAR,
   applicant: { id: 'ann', roles: ['employee'], departmentIds: ['sales', 'root'] },
-  lookUp: () => undefined,
+  lists: new Map(),
 };
 
 /** Accounts are as old as their place in `people`. Everyone is in the department "root" unless they say otherwise. */
@@ -31,3 +32,12 @@ export function directoryOf(
     Object.entries({ root: {}, ...departments }).map(([id, rest]) => ({ id, companyId: 'acme', name: id, ...rest })),
   );
 }
+
+/** By id, lists that each hold one item, "Standard", with the given rate. */
+export const standardRates = (rates: Record<string, ListCell>) =>
+  new Map(
+    Object.entries(rates).map(([id, rate]) => [
+      id,
+      new ListIndex([{ name: 'Standard', active: true, columns: { rate } }]),
+    ]),
+  );

@@ -14,9 +14,11 @@ export function withLongLists(name: string, lists = 1): TemplateSketch {
 }
 
 /** A string, because the page lacks the helpers that tsx compiles in. Opening a database too early would create it. */
-const READ_KEPT_TEMPLATES = `indexedDB.databases().then((all) => all.length === 0 ? '' : new Promise((resolve) => {
+const readingOf = (
+  name: string,
+): string => `indexedDB.databases().then((all) => all.length === 0 ? '' : new Promise((resolve) => {
   indexedDB.open('keyval-store').onsuccess = ({ target: { result: database } }) => {
-    const read = database.transaction('keyval').objectStore('keyval').get('templates');
+    const read = database.transaction('keyval').objectStore('keyval').get('kept/${name}');
     read.onsuccess = () => resolve(read.result ?? '');
     database.close();
   };
@@ -24,7 +26,7 @@ const READ_KEPT_TEMPLATES = `indexedDB.databases().then((all) => all.length === 
 
 /** The names of the templates that the device keeps for offline use. */
 export async function keptTemplateNames(page: Page): Promise<string[]> {
-  const stored = JSON.parse((await page.evaluate<string>(READ_KEPT_TEMPLATES)) || '{}') as {
+  const stored = JSON.parse((await page.evaluate<string>(readingOf('templates'))) || '{}') as {
     templates?: { name: string }[];
   };
   return stored.templates?.map(({ name }) => name) ?? [];
@@ -32,4 +34,8 @@ export async function keptTemplateNames(page: Page): Promise<string[]> {
 
 export async function untilTemplatesKept(page: Page, ...names: string[]): Promise<void> {
   await expect.poll(() => keptTemplateNames(page)).toEqual(expect.arrayContaining(names));
+}
+
+export async function untilListKept(page: Page, id: string): Promise<void> {
+  await expect.poll(() => page.evaluate<string>(readingOf(`list-${id}`))).not.toBe('');
 }

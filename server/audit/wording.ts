@@ -22,7 +22,7 @@ export interface TriedAccount {
   isKnown: boolean;
 }
 
-interface AboutTemplate {
+interface Named {
   id: string;
   name: string;
 }
@@ -81,9 +81,11 @@ const WORDINGS = {
   department_changed: (department: DepartmentState & { formerName: string }) =>
     `Changed the department ${department.formerName} to ${describeDepartment(department)}.`,
 
-  template_published: ({ name, version }: AboutTemplate & { version: number }) =>
-    `Published version ${version} of “${name}”.`,
-  template_retired: ({ name }: AboutTemplate) => `Retired “${name}”.`,
+  template_published: ({ name, version }: Named & { version: number }) => `Published version ${version} of “${name}”.`,
+  template_retired: ({ name }: Named) => `Retired “${name}”.`,
+  list_saved: ({ name, itemCount }: Named & { itemCount: number }) =>
+    `Saved the shared list “${name}” with ${countOf(itemCount, 'item')}.`,
+  list_deleted: ({ name }: Named) => `Deleted the shared list “${name}”.`,
   form_reassigned: ({ serialNo, to }: { serialNo?: string; to: PersonRef }) =>
     `Reassigned ${serialNo ?? 'a confidential form'} to ${to.name}.`,
 };

@@ -76,6 +76,7 @@ export function route<Name extends EndpointName>(
   app.route({
     ...addressOf(name),
     onRequest: endpoint.access === 'public' ? [] : [admit],
+    bodyLimit: endpoint.bodyBytes,
     compress: compressionFor(name, endpoint),
     async handler(request, reply) {
       const answer = await handler({

@@ -31,7 +31,8 @@ export async function previewRoute(
   const flow = isOwnResubmit ? record.flow : newFlow('preview', caller.user.id);
   const routing = routingOf(flow, template, caller.directory);
   const today = companyDay(caller.company, services.clock());
-  const form = resolveForm(template.fields, values, formulaContextFor(caller.company, { ...routing, today }));
+  const lists = await services.lists.usedBy(caller.db, template.fields);
+  const form = resolveForm(template.fields, values, formulaContextFor(caller.company, { ...routing, today }, lists));
   const { steps, problem } = planNextRound(flow, form, routing);
   return { steps: presentSteps(steps), problem };
 }

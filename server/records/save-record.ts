@@ -70,16 +70,19 @@ async function chooseVersion({ services, tx, input }: Save, current: Template): 
 }
 
 /** What a submit of the saved values would store today. */
-function resolvedValues({ caller: { company, user }, directory, input, now }: Save, template: Template): Values {
-  const context = formulaContextFor(company, { today: companyDay(company, now), applicant: user, directory });
+async function resolvedValues(save: Save, template: Template): Promise<Values> {
+  const { services, tx, caller, directory, input, now } = save;
+  const { company, user } = caller;
+  const lists = await services.lists.usedBy(tx, template.fields);
+  const context = formulaContextFor(company, { today: companyDay(company, now), applicant: user, directory }, lists);
   return resolveForm(template.fields, input.values, context).values;
 }
 
-function draftColumns(save: Save, template: Template): Pick<RecordRow, 'position' | 'keyValues'> {
+async function draftColumns(save: Save, template: Template): Promise<Pick<RecordRow, 'position' | 'keyValues'>> {
   const { caller, input, now } = save;
   return {
     position: listPosition(input.id, { now: now.toISOString(), today: companyDay(caller.company, now) }),
-    keyValues: JSON.stringify(keyValuesOf(template.fields, resolvedValues(save, template))),
+    keyValues: JSON.stringify(keyValuesOf(template.fields, await resolvedValues(save, template))),
   };
 }
 
@@ -95,7 +98,7 @@ async function createDraft(save: Save, template: Template): Promise<StoredRecord
   const { id, values, urgent = false } = save.input;
   const flow = newFlow(id, save.caller.user.id);
   const createdAt = save.now.toISOString();
-  const { position, keyValues } = draftColumns(save, template);
+  const { position, keyValues } = await draftColumns(save, template);
   const [inserted] = await insertUnlessTaken(save.tx, {
     position,
     keyValues,
@@ -122,17 +125,17 @@ async function createDraft(save: Save, template: Template): Promise<StoredRecord
 }
 
 /** Whether the record holds this save already, as when its reply, or that of the submit after it, was lost. */
-function isRepeat(save: Save, record: StoredRecord, template: Template): boolean {
+async function isRepeat(save: Save, record: StoredRecord, template: Template): Promise<boolean> {
   const { values, urgent } = save.input;
   if (template.version !== record.template.version || (urgent ?? record.urgent) !== record.urgent) return false;
   return isEditable(record.flow)
     ? isDeepStrictEqual(values, record.edits)
-    : isDeepStrictEqual(resolvedValues(save, template), record.submitted);
+    : isDeepStrictEqual(await resolvedValues(save, template), record.submitted);
 }
 
 async function replaceValues(save: Save, record: StoredRecord, template: Template): Promise<StoredRecord> {
   const { tx, caller, input, now } = save;
-  if (record.flow.applicantId === caller.user.id && isRepeat(save, record, template)) return record;
+  if (record.flow.applicantId === caller.user.id && (await isRepeat(save, record, template))) return record;
   requireAction('edit', record.flow, caller.user.id, now.toISOString());
   requireRevision(record, input.revision);
   // A submit and a return leave the revision as it was.
@@ -144,7 +147,7 @@ async function replaceValues(save: Save, record: StoredRecord, template: Templat
     .updateTable('records')
     .set({
       // Others see a returned form in their lists, so it keeps its submitted place and key values.
-      ...(record.flow.status === 'draft' && { ...draftColumns(save, template), updatedAt: now.toISOString() }),
+      ...(record.flow.status === 'draft' && { ...(await draftColumns(save, template)), updatedAt: now.toISOString() }),
       templateVersion: template.version,
       urgent: urgent ? 1 : 0,
       revision,

@@ -47,7 +47,7 @@ export function submitRecord(
 
     const typed = record.edits ?? record.submitted ?? {};
     const { currency } = caller.company;
-    const formulaContext = formulaContextFor(caller.company, context);
+    const formulaContext = formulaContextFor(caller.company, context, await services.lists.usedBy(tx, template.fields));
     const command = { actorId: caller.user.id, values: typed, formulaContext, currency, round };
     const { values, ...routed } = submit(flow, command, context);
     if (!values) return record;

@@ -1,5 +1,6 @@
 import type { Store } from '../db';
 import { DirectoryCache } from '../directory/directory-cache';
+import { ListCache } from './list-cache';
 import { SessionFinder } from './session-finder';
 import { TemplateCache } from './template-cache';
 
@@ -18,6 +19,7 @@ export interface Services extends Required<ServiceOptions> {
   sessions: SessionFinder;
   directories: DirectoryCache;
   templates: TemplateCache;
+  lists: ListCache;
 }
 
 export function createServices({ store, filesFolder, clock = () => new Date() }: ServiceOptions): Services {
@@ -28,5 +30,6 @@ export function createServices({ store, filesFolder, clock = () => new Date() }:
     sessions: new SessionFinder(store),
     directories: new DirectoryCache(),
     templates: new TemplateCache(),
+    lists: new ListCache(),
   };
 }

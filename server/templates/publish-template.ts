@@ -50,7 +50,7 @@ function changeStatus(
 }
 
 async function addVersion(
-  { templates, directories, clock }: Services,
+  { templates, lists, directories, clock }: Services,
   tx: Tx,
   workingCopy: WorkingCopy,
 ): Promise<void> {
@@ -60,7 +60,7 @@ async function addVersion(
   const problems = {
     ...(previous && checkKeyReuse(previous, fields)),
     ...(await checkRelatedTemplates(tx, workingCopy)),
-    ...checkTemplate(workingCopy),
+    ...checkTemplate(workingCopy, await lists.usedBy(tx, fields)),
   };
   refuseIfInvalid(problems, 'This template cannot be published yet.');
 

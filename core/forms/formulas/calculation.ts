@@ -1,3 +1,4 @@
+import { checkListedChoice } from '../../lists/listed-choices';
 import { isTable, rowsOf } from '../kinds';
 import type { Check, Condition, Field, Values } from '../schema';
 import { calculatedCell, readCell, typedCell } from './cells';
@@ -64,13 +65,15 @@ export class Calculation {
   }
 
   private settle({ field, table, showIf, computed }: PlannedField, sheet: Sheet): void {
-    const { isSubmitted } = this.input;
+    const { fields, context, isSubmitted } = this.input;
     const typed = sheet.typed[field.key];
     const isShown = !field.showIf || (isSubmitted && typed !== undefined) || this.run(showIf, sheet) === true;
     if (!isShown) return;
 
     if (field.computed && !isSubmitted) sheet.fill(field, this.run(computed, sheet), calculatedCell);
     else sheet.fill(field, typed, typedCell);
+    const listProblem = field.listId && checkListedChoice(field, sheet.cells.get(field)?.value, fields, context?.lists);
+    if (listProblem) sheet.failedChecks[field.key] = listProblem;
     if (isTable(field) && !table) {
       const earlier = this.previous?.rowSheets.get(field);
       const sheets = rowsOf(field, typed).map((row, index) => new Sheet(row, earlier?.[index]));

@@ -1,6 +1,7 @@
+import type { Lists } from '../../lists/list-index';
 import { kindOf } from '../kinds';
 import type { Field } from '../schema';
-import { checkTypes, type ListColumns } from './check-types';
+import { checkTypes } from './check-types';
 import { checkCurrencies } from './currencies';
 import { Plan } from './plan';
 import { treeOf, type RuleSource } from './rules';
@@ -13,17 +14,17 @@ export interface RulePlace extends Reach {
   decides?: Field;
   /** The rule gives that field's value. Any other gives a yes or no. */
   calculates?: boolean;
-  listColumns?: ListColumns;
+  lists?: Lists;
 }
 
 /** The first mistake in a rule's formula, with its place. A simple form has no text, and checks its own types. */
 export function findMistake(source: RuleSource, place: RulePlace): FormulaError | undefined {
-  const { decides, fields, listColumns } = place;
+  const { decides, fields, lists } = place;
   const calculated = place.calculates ? decides : undefined;
   return catchMistake(() => {
     const formula = treeOf(source, place);
     const wanted = (calculated && kindOf(calculated.type).operand) ?? 'boolean';
-    if ('formula' in source) checkTypes(formula, wanted, place, listColumns);
+    if ('formula' in source) checkTypes(formula, wanted, place, lists);
 
     for (const reference of referencesOf(formula)) {
       const input = findTarget(reference.path, place)?.field;

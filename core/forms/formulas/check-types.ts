@@ -1,3 +1,5 @@
+import type { Lists } from '../../lists/list-index';
+import { listLacks } from '../../lists/listed-choices';
 import { isSameText } from '../../text';
 import { kindOf } from '../kinds';
 import type { OperandType } from '../kinds/kind';
@@ -7,9 +9,6 @@ import { FormulaError, partsOf, type Call, type Formula, type Literal } from './
 
 /** `listed` comes from a shared list, which may change at any time, so only its use says what it should be. */
 export type ValueType = OperandType | 'reference' | 'listed' | 'other';
-
-/** The names of a shared list's columns, or nothing if they are not known here. */
-export type ListColumns = (listId: string) => readonly string[] | undefined;
 
 const TYPE_NAMES: Record<ValueType, string> = {
   number: 'a number',
@@ -30,7 +29,7 @@ const ORDERED = ['number', ...MOMENTS] as const;
 const COMPARABLE = [...ORDERED, 'text', 'boolean', 'reference'] as const;
 
 /** Throws a `FormulaError` at the first part that names no field, or whose value does not fit its place. */
-export function checkTypes(formula: Formula, wanted: ValueType, reach: Reach, listColumns?: ListColumns): void {
+export function checkTypes(formula: Formula, wanted: ValueType, reach: Reach, lists?: Lists): void {
   const types = new Map<Formula, ValueType>();
 
   function targetOf(part: Formula): Target | undefined {
@@ -86,7 +85,7 @@ export function checkTypes(formula: Formula, wanted: ValueType, reach: Reach, li
     singleType([choice, column], ['text']);
     const listId = targetOf(choice)?.field.listId;
     if (!listId) throw new FormulaError('This should be a choice from a shared list.', choice);
-    const names = listColumns?.(listId);
+    const names = lists?.get(listId)?.columnNames;
     if (isText(column) && names && !names.some((name) => isSameText(name, column.value))) {
       throw new FormulaError(`The list has no column called “${column.value}”.`, column);
     }
@@ -150,7 +149,10 @@ export function checkTypes(formula: Formula, wanted: ValueType, reach: Reach, li
 
   singleType([formula], [wanted]);
   for (const { field, literal } of findOptionTests(formula, reach)) {
-    if (!field.listId && !field.options?.some((option) => isSameText(option, literal.value))) {
+    const isOption = field.listId
+      ? !listLacks(field, literal.value, lists)
+      : field.options?.some((option) => isSameText(option, literal.value));
+    if (!isOption) {
       throw new FormulaError(`“${field.label}” has no option “${literal.value}”.`, literal);
     }
   }

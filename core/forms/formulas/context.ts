@@ -1,5 +1,6 @@
 import type { ScopeMember } from '../../access/scope';
 import type { WorkCalendar } from '../../calendar';
+import type { Lists } from '../../lists/list-index';
 
 /** All that a form's rules may read besides its answers. The server and the app each make one. */
 export interface FormulaContext {
@@ -7,6 +8,5 @@ export interface FormulaContext {
   today: string;
   calendar: WorkCalendar;
   applicant: ScopeMember;
-  /** What a shared list's item holds in one of its columns, if anything. */
-  lookUp: (listId: string, itemName: string, column: string) => string | number | undefined;
+  lists: Lists;
 }

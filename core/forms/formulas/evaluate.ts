@@ -55,7 +55,7 @@ export function evaluateRule(
   function lookUp([choice]: Formula[], [item, column]: Result[]): Result | undefined {
     const listId = choice?.kind === 'field' && targets[paths.indexOf(choice.path)]?.field.listId;
     if (!listId || typeof item !== 'string' || typeof column !== 'string') return undefined;
-    const found = context?.lookUp(listId, item, column) ?? '';
+    const found = context?.lists.get(listId)?.lookUp(item, column) ?? '';
     if (typeof found === 'number') return toFraction(found);
     return isBlankText(found) ? undefined : found;
   }

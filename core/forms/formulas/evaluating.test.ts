@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import {
   checkForm,
   checkValues,
@@ -10,7 +10,7 @@ import {
   shownAsSubmitted,
   withoutStaleRates,
 } from '../..';
-import { fieldsOf, formulaContext } from '../../testing/fixtures';
+import { fieldsOf, formulaContext, standardRates } from '../../testing/fixtures';
 import { calculated, holds, inputs, valueOf } from '../../testing/formulas';
 
 const resolve = (fields, values, checks?) => resolveForm(fieldsOf(...fields), values, formulaContext, checks);
@@ -142,12 +142,11 @@ test('working days follow the company’s week and holidays', () => {
 });
 
 test('LOOKUP reads its own field’s list, and an item without that column is unknown', () => {
-  const lookUp = (listId, item, column) =>
-    ({ 'cars Standard rate': 0.45, 'rooms Standard rate': '80' })[`${listId} ${item} ${column}`];
+  const lists = standardRates({ cars: 0.45, rooms: '80' });
   const values = { car: 'Standard', room: 'Standard', a: 1 };
-  expect(valueOf('LOOKUP({car}, "rate") + LOOKUP({room}, "rate")', values, 'money', { lookUp })).toBe('80.45');
-  expect(valueOf('LOOKUP({car}, "rate")', values, 'text', { lookUp })).toBe('0.45');
-  expect(valueOf('LOOKUP({car}, "tax") + {a}', values, 'money', { lookUp })).toBeUndefined();
+  expect(valueOf('LOOKUP({car}, "rate") + LOOKUP({room}, "rate")', values, 'money', { lists })).toBe('80.45');
+  expect(valueOf('LOOKUP({car}, "rate")', values, 'text', { lists })).toBe('0.45');
+  expect(valueOf('LOOKUP({car}, "tax") + {a}', values, 'money', { lists })).toBeUndefined();
 });
 
 test('conditions combine, and can test the applicant', () => {
@@ -181,8 +180,8 @@ describe('in a table', () => {
   });
 
   test('a keystroke works out its own row alone, and a new context all of them', () => {
-    let lookUps = 0;
-    const context = { ...formulaContext, lookUp: () => ++lookUps };
+    const context = { ...formulaContext, lists: standardRates({ cars: 2 }) };
+    const lookUp = vi.spyOn(context.lists.get('cars'), 'lookUp');
     const mileage = fieldsOf(
       tableOf(
         { key: 'car', type: 'select', listId: 'cars' },
@@ -190,13 +189,13 @@ describe('in a table', () => {
         calculated('due', 'money', '{a} * LOOKUP({car}, "rate")'),
       ),
     );
-    const trips = Array.from({ length: 200 }, () => ({ car: 'Van', a: 1 }));
+    const trips = Array.from({ length: 200 }, () => ({ car: 'Standard', a: 1 }));
     const before = resolveForm(mileage, { rows: trips }, context);
-    const after = before.withValues({ rows: trips.with(7, { car: 'Van', a: 2 }) }, context);
-    expect(lookUps).toBe(201);
+    const after = before.withValues({ rows: trips.with(7, { car: 'Standard', a: 2 }) }, context);
+    expect(lookUp).toHaveBeenCalledTimes(201);
     expect(after.rows.rows.flatMap((row, index) => (row === before.rows.rows[index] ? [] : index))).toEqual([7]);
     after.withValues(after.typed, { ...context });
-    expect(lookUps).toBe(401);
+    expect(lookUp).toHaveBeenCalledTimes(401);
   });
 
   test('"required if" and a check on a column hold in each row', () => {

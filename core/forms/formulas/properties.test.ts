@@ -10,7 +10,7 @@ import {
   resolveForm,
   sampleFormula,
 } from '../..';
-import { fieldsOf, formulaContext } from '../../testing/fixtures';
+import { fieldsOf, formulaContext, standardRates } from '../../testing/fixtures';
 import { calculated, inputs, valueOf } from '../../testing/formulas';
 
 /** With FUZZ_SECONDS set, the last test runs that long from a new seed. */
@@ -184,7 +184,7 @@ test('any text is refused at a place within it, or can be worked out', { timeout
 
   fc.assert(
     fc.property(fc.oneof(formula, damaged), values, fc.oneof(decimal, day, fc.string()), (text, typed, listed) => {
-      const context = { ...formulaContext, lookUp: () => listed };
+      const context = { ...formulaContext, lists: standardRates({ cars: listed }) };
       const results = fieldsOf(...['number', 'money', 'text'].map((type) => calculated(`as-${type}`, type, text)));
       for (const decides of [undefined, ...results]) {
         const mistake = findMistake({ formula: text }, { fields, decides, calculates: !!decides });

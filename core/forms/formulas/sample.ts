@@ -1,3 +1,4 @@
+import { listOf } from '../../lists/listed-choices';
 import { kindOf } from '../kinds';
 import type { OperandType } from '../kinds/kind';
 import type { Field } from '../schema';
@@ -45,7 +46,8 @@ export function sampleFormula(
     const answer = easy[turn % easy.length];
     if (answer !== undefined) return kind.arithmetic?.fromDecimal(answer) ?? answer;
     const tested = optionTests.find((test) => test.field === field)?.literal.value;
-    return kind.sample(tested === undefined ? field : { ...field, options: [tested] }, 'sample');
+    const option = tested ?? listOf(field, context.lists)?.items.find(({ active }) => active)?.name;
+    return kind.sample(option === undefined ? field : { ...field, options: [option] }, 'sample');
   }
 
   // The two ends of a range share one answer.

@@ -6,7 +6,7 @@ import { checkBounds, digestWithLabel, numberComparison } from './number';
 
 const hasThirdDecimal = (amount: string): boolean => /\.\d{3}/.test(amount);
 
-const isCurrencyCode = (value: unknown): value is string => isString(value) && /^[A-Z]{3}$/.test(value);
+export const isCurrencyCode = (value: unknown): value is string => isString(value) && /^[A-Z]{3}$/.test(value);
 
 /** The currency that was chosen for an amount. Until there is one, the amount is in the form's own currency. */
 export function chosenCurrency(field: Field | undefined, answers: Values | undefined): string | undefined {

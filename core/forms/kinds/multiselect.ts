@@ -1,4 +1,4 @@
-import { choiceTraits, moveChoices } from './choices';
+import { choiceTraits, mayOffer, moveChoices } from './choices';
 import { isSetOfStrings, quoteIf, type FieldKind } from './kind';
 
 const expected = 'Choose from the options.';
@@ -8,7 +8,7 @@ export const multiselect: FieldKind<string[]> = {
   name: 'Several choices',
   accepts: isSetOfStrings,
   expected,
-  check: (value, { options }) => (value.every((choice) => options?.includes(choice)) ? undefined : expected),
+  check: (value, field) => (value.every((choice) => mayOffer(field, choice)) ? undefined : expected),
   move(value, field) {
     const { kept, changes } = moveChoices(field, value);
     return { value: kept, changes };

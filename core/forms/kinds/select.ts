@@ -1,4 +1,4 @@
-import { choiceTraits, moveChoices } from './choices';
+import { choiceTraits, mayOffer, moveChoices } from './choices';
 import { isString, type FieldKind } from './kind';
 
 const expected = 'Choose one of the options.';
@@ -8,7 +8,7 @@ export const select: FieldKind<string> = {
   name: 'One choice',
   accepts: isString,
   expected,
-  check: (value, { options }) => (options?.includes(value) ? undefined : expected),
+  check: (value, field) => (mayOffer(field, value) ? undefined : expected),
   move(value, field) {
     const { kept, changes } = moveChoices(field, [value]);
     return { value: kept[0], changes };

@@ -13,6 +13,7 @@ function describeLoss(field: Field, changed: Field): string {
     loses('columns') && columns.length > 0 && countOf(columns.length, 'column'),
     loses('options') && options.length > 0 && countOf(options.length, 'option'),
     (loses('min') || loses('max') || loses('decimals')) && 'limits',
+    loses('listId') && 'shared list',
     loses('computed') && 'calculation',
     (loses('format') || loses('mask')) && 'format',
     loses('currencyField') && 'currency',

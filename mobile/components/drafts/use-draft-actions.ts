@@ -7,6 +7,7 @@ import type { FormStore } from '@/components/fields/form-store';
 import { showToast } from '@/components/ui/toast';
 import { useOnline } from '@/hooks/use-online';
 import { describeError, fieldErrors, hasCode } from '@/lib/api/api-error';
+import { refreshOpenLists } from '@/lib/cache/kept-lists';
 import { haptic } from '@/lib/device/haptics';
 
 import { findDraft, formOf, isWritten, updateDraft } from './draft-store';
@@ -47,6 +48,8 @@ export function useDraftActions(id: string, store: FormStore): DraftActions {
     if (hasLeft.current) showToast(describeError(error), { tone: 'danger', title: 'Your form was not sent' });
     haptic('error');
     store.getState().showRefusals(fieldErrors(error));
+    // The server may have worked with a newer list than the form shows.
+    refreshOpenLists();
   }
 
   function reportConflict(): void {

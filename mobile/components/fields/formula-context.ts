@@ -1,6 +1,7 @@
 import type { FormulaContext } from '@form-approval/core';
 import type { Me } from '@form-approval/core/api';
 
+import { useKeptLists } from '@/lib/cache/kept-lists';
 import { dayIn } from '@/lib/format/dates';
 import { useSession } from '@/stores/session';
 
@@ -16,12 +17,14 @@ export function currentFormulaContext(): FormulaContext {
   const { me } = useSession.getState();
   if (!me) throw new Error('Nobody has signed in.');
   const minute = Math.floor(Date.now() / MINUTE_MS);
-  if (latest?.me === me && latest.minute === minute) return latest.context;
+  const { lists } = useKeptLists.getState();
+  const earlier = latest?.me === me && latest.context.lists === lists ? latest : undefined;
+  if (earlier?.minute === minute) return earlier.context;
 
   const { user, company, departmentIds } = me;
   const today = dayIn(company.timeZone, new Date());
   const applicant = { id: user.id, roles: user.roles, departmentIds };
-  const unchanged = latest?.me === me && latest.context.today === today ? latest.context : undefined;
-  latest = { me, minute, context: unchanged ?? { today, calendar: company, applicant, lookUp: () => undefined } };
+  const unchanged = earlier?.context.today === today ? earlier.context : undefined;
+  latest = { me, minute, context: unchanged ?? { today, calendar: company, applicant, lists } };
   return latest.context;
 }

@@ -8,6 +8,7 @@ import { SHORT_LIST } from '@/components/ui/option-sheet';
 
 import type { EditorProps, FieldParts } from './parts';
 import { ChoiceComparand, optionsOf } from './select';
+import { withListOptions } from './with-list-options';
 
 /** A short list shows every choice, as paper does. A long one opens a searchable sheet. */
 function MultiselectEditor({ field, value, frame, onChange, onDone }: EditorProps): ReactElement {
@@ -42,4 +43,7 @@ function MultiselectEditor({ field, value, frame, onChange, onDone }: EditorProp
   );
 }
 
-export const multiselect: FieldParts = { Editor: MultiselectEditor, Comparand: ChoiceComparand };
+export const multiselect: FieldParts = {
+  Editor: withListOptions(MultiselectEditor),
+  Comparand: withListOptions(ChoiceComparand),
+};

@@ -5,9 +5,15 @@ import { MultiSelect } from '@/components/ui/multi-select';
 import { Select, type Option } from '@/components/ui/select';
 
 import type { ComparandProps, EditorProps, FieldParts } from './parts';
+import { withListOptions } from './with-list-options';
 
-export function optionsOf({ options = [] }: Field): Option[] {
-  return options.map((option) => ({ value: option, label: option }));
+const optionsByNames = new WeakMap<string[], Option[]>();
+
+/** The same names give the same list, so a search among thousands of them is prepared only once. */
+export function optionsOf({ options: names = [] }: Field): Option[] {
+  const options = optionsByNames.get(names) ?? names.map((name) => ({ value: name, label: name }));
+  optionsByNames.set(names, options);
+  return options;
 }
 
 function SelectEditor({ field, value, frame, onChange, onDone }: EditorProps): ReactElement {
@@ -32,4 +38,8 @@ export function ChoiceComparand({ field, multiple, value, frame, onChange }: Com
   return <Select {...frame} options={options} value={named[0]} onChange={onChange} />;
 }
 
-export const select: FieldParts = { Editor: SelectEditor, width: 'narrow', Comparand: ChoiceComparand };
+export const select: FieldParts = {
+  Editor: withListOptions(SelectEditor),
+  width: 'narrow',
+  Comparand: withListOptions(ChoiceComparand),
+};

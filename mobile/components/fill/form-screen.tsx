@@ -12,6 +12,7 @@ import { TableInput } from '@/components/fields/table';
 import { FormContext, useOpenForm } from '@/components/fields/use-open-form';
 import { Screen } from '@/components/ui/screen';
 import { space } from '@/constants/theme';
+import { useListsFor } from '@/lib/cache/kept-lists';
 import { useMe } from '@/stores/session';
 
 const FIELD_HEIGHT = 100;
@@ -37,7 +38,8 @@ export function FormScreen({ store, header, footer, intro, children }: FormScree
   const locked = useStore(store, (state) => state.locked);
   const [watchers] = useState(() => new Set<() => void>());
   const me = useMe();
-  useEffect(() => store.getState().recalculate(), [store, me]);
+  const lists = useListsFor(useStore(store, (state) => state.fields));
+  useEffect(() => store.getState().recalculate(), [store, me, lists]);
 
   function scrollTo(view: View): void {
     if (!body.current) return;

@@ -1,4 +1,4 @@
-import { searchFor } from '@form-approval/core';
+import { searchAmong } from '@form-approval/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,11 +7,14 @@ import { EmptyState } from './empty-state';
 import { OptionRow, type Option } from './option-row';
 import { SearchBox } from './search-box';
 import { Sheet } from './sheet';
-import { Text } from './text';
 
 /** Longer lists get a search box. */
 export const SHORT_LIST = 10;
-const MOST_ROWS = 100;
+const PAGE_ROWS = 50;
+/** Each key of a search draws its rows afresh, so it starts with no more than fit above the keyboard. */
+const SEARCH_ROWS = 8;
+
+const searchOptions = searchAmong(({ label, detail = '' }: Option) => `${label} ${detail}`);
 
 interface OptionSheetProps<Value extends string> {
   title: string;
@@ -28,16 +31,21 @@ interface OptionSheetProps<Value extends string> {
 export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>): ReactElement {
   const { title, options, selected, multiple, onPick, onClear, onClose } = props;
   const [search, setSearch] = useState('');
+  const [rowCount, setRowCount] = useState(PAGE_ROWS);
   const searchable = options.length > SHORT_LIST;
-  const wanted = searchFor(search);
-  const matches = options.filter(({ label, detail = '' }) => wanted.matches(`${label} ${detail}`));
+  const matches = searchOptions(options, search);
+
+  function changeSearch(typed: string): void {
+    setSearch(typed);
+    setRowCount(typed ? SEARCH_ROWS : PAGE_ROWS);
+  }
   return (
     <Sheet
       visible
       title={title}
       onClose={onClose}
       tall={searchable}
-      header={searchable && <SearchBox label="Search options" value={search} onChange={setSearch} />}
+      header={searchable && <SearchBox label="Search options" value={search} onChange={changeSearch} />}
       footer={
         multiple ? (
           <Button label="Done" onPress={onClose} />
@@ -47,7 +55,7 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
       }
     >
       <View role={multiple ? 'group' : 'radiogroup'} aria-label={title} style={styles.rows}>
-        {matches.slice(0, MOST_ROWS).map(({ value, label, detail }) => (
+        {matches.slice(0, rowCount).map(({ value, label, detail }) => (
           <OptionRow
             key={value}
             label={label}
@@ -59,10 +67,12 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
         ))}
       </View>
       {matches.length === 0 && <EmptyState icon="search-off" message="Nothing matches." />}
-      {matches.length > MOST_ROWS && (
-        <Text variant="small" color="muted" centered>
-          Search to see the other {matches.length - MOST_ROWS}.
-        </Text>
+      {matches.length > rowCount && (
+        <Button
+          label={`Show more (${(matches.length - rowCount).toLocaleString('en')})`}
+          variant="tinted"
+          onPress={() => setRowCount(rowCount + PAGE_ROWS)}
+        />
       )}
     </Sheet>
   );

@@ -5,7 +5,7 @@ import { createCompany, publishTemplate, signIn } from '@/testing';
 import { eraseKeptTemplates, findTemplate } from './kept-templates';
 import { inBatches, likelyTemplates } from './likely-templates';
 import { queryClient } from './query-client';
-import { templateStorage } from './template-storage';
+import { bulkStorage } from './bulk-storage';
 import { templatesQuery } from './templates';
 
 const sized = (sizes: Record<string, number>): any[] => Object.entries(sizes).map(([id, size]) => ({ id, size }));
@@ -29,10 +29,10 @@ test('the list of whole templates that release 0.1.0 cached still lists and star
   expect(queryClient.getQueryData(templatesQuery.queryKey)?.items).toMatchObject([
     { id: cached.id, name: cached.name },
   ]);
-  expect(await templateStorage.read()).toContain(cached.id);
+  expect(await bulkStorage.read('templates')).toContain(cached.id);
 
   await eraseKeptTemplates();
-  expect(await templateStorage.read()).not.toContain(cached.id);
+  expect(await bulkStorage.read('templates')).toBeUndefined();
 });
 
 test('a phone sends back the tag of a list that it has, and reads the 304 as that list', async () => {

@@ -1,5 +1,5 @@
 // The whole templates that the device keeps, so that their forms start at once and with no network.
-import { summarizeTemplate, type Template, type TemplateSummary } from '@form-approval/core';
+import { listIdsOf, summarizeTemplate, type Template, type TemplateSummary } from '@form-approval/core';
 import type { Page } from '@form-approval/core/api';
 import { create } from 'zustand';
 
@@ -7,13 +7,15 @@ import { api } from '@/lib/api';
 import { isUnreachable } from '@/lib/api/api-error';
 import { currentOwner } from '@/stores/session';
 
+import { bulkStorage } from './bulk-storage';
+import { forgetKeptLists, loadLists } from './kept-lists';
 import { inBatches, likelyTemplates } from './likely-templates';
 import { queryClient } from './query-client';
-import { templateStorage } from './template-storage';
 import { templateQuery, templatesQuery } from './templates';
 
 /** Raise it when a stored template would no longer suit the app. They are then fetched again. */
 const FORMAT = 1;
+const STORAGE_NAME = 'templates';
 const RELEASED_LIST_KEY = ['GET /templates', {}];
 
 interface Stored {
@@ -40,11 +42,14 @@ function isUpToDate({ id, version }: TemplateSummary): boolean {
 
 async function keepOnly(templates: Template[]): Promise<void> {
   useKept.setState({ templates });
-  await templateStorage.write(JSON.stringify({ format: FORMAT, owner: currentOwner(), templates } satisfies Stored));
+  await bulkStorage.write(
+    STORAGE_NAME,
+    JSON.stringify({ format: FORMAT, owner: currentOwner(), templates } satisfies Stored),
+  );
 }
 
 async function readStorage(): Promise<void> {
-  const { format, owner, templates } = JSON.parse((await templateStorage.read()) ?? '{}') as Partial<Stored>;
+  const { format, owner, templates } = JSON.parse((await bulkStorage.read(STORAGE_NAME)) ?? '{}') as Partial<Stored>;
   if (templates && format === FORMAT && owner === currentOwner()) useKept.setState({ templates });
 }
 
@@ -63,10 +68,12 @@ export function openKeptTemplates(): Promise<void> {
   return (opening ??= readStorage().catch(ignoreFailure).then(adoptReleasedList).catch(ignoreFailure));
 }
 
+/** Their shared lists go with them. */
 export async function eraseKeptTemplates(): Promise<void> {
   opening = undefined;
   useKept.setState({ templates: [] });
-  await templateStorage.write('{}');
+  forgetKeptLists();
+  await bulkStorage.erase();
 }
 
 async function bringInLine(wanted: TemplateSummary[]): Promise<void> {
@@ -79,6 +86,7 @@ async function bringInLine(wanted: TemplateSummary[]): Promise<void> {
     const others = useKept.getState().templates.filter(({ id }) => !batch.some((one) => one.id === id));
     await keepOnly([...others, ...items]).catch(ignoreFailure);
   }
+  await loadLists(listIdsOf(useKept.getState().templates.flatMap(({ fields }) => fields)));
 }
 
 /** Fetches, in the background, the likely templates that are missing or out of date, and drops the others. */

@@ -10,6 +10,7 @@ import { newestRecords } from './newest-records';
 import { queryableRecords } from './queryable-records';
 import { recordLinks } from './record-links';
 import { serialSearch } from './serial-search';
+import { sharedLists } from './shared-lists';
 import { standIns } from './stand-ins';
 import { workCalendar } from './work-calendar';
 
@@ -28,4 +29,5 @@ export const migrations: Record<string, Migration> = {
   queryableRecords,
   workCalendar,
   recordLinks,
+  sharedLists,
 };

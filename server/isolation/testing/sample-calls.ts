@@ -27,6 +27,10 @@ export async function furnishCompany(server: TestServer, mark: string) {
     params: { id: randomUUID() },
     body: templateWith({ name: mark }),
   });
+  const list = await admin.call('PUT /lists/:id', {
+    params: { id: randomUUID() },
+    body: { name: mark, items: [{ name: mark }] },
+  });
   const draft = await saveDraft(employee, template, { note: mark });
   const attachment = await employee.call('POST /attachments', {
     body: upload(`${mark}.txt`, mark, { recordId: draft.id, fieldKey: 'file' }),
@@ -42,6 +46,7 @@ export async function furnishCompany(server: TestServer, mark: string) {
     department: department.id,
     template: template.id,
     unpublished: unpublished.id,
+    list: list.id,
     draft: draft.id,
     attachment: attachment.id,
     record: record.id,
@@ -104,6 +109,13 @@ export function sampleCalls(ids: Furnished['ids']): Record<SignedInEndpoint, Sam
     'GET /roles': { by },
     'GET /setup': { by },
     'GET /audit': { by },
+
+    'GET /lists': {},
+    'GET /lists/:id': { params: { id: ids.list } },
+    'PUT /lists/:id': { by, params: { id: ids.list }, body: { name: 'New', items: [] }, mayBeForeign: ['list'] },
+    'DELETE /lists/:id': { by, params: { id: ids.list } },
+    'POST /lists/read-file': { by, file: { name: 'list.csv', content: 'name\nNew' } },
+    'POST /lists/read-text': { by, body: { text: 'New' } },
 
     'GET /templates': { by, query: { manage: 'true' } },
     'GET /templates/summaries': { by, query: { manage: 'true' } },

@@ -61,6 +61,12 @@ export default function AdminScreen(): ReactElement {
       href: '/admin/templates',
     },
     {
+      title: 'Shared lists',
+      detail: 'Cost centres, projects and rates',
+      icon: 'format-list-bulleted',
+      href: '/admin/lists',
+    },
+    {
       title: 'Waiting forms',
       detail: 'See who holds them, and reassign',
       icon: 'hourglass-top',

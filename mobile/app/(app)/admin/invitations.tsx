@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { HandOutDialog } from '@/components/admin/hand-out-dialog';
 import { InvitationActions, InvitationStatus } from '@/components/admin/invitation-actions';
 import { refreshPeople } from '@/components/admin/people-data';
-import { SearchBar } from '@/components/admin/search-bar';
+import { SearchBar } from '@/components/ui/search-bar';
 import { usePeopleList } from '@/components/admin/use-people-list';
 import { ActionDialog } from '@/components/ui/action-dialog';
 import { Button } from '@/components/ui/button';

@@ -18,6 +18,7 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
+import { useListsFor } from '@/lib/cache/kept-lists';
 
 import { SampleResult } from './sample-result';
 
@@ -46,7 +47,8 @@ export function FormulaField({ place, example, value, error, onChange }: Formula
   const names = new FieldNames(place);
   // What was typed stays as it is, until the formula or a label changes under it.
   const text = names.toKeys(typed) === value ? typed : names.toLabels(value);
-  const mistake = value.trim() ? findMistake({ formula: value }, place) : undefined;
+  const lists = useListsFor(place.fields);
+  const mistake = value.trim() ? findMistake({ formula: value }, { ...place, lists }) : undefined;
   const fields = names.all
     .filter(({ field }) => field !== place.decides)
     .map(({ name, field }) => ({ value: `{${name}}`, label: name, detail: kindOf(field.type).name }));
@@ -86,7 +88,7 @@ export function FormulaField({ place, example, value, error, onChange }: Formula
           {mistake ? (
             <MarkedText text={text} span={translateSpan(mistake.span, value, text)} />
           ) : (
-            <SampleResult formula={value} place={place} names={names} />
+            <SampleResult formula={value} place={place} lists={lists} names={names} />
           )}
         </View>
       )}

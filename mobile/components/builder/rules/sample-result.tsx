@@ -1,4 +1,4 @@
-import { displayAnswer, sampleFormula, type FieldNames, type RulePlace } from '@form-approval/core';
+import { displayAnswer, sampleFormula, type FieldNames, type Lists, type RulePlace } from '@form-approval/core';
 import type { ReactElement } from 'react';
 
 import { currentFormulaContext } from '@/components/fields/formula-context';
@@ -8,14 +8,16 @@ import { useDisplayContext } from '@/hooks/use-display-context';
 interface SampleResultProps {
   formula: string;
   place: RulePlace;
+  lists: Lists;
   names: FieldNames;
 }
 
 /** What a sound formula gives for some made-up answers. */
-export function SampleResult({ formula, place, names }: SampleResultProps): ReactElement {
+export function SampleResult({ formula, place, lists, names }: SampleResultProps): ReactElement {
   const display = useDisplayContext();
   const calculated = place.calculates ? place.decides : undefined;
-  const { answers = [], result } = sampleFormula(formula, place, currentFormulaContext(), calculated) ?? {};
+  const { answers = [], result } =
+    sampleFormula(formula, place, { ...currentFormulaContext(), lists }, calculated) ?? {};
   const holds = typeof result === 'boolean' && (result ? 'true' : 'false');
   const given = answers.map(
     ({ path, field, values }) =>

@@ -6,6 +6,7 @@ import { LimitSetting } from '@/components/builder/limit-setting';
 import { CalculationEditor } from '@/components/builder/rules/calculation-editor';
 import { Section } from '@/components/ui/section';
 
+import { ListSetting } from './list-setting';
 import { CurrencySetting, DecimalsSetting } from './number-settings';
 import { OptionsSetting } from './options-setting';
 import type { SettingProps } from './props';
@@ -13,9 +14,10 @@ import { RelatedTemplatesSetting } from './related-templates-setting';
 import { FormatSetting, MaskSetting, MultilineSetting } from './text-settings';
 
 const EDITORS: Record<TypeSetting, ComponentType<SettingProps>> = {
-  options: OptionsSetting,
+  options: (props) => !props.field.listId && <OptionsSetting {...props} />,
   // These follow from the edits to the options.
   rewordings: () => null,
+  listId: ListSetting,
   columns: ({ editing, field }) => (
     <Section title="Columns">
       <FieldList editing={editing} table={field.key} />

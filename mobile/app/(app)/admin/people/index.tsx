@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { PersonRow } from '@/components/admin/person-row';
-import { SearchBar } from '@/components/admin/search-bar';
+import { SearchBar } from '@/components/ui/search-bar';
 import { usePeopleList } from '@/components/admin/use-people-list';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';

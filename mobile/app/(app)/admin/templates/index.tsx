@@ -3,7 +3,7 @@ import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { SearchBar } from '@/components/admin/search-bar';
+import { SearchBar } from '@/components/ui/search-bar';
 import { workingCopyQuery } from '@/components/builder/save-template';
 import { isUntouched, startTemplate, useTemplateEdits } from '@/components/builder/template-edits';
 import { TemplateRow, type ListedTemplate } from '@/components/builder/template-row';

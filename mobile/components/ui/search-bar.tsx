@@ -1,8 +1,9 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SearchBox } from '@/components/ui/search-box';
 import { size, space } from '@/constants/theme';
+
+import { SearchBox } from './search-box';
 
 /** A search box, and any filters, pinned above a list. */
 export function SearchBar({

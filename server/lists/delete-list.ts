@@ -1,0 +1,40 @@
+import { notFound, Refusal, type TemplateDefinition } from '@form-approval/core';
+import { auditEntry } from '../audit/audit-entry';
+import type { Tx } from '../db';
+import type { Services } from '../services';
+import type { Caller } from '../sessions/authenticate';
+
+/** Earlier versions count, since a returned form is resubmitted on its own version. */
+async function findTemplateUsing(tx: Tx, listId: string): Promise<TemplateDefinition | undefined> {
+  // A list's id is a UUID, so it holds none of LIKE's wildcards.
+  const mention = `%"listId":"${listId}"%`;
+  const row =
+    (await tx
+      .selectFrom('templates')
+      .select('workingCopy as json')
+      .where('workingCopy', 'like', mention)
+      .limit(1)
+      .executeTakeFirst()) ??
+    (await tx
+      .selectFrom('templateVersions')
+      .select('definition as json')
+      .where('definition', 'like', mention)
+      .limit(1)
+      .executeTakeFirst());
+  return row?.json ? (JSON.parse(row.json) as TemplateDefinition) : undefined;
+}
+
+export function deleteList({ store, clock }: Services, { company, user }: Caller, id: string): Promise<void> {
+  async function remove(tx: Tx): Promise<void> {
+    const list = await tx.selectFrom('lists').select('name').where('id', '=', id).executeTakeFirst();
+    if (!list) throw notFound('list');
+    const template = await findTemplateUsing(tx, id);
+    if (template)
+      throw new Refusal('conflict', `“${template.name}” uses or has used this list, so it cannot be deleted.`);
+    await tx.applyAll([
+      tx.deleteFrom('lists').where('id', '=', id),
+      auditEntry(tx, clock(), { type: 'list_deleted', data: { id, name: list.name }, actorId: user.id }),
+    ]);
+  }
+  return store.write(company.id, remove, { exclusive: true });
+}
