@@ -128,6 +128,7 @@ test('every field type is filled in Taipei, then read and printed in Los Angeles
     await expect.poll(() => photo.evaluate((image) => [image.naturalWidth, image.naturalHeight])).toEqual([2000, 1000]);
     await button(reader, 'Close').tap();
 
+    await reader.evaluate(() => void Object.defineProperty(navigator, 'pdfViewerEnabled', { value: false }));
     const download = reader.waitForEvent('download');
     await button(reader, /^Open 報告/).tap();
     expect(await readFile(await (await download).path())).toEqual(REPORT.buffer);

@@ -33,6 +33,8 @@ test('a newcomer joins and files a claim with photos and a signature, and each s
   await publishTemplate(company.admin, SIGNED_CLAIM);
   const receipt = join(temporaryFolder(), 'receipt.jpg');
   await sharp({ create: { width: 4000, height: 3000, channels: 3, background: '#efe9dc' } }).toFile(receipt);
+  const invoice = join(temporaryFolder(), 'invoice.pdf');
+  await writeFile(invoice, '%PDF-1.4\n%%EOF\n');
   const [applicant, manager] = await Promise.all([openInWebKit(await inviteNewcomer(company)), openInWebKit('/')]);
 
   await test.step('the manager signs in', async () => {
@@ -59,6 +61,8 @@ test('a newcomer joins and files a claim with photos and a signature, and each s
     await applicant.press(byLabel('Take a photo for Receipts'));
     await applicant.press(byLabel('Take photo'));
     await applicant.see(byLabel('Open Photo '));
+    await applicant.chooseFile(byLabel('Attach a file to Receipts'), invoice);
+    await applicant.see(byLabel('Open invoice.pdf'));
     await applicant.press(byLabel('Signature: Tap to sign'));
     const zigzag = [-120, -60, 0, 60, 120].map((x, index) => ({ x, y: index % 2 ? 30 : -30 }));
     await applicant.drag(byLabel('Signature pad'), zigzag);
@@ -78,6 +82,10 @@ test('a newcomer joins and files a claim with photos and a signature, and each s
     await expect.poll(shownWidth).toBeGreaterThan(1000);
     expect(await shownWidth(), 'the photo was shrunk').toBeLessThan(4000);
     await manager.press(byLabel('Close'));
+
+    await manager.type('Write a comment', 'One\nTwo\nThree\nFour');
+    const hiddenHeight = 'const box = document.activeElement; return box.scrollHeight - box.clientHeight';
+    await expect.poll(() => manager.driver.executeScript(hiddenHeight)).toBe(0);
     await manager.press(byButton('Approve'));
   });
 
@@ -86,7 +94,16 @@ test('a newcomer joins and files a claim with photos and a signature, and each s
   expect(await company.manager.api.call('GET /records/:id', { params: { id } })).toMatchObject({
     status: 'approved',
     values: { purpose: 'Taxi to the airport', amount: '1250.50', signed: { strokes: [{ length: 5 }] } },
-    attachments: [{ mime: 'image/jpeg' }, { mime: 'image/jpeg' }],
+    attachments: [{ mime: 'image/jpeg' }, { mime: 'image/jpeg' }, { mime: 'application/pdf' }],
   });
   for (const page of [applicant, manager]) expect(await page.uncaughtErrors()).toEqual([]);
+
+  await test.step('the PDF opens in a tab of its own', async () => {
+    const { driver } = applicant;
+    const appTab = await driver.getWindowHandle();
+    await applicant.press(byLabel('Open invoice.pdf'));
+    await expect.poll(() => driver.getAllWindowHandles()).toHaveLength(2);
+    await driver.switchTo().window((await driver.getAllWindowHandles()).find((tab) => tab !== appTab));
+    await expect.poll(() => driver.getCurrentUrl()).toMatch(/^blob:/);
+  });
 });

@@ -26,7 +26,7 @@ export function useOpenOrShareFile(
   receive: (file: SharedFile) => Promise<void>,
 ): { handOver: () => void; busy: boolean } {
   const { mutate, isPending } = useMutation({
-    mutationFn: async () => receive(await readAttachment(file.id, file)),
+    mutationFn: () => receive(readAttachment(file.id, file)),
     onError: (error) => showToast(describeError(error), { tone: 'danger' }),
   });
   return { handOver: () => mutate(), busy: isPending };

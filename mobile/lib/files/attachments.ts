@@ -19,6 +19,7 @@ export async function thumbnailUri(id: string): Promise<string> {
 }
 
 /** The file under its own name, ready to be handed to another app. */
-export async function readAttachment(id: string, info: FileInfo): Promise<SharedFile> {
-  return { name: info.fileName, mime: info.mime, content: await deviceFiles.read(await attachmentUri(id, info)) };
+export function readAttachment(id: string, info: FileInfo): SharedFile {
+  const content = attachmentUri(id, info).then((uri) => deviceFiles.read(uri));
+  return { name: info.fileName, mime: info.mime, content };
 }

@@ -8,7 +8,7 @@ import { placeIn, sessionFolder, writeFile } from './session-folder';
 export interface SharedFile {
   name: string;
   mime: string;
-  content: string | ArrayBuffer;
+  content: string | ArrayBuffer | Promise<ArrayBuffer>;
 }
 
 /** Other apps show a file's own name. The folder keeps such names apart from the downloads, which go by id. */
@@ -28,11 +28,11 @@ export async function shareWritten(
 
 /** Hands a file to the user: the share sheet on a phone, a download on the web. */
 export function shareFile({ content, ...label }: SharedFile): Promise<void> {
-  return shareWritten(label, (file) => writeFile(file, content));
+  return shareWritten(label, async (file) => writeFile(file, await content));
 }
 
 /** Opens a file for reading, in Quick Look on iOS or the user's own viewer on Android. One that has none is shared. */
 export async function openFile(shared: SharedFile): Promise<void> {
-  const { uri } = writeFile(namedFile(shared.name), shared.content);
+  const { uri } = writeFile(namedFile(shared.name), await shared.content);
   await viewDocument({ uri, mimeType: shared.mime, headerTitle: shared.name }).catch(() => shareFile(shared));
 }
