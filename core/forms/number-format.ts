@@ -26,7 +26,8 @@ export function currencySigns(currency: string, locale: string): string[] {
     new Intl.NumberFormat(tag, { style: 'currency', currency, currencyDisplay, minimumFractionDigits: 0 })
       .format(0)
       .replace(formatNumber(0, tag), '');
-  return [currency, signIn(locale, 'symbol'), signIn('en', 'symbol'), signIn('en', 'narrowSymbol')];
+  // Only English from outside the United States writes “US$”.
+  return [currency, ...[locale, 'en', 'en-GB'].map((tag) => signIn(tag, 'symbol')), signIn('en', 'narrowSymbol')];
 }
 
 export function formatMoney(amount: string | number, locale: string, currency: string): string {

@@ -70,6 +70,7 @@ describe('reading a typed amount', () => {
 test.each([
   [' $1,200 ', 'en', 'USD', '1200.00'],
   ['usd 50', 'en', 'USD', '50.00'],
+  ['US$ 50', 'en', 'USD', '50.00'],
   ['-$5', 'en', 'USD', '-5.00'],
   ['$50', 'en', 'CAD', '50.00'],
   ['NT$1,200', 'zh-TW', 'TWD', '1200.00'],
