@@ -149,3 +149,14 @@ test('a missing file, a deleted draft and a retired template are each named at o
   await expect(page.getByRole('alert')).toHaveText(/has been retired/);
   await expect(page.getByRole('checkbox', { name: /All of this is true/ })).not.toBeChecked();
 });
+
+test('the address of a new form leads to what has been saved or submitted under it', async ({ company, openApp }) => {
+  const template = await publishTemplate(company.admin);
+  const draft = await saveDraft(company.employee, template);
+  const page = await openApp(company.employee, { path: `/fill/${draft.id}?template=${template.id}` });
+  await expect(input(page, 'Item')).toHaveValue(PURCHASE_VALUES.item);
+
+  await otherDevice(company.employee).submit(draft);
+  await page.reload();
+  expect(await landedRecordId(page)).toBe(draft.id);
+});
