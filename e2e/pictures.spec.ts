@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { expect, publishTemplate, test } from './support';
-import { attachFiles, button, landedRecordId, startForm } from './support/filling';
+import { attachFiles, button, landedRecordId, shown, startForm } from './support/filling';
 
 const PLACE = 'Secret-place';
 
@@ -61,4 +61,34 @@ test('pictures arrive legible, upright and with no position, and the approver fe
   const receipt = reader.getByRole('dialog').locator('img').first();
   await expect.poll(async () => (await receipt.boundingBox())?.height).toBeCloseTo((390 * 9600) / 1080, 0);
   expect(fullSize).toHaveLength(1);
+});
+
+/** Runs in the page. Puts a picture in the place of the draft's one file, untouched, as release 0.1.0 kept it. */
+async function replaceKeptFile(bytes) {
+  const done = (request) => new Promise<any>((resolve) => (request.onsuccess = () => resolve(request.result)));
+  const store = (await done(indexedDB.open('keyval-store'))).transaction('keyval', 'readwrite').objectStore('keyval');
+  const key = (await done(store.getAllKeys())).find((one) => one.startsWith('draft-file/'));
+  store.put(new Blob([Uint8Array.from(bytes)], { type: 'image/jpeg' }), key);
+  await new Promise((resolve) => (store.transaction.oncomplete = resolve));
+}
+
+test('a picture that release 0.1.0 kept in a draft is sent with no position', async ({
+  company: { admin, employee },
+  openApp,
+}) => {
+  const template = await publishTemplate(admin, { fields: [{ key: 'proof', label: 'Proof', type: 'attachment' }] });
+  const page = await openApp(employee);
+  await startForm(page, template.name);
+  const picture = await photo('old.jpg', 1280, 960);
+  expect(picture.buffer.includes(PLACE)).toBe(true);
+  await attachFiles(page, 'Proof', picture);
+  await expect(shown(page, 'Saved on this device')).toBeVisible();
+  await page.evaluate(replaceKeptFile, [...picture.buffer]);
+  await page.reload();
+  await button(page, 'Submit').tap();
+
+  const { attachments } = await employee.api.call('GET /records/:id', { params: { id: await landedRecordId(page) } });
+  const content = Buffer.from(await (await employee.api.fetch(attachments[0].url)).arrayBuffer());
+  expect(content.includes(PLACE)).toBe(false);
+  expect(await sharp(content).metadata()).toMatchObject({ width: 1280, height: 960 });
 });
