@@ -1,12 +1,15 @@
-import { isBlankText } from '@form-approval/core';
+import { checkComment, isBlankText } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 
 import { api } from '@/lib/api';
+import { ApiError } from '@/lib/api/api-error';
 
 import { applyAction } from './record-actions';
 import { useUnsentWords, type UnsentWords } from './unsent-words';
 
 export async function postComment(recordId: string, { text, id, markSent }: UnsentWords): Promise<void> {
+  const problem = checkComment(text);
+  if (problem) throw new ApiError({ error: 'invalid', message: `Your comment cannot be sent. ${problem}` });
   await api('POST /records/:id/comments', { params: { id: recordId }, body: { id, body: text } });
   markSent();
 }

@@ -13,6 +13,7 @@ export function useGrowingInput(text: string | undefined): Ref<View> {
     input.style.height = '0';
     if (text) input.style.height = `${input.scrollHeight}px`;
     frame.style.height = '';
+    if (input === document.activeElement) input.scrollIntoView({ block: 'nearest' });
   }, [text]);
   return ref;
 }
