@@ -16,18 +16,28 @@ export function deleteDraft(services: Services, caller: Caller, id: string): Pro
   });
 }
 
-const takeDeletedDraft = prepared((db, { id }: Placeholders<{ id: string }>) =>
-  db.deleteFrom('deletedDrafts').where('id', '=', id).returning('revision'),
+interface DeletedDraft {
+  id: string;
+  revision: number;
+}
+
+const selectDeletedDraft = prepared((db, { id }: Placeholders<{ id: string }>) =>
+  db.selectFrom('deletedDrafts').select(['id', 'revision']).where('id', '=', id),
 );
+
+export async function findDeletedDraft(tx: Tx, id: string): Promise<DeletedDraft | undefined> {
+  return (await selectDeletedDraft(tx, { id }).execute())[0];
+}
 
 /**
  * Gives the revision of a draft that has just been inserted. One that was deleted before repeats no revision, since a
  * device that still held it could then save over answers that it has never seen.
  */
-export async function resumeRevisions(tx: Tx, id: string): Promise<number> {
-  const [deleted] = await takeDeletedDraft(tx, { id }).execute();
-  if (!deleted) return 1;
+export async function resumeRevisions(tx: Tx, deleted: DeletedDraft): Promise<number> {
   const revision = deleted.revision + 1;
-  await tx.updateTable('records').set({ revision }).where('id', '=', id).execute();
+  await tx.applyAll([
+    tx.deleteFrom('deletedDrafts').where('id', '=', deleted.id),
+    tx.updateTable('records').set({ revision }).where('id', '=', deleted.id),
+  ]);
   return revision;
 }

@@ -22,7 +22,7 @@ import type { Caller } from '../sessions/authenticate';
 import { companyDay } from '../support/company-day';
 import { findCurrent, mayUse } from '../templates/find-templates';
 import { requireUsable } from '../templates/require-usable';
-import { resumeRevisions } from './delete-draft';
+import { findDeletedDraft, resumeRevisions } from './delete-draft';
 import { flowColumns } from './flow-summary';
 import { formulaContextFor } from './formula-context';
 import { listPosition } from './positions';
@@ -99,7 +99,7 @@ async function createDraft(save: Save, template: Template): Promise<StoredRecord
   const flow = newFlow(id, save.caller.user.id);
   const createdAt = save.now.toISOString();
   const { position, keyValues } = await draftColumns(save, template);
-  const [inserted] = await insertUnlessTaken(save.tx, {
+  const inserting = insertUnlessTaken(save.tx, {
     position,
     keyValues,
     id,
@@ -118,8 +118,9 @@ async function createDraft(save: Save, template: Template): Promise<StoredRecord
     ...flowColumns(flow),
     edits: JSON.stringify(values),
   }).execute();
+  const [[inserted], deleted] = await Promise.all([inserting, findDeletedDraft(save.tx, id)]);
   if (!inserted) return undefined;
-  const revision = await resumeRevisions(save.tx, id);
+  const revision = deleted ? await resumeRevisions(save.tx, deleted) : 1;
   publishDraftChange(save.tx, 'saved', flow);
   return { flow, template, urgent, revision, createdAt, position, edits: values, commentCount: 0 };
 }
