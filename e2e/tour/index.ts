@@ -3,6 +3,7 @@ import { confidentialStops } from './confidential';
 import { draftsStops } from './drafts';
 import { fieldsStops } from './fields';
 import { formsStops } from './forms';
+import { listsStops } from './lists';
 import { progressStops } from './progress';
 import { shellStops } from './shell';
 
@@ -14,5 +15,6 @@ export const TOUR = {
   progress: progressStops,
   confidential: confidentialStops,
   builder: builderStops,
+  lists: listsStops,
   shell: shellStops,
 };

@@ -25,8 +25,11 @@ export class Client {
   /** The reply of a call that must succeed. */
   async call<Name extends EndpointName>(name: Name, input?: Input<Name>): Promise<Reply<Name>> {
     const { status, body } = await this.attempt(name, input);
-    if (status >= 300) throw new Error(`${name} answered ${status}: ${JSON.stringify(body)}`);
-    return body;
+    if (status < 300) return body;
+    throw Object.assign(new Error(`${name} answered ${status}: ${JSON.stringify(body)}`), {
+      status,
+      fields: body?.fields,
+    });
   }
 
   /** The status and body of a call that may be refused. */
