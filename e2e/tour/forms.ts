@@ -12,6 +12,7 @@ import {
   startForm,
 } from '../support/filling';
 import { decide, publishTemplate, saveDraft, submitForm } from '../support/forms';
+import { untilTemplatesKept, withLongLists } from '../support/kept-templates';
 import { EVERY_TYPE } from '../support/sample-forms';
 import type { Stop } from './harness';
 
@@ -146,6 +147,22 @@ export const formsStops: Stop[] = [
       await page.route('**/api/records', (route) => route.abort());
       await button(page, 'Resubmit').tap();
       await button(page, 'Retry').waitFor();
+    },
+  },
+  {
+    name: 'New offline, with a form that is not on the device',
+    who: 'long employee',
+    async path({ long }) {
+      // Either would fit on the device, but not both.
+      await publishTemplate(long.admin, withLongLists('Stocktake, north', 50));
+      await publishTemplate(long.admin, withLongLists('Stocktake, south', 51));
+      return '/new';
+    },
+    async steps(page) {
+      await untilTemplatesKept(page, 'Stocktake, north');
+      await page.context().setOffline(true);
+      await page.getByRole('searchbox').fill('Stocktake');
+      await shown(page, 'Not on this device.').first().waitFor();
     },
   },
 ];
