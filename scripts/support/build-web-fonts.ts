@@ -10,6 +10,7 @@ const fromApp = createRequire(join(ROOT, 'mobile/package.json'));
 /** Declares Inter in parts, of which a browser fetches only those whose characters it meets. */
 const INTER = fromApp.resolve('@fontsource-variable/inter/wght.css');
 const ICON_SETS = '@expo/vector-icons/build/vendor/react-native-vector-icons';
+const SPACE = 0x20;
 const ICON_USERS = ['mobile/{app,components,constants,hooks,lib}/**/*.{ts,tsx}', 'catalog/**/*.ts'];
 
 /** Gives the font's address. */
@@ -43,7 +44,8 @@ async function namedIcons(): Promise<number[]> {
  */
 async function iconRules(web: string): Promise<string> {
   const whole = await readFile(fromApp.resolve(`${ICON_SETS}/Fonts/MaterialIcons.ttf`));
-  const icons = await namedIcons();
+  // A line takes its baseline from the first font that covers the space. With any other font's, icons sit too high.
+  const icons = [SPACE, ...(await namedIcons())];
   const subset = await subsetFont(whole, String.fromCodePoint(...icons), { targetFormat: 'woff2' });
   const rule = (path: string, range: string): string =>
     `@font-face { font-family: material; font-display: block; src: url("${path}"); unicode-range: ${range}; }`;
