@@ -1,5 +1,4 @@
 import { lastEvent, SEGMENT_OF, type Flow, type FlowContext, type Outcome } from '@form-approval/core';
-import type { Compilable } from 'kysely';
 import { prepared, type Placeholders, type Tx } from '../db';
 import type { RecordRow } from '../db/tables/forms';
 import { announce } from './announce';
@@ -14,19 +13,16 @@ const updateRecord = prepared((db, { id, ...columns }: Placeholders<Partial<Reco
   db.updateTable('records').set(columns).where('id', '=', id),
 );
 
-/** Whatever else an action sets on the record's row, or writes elsewhere. */
-interface OtherChanges {
-  columns?: Partial<RecordRow>;
-  writes?: Compilable[];
-}
-
-/** Writes all that an action changed, in one round trip. `record` has the flow as it was before the action. */
+/**
+ * Writes all that an action changed, in one round trip. `record` has the flow as it was before the action, and
+ * `columns` is whatever else the action sets on its row.
+ */
 export async function storeOutcome(
   tx: Tx,
   record: StoredRecord,
   outcome: Outcome,
   context: FlowContext,
-  { columns, writes = [] }: OtherChanges = {},
+  columns: Partial<RecordRow> = {},
 ): Promise<StoredRecord> {
   const before = record.flow;
   const { id, version } = outcome.flow;
@@ -49,7 +45,6 @@ export async function storeOutcome(
       ...(flow.status !== before.status && statusColumns(flow)),
       ...(isFlowChanged && { ...flowColumns(flow), waitingPosition: waitingPosition(flow, context.directory) }),
     }),
-    ...writes,
     ...sideEvents.map((event) => sideEventWrite(tx, id, event)),
     ...(isFlowChanged ? taskWrites(tx, record, flow) : []),
     ...participantWrites(tx, record, flowEvents),

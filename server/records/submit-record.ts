@@ -58,11 +58,11 @@ export function submitRecord(
 
     const position = isFirst ? listPosition(id, context) : record.position;
     const next = { ...record, position, edits: undefined, submitted: values };
-    const writes = [
+    await tx.applyAll([
       ...earlierRoundWrites(tx, record),
       ...linkWrites(tx, record, next),
       searchEntryWrite(tx, next, outcome.flow),
-    ];
+    ]);
     const columns = {
       keyValues: JSON.stringify(keyValuesOf(template.fields, values)),
       edits: null,
@@ -71,10 +71,8 @@ export function submitRecord(
 
     // The counter is locked from here to the commit, so it is taken last.
     const serialNo = record.serialNo ?? (await nextSerialNumber(tx, serialSeries(template.category, context.today)));
-    return storeOutcome(tx, { ...next, serialNo }, outcome, context, {
-      writes,
-      columns: isFirst ? { ...columns, serialNo, position, browsable: template.confidential ? 0 : 1 } : columns,
-    });
+    const listing = { serialNo, position, browsable: template.confidential ? 0 : 1 } as const;
+    return storeOutcome(tx, { ...next, serialNo }, outcome, context, { ...columns, ...(isFirst && listing) });
   });
 }
 
