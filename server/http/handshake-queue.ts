@@ -5,6 +5,8 @@ import { FairQueue, type Waiter } from '../db/fair-queue';
 const PATIENCE_MS = 120_000;
 /** While connections keep arriving, taking them in may put the next handshake off by this long. */
 const INTAKE_MS = 10;
+/** More would hold up other calls, and with fewer the line would barely move on a busy server. */
+const HANDSHAKES_AT_A_TIME = 3;
 
 /**
  * Lets network addresses take turns at TLS handshakes. Node accepts one connection in each turn of the event loop, and
@@ -17,12 +19,16 @@ export function queueHandshakes(server: Server): void {
   const listeners = server.listeners('connection');
   let draining: Promise<void> | undefined;
 
+  function startNext(): void {
+    const socket = waiting.take()?.socket;
+    if (!socket?.writable || !server.listening) socket?.destroy();
+    else for (const listener of listeners) listener.call(server, socket);
+  }
+
   async function drain(): Promise<void> {
     while (!waiting.isEmpty) {
       await waiting.gather(INTAKE_MS);
-      const socket = waiting.take()?.socket;
-      if (!socket?.writable || !server.listening) socket?.destroy();
-      else for (const listener of listeners) listener.call(server, socket);
+      for (let count = 0; count < HANDSHAKES_AT_A_TIME; count++) startNext();
     }
     draining = undefined;
   }
