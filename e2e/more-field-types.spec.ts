@@ -40,7 +40,9 @@ test('times, formats, a note, a related form and a chosen currency are filled in
   await button(page, /^Visit claim.*In review/).tap();
   await expect(page).toHaveURL(new RegExp(id));
 
-  const approver = await openApp(manager);
+  const approver = await openApp(manager, {
+    prepare: (blank) => blank.addInitScript(() => (window.print = () => undefined)),
+  });
   await button(approver, /Visit claim.*£90\.50/).tap();
   await expect(shown(approver, `${trip.serialNo} · In review`)).toBeVisible();
   await expect(button(approver, /^Site trip/)).toHaveCount(0);
