@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { checkEmail, normalizeEmail } from '../people/credentials';
+import { LIMITS } from '../limits';
+import { checkEmail, checkStaffNo, normalizeEmail } from '../people/credentials';
 import { MAX_ROLES } from '../people/roles';
 import { departmentSchema, personRefSchema, userSchema } from '../people/schema';
 import { id, instant, name, rule, textUpTo } from '../schema-parts';
@@ -11,6 +12,8 @@ const userInput = z.object({
   email: z.string().overwrite(normalizeEmail).check(rule(checkEmail)),
   name,
   phone: textUpTo(40).nullish(),
+  staffNo: textUpTo(40).check(rule(checkStaffNo)).nullish(),
+  jobTitle: textUpTo(LIMITS.nameLength).nullish(),
   departmentId: id.optional(),
   managerId: id.nullish(),
   roles: roleList.optional(),

@@ -48,6 +48,8 @@ const snapshotSchema = z.object({
   departmentId: id,
   departmentName: z.string(),
   applicantEmail: z.string(),
+  applicantStaffNo: z.string().optional(),
+  applicantJobTitle: z.string().optional(),
   /** The names of the applicant and of the people and forms chosen in the fields, by id. */
   names: z.record(z.string(), z.string()),
 });

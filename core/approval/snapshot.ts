@@ -17,6 +17,8 @@ export function takeSnapshot(before: Flow, values: Values, currency: string, rou
     departmentName: directory.departments.get(applicant.departmentId)?.name ?? '',
     ...before.snapshot,
     applicantEmail: applicant.email,
+    applicantStaffNo: applicant.staffNo,
+    applicantJobTitle: applicant.jobTitle,
     names: { ...before.snapshot?.names, ...Object.fromEntries(named.map(({ id, name }) => [id, name])) },
   };
 }

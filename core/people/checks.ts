@@ -16,6 +16,8 @@ export function checkPerson(directory: Directory, person: User): FieldErrors {
     const hint = namesake.status === 'deactivated' ? ' Reactivate them instead.' : '';
     errors.email = `${namesake.name} already has this address.${hint}`;
   }
+  const sameNumber = person.staffNo ? directory.withStaffNo(person.staffNo) : undefined;
+  if (sameNumber && sameNumber.id !== person.id) errors.staffNo = `${sameNumber.name} already has this staff number.`;
   if (!directory.departments.has(person.departmentId)) errors.departmentId = 'Choose one of the departments.';
 
   if (person.managerId !== undefined && person.managerId !== before?.managerId) {

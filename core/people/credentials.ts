@@ -40,3 +40,12 @@ export function checkPassword(password: string): string | undefined {
   const length = countCodePoints(password);
   return length >= min && length <= max ? undefined : `Use ${min} to ${max} characters.`;
 }
+
+/** Staff numbers are compared without letter case or width. */
+export function staffNoKey(staffNo: string): string {
+  return staffNo.normalize('NFKC').toLowerCase();
+}
+
+export function checkStaffNo(staffNo: string): string | undefined {
+  return staffNoKey(staffNo).includes('@') ? 'A staff number cannot have an @ in it.' : undefined;
+}

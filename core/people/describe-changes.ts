@@ -3,7 +3,7 @@ import { heldRoles } from './roles';
 import type { User } from './schema';
 
 export interface PersonChange {
-  part: 'name' | 'address' | 'phone' | 'department' | 'manager' | 'roles' | 'status';
+  part: 'name' | 'address' | 'phone' | 'staff number' | 'job title' | 'department' | 'manager' | 'roles' | 'status';
   /** The new value, in words. */
   to: string;
 }
@@ -20,6 +20,8 @@ export function changesBetween(directory: Directory, before: User, after: User):
   note('name', before.name !== after.name, after.name);
   note('address', before.email !== after.email, after.email);
   note('phone', before.phone !== after.phone, after.phone);
+  note('staff number', before.staffNo !== after.staffNo, after.staffNo);
+  note('job title', before.jobTitle !== after.jobTitle, after.jobTitle);
   note('department', before.departmentId !== after.departmentId, directory.departments.get(after.departmentId)?.name);
   note('manager', before.managerId !== after.managerId, after.managerId && directory.refTo(after.managerId).name);
   note('roles', !sameRoles, heldRoles(after).join(', ') + standingIn);

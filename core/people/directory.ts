@@ -1,7 +1,11 @@
+import { staffNoKey } from './credentials';
 import { layerIndex, Roster } from './roster';
 import type { Department, PersonRef, User } from './schema';
 
 const peopleByEmail = layerIndex((people) => new Map(people.map((person) => [person.email, person])));
+const peopleByStaffNo = layerIndex(
+  (people) => new Map(people.flatMap((person) => (person.staffNo ? [[staffNoKey(person.staffNo), person]] : []))),
+);
 const standInsAmong = layerIndex((people) => people.filter(({ standsIn }) => standsIn.length > 0));
 const awayAmong = layerIndex((people) => people.filter(({ away }) => away));
 const peopleByRole = layerIndex((people) => {
@@ -42,10 +46,12 @@ export class Directory {
 
   /** Deactivated people keep their address. */
   withEmail(email: string): User | undefined {
-    return this.people.select((layer) => {
-      const person = peopleByEmail(layer).get(email);
-      return person ? [person] : [];
-    })[0];
+    return this.people.find((layer) => peopleByEmail(layer).get(email));
+  }
+
+  /** Deactivated people keep their staff number. */
+  withStaffNo(staffNo: string): User | undefined {
+    return this.people.find((layer) => peopleByStaffNo(layer).get(staffNoKey(staffNo)));
   }
 
   /** Everyone who stands in for a role, even if they are deactivated. */

@@ -56,6 +56,11 @@ export class Roster {
       .filter((person) => this.isCurrent(person))
       .concat(lookUp(this.recent));
   }
+
+  /** The same, for a look-up that gives at most one person. */
+  find(lookUp: (layer: RosterLayer) => User | undefined): User | undefined {
+    return this.layers.map(lookUp).find((person) => person && this.isCurrent(person));
+  }
 }
 
 /** An index of a roster's layers. It is built once for each layer, and is freed along with it. */

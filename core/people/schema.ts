@@ -40,6 +40,8 @@ export const userSchema = z.object({
   name: z.string(),
   email: z.string(),
   phone: z.string().optional(),
+  staffNo: z.string().optional(),
+  jobTitle: z.string().optional(),
   departmentId: id,
   managerId: id.optional(),
   /** Includes the roles of `standsIn`. */

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID, type Hash } from 'node:crypto';
 import { stat } from 'node:fs/promises';
 import { isUniqueViolation, StoreUnavailableError, type Tx } from '../db';
 import type { AttachmentRow } from '../db/tables/attachments';
@@ -32,11 +32,13 @@ export async function uploadAttachment(services: Services, caller: Caller, uploa
 
   let mayBeStored = false;
   try {
-    await writeDurably(path, upload.content);
+    const hash = createHash('sha256');
+    await writeDurably(path, hashing(upload.content, hash));
+    const sha256 = hash.digest('hex');
     const [mime, { size: sizeBytes }] = await Promise.all([sniffType(path, upload.claimedType), stat(path)]);
     const attachment = await ifAdmitted(async (tx, heldBy) => {
       const createdAt = services.clock().toISOString();
-      const row = { id, recordId, fieldKey, fileName, mime, sizeBytes, storedAs, heldBy, createdAt };
+      const row = { id, recordId, fieldKey, fileName, mime, sizeBytes, sha256, storedAs, heldBy, createdAt };
       await tx.applyAll([tx.insertInto('attachments').values(row), forgetStray(tx, storedAs)]);
       return row;
     });
@@ -48,5 +50,12 @@ export async function uploadAttachment(services: Services, caller: Caller, uploa
     throw isUniqueViolation(error) ? idInUse() : error;
   } finally {
     if (!mayBeStored) await discardFiles(services, caller.company.id, [storedAs]);
+  }
+}
+
+async function* hashing(content: AsyncIterable<Buffer>, hash: Hash): AsyncGenerator<Buffer> {
+  for await (const chunk of content) {
+    hash.update(chunk);
+    yield chunk;
   }
 }

@@ -36,7 +36,7 @@ export async function loadRowsChangedSince(db: CompanyDb, version: number): Prom
 async function loadPeopleChangedSince(db: CompanyDb, version: number): Promise<User[]> {
   const inOrder = db
     .selectFrom('users')
-    .select(['id', 'createdAt', 'email', 'name', 'phone', 'departmentId', 'managerId'])
+    .select(['id', 'createdAt', 'email', 'name', 'phone', 'staffNo', 'jobTitle', 'departmentId', 'managerId'])
     .select(['roles', 'standsIn', 'status', 'away', 'directoryVersion'])
     .orderBy('directoryVersion')
     .orderBy('id')
@@ -56,6 +56,8 @@ async function loadPeopleChangedSince(db: CompanyDb, version: number): Promise<U
         name: row.name,
         email: row.email,
         phone: row.phone ?? undefined,
+        staffNo: row.staffNo ?? undefined,
+        jobTitle: row.jobTitle ? sharedText(row.jobTitle) : undefined,
         departmentId: sharedText(row.departmentId),
         managerId: row.managerId ? sharedText(row.managerId) : undefined,
         roles: sharedList(row.roles),
@@ -108,6 +110,8 @@ export async function saveRows(
       email: person.email,
       name: person.name,
       phone: person.phone ?? null,
+      staffNo: person.staffNo ?? null,
+      jobTitle: person.jobTitle ?? null,
       departmentId: person.departmentId,
       managerId: person.managerId ?? null,
       roles: JSON.stringify(person.roles),

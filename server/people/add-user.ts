@@ -27,6 +27,8 @@ export function newUser(directory: Directory, input: UserInput, now: Date): User
     email: input.email,
     name: input.name,
     phone: input.phone || undefined,
+    staffNo: input.staffNo || undefined,
+    jobTitle: input.jobTitle || undefined,
     departmentId: input.departmentId ?? root.id,
     managerId: input.managerId ?? undefined,
     roles: withEmployeeRole(input.roles ?? []),

@@ -12,11 +12,15 @@ type UserPatch = Parsed<'PATCH /users/:id', 'body'>;
 export function updateUser(services: Services, actor: Actor, userId: string, patch: UserPatch): Promise<User> {
   return changePeople(services, actor, async ({ tx, now, directory, save, audit }) => {
     const before = requirePerson(directory, userId);
+    const patched = (key: 'phone' | 'staffNo' | 'jobTitle'): string | undefined =>
+      patch[key] === undefined ? before[key] : patch[key] || undefined;
     const user: User = {
       ...before,
       email: patch.email ?? before.email,
       name: patch.name ?? before.name,
-      phone: patch.phone === undefined ? before.phone : patch.phone || undefined,
+      phone: patched('phone'),
+      staffNo: patched('staffNo'),
+      jobTitle: patched('jobTitle'),
       departmentId: patch.departmentId ?? before.departmentId,
       managerId: patch.managerId === undefined ? before.managerId : (patch.managerId ?? undefined),
       ...changeRoles(before, patch),

@@ -25,6 +25,8 @@ export function Profile(): ReactElement {
       </View>
       <MenuRow icon="mail" label="E-mail" value={user.email} />
       {!!user.phone && <MenuRow icon="phone" label="Phone" value={user.phone} />}
+      {!!user.staffNo && <MenuRow icon="pin" label="Staff number" value={user.staffNo} />}
+      {!!user.jobTitle && <MenuRow icon="work" label="Job title" value={user.jobTitle} />}
       <MenuRow icon="apartment" label="Department" value={departmentName} />
       {!!managerName && <MenuRow icon="supervisor-account" label="Manager" value={managerName} />}
       {roles.length > 0 && <MenuRow icon="badge" label="Roles" value={describeRoles(roles)} />}

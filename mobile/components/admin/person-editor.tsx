@@ -24,9 +24,9 @@ import { NO_ROLE_EDITS, RoleChips } from './role-chips';
 /** Edits a person, or without one adds and invites a new one. */
 export function PersonEditor({ person }: { person?: ListedUser }): ReactElement {
   const [invitation, setInvitation] = useState<Invitation>();
-  const { name = '', email = '', phone = '', departmentId, managerId } = person ?? {};
+  const { name = '', email = '', phone = '', staffNo = '', jobTitle = '', departmentId, managerId } = person ?? {};
   const form = useForm({
-    initial: { name, email, phone, departmentId, managerId, roles: NO_ROLE_EDITS },
+    initial: { name, email, phone, staffNo, jobTitle, departmentId, managerId, roles: NO_ROLE_EDITS },
     check: (values) => ({ name: isBlankText(values.name) && 'Enter a name.', email: checkEmail(values.email) }),
     async send(values, { roles, ...changes }) {
       if (person) {
@@ -53,6 +53,8 @@ export function PersonEditor({ person }: { person?: ListedUser }): ReactElement 
       <TextField label="Name" required autoComplete="off" autoCapitalize="words" {...form.text('name')} />
       <EmailField required autoComplete="off" {...form.text('email')} />
       <TextField label="Phone" inputMode="tel" autoComplete="off" {...form.text('phone')} />
+      <TextField label="Staff number" autoComplete="off" autoCorrect={false} {...form.text('staffNo')} />
+      <TextField label="Job title" autoComplete="off" {...form.text('jobTitle')} />
       <DepartmentSelect label="Department" {...form.choice('departmentId')} />
       <PersonSelect
         label="Manager"

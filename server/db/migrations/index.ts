@@ -3,6 +3,7 @@ import { accountDetails } from './account-details';
 import { accounts } from './accounts';
 import { attachments } from './attachments';
 import { deletedDrafts } from './deleted-drafts';
+import { fileDigests } from './file-digests';
 import { forms } from './forms';
 import { jobs } from './jobs';
 import { live } from './live';
@@ -11,6 +12,7 @@ import { queryableRecords } from './queryable-records';
 import { recordLinks } from './record-links';
 import { serialSearch } from './serial-search';
 import { sharedLists } from './shared-lists';
+import { staffDetails } from './staff-details';
 import { standIns } from './stand-ins';
 import { workCalendar } from './work-calendar';
 
@@ -30,4 +32,6 @@ export const migrations: Record<string, Migration> = {
   workCalendar,
   recordLinks,
   sharedLists,
+  staffDetails,
+  fileDigests,
 };

@@ -30,6 +30,8 @@ export interface UserRow {
   email: string;
   name: string;
   phone: string | null;
+  staffNo: string | null;
+  jobTitle: string | null;
   departmentId: string;
   managerId: string | null;
   /** JSON. */

@@ -5,6 +5,8 @@ export interface AttachmentRow {
   fileName: string;
   mime: string;
   sizeBytes: number;
+  /** In hex. A file that 0.1.0 stored has none. */
+  sha256: string | null;
   /** The generated name of its file. */
   storedAs: string;
   /** What names it: nothing yet, the applicant's saved values, or a submitted round, which keeps it for good. */

@@ -7,6 +7,7 @@ import {
   findLoops,
   heldRoles,
   managerLoopMessage,
+  staffNoKey,
   type Department,
   type Directory,
   type PersonChange,
@@ -46,6 +47,7 @@ export function planImport(directory: Directory, rows: StaffRow[], now: Date): I
   const planner = new Planner(directory, now);
   for (const row of rows) planner.place(row);
   planner.linkManagers();
+  planner.checkStaffNumbers();
   return planner.finish();
 }
 
@@ -90,6 +92,8 @@ class Planner {
       ...before,
       name: input.name,
       phone: input.phone || before.phone,
+      staffNo: input.staffNo || before.staffNo,
+      jobTitle: input.jobTitle || before.jobTitle,
       departmentId: input.department ? this.#departmentNamed(input.department, row, before) : before.departmentId,
       ...importedRoles(before, input.roles),
     };
@@ -109,6 +113,20 @@ class Planner {
         this.#report(row, `The manager "${row.manager}" is deactivated.`);
       // Personnel systems list the head of the company as their own manager.
       else if (manager !== person) person.managerId = manager.id;
+    }
+  }
+
+  /** After every row is placed, since two people may swap their numbers. */
+  checkStaffNumbers(): void {
+    const rowsByNumber = new Map<string, number>();
+    for (const { row, person } of this.#listed.values()) {
+      const { staffNo } = person;
+      if (!staffNo) continue;
+      const [earlierRow, holder] = [rowsByNumber.get(staffNoKey(staffNo)), this.#directory.withStaffNo(staffNo)];
+      if (earlierRow) this.#report(row, `The person on row ${earlierRow} has the staff number "${staffNo}" too.`);
+      else if (holder && !this.#listed.has(holder.email))
+        this.#report(row, `${holder.name} already has the staff number "${staffNo}".`);
+      else rowsByNumber.set(staffNoKey(staffNo), row.row);
     }
   }
 

@@ -4,7 +4,7 @@ import { firstRowsOf, readCsv } from '../../spreadsheets/read-csv';
 import { readWorkbook, type WorkbookCell } from '../../spreadsheets/read-workbook';
 import type { SpreadsheetFile } from '../../spreadsheets/receive-spreadsheet';
 import { tidyCell } from '../../spreadsheets/tidy-cell';
-import { columnHeaded, COLUMNS, HEADER_SEARCH_ROWS, isHeaderRow, type Column } from './columns';
+import { columnHeaded, COLUMNS, HEADER_SEARCH_ROWS, isHeaderRow, REPEATABLE_COLUMNS, type Column } from './columns';
 
 /** A spreadsheet has no more. */
 const MAX_SHEET_ROWS = 1024 ** 2;
@@ -14,7 +14,10 @@ const NOTHING = /^(?:[-–—]+|n\/a|none)$/i;
 const FAMILY_NAME_FIRST = /^[\p{Script=Han}\p{Script=Hangul}]+$/u;
 
 /** A blank cell and a missing column are both empty text. */
-export interface StaffRow extends Record<'name' | 'email' | 'department' | 'roles' | 'phone', string> {
+export interface StaffRow extends Record<
+  'name' | 'email' | 'department' | 'roles' | 'phone' | 'staffNo' | 'jobTitle',
+  string
+> {
   row: number;
   /** An address or a name. */
   manager: string;
@@ -69,7 +72,11 @@ interface Header {
 }
 
 function readHeader(cells: string[], row: number): Header {
-  const columns = cells.map(columnHeaded);
+  const columns = cells
+    .map(columnHeaded)
+    .map((column, index, all) =>
+      column && REPEATABLE_COLUMNS.includes(column) && all.indexOf(column) < index ? undefined : column,
+    );
   const repeated = COLUMNS.find((column) => columns.indexOf(column) !== columns.lastIndexOf(column));
   if (repeated) {
     const [first, second] = cells.filter((_heading, index) => columns[index] === repeated).map(tidyCell);

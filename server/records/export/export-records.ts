@@ -29,7 +29,7 @@ export async function exportRecords(
 ): Promise<{ fileName: string; csv: Readable }> {
   const template = await requireBrowsable(services, caller, filter.templateId);
   const search = await readFilter(filter, caller.directory);
-  const layout = new ExportLayout();
+  const layout = new ExportLayout(caller.directory);
   for (let version = template.version; version > 0; version--) {
     layout.addVersion(await services.templates.version(caller.db, template.id, version));
   }

@@ -7,6 +7,7 @@ import {
   isAmount,
   RECORD_STATUS_LABELS,
   type Company,
+  type Directory,
   type Template,
 } from '@form-approval/core';
 import { companyTime } from '../../support/company-day';
@@ -18,12 +19,25 @@ const LEADING = ['Serial number', 'Status', 'Applicant', 'Department', 'Submitte
 
 const currencyColumnOf = (identity: string): string => `${identity} currency`;
 
+const STAFF_DETAILS = [
+  { heading: 'Applicant staff number', ofPerson: 'staffNo', ofSnapshot: 'applicantStaffNo' },
+  { heading: 'Applicant job title', ofPerson: 'jobTitle', ofSnapshot: 'applicantJobTitle' },
+] as const;
+
 /** The columns of one template's export, and what a record puts in them. */
 export class ExportLayout {
   /** By each field's identity, since two fields of different versions may share a key. */
   readonly #fields = new Map<string, Labelled>();
   /** Whether any amount is in the record's own currency. */
   #hasMoney = false;
+
+  /** Those that the company keeps for anyone. */
+  readonly #staffDetails: (typeof STAFF_DETAILS)[number][];
+
+  constructor(directory: Directory) {
+    const people = directory.people.values();
+    this.#staffDetails = STAFF_DETAILS.filter(({ ofPerson }) => people.some((person) => person[ofPerson]));
+  }
 
   /** Adds a column for each field that has none yet. Give the newest version first, so that its labels are used. */
   addVersion(version: Template): void {
@@ -44,7 +58,11 @@ export class ExportLayout {
 
   headings(): Cell[] {
     // These follow the fields, because programs that count columns expect the first field in the seventh.
-    const trailing = ['Applicant e-mail', ...(this.#hasMoney ? ['Currency'] : [])];
+    const trailing = [
+      'Applicant e-mail',
+      ...(this.#hasMoney ? ['Currency'] : []),
+      ...this.#staffDetails.map(({ heading }) => heading),
+    ];
     const labelled = (label: string): Labelled => ({ label });
     const columns = [...LEADING.map(labelled), ...this.#fields.values(), ...trailing.map(labelled)];
     return distinctHeadings(columns).map((heading) => keepAsText(heading));
@@ -74,6 +92,7 @@ export class ExportLayout {
       ...Array.from(this.#fields.keys(), (identity) => answers.get(identity) ?? ''),
       applicantEmail,
       ...(this.#hasMoney ? [currency] : []),
+      ...this.#staffDetails.map(({ ofSnapshot }) => keepAsText(flow.snapshot?.[ofSnapshot] ?? '')),
     ];
   }
 }

@@ -25,6 +25,8 @@ const COLUMNS = {
   Manager: 'Their name or e-mail address',
   Roles: 'Approval roles such as finance or hr, not job titles',
   Phone: 'Optional',
+  'Staff number': 'Optional. No two people share one',
+  'Job title': 'Optional',
 };
 
 export default function ImportScreen(): ReactElement {
