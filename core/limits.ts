@@ -18,6 +18,8 @@ export const LIMITS = {
   conditionsPerGroup: 50,
   checksPerTemplate: 100,
   holidays: 1000,
+  keywords: 30,
+  keywordLength: 60,
   nameLength: 200,
   textLength: 2000,
   commentLength: 2000,

@@ -1,6 +1,6 @@
 import { expect, publishTemplate, PURCHASE, saveDraft, test } from './support';
 import { addField, choose, openPart, publish, rows } from './support/building';
-import { button, input, loseNextReply, shown } from './support/filling';
+import { button, chip, input, loseNextReply, shown } from './support/filling';
 
 const published = ({ admin }, id) => admin.api.call('GET /templates/:id', { params: { id } });
 
@@ -57,7 +57,7 @@ test('no limit, browse list, column, heading or draft’s answer is lost to an e
 
   const employee = await openApp(company.employee, { path: `/fill/${draft.id}` });
   await expect(shown(employee, '“Rail” is now called “Train” in “Way”.')).toBeVisible();
-  await expect(input(employee, 'Way')).toHaveValue('Train');
+  await expect(chip(employee, 'Way', 'Train')).toBeChecked();
   await expect(input(employee, 'Tax')).toHaveValue('');
 });
 

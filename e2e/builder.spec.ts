@@ -1,6 +1,6 @@
 import { decide, expect, publishTemplate, PURCHASE, submitForm, test } from './support';
 import { addField, choose, openPart, publish, rows } from './support/building';
-import { button, input, landedRecordId, shown, startForm } from './support/filling';
+import { button, chip, input, landedRecordId, shown, startForm } from './support/filling';
 
 const handles = (page) => page.getByTestId('drag-handle').filter({ visible: true });
 
@@ -112,7 +112,7 @@ test('a template is built from nothing, dragged into order, filled in and approv
   await startForm(employee, 'Book order');
   await input(employee, '書名').fill('紅樓夢');
   await input(employee, 'Price').fill('1200');
-  await choose(employee, 'Format', 'E-book');
+  await chip(employee, 'Format', 'E-book').tap();
   await button(employee, 'Submit').tap();
   const record = { id: await landedRecordId(employee) };
   await decide(company.finance, record);

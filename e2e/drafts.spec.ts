@@ -2,6 +2,7 @@ import { expect, publishTemplate, PURCHASE, saveDraft, submitForm, test } from '
 import {
   attachFiles,
   button,
+  chip,
   input,
   landedRecordId,
   loseNextReply,
@@ -158,7 +159,7 @@ test('a draft follows its template to a new version, and stays when the template
   await expect(shown(page, '“Oak” is no longer an option for “Colour”.')).toBeVisible();
   await expect(shown(page, '“Reason” is new and required.')).toBeVisible();
   await expect(input(page, 'Item')).toHaveValue('Desk');
-  await expect(input(page, 'Colour')).toHaveValue('');
+  await expect(chip(page, 'Colour', 'White')).not.toBeChecked();
   await button(page, 'Got it').tap();
   await input(page, 'Reason').fill('Back pain');
 

@@ -3,6 +3,7 @@ import { expect, expectAccessible, publishTemplate, test } from './support';
 import {
   attachFiles,
   button,
+  chip,
   drawSignature,
   input,
   landedRecordId,
@@ -43,7 +44,7 @@ test('every field type is filled in Taipei, then read and printed in Los Angeles
     await expect(input(page, 'Days on site: 3')).toBeVisible();
 
     await expect(input(page, 'Kilometres')).toHaveCount(0);
-    await input(page, 'Travel').selectOption('Own car');
+    await chip(page, 'Travel', 'Own car').tap();
     await input(page, 'Kilometres').fill('1234.5');
     await button(page, 'Site: Choose').tap();
     await page.getByRole('searchbox', { name: 'Search options' }).fill('37');

@@ -1,6 +1,6 @@
 import { expect, publishTemplate, test } from './support';
 import { addField, choose, openPart, publish, rows } from './support/building';
-import { button, input, landedRecordId, shown, startForm } from './support/filling';
+import { button, chip, input, landedRecordId, shown, startForm } from './support/filling';
 import { NIGHT_SHIFT } from './support/formula-forms';
 
 const turnOn = (page, name) => page.getByRole('switch', { name }).tap();
@@ -133,10 +133,10 @@ test('a form follows the company’s day and calendar, offline too, and keeps it
   await expect(page.getByRole('group', { name: 'Working days: 4' })).toBeVisible();
   await expect(shown(page, 'That day has not come yet.')).toHaveCount(0);
 
-  await choose(page, 'Currency', 'JPY');
+  await chip(page, 'Currency', 'JPY').tap();
   await input(page, 'Rate').fill('0.0065');
   await expect(page.getByRole('group', { name: /^Due: .?45\.85/ })).toBeVisible();
-  await choose(page, 'Currency', 'GBP');
+  await chip(page, 'Currency', 'GBP').tap();
   await expect(input(page, 'Rate')).toHaveValue('');
   await expect(page.getByRole('group', { name: 'Due: not worked out yet' })).toBeVisible();
   await input(page, 'Rate').fill('1.25');

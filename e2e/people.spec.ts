@@ -68,11 +68,9 @@ test('one command, one staff list and one printed code take a worker to a filed 
   await input(worker, 'Password').fill(PASSWORD);
   await button(worker, 'Join').tap();
   await startForm(worker, 'Leave request');
-  await button(worker, /^Type of leave/).tap();
   await worker.getByRole('radio', { name: 'Annual leave' }).tap();
   await input(worker, 'Dates, from').fill('2030-03-04');
   await input(worker, 'Dates, to').fill('2030-03-05');
-  await input(worker, 'Working days').fill('2');
   await button(worker, 'Submit').tap();
   await landedRecordId(worker);
   await expect(shown(worker, /Lena Berg/).first()).toBeVisible();

@@ -7,6 +7,7 @@ import { listRoutes } from './lists/routes';
 import { liveRoutes } from './live/routes';
 import { importRoutes } from './people/import/routes';
 import { peopleRoutes } from './people/routes';
+import { earlierFormRoutes } from './records/earlier/routes';
 import { recordRoutes } from './records/routes';
 import { templateRoutes } from './templates/routes';
 
@@ -19,6 +20,7 @@ export const areaRoutes: ((app: App) => void | Promise<void>)[] = [
   listRoutes,
   templateRoutes,
   recordRoutes,
+  earlierFormRoutes,
   attachmentRoutes,
   liveRoutes,
 ];

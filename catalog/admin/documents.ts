@@ -3,6 +3,7 @@ import * as f from '../builders';
 const companySeal: f.Form = {
   name: 'Company seal or signature',
   description: 'Have a document stamped or signed for the company.',
+  keywords: ['stamp', 'chop'],
   icon: 'approval',
   owner: 'office',
   fields: [
@@ -27,6 +28,7 @@ const companySeal: f.Form = {
 const courier: f.Form = {
   name: 'Courier shipment',
   description: 'Send documents or a parcel on the company’s account.',
+  keywords: ['parcel', 'post', 'package'],
   icon: 'local-post-office',
   owner: 'office',
   fields: [
@@ -113,6 +115,7 @@ const generalApproval: f.Form = {
 const whistleblowing: f.Form = {
   name: 'Whistleblowing report',
   description: 'Report suspected wrongdoing to Legal, in confidence.',
+  keywords: ['fraud', 'bribery', 'misconduct'],
   icon: 'privacy-tip',
   owner: 'confidential',
   fields: [

@@ -3,6 +3,7 @@ import * as f from '../builders';
 const visitorPass: f.Form = {
   name: 'Visitor pass',
   description: 'Tell reception who is coming, and where they may go.',
+  keywords: ['guest', 'badge'],
   icon: 'badge',
   owner: 'office',
   fields: [
@@ -25,6 +26,7 @@ const visitorPass: f.Form = {
 const accessCard: f.Form = {
   name: 'Access card or key',
   description: 'A new or replacement card or key, or entry to more doors.',
+  keywords: ['lost badge', 'fob'],
   icon: 'key',
   owner: 'office',
   fields: [
@@ -98,6 +100,7 @@ const gatePass: f.Form = {
 const companyCar: f.Form = {
   name: 'Company vehicle',
   description: 'Borrow a pool car or van for a work journey.',
+  keywords: ['pool car', 'van'],
   icon: 'directions-car',
   owner: 'office',
   fields: [

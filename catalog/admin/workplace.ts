@@ -3,6 +3,7 @@ import * as f from '../builders';
 const officeSupplies: f.Form = {
   name: 'Office supplies',
   description: 'Stationery and everyday items from the office store.',
+  keywords: ['stationery', 'pens', 'paper'],
   icon: 'edit-note',
   owner: 'office',
   fields: [
@@ -44,6 +45,7 @@ const roomBooking: f.Form = {
 const facilityRepair: f.Form = {
   name: 'Building repair',
   description: 'Report broken lighting, plumbing, air conditioning or furniture.',
+  keywords: ['leak', 'broken', 'heating', 'light'],
   icon: 'handyman',
   owner: 'office',
   fields: [

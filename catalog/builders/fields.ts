@@ -1,7 +1,7 @@
 import { renumber, type Computed, type Field, type FieldType } from '@form-approval/core';
 
 /** A field is required unless it says `optional`. */
-export type Extras = Pick<Field, 'help' | 'min' | 'max' | 'showIf'> & { optional?: boolean };
+export type Extras = Pick<Field, 'help' | 'min' | 'max' | 'showIf' | 'default'> & { optional?: boolean };
 type Builder<Details extends unknown[] = []> = (key: string, label: string, ...rest: [...Details, Extras?]) => Field;
 
 function field(type: FieldType, key: string, label: string, { optional, ...extras }: Extras = {}): Field {
@@ -60,6 +60,9 @@ export const product: Builder<[quantity: string, price: string]> = (key, label, 
 
 export const days: Builder<[range: string]> = (key, label, range, extras) =>
   calculated('number', key, label, { op: 'days', field: range }, extras);
+
+export const formula: Builder<[formula: string]> = (key, label, text, extras) =>
+  calculated('number', key, label, { op: 'formula', formula: text }, extras);
 
 export function section(heading: string, [first, ...rest]: [Field, ...Field[]]): Field[] {
   return [{ ...first, section: heading }, ...rest];

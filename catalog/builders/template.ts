@@ -12,6 +12,8 @@ import {
 export interface Form {
   name: string;
   description: string;
+  /** Everyday words for it that its name and description lack. */
+  keywords?: string[];
   /** A MaterialIcons name. */
   icon: string;
   /** The role that runs the process and may browse its records. Nobody browses a confidential form. */

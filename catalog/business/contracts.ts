@@ -45,6 +45,7 @@ const contractApproval: f.Form = {
 const nda: f.Form = {
   name: 'Non-disclosure agreement',
   description: 'Have Legal prepare or check an NDA before you share anything.',
+  keywords: ['NDA', 'confidentiality'],
   icon: 'lock',
   owner: 'legal',
   fields: [

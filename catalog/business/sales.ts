@@ -3,6 +3,7 @@ import * as f from '../builders';
 const quotation: f.Form = {
   name: 'Quotation',
   description: 'Clear prices and terms before a quote goes to a customer.',
+  keywords: ['quote', 'price offer'],
   icon: 'price-check',
   owner: 'sales',
   fields: [

@@ -3,6 +3,7 @@ import * as f from '../builders';
 const businessTrip: f.Form = {
   name: 'Business trip',
   description: 'Approval to travel, with the dates and the expected cost.',
+  keywords: ['travel', 'flight', 'hotel'],
   icon: 'flight-takeoff',
   owner: 'office',
   fields: [

@@ -26,6 +26,7 @@ const complaint: f.Form = {
 const productReturn: f.Form = {
   name: 'Return authorization',
   description: 'Agree to take goods back for exchange or credit.',
+  keywords: ['RMA', 'send back'],
   icon: 'assignment-return',
   owner: 'sales',
   fields: [

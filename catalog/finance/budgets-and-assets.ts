@@ -43,6 +43,7 @@ const budgetChange: f.Form = {
 const capitalExpenditure: f.Form = {
   name: 'Capital expenditure',
   description: 'Invest in machinery, buildings, vehicles or systems.',
+  keywords: ['capex', 'investment'],
   icon: 'domain-add',
   owner: 'finance',
   fields: [

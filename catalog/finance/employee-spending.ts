@@ -3,12 +3,13 @@ import * as f from '../builders';
 const expenseClaim: f.Form = {
   name: 'Expense claim',
   description: 'Get back what you paid for work, with a receipt for each item.',
+  keywords: ['expenses', 'reimbursement', 'receipts', 'taxi', 'hotel', 'money back'],
   icon: 'receipt-long',
   owner: 'finance',
   fields: [
     f.text('purpose', 'Purpose', { help: 'The trip, customer or event that these expenses were for.' }),
     f.table('items', 'Expenses', [
-      f.date('date', 'Date'),
+      f.date('date', 'Date', { default: { from: 'today' } }),
       f.select('category', 'Category', [
         'Transport',
         'Lodging',
@@ -25,7 +26,7 @@ const expenseClaim: f.Form = {
     ]),
     f.total('total', 'Total', 'items', 'amount', { help: 'Above 5,000, an executive also approves.' }),
     f.section('Payment', [
-      f.select('payBy', 'Pay me by', ['Bank transfer', 'Next payroll', 'Petty cash']),
+      f.select('payBy', 'Pay me by', ['Bank transfer', 'Next payroll', 'Petty cash'], { default: { from: 'last' } }),
       f.costCenter(),
       f.notes(),
     ]),
@@ -36,6 +37,7 @@ const expenseClaim: f.Form = {
 const cashAdvance: f.Form = {
   name: 'Cash advance',
   description: 'Money up front for a trip or a purchase, settled later with receipts.',
+  keywords: ['float', 'prepayment'],
   icon: 'payments',
   owner: 'finance',
   fields: [
@@ -81,6 +83,7 @@ const advanceSettlement: f.Form = {
 const mileage: f.Form = {
   name: 'Mileage claim',
   description: 'Work journeys in your own vehicle, at the company’s rate.',
+  keywords: ['petrol', 'fuel', 'gas', 'kilometres', 'own car'],
   icon: 'route',
   owner: 'finance',
   fields: [

@@ -3,6 +3,7 @@ import * as f from '../builders';
 const purchaseRequest: f.Form = {
   name: 'Purchase request',
   description: 'Ask procurement to buy goods or services.',
+  keywords: ['buy', 'order', 'requisition', 'PO'],
   icon: 'shopping-cart',
   owner: 'procurement',
   fields: [
@@ -32,6 +33,7 @@ const purchaseRequest: f.Form = {
 const paymentRequest: f.Form = {
   name: 'Payment request',
   description: 'Have a supplier’s invoice or another bill paid.',
+  keywords: ['bill', 'invoice', 'vendor'],
   icon: 'request-quote',
   owner: 'finance',
   fields: [
@@ -67,6 +69,7 @@ const paymentRequest: f.Form = {
 const newSupplier: f.Form = {
   name: 'New supplier',
   description: 'Check a supplier and set them up before the first order.',
+  keywords: ['vendor'],
   icon: 'add-business',
   owner: 'procurement',
   fields: [

@@ -3,6 +3,7 @@ import * as f from '../builders';
 const systemAccess: f.Form = {
   name: 'System access',
   description: 'Get, change or remove an account on a company system.',
+  keywords: ['login', 'account', 'permission'],
   icon: 'vpn-key',
   owner: 'it',
   fields: [

@@ -3,6 +3,7 @@ import * as f from '../builders';
 const itEquipment: f.Form = {
   name: 'IT equipment',
   description: 'A computer, a phone or an accessory, to keep or to borrow.',
+  keywords: ['laptop', 'computer', 'monitor', 'phone'],
   icon: 'laptop',
   owner: 'it',
   fields: [
@@ -46,6 +47,7 @@ const software: f.Form = {
 const itSupport: f.Form = {
   name: 'IT support',
   description: 'Get help with something that does not work.',
+  keywords: ['help desk', 'password', 'printer', 'broken'],
   icon: 'support',
   owner: 'it',
   fields: [

@@ -3,6 +3,7 @@ import * as f from '../builders';
 const training: f.Form = {
   name: 'Training request',
   description: 'Attend a course, a conference or an exam at the company’s cost.',
+  keywords: ['course', 'seminar', 'certification'],
   icon: 'school',
   owner: 'hr',
   fields: [
@@ -42,6 +43,7 @@ const performanceReview: f.Form = {
 const payChange: f.Form = {
   name: 'Promotion or pay change',
   description: 'Propose a new title, salary or bonus for someone in your team.',
+  keywords: ['raise', 'salary'],
   icon: 'workspace-premium',
   owner: 'hr',
   fields: [

@@ -3,6 +3,7 @@ import * as f from '../builders';
 const personalDetails: f.Form = {
   name: 'Change of personal details',
   description: 'A new name, address, bank account or emergency contact.',
+  keywords: ['moved house', 'new address', 'bank account'],
   icon: 'manage-accounts',
   owner: 'hr',
   fields: [
@@ -28,6 +29,7 @@ const personalDetails: f.Form = {
 const employmentLetter: f.Form = {
   name: 'Employment letter',
   description: 'Proof of employment for a visa, a bank or a landlord.',
+  keywords: ['visa', 'mortgage', 'proof of income'],
   icon: 'history-edu',
   owner: 'hr',
   fields: [
@@ -78,6 +80,7 @@ const conflictOfInterest: f.Form = {
 const grievance: f.Form = {
   name: 'Grievance',
   description: 'Raise unfair treatment or harassment with HR, in confidence.',
+  keywords: ['complaint', 'bullying', 'harassment'],
   icon: 'record-voice-over',
   owner: 'confidential',
   fields: [
@@ -109,6 +112,7 @@ const grievance: f.Form = {
 const injuryReport: f.Form = {
   name: 'Accident or near miss',
   description: 'Report an injury at work, or something that nearly caused one.',
+  keywords: ['injury', 'hurt', 'first aid'],
   icon: 'personal-injury',
   owner: 'hr',
   fields: [

@@ -5,6 +5,7 @@ const CONTRACTS = ['Permanent, full time', 'Permanent, part time', 'Fixed term',
 const hiringRequest: f.Form = {
   name: 'Hiring request',
   description: 'Open a new position, or refill one.',
+  keywords: ['recruit', 'vacancy', 'headcount'],
   icon: 'person-search',
   owner: 'hr',
   fields: [
@@ -101,6 +102,7 @@ const probationReview: f.Form = {
 const resignation: f.Form = {
   name: 'Resignation',
   description: 'Give notice, and propose your last working day.',
+  keywords: ['quit', 'notice', 'leaving'],
   icon: 'logout',
   owner: 'hr',
   fields: [

@@ -3,6 +3,7 @@ import * as f from '../builders';
 const leaveRequest: f.Form = {
   name: 'Leave request',
   description: 'Annual, sick, parental or any other time off.',
+  keywords: ['holiday', 'vacation', 'day off', 'PTO', 'absence', 'ill'],
   icon: 'beach-access',
   owner: 'hr',
   fields: [
@@ -21,12 +22,22 @@ const leaveRequest: f.Form = {
     ]),
     f.dateRange('dates', 'Dates', { help: 'Your first and last day away.' }),
     f.days('days', 'Calendar days', 'dates'),
-    f.number('workingDays', 'Working days', {
+    f.select('halfDay', 'Only half of the day', ['Morning', 'Afternoon'], {
+      optional: true,
+      showIf: f.below('days', 2),
+    }),
+    f.formula(
+      'workingDays',
+      'Working days',
+      'IF(ISBLANK({halfDay}), IF(ISBLANK({shiftDays}), WORKDAYS({dates.start}, {dates.end}), {shiftDays}), 0.5)',
+      { min: 0.5, max: 260, help: 'By the company’s working week and holidays, or your own days below.' },
+    ),
+    f.number('shiftDays', 'Your own working days', {
+      optional: true,
       min: 0.5,
       max: 260,
-      help: 'Leave out rest days and public holidays. A half day is 0.5.',
+      help: 'Only if you work shifts or part time, so that the count above is wrong.',
     }),
-    f.select('halfDay', 'Which half of the day', ['Morning', 'Afternoon'], { showIf: f.below('workingDays', 1) }),
     f.paragraph('reason', 'Reason', { optional: true, help: 'Medical details are not needed.' }),
     f.files('certificate', 'Certificate', {
       optional: true,

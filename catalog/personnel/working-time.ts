@@ -3,6 +3,7 @@ import * as f from '../builders';
 const overtime: f.Form = {
   name: 'Overtime',
   description: 'Extra hours, to be paid or taken as time off.',
+  keywords: ['extra hours', 'weekend work'],
   icon: 'more-time',
   owner: 'hr',
   fields: [
@@ -24,6 +25,7 @@ const overtime: f.Form = {
 const shiftChange: f.Form = {
   name: 'Shift change',
   description: 'Swap a shift with a colleague, or move to another one.',
+  keywords: ['swap', 'rota', 'roster'],
   icon: 'swap-horiz',
   owner: 'hr',
   fields: [
@@ -52,6 +54,7 @@ const shiftChange: f.Form = {
 const attendanceCorrection: f.Form = {
   name: 'Attendance correction',
   description: 'Fix a missed or wrong clock-in or clock-out.',
+  keywords: ['forgot to clock in', 'missed punch'],
   icon: 'punch-clock',
   owner: 'hr',
   fields: [
@@ -74,6 +77,7 @@ const attendanceCorrection: f.Form = {
 const remoteWork: f.Form = {
   name: 'Remote work',
   description: 'Work from home or elsewhere, once or regularly.',
+  keywords: ['work from home', 'WFH', 'home office'],
   icon: 'home-work',
   owner: 'hr',
   fields: [
@@ -94,6 +98,7 @@ const remoteWork: f.Form = {
 const timesheet: f.Form = {
   name: 'Timesheet',
   description: 'Your hours for the week, by day and project.',
+  keywords: ['time card', 'hours worked'],
   icon: 'schedule',
   owner: 'hr',
   fields: [

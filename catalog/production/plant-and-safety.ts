@@ -5,6 +5,7 @@ const CHECK_RESULTS = ['In order', 'Needs attention', 'Does not apply'];
 const breakdown: f.Form = {
   name: 'Machine breakdown',
   description: 'Call maintenance to a machine that has stopped or runs badly.',
+  keywords: ['fault', 'downtime', 'repair'],
   icon: 'build',
   owner: 'production',
   fields: [
@@ -81,6 +82,7 @@ const workPermit: f.Form = {
 const safetyInspection: f.Form = {
   name: 'Safety inspection',
   description: 'A walk through an area, with actions for what is found.',
+  keywords: ['checklist', 'walkround', 'audit'],
   icon: 'health-and-safety',
   owner: 'production',
   fields: [

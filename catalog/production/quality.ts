@@ -56,6 +56,7 @@ const firstArticle: f.Form = {
 const nonconformance: f.Form = {
   name: 'Nonconformance report',
   description: 'Hold product that is out of specification, and decide its fate.',
+  keywords: ['NCR', 'defect'],
   icon: 'report-problem',
   owner: 'quality',
   fields: [
@@ -80,6 +81,7 @@ const nonconformance: f.Form = {
 const correctiveAction: f.Form = {
   name: 'Corrective action',
   description: 'Find a problem’s root cause, and stop it from coming back.',
+  keywords: ['CAPA', '8D'],
   icon: 'troubleshoot',
   owner: 'quality',
   fields: [

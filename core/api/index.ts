@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { accountEndpoints } from './accounts';
 import { attachmentEndpoints } from './attachments';
 import { listEndpoints } from './lists';
+import { fillingEndpoints } from './filling';
 import { liveEndpoints } from './live';
 import { peopleEndpoints } from './people';
 import { recordEndpoints } from './records';
@@ -13,6 +14,7 @@ export type * from './accounts';
 export type * from './attachments';
 export { errorSchema, type Endpoint, type ErrorBody, type Page } from './endpoint';
 export type * from './lists';
+export type * from './filling';
 export type * from './live';
 export type * from './people';
 export type * from './record-schemas';
@@ -28,6 +30,7 @@ export const endpoints = {
   ...templateEndpoints,
   ...recordEndpoints,
   ...relatedFormEndpoints,
+  ...fillingEndpoints,
   ...attachmentEndpoints,
   ...liveEndpoints,
 };

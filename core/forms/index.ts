@@ -1,6 +1,9 @@
 export * from './changes';
+export * from './claims';
 export * from './conditions';
+export * from './defaults';
 export * from './field-history';
+export * from './fixed-rows';
 export { findMistake, type RulePlace } from './formulas/check-rule';
 export type { FormulaContext } from './formulas/context';
 export { FieldNames, translateSpan } from './formulas/labels';
@@ -15,7 +18,13 @@ export { checkFileCount, checkFileSize } from './kinds/attachment';
 export { formatDay, isDay } from './kinds/date';
 export { countDays, type DateRange } from './kinds/daterange';
 export { splitDateTime } from './kinds/datetime';
-export { quoteIf, type DisplayContext, type SettingProblems } from './kinds/kind';
+export {
+  quoteIf,
+  type DefaultFacts,
+  type DefaultSource,
+  type DisplayContext,
+  type SettingProblems,
+} from './kinds/kind';
 export type { LocationValue } from './kinds/location';
 export { chosenCurrency, offersCurrencies } from './kinds/money';
 export { nameOfRelatedForm } from './kinds/record';

@@ -1,4 +1,5 @@
 import { fieldIdentity, type FormVersion } from './field-history';
+import { alignWithLines, checkFixedRows } from './fixed-rows';
 import { isBlank, isTable, kindOf, rowsOf } from './kinds';
 import { columnKey } from './references';
 import type { Field, Values } from './schema';
@@ -61,7 +62,12 @@ function moveValue(old: Field, field: Field, value: unknown, isSame: IsSameField
   if (isTable(field)) {
     const isSameColumn: IsSameField = (key) => isSame(columnKey(field.key, key));
     const rows = rowsOf(old, value).map((row) => moveFields(old.columns ?? [], field.columns ?? [], row, isSameColumn));
-    return { value: rows.map((row) => row.values), changes: rows.flatMap((row) => row.changes) };
+    const [moved, changes] = [rows.map((row) => row.values), rows.flatMap((row) => row.changes)];
+    if (!checkFixedRows(field, moved)) return { value: moved, changes };
+    return {
+      value: alignWithLines(field, moved),
+      changes: [...changes, `The lines of “${field.label}” have changed.`],
+    };
   }
   const kind = kindOf(field.type);
   if (!kind.move) return { value, changes: [] };

@@ -74,12 +74,18 @@ export function withUntickedBoxes(fields: readonly Field[], typed: Values): Valu
 
 /**
  * The rows that the app drops before a submit, since nothing was put in them. A table that needs a row keeps its first
- * where that has cells to ask for.
+ * where that has cells to ask for. `isUnwanted` names further rows, such as those that hold only their defaults.
  */
-export function emptyRowIndexes(form: ResolvedForm, table: Field): number[] {
-  const rows = form.rows[table.key] ?? [];
-  const empty = rows.flatMap(({ shown, values }, index) =>
-    shown.every(({ key, type, computed }) => computed ?? isBlank(type, values[key])) ? index : [],
+export function emptyRowIndexes(
+  form: ResolvedForm,
+  table: Field,
+  isUnwanted?: (row: ResolvedFields) => boolean,
+): number[] {
+  const rows = (!table.fixedRows && form.rows[table.key]) || [];
+  const empty = rows.flatMap((row, index) =>
+    row.shown.every(({ key, type, computed }) => computed ?? isBlank(type, row.values[key])) || isUnwanted?.(row)
+      ? index
+      : [],
   );
   const keepsFirst = empty.length === rows.length && table.required && table.columns?.some(({ required }) => required);
   return keepsFirst ? empty.slice(1) : empty;

@@ -1,5 +1,5 @@
-import { displayAnswer, gistOf, isAmount, isBlank, kindOf } from './kinds';
-import type { DisplayContext, Gist } from './kinds/kind';
+import { displayAnswer, displayKeyValue, gistOf, isAmount, isBlank, kindOf } from './kinds';
+import { isString, type DisplayContext, type Gist } from './kinds/kind';
 import { chosenCurrency } from './kinds/money';
 import type { Field, Values } from './schema';
 import type { FieldType } from './vocabulary';
@@ -13,6 +13,8 @@ export interface KeyValue {
 }
 
 const KEY_TEXT_LENGTH = 80;
+/** The most answers that a list row shows of those that the admin picked. */
+export const SUMMARY_VALUES = 4;
 
 /** What an approver most wants to know, first to last. */
 const KEY_GISTS: (Gist | undefined)[][] = [
@@ -24,19 +26,50 @@ const KEY_GISTS: (Gist | undefined)[][] = [
   ['title', 'prose'],
 ];
 
-/** The one or two resolved values that a list row shows: the amount, the dates, or else what the form is about. */
-export function keyValuesOf(fields: readonly Field[], values: Values): KeyValue[] {
+/** Whether the field's answer reads well in a line of text. */
+export function canBeInSummary({ type }: Field): boolean {
+  const { operand, refersTo } = kindOf(type);
+  return operand !== undefined || refersTo === 'record';
+}
+
+/** The resolved values that a list row shows. `names` has those of the people and forms that they refer to. */
+export function keyValuesOf(fields: readonly Field[], values: Values, names: Record<string, string> = {}): KeyValue[] {
   const filled = fields.filter(({ key, type }) => !isBlank(type, values[key]) && kindOf(type).accepts(values[key]));
+  const isPicked = (field: Field): boolean => !!field.inSummary && canBeInSummary(field);
+  const shown = fields.some(isPicked) ? filled.filter(isPicked).slice(0, SUMMARY_VALUES) : pickKeyFields(filled);
+  return shown.flatMap((field): KeyValue | [] => {
+    const { label, type, key } = field;
+    const [value, currency] = [values[key], chosenCurrency(field, values)];
+    // A row has no names to look up, and no room for a long list.
+    if (kindOf(type).refersTo || Array.isArray(value)) {
+      const text = Array.isArray(value) ? value.join(', ') : names[String(value)];
+      return isString(text) ? { label, type: 'text', value: shorten(text) } : [];
+    }
+    return { label, type, value: shorten(value), ...(currency && { currency }) };
+  });
+}
+
+/** Where the admin has picked none: the amount, the dates, or else what the form is about. */
+function pickKeyFields(filled: readonly Field[]): Field[] {
   const picked: Field[] = [];
   for (const gists of KEY_GISTS) {
     // Two unlabelled values of one type could be mistaken for each other.
     const field = filled.find((one) => gists.includes(gistOf(one)) && !picked.some(({ type }) => type === one.type));
     if (field) picked.push(field);
   }
-  return picked.slice(0, 2).map((field) => {
-    const currency = chosenCurrency(field, values);
-    return { label: field.label, type: field.type, value: shorten(values[field.key]), ...(currency && { currency }) };
-  });
+  return picked.slice(0, 2);
+}
+
+/** A list row's values in one line. A number, a tick and one of two amounts say nothing without their labels. */
+export function describeKeyValues(keyValues: readonly KeyValue[], context: DisplayContext): string {
+  const hasOneAmount = keyValues.filter(isAmount).length === 1;
+  const describe = (keyValue: KeyValue): string => {
+    const shown = displayKeyValue(keyValue, context);
+    return hasOneAmount && isAmount(keyValue)
+      ? shown
+      : (kindOf(keyValue.type).digest?.(keyValue.value, shown, keyValue) ?? shown);
+  };
+  return keyValues.map(describe).join(' · ');
 }
 
 function shorten(value: unknown): unknown {

@@ -1,4 +1,5 @@
 import type { FieldErrors } from '../refusal';
+import { checkFixedRows } from './fixed-rows';
 import type { FormulaContext } from './formulas/context';
 import type { ResolvedFields } from './formulas/sheet';
 import { isBlank, kindOf } from './kinds';
@@ -49,7 +50,7 @@ function checkFields(fields: readonly Field[], resolved: ResolvedFields, rows?: 
   let errorCount = 0;
   for (const field of resolved.shown) {
     if (errorCount > ENOUGH_ERRORS) break;
-    const problem = problemWith(resolved, field);
+    const problem = checkFixedRows(field, resolved.values[field.key]) ?? problemWith(resolved, field);
     const ownRows = rows?.[field.key];
     const found = problem ? { [field.key]: problem } : ownRows && checkRows(field, ownRows);
     if (!found) continue;

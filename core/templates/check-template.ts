@@ -4,6 +4,7 @@ import type { Lists } from '../lists';
 import type { FieldErrors } from '../refusal';
 import { isBlankText } from '../text';
 import { checkListUse } from './check-list-use';
+import { checkDefault } from './check-default';
 import { checkRules } from './check-rules';
 import type { RouteStep, TemplateDefinition } from './schema';
 
@@ -36,6 +37,7 @@ function checkField(field: Field, siblings: readonly Field[], outer: readonly Fi
     key: siblings.find(({ key }) => key === field.key) !== field && `Another field has the key “${field.key}”.`,
     label: isBlankText(field.label) && 'Enter a label.',
     min: min !== undefined && max !== undefined && min > max && 'The minimum is above the maximum.',
+    default: checkDefault(field),
     ...kindOf(type).checkSettings?.(field, [...siblings, ...outer]),
     ...checkEach('columns', columns, (column) =>
       isTable(column) ? { type: 'A table cannot hold a table.' } : checkField(column, columns, siblings),

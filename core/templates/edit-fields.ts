@@ -12,7 +12,8 @@ export interface FieldPlace {
 
 /** The field as another type, without the settings that no longer apply. */
 export function withType(field: Field, type: FieldType): Field {
-  const lapsed: readonly string[] = TYPE_SETTINGS.filter((setting) => !takesSetting(type, setting));
+  const lapsed: string[] = TYPE_SETTINGS.filter((setting) => !takesSetting(type, setting));
+  if (type !== field.type) lapsed.push('default', 'fixedRows');
   const settings = Object.entries({ ...field, options: field.options ?? [], columns: field.columns ?? [], type });
   return Object.fromEntries(settings.filter(([setting]) => !lapsed.includes(setting))) as Field;
 }

@@ -7,6 +7,7 @@ import { findTarget, type Reach } from '../forms/formulas/targets';
 import { quoteText, replaceTokens, tokenize } from '../forms/formulas/tokenize';
 import { catchMistake, FormulaError, referencesOf } from '../forms/formulas/tree';
 import { isSameText } from '../text';
+import { mapDefaultValues } from './edit-defaults';
 import { fieldsIn, withFields, type FieldPlace } from './edit-fields';
 import type { TemplateDefinition } from './schema';
 import { removeFromSection } from './sections';
@@ -84,10 +85,14 @@ export function withoutField(definition: TemplateDefinition, place: FieldPlace):
     );
     return { ...single, formula };
   });
-  return withFields(released, removeFromSection(fieldsIn(released, place.table), place.key), place.table);
+  return withFields(
+    { ...released, fields: mapDefaultValues(released.fields, place, () => undefined) },
+    removeFromSection(fieldsIn(released, place.table), place.key),
+    place.table,
+  );
 }
 
-/** Makes the conditions and formulas that test a field for one of its options test for the option's new wording. */
+/** Makes the conditions, formulas and defaults that name one of a field's options name its new wording. */
 export function followOption(
   definition: TemplateDefinition,
   place: FieldPlace,
@@ -106,10 +111,12 @@ export function followOption(
     );
   }
 
-  return mapRules(definition, (single, reach) => {
+  const followed = mapRules(definition, (single, reach) => {
     if (!reads(single, field, reach)) return single;
     if ('formula' in single) return { ...single, formula: followInFormula(single.formula, reach) };
     if (!('value' in single)) return single;
     return { ...single, value: Array.isArray(single.value) ? single.value.map(reword) : reword(single.value) };
   });
+  const rewordAll = (value: unknown): unknown => (Array.isArray(value) ? value.map<unknown>(reword) : reword(value));
+  return { ...followed, fields: mapDefaultValues(followed.fields, place, rewordAll) };
 }

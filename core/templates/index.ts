@@ -1,4 +1,5 @@
 export * from './categories';
+export { checkDefaultPeople } from './check-default';
 export * from './check-people';
 export { checkCondition, withoutPosition } from './check-rules';
 export * from './check-template';

@@ -5,6 +5,6 @@ export type TemplateOutline = Omit<Template, 'fields' | 'route' | 'fieldHistory'
 
 /** What the app's lists show of a template. */
 export function summarizeTemplate(template: TemplateSummary): TemplateSummary {
-  const { id, name, description, icon, category, version, status, size, hasUnpublishedChanges } = template;
-  return { id, name, description, icon, category, version, status, size, hasUnpublishedChanges };
+  const { id, name, description, keywords, icon, category, version, status, size, hasUnpublishedChanges } = template;
+  return { id, name, description, keywords, icon, category, version, status, size, hasUnpublishedChanges };
 }

@@ -21,6 +21,8 @@ export const routeStepSchema = z.object({
 export const templateDefinitionSchema = z.object({
   name,
   description: textUpTo(LIMITS.textLength).default(''),
+  /** Further words that a search finds it by. */
+  keywords: listUpTo(textUpTo(LIMITS.keywordLength), LIMITS.keywords, 'search words').optional(),
   /** A MaterialIcons name. Without one, the category's icon is shown. */
   icon: z.string().max(60).optional(),
   category: z.enum(CATEGORIES),
@@ -52,7 +54,16 @@ export const workingCopySchema = templateSchema.omit({ fieldHistory: true }).ext
 });
 
 export const templateSummarySchema = templateSchema
-  .pick({ id: true, name: true, description: true, icon: true, category: true, version: true, status: true })
+  .pick({
+    id: true,
+    name: true,
+    description: true,
+    keywords: true,
+    icon: true,
+    category: true,
+    version: true,
+    status: true,
+  })
   .extend({
     /** About how many characters the whole template takes as JSON. */
     size: z.int(),

@@ -17,6 +17,10 @@ export const input = (page: Page | Locator, label: string): Locator =>
 export const shown = (page: Page | Locator, text: string | RegExp): Locator =>
   page.getByText(text).filter({ visible: true });
 
+/** One of the chips of a choice in Form Fill. */
+export const chip = (page: Page | Locator, label: string, option: string): Locator =>
+  page.getByRole('radiogroup', { name: label, exact: true }).getByRole('radio', { name: option, exact: true });
+
 /** From any tab, finds a template in New and opens it. */
 export async function startForm(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name: 'New' }).tap();
@@ -50,6 +54,10 @@ export async function attachFiles(page: Page, label: string, ...files: TestFile[
 /** The browser's context needs the `camera` permission. */
 export async function takePhoto(page: Page, label: string): Promise<void> {
   await button(page, `Take a photo for ${label}`).tap();
+  await pressShutter(page);
+}
+
+export async function pressShutter(page: Page): Promise<void> {
   await page.waitForFunction(() => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA);
   await button(page, 'Take photo').tap();
   await expect(button(page, /^Open Photo /)).toBeVisible();

@@ -5,12 +5,14 @@ import { fieldsStops } from './fields';
 import { formsStops } from './forms';
 import { listsStops } from './lists';
 import { progressStops } from './progress';
+import { quickFillingStops } from './quick-filling';
 import { shellStops } from './shell';
 
 /** Every screen and state of the app, by area. */
 export const TOUR = {
   forms: formsStops,
   fields: fieldsStops,
+  'quick-filling': quickFillingStops,
   drafts: draftsStops,
   progress: progressStops,
   confidential: confidentialStops,

@@ -21,6 +21,8 @@ import { native, permission } from '@/testing/native-modules';
 const Location = native.ExpoLocation;
 const printAsync = native.ExpoPrint.print;
 const isIos = Platform.OS === 'ios';
+/** Short options are chips. One this long brings out the system's picker. */
+const WORDY_OPTION = 'Another way'.padEnd(190, '.');
 
 async function openForm(fields) {
   const { admin, employee } = await createCompany();
@@ -87,7 +89,7 @@ test('the phone’s own pickers fill in a time, and a date with a time', async (
 test('the phone’s own pickers, keypads and touches fill in dates, choices, numbers and a signature', async () => {
   const submit = await openForm([
     { key: 'stay', label: 'Stay', type: 'daterange', required: true },
-    { key: 'travel', label: 'Travel', type: 'select', options: ['Train', 'Car'] },
+    { key: 'travel', label: 'Travel', type: 'select', options: ['Train', 'Car', WORDY_OPTION] },
     { key: 'cost', label: 'Cost', type: 'money' },
     { key: 'change', label: 'Change', type: 'number' },
     { key: 'mark', label: 'Mark', type: 'signature', required: true },
@@ -137,7 +139,9 @@ test('the phone’s own pickers, keypads and touches fill in dates, choices, num
 
 if (isIos) {
   test('the wheel stays where it was turned to', async () => {
-    const submit = await openForm([{ key: 'travel', label: 'Travel', type: 'select', options: ['Train', 'Plane'] }]);
+    const submit = await openForm([
+      { key: 'travel', label: 'Travel', type: 'select', options: ['Train', 'Plane', WORDY_OPTION] },
+    ]);
     await tap('Travel: Choose');
     const turnWheel = jest.spyOn(wheelCommands, 'setNativeSelectedIndex').mockImplementation();
     pickOption('Train', 1);

@@ -36,11 +36,15 @@ export function ownerKey({ company, user }: Me): string {
   return `${company.id}/${user.id}`;
 }
 
-/** The `ownerKey` of the signed-in user, for code that runs outside a screen. */
-export function currentOwner(): string {
+/** The signed-in user and their company, for code that runs outside a screen. */
+export function currentMe(): Me {
   const { me } = useSession.getState();
   if (!me) throw new Error('Nobody has signed in.');
-  return ownerKey(me);
+  return me;
+}
+
+export function currentOwner(): string {
+  return ownerKey(currentMe());
 }
 
 /** Sign-out, expiry and suspension all come through here. A suspended company must pass the check again. */

@@ -32,6 +32,7 @@ const expoModules = {
   }),
   ExpoCrypto: expoModule({
     randomUUID,
+    digest: (algorithm, output, data) => output.set(createHash(algorithm).update(data).digest()),
     digestStringAsync: async (algorithm, text, { encoding }) => createHash(algorithm).update(text).digest(encoding),
   }),
   ExpoDocumentPicker: expoModule({ getDocumentAsync: answers({ canceled: true, assets: null }) }),

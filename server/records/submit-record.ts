@@ -64,7 +64,7 @@ export function submitRecord(
       searchEntryWrite(tx, next, outcome.flow),
     ]);
     const columns = {
-      keyValues: JSON.stringify(keyValuesOf(template.fields, values)),
+      keyValues: JSON.stringify(keyValuesOf(template.fields, values, outcome.flow.snapshot?.names)),
       edits: null,
       submitted: JSON.stringify(values),
     };

@@ -1,4 +1,5 @@
 import {
+  checkDefaultPeople,
   checkKeyReuse,
   checkTemplate,
   extendFieldHistory,
@@ -61,6 +62,7 @@ async function addVersion(
     ...(previous && checkKeyReuse(previous, fields)),
     ...(await checkRelatedTemplates(tx, workingCopy)),
     ...checkTemplate(workingCopy, await lists.usedBy(tx, fields)),
+    ...checkDefaultPeople(fields, await directories.of(tx)),
   };
   refuseIfInvalid(problems, 'This template cannot be published yet.');
 

@@ -16,6 +16,7 @@ export const date: FieldKind<string> = {
   name: 'Date',
   accepts: isDay,
   expected: 'Choose a date.',
+  defaults: { today: ({ now }) => now.slice(0, 10) },
   operand: 'date',
   comparison: { ops: ORDERING_OPS, canEqual: isDay },
   temporal: true,

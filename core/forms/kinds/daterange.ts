@@ -19,6 +19,7 @@ export const daterange: FieldKind<DateRange> = {
   expected: 'Choose a start date and an end date.',
   check: ({ start, end }) => (end < start ? 'The end date cannot be before the start date.' : undefined),
   normalize: ({ start, end }) => ({ start, end }),
+  defaults: { today: ({ now }) => ({ start: now.slice(0, 10), end: now.slice(0, 10) }) },
   operand: 'range',
   gist: () => 'period',
   display({ start, end }) {

@@ -20,6 +20,7 @@ export const datetime: FieldKind<string> = {
   name: 'Date and time',
   accepts: isDateTime,
   expected: 'Choose a date and a time.',
+  defaults: { now: ({ now }) => now },
   operand: 'datetime',
   comparison: { ops: ORDERING_OPS, canEqual: isDateTime },
   temporal: true,

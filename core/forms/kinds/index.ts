@@ -69,7 +69,7 @@ export function gistOf(field: Field): Gist | undefined {
   return kindOf(field.type).gist?.(field);
 }
 
-export function isAmount({ type }: Field): boolean {
+export function isAmount({ type }: Pick<Field, 'type'>): boolean {
   return kindOf(type) === money;
 }
 

@@ -1,5 +1,6 @@
+import type { PersonRef, User } from '../../people/schema';
 import type { Field, Values } from '../schema';
-import type { ConditionOp, TypeSetting } from '../vocabulary';
+import type { ConditionOp, DEFAULT_SOURCES, TypeSetting } from '../vocabulary';
 
 export interface DisplayContext {
   locale: string;
@@ -9,6 +10,19 @@ export interface DisplayContext {
   nameOf: (id: string) => string | undefined;
   /** The answers around the value, where an amount finds its chosen currency. */
   answers?: Values;
+}
+
+export type DefaultSource = (typeof DEFAULT_SOURCES)[number];
+
+/** What a default can be filled in from. */
+export interface DefaultFacts {
+  /** What the company's clocks show, as yyyy-MM-ddTHH:mm. */
+  now: string;
+  me: Pick<User, 'id' | 'name' | 'staffNo' | 'jobTitle'>;
+  manager?: PersonRef;
+  departmentName: string;
+  /** The values of the applicant's latest form of this template. */
+  lastAnswers: Values;
 }
 
 /** What a value is to a condition or a calculation. */
@@ -65,6 +79,10 @@ export interface FieldKind<T> {
   normalize?(value: T, field: Field): T;
   /** The value is the id of such a thing, or a list of their ids. */
   refersTo?: ReferenceTarget;
+  /** The defaults that it takes, besides a set value and the last answer. */
+  defaults?: Partial<Record<DefaultSource, (facts: DefaultFacts) => T | undefined>>;
+  /** It is entered on the keyboard, so the Next key leads into it. */
+  typed?: true;
   /** Whether the value carries over to a copy of its form or row. By default it does. */
   isCopied?(field: Field): boolean;
   /** What is left of a draft's value under the field's newer settings, with a sentence for each change. */
@@ -81,7 +99,7 @@ export interface FieldKind<T> {
   oftenShared?: true;
   display(value: T, context: DisplayContext, field?: Field): string;
   /** The value in a few words that make sense without its label. By default it is what `display` gives. */
-  digest?(value: T, shown: string, field: Field): string;
+  digest?(value: T, shown: string, field: Pick<Field, 'label'>): string;
   /** The text that a search finds the form by. Without it, the value is not searched. */
   searchText?(value: T, context: DisplayContext, field: Field): string;
   /** The value in a spreadsheet. By default it is what `display` gives. */

@@ -34,6 +34,7 @@ export const money: FieldKind<string> = {
     return Number(value) < 0 ? 'The amount cannot be negative.' : checkBounds(Number(value), field);
   },
   normalize: (value) => (hasThirdDecimal(value) ? value : new Big(value).toFixed(2)),
+  typed: true,
   operand: 'number',
   comparison: numberComparison,
   arithmetic: { decimals: () => 2, fromDecimal: (decimal) => decimal },

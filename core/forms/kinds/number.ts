@@ -28,7 +28,8 @@ export const numberComparison: Comparison = {
 };
 
 /** A bare figure says nothing. */
-export const digestWithLabel = (_: unknown, shown: string, { label }: Field): string => `${label} ${shown}`;
+export const digestWithLabel = (_: unknown, shown: string, { label }: Pick<Field, 'label'>): string =>
+  `${label} ${shown}`;
 
 export const number: FieldKind<number> = {
   name: 'Number',
@@ -36,6 +37,7 @@ export const number: FieldKind<number> = {
   accepts: (value): value is number => Number.isFinite(value),
   expected: 'Enter a number.',
   check: (value, field) => checkBounds(value, field) ?? checkDecimals(value, field),
+  typed: true,
   operand: 'number',
   comparison: numberComparison,
   arithmetic: { decimals: ({ decimals }) => decimals, fromDecimal: Number },

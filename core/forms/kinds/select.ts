@@ -13,6 +13,7 @@ export const select: FieldKind<string> = {
     const { kept, changes } = moveChoices(field, [value]);
     return { value: kept[0], changes };
   },
+  defaults: { department: ({ departmentName }) => departmentName, jobTitle: ({ me }) => me.jobTitle },
   operand: 'text',
   gist: () => 'choice',
   display: (value) => value,

@@ -10,6 +10,8 @@ export const table: FieldKind<Values[]> = {
   accepts: (value): value is Values[] => Array.isArray(value) && value.every(isObject),
   expected: 'Add rows.',
   check: (rows) => (rows.length > LIMITS.tableRows ? `Use at most ${LIMITS.tableRows} rows.` : undefined),
+  // A checklist is gone through afresh each time.
+  isCopied: ({ fixedRows }) => !fixedRows,
   display: (rows) => countOf(rows.length, 'row'),
   sample: () => [{}],
 };

@@ -19,6 +19,14 @@ export const text: FieldKind<string> = {
     const shape = textShapeOf(field);
     return shape ? (shape.normalize?.(value) ?? value.trim()) : value;
   },
+  defaults: {
+    me: ({ me }) => me.name,
+    manager: ({ manager }) => manager?.name,
+    department: ({ departmentName }) => departmentName,
+    staffNo: ({ me }) => me.staffNo,
+    jobTitle: ({ me }) => me.jobTitle,
+  },
+  typed: true,
   operand: 'text',
   comparison: {
     ops: MATCHING_OPS,

@@ -9,6 +9,7 @@ export const time: FieldKind<string> = {
   name: 'Time',
   accepts: isTime,
   expected: 'Choose a time.',
+  defaults: { now: ({ now }) => now.slice(11) },
   operand: 'time',
   comparison: { ops: ORDERING_OPS, canEqual: isTime },
   temporal: true,

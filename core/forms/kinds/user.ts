@@ -6,6 +6,7 @@ export const user: FieldKind<string> = {
   accepts: isString,
   expected: 'Choose a person.',
   refersTo: 'user',
+  defaults: { me: ({ me }) => me.id, manager: ({ manager }) => manager?.id },
   operand: 'text',
   comparison: {
     ops: MATCHING_OPS,

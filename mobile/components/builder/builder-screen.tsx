@@ -31,7 +31,7 @@ import { WhichVersionDialog } from './which-version-dialog';
 import { nameOfTemplate, problemAt, statusOf } from './words';
 
 const PARTS = [
-  { value: 'details', label: 'Details', paths: ['name', 'description'], Content: Details },
+  { value: 'details', label: 'Details', paths: ['name', 'description', 'keywords'], Content: Details },
   { value: 'fields', label: 'Fields', paths: ['fields', 'checks'], Content: FieldList },
   { value: 'route', label: 'Route', paths: ['route'], Content: StepList },
   { value: 'access', label: 'Access', paths: ['useScope', 'browseScope'], Content: AccessSettings },

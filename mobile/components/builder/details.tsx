@@ -5,11 +5,13 @@ import { Select } from '@/components/ui/select';
 import { TextField } from '@/components/ui/text-field';
 
 import { IconSelect } from './icon-select';
+import { KeywordsSetting } from './keywords-setting';
 import type { EditingProps } from './open-template';
 
 const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({ value, label: CATEGORY_LABELS[value] }));
 
-export function Details({ editing: { definition, problems, change } }: EditingProps): ReactElement {
+export function Details({ editing }: EditingProps): ReactElement {
+  const { definition, problems, change } = editing;
   return (
     <>
       <TextField
@@ -37,6 +39,7 @@ export function Details({ editing: { definition, problems, change } }: EditingPr
         onChange={(category) => category && change({ category })}
       />
       <IconSelect template={definition} onChange={(icon) => change({ icon })} />
+      <KeywordsSetting editing={editing} />
     </>
   );
 }

@@ -15,6 +15,7 @@ import { partsOf } from '@/components/fields/by-type';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TextField } from '@/components/ui/text-field';
 
+import { FillingSettings } from './filling-settings';
 import { ItemScreen, MissingItem } from './item-screen';
 import type { EditingProps } from './open-template';
 import { fieldPath } from './problems';
@@ -66,6 +67,7 @@ export function FieldScreen({ editing }: EditingProps): ReactElement {
         />
       )}
       <TypeSettings editing={editing} field={field} table={table} others={others} errorOf={errorOf} set={set} />
+      <FillingSettings editing={editing} field={field} table={table} others={others} errorOf={errorOf} set={set} />
       <TextField
         label={holdsValue(field) ? 'Help text' : 'Text'}
         help={holdsValue(field) ? 'Shown under the field.' : 'Shown under the label. Nothing is filled in.'}

@@ -20,6 +20,7 @@ import { DetailFooter } from './detail-footer';
 import { DetailPopup } from './detail-popup';
 import { LaterForms } from './later-forms';
 import type { Popup } from './popup';
+import { RepeatWarnings } from './repeat-warnings';
 import { SubmittedValues } from './submitted-values';
 import { useKeyboardOpen } from './use-keyboard-open';
 import { useMarkRecordSeen } from './use-mark-record-seen';
@@ -87,6 +88,7 @@ export function FormDetail({ record, stream, notice, commentNews, run, onGoOn }:
       <ChangesAppear fromStart={run !== undefined}>
         {notice}
         <ProgressCard view={view} stream={stream} onShowComments={showComments} />
+        <RepeatWarnings record={record} />
         {!isApplicant && values}
         <Section title={round > 1 ? `Progress, round ${round}` : 'Progress'}>
           <Timeline view={view} round={round} />

@@ -26,7 +26,7 @@ export function SubmittedValues({ view }: { view: RecordView }): ReactElement {
   const values = submittedValuesOf(record);
   const previous = valuesOfEarlierRound(record, record.round - 1);
   const changed = previous && changedFields(fields, previous, values).map(({ label }) => label);
-  const keyValues = useKeyValues(keyValuesOf(fields, values), record.snapshot?.currency);
+  const keyValues = useKeyValues(keyValuesOf(fields, values, record.people), record.snapshot?.currency);
   const submittedAt = lastEvent(record, 'submitted')?.at;
   const list = <FormValues record={record} values={values} previous={previous} />;
   if (record.applicantId === userId) return <Section title="Details">{list}</Section>;

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { FormStore } from '@/components/fields/form-store';
 import { canShowWhole } from '@/components/fields/understood';
 import { ProgressBar } from '@/components/files/progress-bar';
+import { OnwardButton } from '@/components/fill/onward-button';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { ConnectHint } from '@/components/ui/connect-hint';
@@ -43,8 +44,8 @@ export function DraftFooter({ id, store, actions }: DraftFooterProps): ReactElem
       {online ? <ErrorNotice error={error} onRetry={retry} /> : <ConnectHint />}
       <ButtonRow>
         <Button size="large" variant="grey" label="Save Draft" loading={saving} disabled={submitting} onPress={save} />
-        <Button
-          size="large"
+        <OnwardButton
+          store={store}
           label={isResubmit ? 'Resubmit' : 'Submit'}
           loading={submitting}
           disabled={!online || !canShowWhole(fields)}

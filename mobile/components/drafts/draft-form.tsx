@@ -6,6 +6,8 @@ import { useStore } from 'zustand';
 import { canShowWhole } from '@/components/fields/understood';
 import { FormScreen } from '@/components/fill/form-screen';
 import { RoutePreview, useRoutePreview } from '@/components/fill/route-preview';
+import { usePages } from '@/components/fill/use-pages';
+import { useWarnings } from '@/components/fill/use-warnings';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { FormCurrency } from '@/hooks/use-display-context';
@@ -13,7 +15,8 @@ import { hasCode } from '@/lib/api/api-error';
 import { templateQuery } from '@/lib/cache/templates';
 import { useMe } from '@/stores/session';
 
-import { onLatestVersion } from './draft';
+import { blankDraft } from './blank-draft';
+import { isBlankForm, onLatestVersion } from './draft';
 import { DraftFooter } from './draft-footer';
 import { DraftHeader } from './draft-header';
 import { DraftNotices } from './draft-notices';
@@ -31,7 +34,11 @@ const RETIRED = 'This form has been retired, so it cannot be submitted. Your dra
 function useLatestTemplate(id: string, template: Template, isReturned: boolean): string | undefined {
   const { data, error } = useQuery({ ...templateQuery(template.id), enabled: !isReturned, meta: { persist: false } });
   useEffect(() => {
-    if (data) updateDraft(id, (draft) => onLatestVersion(draft, data));
+    if (!data) return;
+    // A form that has only been opened starts again, with the new version's defaults.
+    updateDraft(id, (draft) =>
+      isBlankForm(draft) && data.version > draft.template.version ? blankDraft(id, data) : onLatestVersion(draft, data),
+    );
   }, [id, data]);
 
   // A returned form keeps its version, even a retired one.
@@ -58,6 +65,8 @@ export function DraftForm({ id, template }: { id: string; template: Template }):
   const actions = useDraftActions(id, store);
   const preview = useRoutePreview(store, template, isReturned ? id : undefined);
   const unavailable = useLatestTemplate(id, template, isReturned);
+  const warnings = useWarnings(store, template.id, id);
+  const isFirstPage = usePages(store).index === 0;
   const closeDialog = (): void => actions.showDialog(undefined);
 
   const intro = (
@@ -67,7 +76,7 @@ export function DraftForm({ id, template }: { id: string; template: Template }):
         obstacle={unavailable ?? (canShowWhole(template.fields) ? preview.data?.problem : TOO_NEW)}
         onCompare={() => actions.showDialog('versions')}
       />
-      {!!template.description && (
+      {isFirstPage && !!template.description && (
         <Text variant="callout" color="secondary">
           {template.description}
         </Text>
@@ -80,6 +89,7 @@ export function DraftForm({ id, template }: { id: string; template: Template }):
         key={edition}
         store={store}
         intro={intro}
+        warnings={warnings}
         header={<DraftHeader id={id} title={template.name} />}
         footer={<DraftFooter id={id} store={store} actions={actions} />}
       >

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { templateLook } from '@/components/records/categories';
 import { UrgentPill } from '@/components/records/record-pills';
-import { useKeyValues } from '@/components/records/use-key-values';
+import { useKeyValuesLine } from '@/components/records/use-key-values';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -51,7 +51,7 @@ export function DraftList(): ReactElement {
 
 function Row({ row, onDelete }: { row: DraftRow; onDelete: () => void }): ReactElement {
   const styles = useStyles();
-  const keyValues = useKeyValues(row.keyValues).map(({ text }) => text);
+  const keyValues = useKeyValuesLine(row.keyValues);
   const edited = describeMoment(row.updatedAt, useNow());
 
   // A draft from another device is fetched as it comes into sight, so that it opens at once, and offline too.
@@ -69,7 +69,7 @@ function Row({ row, onDelete }: { row: DraftRow; onDelete: () => void }): ReactE
           </Text>
           {keyValues.length > 0 && (
             <Text variant="callout" numberOfLines={1}>
-              {keyValues.join(' · ')}
+              {keyValues}
             </Text>
           )}
           <Text variant="small" color="muted">

@@ -3,13 +3,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 
-import { createFormStore, type FormStore } from '@/components/fields/form-store';
+import { createFormStore, type FormContent, type FormStore } from '@/components/fields/form-store';
 import { ApiError } from '@/lib/api/api-error';
 import { writeWithPriority } from '@/lib/cache/query-storage';
 import { onOtherTabWrite } from '@/lib/device/other-tabs';
 import { deviceFiles } from '@/lib/files/device-files';
 import { currentOwner, ownerKey, useMe } from '@/stores/session';
 
+import { keptLastAnswers } from './blank-draft';
 import type { Draft } from './draft';
 import { noteTemplateUse } from './recent-templates';
 import { parseDraft, serializeDraft } from './stored-draft';
@@ -65,12 +66,13 @@ export function formOf(id: string): FormStore {
   if (existing) return existing;
 
   const { template, content: start } = requireDraft(id);
-  const form = createFormStore(template, start, (content) => {
+  const onEdit = (content: FormContent): void => {
     const draft = draftAt(key);
     if (!draft || forms.get(key) !== form || key !== keyOf(id)) return;
     store(key, { ...draft, content, isKept: true, updatedAt: new Date().toISOString() });
     noteTemplateUse(template.id);
-  });
+  };
+  const form = createFormStore(template, start, onEdit, () => keptLastAnswers(template)?.values);
   forms.set(key, form);
   return form;
 }

@@ -19,6 +19,7 @@ import { keepRecord, recordQuery, refreshRecordLists, storeRecord } from '@/lib/
 import { filesById, type FileInfo } from '@/lib/files/file-info';
 import { newId } from '@/lib/ids';
 
+import { fetchLastAnswers } from './blank-draft';
 import { filesOf, mayBeOnServer, newDraft, onLatestVersion, type Draft } from './draft';
 import { copyFile, describeMissingFiles, refusedFields, uploadFiles } from './draft-files';
 import { discardDraft, findDraft, formOf, putDraft, requireDraft, updateDraft } from './draft-store';
@@ -227,6 +228,8 @@ async function postSubmit({ id, round, revision, templateId }: FormRecord): Prom
   try {
     const record = await api('POST /records/:id/submit', { params: { id }, body: { round: round + 1, revision } });
     storeRecord(record);
+    // The next such form may be started offline.
+    void fetchLastAnswers(record.template);
     await applyRecord(id, record);
   } catch (error) {
     if (hasCode(error, 'stale_revision')) await fetchAndReconcile(id);

@@ -8,6 +8,7 @@ import { queryClient } from '@/lib/cache/query-client';
 import { cachedRecord, recordQuery } from '@/lib/cache/record-cache';
 import { newId } from '@/lib/ids';
 
+import { blankDraft, fetchLastAnswers, usesLastAnswers } from './blank-draft';
 import { draftOf, newDraft, type Draft } from './draft';
 import { findDraft, loadDrafts, putDraft } from './draft-store';
 
@@ -15,7 +16,7 @@ import { findDraft, loadDrafts, putDraft } from './draft-store';
 export function startForm(templateId: string): void {
   const id = newId();
   const template = currentKeptTemplate(templateId);
-  if (template) putDraft(newDraft(id, template));
+  if (template && !usesLastAnswers(template)) putDraft(blankDraft(id, template));
   // With the template in it, the address survives a reload, and the screen fetches one that the device lacks.
   router.push(`/fill/${id}?template=${templateId}`);
 }
@@ -42,9 +43,15 @@ export function resumeDraft(id: string): void {
 export async function openDraft(id: string, templateId: string | undefined): Promise<void> {
   await loadDrafts(id);
   if (findDraft(id)) return;
-  const draft = templateId ? newDraft(id, await findTemplate(templateId)) : await fetchDraft(id);
+  const draft = templateId ? await startDraft(id, templateId) : await fetchDraft(id);
   // Another screen may have opened it meanwhile.
   if (draft && !findDraft(id)) putDraft(draft);
+}
+
+async function startDraft(id: string, templateId: string): Promise<Draft> {
+  const template = await findTemplate(templateId);
+  await fetchLastAnswers(template);
+  return blankDraft(id, template);
 }
 
 async function fetchDraft(id: string): Promise<Draft | undefined> {

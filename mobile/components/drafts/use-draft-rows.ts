@@ -24,7 +24,11 @@ const isListed = ({ round, isKept }: Draft): boolean => round === 0 && isKept;
 function rowOf(draft: Draft): DraftRow {
   const { id, template, content, updatedAt } = draft;
   const { name: title, category, icon, fields } = template;
-  const keyValues = keyValuesOf(fields, resolveForm(fields, content.values, currentFormulaContext()).values);
+  const keyValues = keyValuesOf(
+    fields,
+    resolveForm(fields, content.values, currentFormulaContext()).values,
+    content.people,
+  );
   const onDeviceOnly = hasUnsavedWork(draft);
   return { id, title, category, icon, keyValues, updatedAt, urgent: content.urgent, onDeviceOnly };
 }

@@ -10,21 +10,25 @@ import { useFormStore, useOpenForm } from './use-open-form';
 interface FieldInputProps {
   field: Field;
   row?: Address['row'];
+  labelHidden?: boolean;
 }
 
 /** One field or cell, tied to the open form. */
-export const FieldInput = memo(function FieldInput({ field, row }: FieldInputProps): ReactElement {
+export const FieldInput = memo(function FieldInput({ field, row, labelHidden }: FieldInputProps): ReactElement {
   const address = { key: field.key, row };
-  const Input = field.computed ? ComputedField : TypedField;
   return (
     <ScrollTarget name={inputName(address)}>
-      <Input field={field} address={address} />
+      {field.computed ? (
+        <ComputedField field={field} address={address} />
+      ) : (
+        <TypedField field={field} address={address} labelHidden={labelHidden} />
+      )}
     </ScrollTarget>
   );
 });
 
 /** It renders again only when its own value, error or required mark changes. */
-function TypedField({ field, address }: { field: Field; address: Address }): ReactElement {
+function TypedField({ field, address, labelHidden }: FieldInputProps & { address: Address }): ReactElement {
   const { type, label, help } = field;
   const { change, visit } = useFormStore().getState();
   const value = useOpenForm((state) => valueAt(state, state.content.values, address));
@@ -36,7 +40,7 @@ function TypedField({ field, address }: { field: Field; address: Address }): Rea
       field={field}
       address={address}
       value={value}
-      frame={{ label, required, help, error }}
+      frame={{ label, labelHidden, required, help, error }}
       onChange={(next) => change(address, () => next)}
       onDone={() => visit(address)}
     />

@@ -1,4 +1,5 @@
 import {
+  alignWithLines,
   checkForm,
   columnKey,
   emptyRowIndexes,
@@ -8,6 +9,8 @@ import {
   isTable,
   problemWith,
   resolveForm,
+  startRow,
+  startsWithRow,
   valueAs,
   withoutStaleRates,
   type Field,
@@ -21,6 +24,8 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { FileInfo } from '@/lib/files/file-info';
 
+import { currentDefaultFacts } from './default-facts';
+import { pageIdOf } from './form-pages';
 import { currentFormulaContext } from './formula-context';
 import { canShowWhole } from './understood';
 
@@ -64,8 +69,8 @@ interface FormView {
   refused: Record<string, string>;
   /** The input that the user changed last, by `inputName`. */
   lastChanged?: string;
-  /** The input to scroll to. A new object asks again. */
-  target?: { name: string };
+  /** The input to scroll to. A new object asks again. With `typing`, the keyboard goes there too. */
+  target?: { name: string; typing?: boolean };
 }
 
 export interface FormState extends FormView {
@@ -75,6 +80,8 @@ export interface FormState extends FormView {
   pending: Record<string, PendingValue>;
   /** While the form is being submitted it takes no changes, so that what is sent is what shows. */
   locked: boolean;
+  /** The open page of a long form. */
+  pageId: number;
 
   change: (address: Address, next: (current: unknown) => unknown, named?: Partial<FormContent>) => void;
   visit: (address: Address) => void;
@@ -85,7 +92,10 @@ export interface FormState extends FormView {
   /** Works the form out again, for when the day, the calendar, the applicant or a list may have changed. */
   recalculate: () => void;
   openRow: (table: string, id: number | undefined) => void;
+  openPage: (id: number) => void;
   insertRow: (table: string, index: number, row: Values) => void;
+  /** Starts a row at the table's end, and gives its id. With `reusesUntouched`, a last row that is as it began will do. */
+  addRow: (table: Field, options?: { reusesUntouched: boolean }) => number;
   removeRow: (table: string, id: number) => void;
   /** Drops empty rows, shows every error and scrolls to the first. True if the form may be submitted. */
   validate: () => boolean;
@@ -140,10 +150,14 @@ export function errorAt(state: FormState, field: Field, address: Address): strin
   return state.refused[name] ?? (around && isDue ? problemWith(around, field) : undefined);
 }
 
-/** A table that needs a row starts with one, which saves a tap. */
-function withFirstRows(fields: readonly Field[], values: Values): Values {
-  const needRow = fields.filter(({ required, columns }) => required && columns?.some((column) => column.required));
-  return { ...Object.fromEntries(needRow.map(({ key }) => [key, [{}]])), ...values };
+/** Values from elsewhere may lack a table's first row, or the lines of a checklist. */
+function withFirstRows(fields: readonly Field[], loaded: Values): Values {
+  const values = { ...loaded };
+  for (const table of fields) {
+    if (table.fixedRows) values[table.key] = alignWithLines(table, rowsAt(loaded, table.key));
+    else if (startsWithRow(table)) values[table.key] ??= [{}];
+  }
+  return values;
 }
 
 /** `onEdit` hears of each change that the user makes. */
@@ -151,8 +165,11 @@ export function createFormStore(
   startRules: FormRules,
   start = EMPTY_CONTENT,
   onEdit?: (content: FormContent) => void,
+  lastAnswers?: () => Values | undefined,
 ): FormStore {
   let lastRowId = 0;
+  const newRow = (table: Field, above: Values | undefined): Values =>
+    startRow(table, currentDefaultFacts(lastAnswers?.()), above);
 
   function viewOf({ fields, checks }: FormRules, loaded: FormContent, earlierIds: FormView['rowIds'] = {}): FormView {
     const values = withFirstRows(fields, loaded.values);
@@ -197,10 +214,20 @@ export function createFormStore(
       edit({ ...content, values, files, people }, { ...also, resolved });
     }
 
+    /** Whether the row holds nothing but what a new one in its place would. */
+    function isUntouched(table: Field, row: Values): boolean {
+      const rows = rowsAt(get().content.values, table.key);
+      const fresh = newRow(table, rows[rows.indexOf(row) - 1]);
+      return (table.columns ?? []).every(({ key, type }) => isBlank(type, row[key]) || row[key] === fresh[key]);
+    }
+
     function removeEmptyRows(): void {
       const { fields, resolved, rowIds, removeRow } = get();
       for (const table of fields) {
-        const empty = emptyRowIndexes(resolved, table);
+        // A row that only has its defaults is kept where they make it whole.
+        const isUnwanted = (row: ResolvedFields): boolean =>
+          isUntouched(table, row.typed) && row.shown.some((column) => problemWith(row, column));
+        const empty = emptyRowIndexes(resolved, table, isUnwanted);
         for (const id of rowIds[table.key]?.filter((_, index) => empty.includes(index)) ?? []) removeRow(table.key, id);
       }
     }
@@ -218,7 +245,8 @@ export function createFormStore(
       if (!first) return;
       if (first.row) get().openRow(first.row.table, first.row.id);
       const faulted = Object.fromEntries(addresses.map((address) => [inputName(address), true] as const));
-      set(({ visited }) => ({ visited: { ...visited, ...faulted }, target: { name: inputName(first) } }));
+      const pageId = pageIdOf(get().fields, first.row?.table ?? first.key);
+      set(({ visited }) => ({ visited: { ...visited, ...faulted }, pageId, target: { name: inputName(first) } }));
     }
 
     return {
@@ -226,6 +254,7 @@ export function createFormStore(
       edition: 0,
       pending: {},
       locked: false,
+      pageId: 0,
 
       change(address, next, named) {
         const state = get();
@@ -261,6 +290,20 @@ export function createFormStore(
         set(({ resolved, content }) => ({ resolved: resolved.withValues(content.values, currentFormulaContext()) })),
 
       openRow: (table, id) => set(({ openRows }) => ({ openRows: { ...openRows, [table]: id }, target: undefined })),
+
+      openPage: (pageId) => set({ pageId, target: undefined }),
+
+      addRow(table, options) {
+        const rows = rowsAt(get().content.values, table.key);
+        const [last, lastId] = [rows.at(-1), get().rowIds[table.key]?.at(-1)];
+        if (options?.reusesUntouched && last && lastId && isUntouched(table, last)) {
+          get().openRow(table.key, lastId);
+          set({ target: { name: nameOfRow(table.key, lastId) } });
+          return lastId;
+        }
+        get().insertRow(table.key, rows.length, newRow(table, last));
+        return lastRowId;
+      },
 
       insertRow(table, index, row) {
         const { content, rowIds, openRows } = get();

@@ -10,6 +10,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
 
+import type { BareInputProps } from '@/components/ui/bare-input';
 import { TextField } from '@/components/ui/text-field';
 import { locale } from '@/lib/device/locale';
 
@@ -29,11 +30,12 @@ interface NumberInputProps extends Omit<EditorProps, 'address'> {
   /** Given for an amount. */
   currency?: string;
   locked?: boolean;
+  nextKey?: BareInputProps;
 }
 
 /** Needs no open form around it. */
 export function NumberInput(props: NumberInputProps): ReactElement {
-  const { field, value, frame, currency, locked, onChange, onDone } = props;
+  const { field, value, frame, currency, locked, nextKey, onChange, onDone } = props;
   const type = currency ? 'money' : 'number';
   // The text stays as typed until the user leaves. Then it shows the number that it was read as.
   const [typing, setTyping] = useState<NumberEdit>();
@@ -51,6 +53,7 @@ export function NumberInput(props: NumberInputProps): ReactElement {
     <TextField
       {...frame}
       {...keypadFor(field, !!currency)}
+      {...nextKey}
       readOnly={locked}
       prefix={currency}
       autoCorrect={false}

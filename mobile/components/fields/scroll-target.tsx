@@ -12,7 +12,7 @@ export function ScrollTarget({ name, ...props }: ViewProps & { name: string }): 
   useEffect(() => {
     if (!request || !view.current) return;
     scrollTo(view.current);
-    moveFocusTo(view.current);
+    if (!request.typing) moveFocusTo(view.current);
   }, [request, scrollTo]);
   return <View {...props} ref={view} collapsable={false} />;
 }

@@ -1,6 +1,7 @@
 import { valueAs, type Field } from '@form-approval/core';
 import type { ReactElement } from 'react';
 
+import { ChoiceChips, fitsChips } from '@/components/ui/choice-chips';
 import { MultiSelect } from '@/components/ui/multi-select';
 import { Select, type Option } from '@/components/ui/select';
 
@@ -17,11 +18,13 @@ export function optionsOf({ options: names = [] }: Field): Option[] {
 }
 
 function SelectEditor({ field, value, frame, onChange, onDone }: EditorProps): ReactElement {
+  const options = optionsOf(field);
+  const Choice = fitsChips(options) ? ChoiceChips : Select;
   return (
-    <Select
+    <Choice
       {...frame}
       clearable={!field.required}
-      options={optionsOf(field)}
+      options={options}
       value={valueAs('select', value)}
       onChange={(choice) => {
         onChange(choice);

@@ -3,12 +3,14 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 
 import { errorAt, isRequiredAt } from './form-store';
 import { blockFlow, LongColumn } from './long-column';
+import { photoColumnOf, PhotoRowButton } from './photo-row-button';
 import { ScrollTarget } from './scroll-target';
 import { TableRow } from './table-row';
 import { useFormStore, useOpenForm } from './use-open-form';
@@ -18,12 +20,13 @@ const ROW_HEIGHT = 78;
 /** A card per row. One is open at a time and the rest are a line each, so a long table stays short and quick. */
 export const TableInput = memo(function TableInput({ field }: { field: Field }): ReactElement {
   const { key, label, help } = field;
-  const { insertRow } = useFormStore().getState();
+  const { addRow } = useFormStore().getState();
   const rowIds = useOpenForm((state) => state.rowIds[key]) ?? [];
   const openId = useOpenForm((state) => state.openRows[key]);
   const error = useOpenForm((state) => errorAt(state, field, { key }));
   const required = useOpenForm((state) => isRequiredAt(state, field, { key }));
   const isFull = rowIds.length >= LIMITS.tableRows;
+  const photoColumn = photoColumnOf(field);
 
   return (
     <ScrollTarget name={key} role="group" aria-label={label} style={blockFlow}>
@@ -43,15 +46,16 @@ export const TableInput = memo(function TableInput({ field }: { field: Field }):
           A table holds at most {countOf(LIMITS.tableRows, 'row')}.
         </Text>
       ) : (
-        <View>
+        <ButtonRow>
           <Button
             variant="tinted"
             icon="add"
             label="Add row"
             accessibilityLabel={`Add row to ${label}`}
-            onPress={() => insertRow(key, rowIds.length, {})}
+            onPress={() => addRow(field)}
           />
-        </View>
+          {photoColumn && <PhotoRowButton table={field} column={photoColumn} />}
+        </ButtonRow>
       )}
     </ScrollTarget>
   );

@@ -10,6 +10,7 @@ import { size } from '@/constants/theme';
 
 import type { ComparandProps, EditorProps, FieldParts, ValueProps } from './parts';
 import { keypadFor, linkFor } from './text-formats';
+import { useNextKey } from './use-next-key';
 import { useOpenForm } from './use-open-form';
 
 /** A text that fits its format shows in that format's own spelling. Any other stays as it was typed. */
@@ -19,9 +20,11 @@ function tidy(field: Field, text: string): string {
   return shape?.fits(stored) ? (shape.display?.(stored) ?? stored) : text;
 }
 
-function TextEditor({ field, value, frame, onChange, onDone }: EditorProps): ReactElement {
+function TextEditor({ field, address, value, frame, onChange, onDone }: EditorProps): ReactElement {
   const locked = useOpenForm((state) => state.locked);
   const shape = textShapeOf(field);
+  const multiline = field.multiline && !shape;
+  const nextKey = useNextKey(address, multiline);
   // The text stays as typed until the user leaves. Rewriting it sooner would move the caret.
   const [typing, setTyping] = useState<string>();
 
@@ -34,8 +37,9 @@ function TextEditor({ field, value, frame, onChange, onDone }: EditorProps): Rea
     <TextField
       {...frame}
       {...keypadFor(field)}
+      {...nextKey}
       readOnly={locked}
-      multiline={field.multiline && !shape}
+      multiline={multiline}
       placeholder={field.mask && shape?.example}
       value={typing ?? tidy(field, valueAs('text', value) ?? '')}
       onChangeText={edit}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { takeInFile, type PickedFile } from '@/components/files/take-in-file';
 
-import { inputName, valueAt, type Address } from './form-store';
+import { inputName, valueAt, type Address, type FormStore } from './form-store';
 import { useFormStore, useOpenForm } from './use-open-form';
 
 interface Attaching {
@@ -16,34 +16,40 @@ interface Attaching {
 
 const idsIn = (value: unknown): string[] => valueAs('attachment', value) ?? [];
 
-/** Adds files to an attachment field one by one, so that each is in the draft as soon as it is on the device. */
-export function useAttaching(address: Address): Attaching {
-  const store = useFormStore();
-  const { change, visit, awaitValue } = store.getState();
-  const busy = useOpenForm(({ pending }) => inputName(address) in pending);
-  const [problem, setProblem] = useState<string>();
-
+/**
+ * Adds files to an attachment field one by one, so that each is in the draft as soon as it is on the device. Gives why
+ * any were left out.
+ */
+export function attachFiles(store: FormStore, address: Address, batch: PickedFile[]): Promise<string | undefined> {
   async function attachOne(picked: PickedFile): Promise<string | undefined> {
     const state = store.getState();
     const tooMany = checkFileCount(idsIn(valueAt(state, state.content.values, address)).length + 1);
     const taken = tooMany ? { problem: tooMany } : await takeInFile(picked);
     if ('problem' in taken) return `“${picked.fileName}” was not attached. ${taken.problem}`;
-    change(address, (ids) => [...idsIn(ids), taken.id], { files: { [taken.id]: taken.info } });
+    state.change(address, (ids) => [...idsIn(ids), taken.id], { files: { [taken.id]: taken.info } });
     return undefined;
   }
 
-  async function attachAll(batch: PickedFile[]): Promise<boolean> {
+  async function attachAll(): Promise<string | undefined> {
     const problems = [];
     for (const picked of batch) problems.push(await attachOne(picked));
-    setProblem(problems.filter(Boolean).join('\n') || undefined);
-    return !problems.some(Boolean);
+    return problems.filter(Boolean).join('\n') || undefined;
   }
 
-  async function attach(batch: PickedFile[]): Promise<void> {
-    const arrival = attachAll(batch);
-    awaitValue(address, arrival);
-    await arrival;
-  }
+  const outcome = attachAll();
+  store.getState().awaitValue(
+    address,
+    outcome.then((problem) => !problem),
+  );
+  return outcome;
+}
+
+export function useAttaching(address: Address): Attaching {
+  const store = useFormStore();
+  const { change, visit } = store.getState();
+  const busy = useOpenForm(({ pending }) => inputName(address) in pending);
+  const [problem, setProblem] = useState<string>();
+  const attach = (batch: PickedFile[]): Promise<void> => attachFiles(store, address, batch).then(setProblem);
 
   function detach(id: string): void {
     change(address, (ids) => idsIn(ids).filter((other) => other !== id));

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { PersonPicker } from '@/components/people/person-picker';
 import { PersonSelect } from '@/components/people/person-select';
+import { usePersonName } from '@/components/people/use-people';
 import { Avatar } from '@/components/ui/avatar';
 import { SelectTrigger } from '@/components/ui/select-trigger';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
-import { useDisplayContext } from '@/hooks/use-display-context';
 
 import type { ComparandProps, EditorProps, FieldParts, ValueProps } from './parts';
 import { useFormStore, useOpenForm } from './use-open-form';
@@ -16,9 +16,11 @@ import { useFormStore, useOpenForm } from './use-open-form';
 /** The name is kept with the draft, which must still read well offline and after the caches are gone. */
 function UserEditor({ field, address, value, frame, onDone }: EditorProps): ReactElement {
   const { change } = useFormStore().getState();
-  const display = useDisplayContext(useOpenForm(({ content }) => content.people));
   const [open, setOpen] = useState(false);
   const chosenId = valueAs('user', value);
+  const keptName = useOpenForm(({ content }) => chosenId && content.people[chosenId]);
+  // A template's default names a person by id alone.
+  const name = usePersonName(keptName ? undefined : chosenId) ?? keptName;
 
   function choose(person?: PersonRef): void {
     setOpen(false);
@@ -30,7 +32,7 @@ function UserEditor({ field, address, value, frame, onDone }: EditorProps): Reac
     <>
       <SelectTrigger
         {...frame}
-        text={displayValue('user', value, display)}
+        text={chosenId && (name ?? 'A colleague')}
         placeholder="Choose a person"
         icon="person-search"
         onPress={() => setOpen(true)}

@@ -1,5 +1,6 @@
 import { checkFileSize } from '@form-approval/core';
 import { withoutPosition } from '@form-approval/core/pictures';
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
 
@@ -42,6 +43,14 @@ async function withPhotoShrunk(picked: PickedFile): Promise<PickedFile> {
   return { ...picked, uri, mime: 'image/jpeg', fileName: picked.fileName.replace(/\.hei[cf]$/i, '.jpg') };
 }
 
+/** Only a warning depends on it, so a file is still taken without one. */
+function digestOf(content: Uint8Array<ArrayBuffer>): Promise<string | undefined> {
+  return digest(CryptoDigestAlgorithm.SHA256, content).then(
+    (hash) => Array.from(new Uint8Array(hash), (byte) => byte.toString(16).padStart(2, '0')).join(''),
+    () => undefined,
+  );
+}
+
 /** Checks a file's size and keeps a copy, with no position in it, under the id that it will be uploaded with. */
 export async function takeInFile(picked: PickedFile): Promise<Outcome> {
   const { uri, fileName, mime } = await withPhotoShrunk(picked);
@@ -60,7 +69,7 @@ export async function takeInFile(picked: PickedFile): Promise<Outcome> {
     const [id, cleanUri] = [newId(), picture ? deviceFiles.writeTemporary(picture.buffer, mime) : uri];
     temporaries.add(cleanUri);
     await deviceFiles.keep(id, cleanUri);
-    return { id, info: { fileName, mime, sizeBytes } };
+    return { id, info: { fileName, mime, sizeBytes, sha256: await digestOf(picture ?? content) } };
   } catch (error) {
     if (error instanceof RangeError) return { problem: 'The picture is damaged.' };
     return { problem: 'It could not be stored. Free some space on this device and try again.' };

@@ -7,9 +7,8 @@ import {
 } from '@form-approval/core';
 import type { PreviewStep, RoutePreview as Preview } from '@form-approval/core/api';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useDebouncedCallback } from 'use-debounce';
 
 import type { FormState, FormStore } from '@/components/fields/form-store';
 import { currentFormulaContext } from '@/components/fields/formula-context';
@@ -21,20 +20,17 @@ import { themedStyles } from '@/hooks/use-theme';
 import { api } from '@/lib/api';
 import { listNames } from '@/lib/format/list-names';
 
+import { useSettled } from './use-settled';
+
 const FRESH_FOR_MS = 5000;
-const TYPING_PAUSE_MS = 250;
 
 /** Who would be asked. The server is asked again only when the values change the steps, or who may take them. */
 export function useRoutePreview(store: FormStore, template: Template, recordId?: string): UseQueryResult<Preview> {
   const valuesOf = ({ content }: FormState): Values => withUntickedBoxes(template.fields, content.values);
-  function readRouteKey(): string {
-    const state = store.getState();
+  const routeKey = useSettled(store, (state) => {
     const form = state.resolved.withValues(valuesOf(state), currentFormulaContext());
     return [...findLeftOutSteps(template.route, form), ...findExcludedPeople(template, form.values)].join();
-  }
-  const [routeKey, setRouteKey] = useState(readRouteKey);
-  const follow = useDebouncedCallback(() => setRouteKey(readRouteKey()), TYPING_PAUSE_MS);
-  useEffect(() => store.subscribe(follow), [store, follow]);
+  });
   return useQuery({
     queryKey: ['route preview', template.id, template.version, recordId, routeKey],
     queryFn: ({ signal }) =>

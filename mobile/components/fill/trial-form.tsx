@@ -1,12 +1,13 @@
 import type { TemplateDefinition } from '@form-approval/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { createFormStore } from '@/components/fields/form-store';
-import { Button } from '@/components/ui/button';
+import { startContent } from '@/components/fields/default-facts';
+import { createFormStore, EMPTY_CONTENT } from '@/components/fields/form-store';
 import { Header } from '@/components/ui/header';
 import { showToast } from '@/components/ui/toast';
 
 import { FormScreen } from './form-screen';
+import { OnwardButton } from './onward-button';
 
 interface TrialFormProps {
   template: Pick<TemplateDefinition, 'name' | 'fields' | 'checks'>;
@@ -19,7 +20,7 @@ interface TrialFormProps {
 
 /** A whole screen on which a template can be tried as employees will fill it in. Nothing is saved or sent. */
 export function TrialForm({ template, onBack, intro, children }: TrialFormProps): ReactElement {
-  const [store] = useState(() => createFormStore(template));
+  const [store] = useState(() => createFormStore(template, { ...EMPTY_CONTENT, ...startContent(template.fields) }));
 
   function check(): void {
     if (store.getState().validate()) showToast('These answers could be submitted.');
@@ -30,7 +31,7 @@ export function TrialForm({ template, onBack, intro, children }: TrialFormProps)
       store={store}
       intro={intro}
       header={<Header title={template.name} subtitle="Preview: nothing is saved" onBack={onBack} />}
-      footer={<Button size="large" label="Check answers" onPress={check} />}
+      footer={<OnwardButton store={store} label="Check answers" onPress={check} />}
     >
       {children}
     </FormScreen>

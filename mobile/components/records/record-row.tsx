@@ -18,7 +18,7 @@ import { describeMoment, describeTimeSince } from '@/lib/format/time-words';
 import { templateLook } from './categories';
 import { RecordStatusPill, UrgentPill } from './record-pills';
 import { StepBar } from './step-bar';
-import { useKeyValues } from './use-key-values';
+import { useKeyValuesLine } from './use-key-values';
 
 /** With less room than this, the pill goes below the title. */
 const NARROWEST_TITLE = 120;
@@ -50,7 +50,7 @@ export function RecordRow({ record, view }: RecordRowProps): ReactElement {
   const styles = useStyles();
   const now = useNow();
   const fontScale = useFontScale();
-  const keyValues = useKeyValues(record.keyValues, record.currency);
+  const keyValues = useKeyValuesLine(record.keyValues, record.currency);
   const urgent = record.urgent && !isClosed(record) && <UrgentPill />;
   const toFill = view === 'mine' && status === 'returned';
   return (
@@ -69,7 +69,7 @@ export function RecordRow({ record, view }: RecordRowProps): ReactElement {
         </View>
         {keyValues.length > 0 && (
           <Text variant="callout" numberOfLines={Math.round(fontScale)}>
-            {keyValues.map(({ text }) => text).join(' · ')}
+            {keyValues}
           </Text>
         )}
         <Text variant="small" color="muted" numberOfLines={4}>

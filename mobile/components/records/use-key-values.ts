@@ -1,4 +1,4 @@
-import { displayKeyValue, type KeyValue } from '@form-approval/core';
+import { describeKeyValues, displayKeyValue, type KeyValue } from '@form-approval/core';
 
 import { useDisplayContext } from '@/hooks/use-display-context';
 
@@ -6,4 +6,9 @@ import { useDisplayContext } from '@/hooks/use-display-context';
 export function useKeyValues(keyValues: readonly KeyValue[], formCurrency?: string): { label: string; text: string }[] {
   const context = useDisplayContext(undefined, formCurrency);
   return keyValues.map((keyValue) => ({ label: keyValue.label, text: displayKeyValue(keyValue, context) }));
+}
+
+/** The same in one line, for a list row. */
+export function useKeyValuesLine(keyValues: readonly KeyValue[], formCurrency?: string): string {
+  return describeKeyValues(keyValues, useDisplayContext(undefined, formCurrency));
 }

@@ -13,17 +13,20 @@ interface ChipProps {
   onPress: () => void;
   /** Makes the chip a toggle. Without it, the chip is a plain button. */
   selected?: boolean;
+  /** A toggle is a checkbox unless it is one choice of several. */
+  role?: 'radio';
   icon?: IconName;
   trailingIcon?: IconName;
   accessibilityLabel?: string;
 }
 
-export function Chip({ label, onPress, selected, icon, trailingIcon, accessibilityLabel }: ChipProps): ReactElement {
+export function Chip(props: ChipProps): ReactElement {
+  const { label, onPress, selected, role = 'checkbox', icon, trailingIcon, accessibilityLabel } = props;
   const styles = useStyles();
   const ink = selected ? 'accent' : 'secondary';
   return (
     <Touchable
-      role={selected === undefined ? 'button' : 'checkbox'}
+      role={selected === undefined ? 'button' : role}
       aria-checked={selected}
       aria-label={accessibilityLabel}
       onPress={onPress}
@@ -40,11 +43,17 @@ export function Chip({ label, onPress, selected, icon, trailingIcon, accessibili
   );
 }
 
+interface ChipGroupProps {
+  label: string;
+  role?: 'group' | 'radiogroup';
+  children: ReactNode;
+}
+
 /** Chips that wrap onto further lines. */
-export function ChipGroup({ label, children }: { label: string; children: ReactNode }): ReactElement {
+export function ChipGroup({ label, role = 'group', children }: ChipGroupProps): ReactElement {
   const styles = useStyles();
   return (
-    <View role="group" aria-label={label} style={styles.group}>
+    <View role={role} aria-label={label} style={styles.group}>
       {children}
     </View>
   );

@@ -1,6 +1,9 @@
 import type { Attachment } from '@form-approval/core/api';
 
-export type FileInfo = Pick<Attachment, 'fileName' | 'mime' | 'sizeBytes'>;
+export interface FileInfo extends Pick<Attachment, 'fileName' | 'mime' | 'sizeBytes'> {
+  /** In hex. By this the server knows a receipt that was already claimed, before it is uploaded. */
+  sha256?: string;
+}
 
 export function filesById(attachments: readonly Attachment[]): Record<string, FileInfo> {
   return Object.fromEntries(

@@ -30,6 +30,12 @@ export function dayIn(timeZone: string, date: Date): string {
   return calendar.format(date).split('/').reverse().join('-');
 }
 
+/** What the clocks of that zone show at that moment, as `yyyy-MM-ddTHH:mm`. */
+export function dateTimeIn(timeZone: string, date: Date): string {
+  const clock = new Intl.DateTimeFormat('en-GB', { timeZone, hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
+  return `${dayIn(timeZone, date)}T${clock.format(date)}`;
+}
+
 /** The day that a date falls on where the device is, as `yyyy-MM-dd`. */
 export function toDay(date: Date): string {
   return format(date, 'yyyy-MM-dd');

@@ -131,6 +131,8 @@ export function sampleCalls(ids: Furnished['ids']): Record<SignedInEndpoint, Sam
     'DELETE /templates/:id': { by, params: { id: ids.unpublished } },
     'POST /templates/:id/publish': { by, ...template },
     'POST /templates/:id/retire': { by, ...template },
+    'GET /templates/:id/last-answers': template,
+    'POST /templates/:id/warnings': { ...template, body: { values: {}, recordId: ids.draft }, mayBeForeign: ['draft'] },
     'POST /templates/:id/route-preview': {
       ...template,
       body: { values: {}, recordId: ids.draft },
@@ -150,6 +152,7 @@ export function sampleCalls(ids: Furnished['ids']): Record<SignedInEndpoint, Sam
     'DELETE /records/:id': draft,
     'GET /records/:id/related': record,
     'GET /records/:id/estimate': record,
+    'GET /records/:id/warnings': record,
     'POST /records/:id/submit': draft,
     'POST /records/:id/decision': { by, ...record, body: { approvalId: ids.approval, decision: 'approved' } },
     'POST /records/:id/withdraw': record,

@@ -1,0 +1,68 @@
+// What a form or a row starts with. Only the app fills in defaults, and only once.
+import { isBlank, isTable, kindOf, rowsOf } from './kinds';
+import type { DefaultFacts, DefaultSource } from './kinds/kind';
+import type { Field, Values } from './schema';
+import { checkValue } from './validate';
+import { DEFAULT_SOURCES } from './vocabulary';
+
+/** Evidence and declarations, which are never copied, are never filled in for the user either. */
+export function takesDefault(field: Field): boolean {
+  const kind = kindOf(field.type);
+  return !kind.holdsNoValue && !field.computed && (isTable(field) || kind.isCopied?.(field) !== false);
+}
+
+/** No related form is one that every applicant may see. */
+export function takesDefaultValue(field: Field): boolean {
+  return takesDefault(field) && kindOf(field.type).refersTo !== 'record';
+}
+
+export function defaultSourcesFor(field: Field): DefaultSource[] {
+  const { defaults = {} } = kindOf(field.type);
+  return takesDefault(field) ? DEFAULT_SOURCES.filter((source) => source === 'last' || source in defaults) : [];
+}
+
+/** Whether the field, or one of its columns, starts from the applicant's last answer. */
+export function needsLastAnswer({ default: preset, columns = [] }: Field): boolean {
+  return (!!preset && 'from' in preset && preset.from === 'last') || columns.some(needsLastAnswer);
+}
+
+function defaultOf(field: Field, facts: DefaultFacts, last: Values): unknown {
+  const { default: preset, type, key } = field;
+  if (!preset || !takesDefault(field)) return undefined;
+  if ('value' in preset) return preset.value;
+  const value = preset.from === 'last' ? last[key] : kindOf(type).defaults?.[preset.from]?.(facts);
+  // A department may not be among the options, and an old answer may break a newer rule.
+  return checkValue(field, value) ? undefined : value;
+}
+
+function defaultsOf(fields: readonly Field[], facts: DefaultFacts, last: Values = {}): Values {
+  return Object.fromEntries(
+    fields.flatMap((field) => {
+      const value = defaultOf(field, facts, last);
+      return isBlank(field.type, value) ? [] : [[field.key, value]];
+    }),
+  );
+}
+
+/** A table that needs a row starts with one, which saves a tap. */
+export function startsWithRow({ required, columns = [] }: Field): boolean {
+  return required && columns.some((column) => column.required);
+}
+
+/** A new row takes its first date, and any "last answer", from the row above. */
+export function startRow(table: Field, facts: DefaultFacts, above?: Values): Values {
+  const { columns = [] } = table;
+  const row = defaultsOf(columns, facts, above ?? rowsOf(table, facts.lastAnswers[table.key]).at(-1));
+  const date = columns.find(({ type }) => kindOf(type).operand === 'date');
+  return date && above?.[date.key] ? { ...row, [date.key]: above[date.key] } : row;
+}
+
+export function startValues(fields: readonly Field[], facts: DefaultFacts): Values {
+  const values = defaultsOf(fields, facts, facts.lastAnswers);
+  for (const table of fields.filter(isTable)) {
+    const [given, row] = [rowsOf(table, values[table.key]), startRow(table, facts)];
+    if (given.length > 0) values[table.key] = given.map((cells) => ({ ...row, ...cells }));
+    else if (startsWithRow(table)) values[table.key] = [row];
+  }
+  return values;
+}
