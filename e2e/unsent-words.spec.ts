@@ -1,5 +1,5 @@
 import { expect, publishTemplate, PURCHASE, submitForm, test } from './support';
-import { button, input, shown } from './support/filling';
+import { button, input, loseNextReply, shown } from './support/filling';
 
 test('a cancelled reason goes with no approval or pass, and a comment left in its box goes with Approve', async ({
   company,
@@ -33,4 +33,15 @@ test('a cancelled reason goes with no approval or pass, and a comment left in it
     .poll(reread)
     .toMatchObject({ status: 'approved', comments: [{ body: 'Order it from the usual supplier.' }] });
   expect(JSON.stringify(await reread())).not.toContain('Over budget');
+});
+
+test('a rejection whose reply is lost closes its dialog once the form shows it', async ({ company, openApp }) => {
+  const { id } = await submitForm(company.employee, await publishTemplate(company.admin));
+  const page = await openApp(company.manager, { path: `/records/${id}` });
+  await button(page, 'Reject').tap();
+  await input(page, 'Reason').fill('Over budget');
+  await loseNextReply(page, '**/decision');
+  await button(page, 'Reject').last().tap();
+  await expect(shown(page, 'You rejected this form.')).toBeVisible();
+  await expect(shown(page, 'Reject this form?')).toBeHidden();
 });

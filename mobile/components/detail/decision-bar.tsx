@@ -8,7 +8,7 @@ import { ButtonRow } from '@/components/ui/button-row';
 import { ConnectHint } from '@/components/ui/connect-hint';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { Text } from '@/components/ui/text';
-import { showToast } from '@/components/ui/toast';
+import { hideToasts, showToast } from '@/components/ui/toast';
 import { useOnline } from '@/hooks/use-online';
 import { describeError, isUnreachable } from '@/lib/api/api-error';
 
@@ -30,6 +30,8 @@ export function DecisionBar({ task, onAskReason }: DecisionBarProps): ReactEleme
   const { hasComment, act } = usePostUnsentComment(task.recordId);
   const approving = useMutation({
     mutationFn: () => act(() => postDecision(task, 'approved')),
+    // An earlier “Not approved” would otherwise stay over the approved form, or over the next one.
+    onMutate: hideToasts,
     // A refusal takes this bar away with it.
     onError(error) {
       if (!isUnreachable(error)) showToast(describeError(error), { tone: 'danger', title: 'Not approved' });

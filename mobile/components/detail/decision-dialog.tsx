@@ -1,10 +1,12 @@
 import { checkReason, isBlankText, type Approval, type Decision } from '@form-approval/core';
+import type { FormRecord } from '@form-approval/core/api';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { TextField } from '@/components/ui/text-field';
+import { isUnreachable } from '@/lib/api/api-error';
 
 import { postDecision } from './record-actions';
 import { usePostUnsentComment } from './unsent-comment';
@@ -25,13 +27,14 @@ const WORDING: Record<Decision, Record<'title' | 'message' | 'confirmLabel', str
 };
 
 interface DecisionDialogProps {
+  record: FormRecord;
   task: Approval;
   decision: Decision;
   onClose: () => void;
 }
 
 /** Asks for the words that go with a decision. They are kept until they are sent, even if the dialog is closed. */
-export function DecisionDialog({ task, decision, onClose }: DecisionDialogProps): ReactElement {
+export function DecisionDialog({ record, task, decision, onClose }: DecisionDialogProps): ReactElement {
   const needsReason = decision !== 'approved';
   // A reason against a form serves to reject or return it, and must never go out with an approval.
   const { text, setText, markSent } = useUnsentWords(task.recordId, needsReason ? 'reason' : 'approval');
@@ -42,6 +45,17 @@ export function DecisionDialog({ task, decision, onClose }: DecisionDialogProps)
     onSuccess: onClose,
   });
   const problem = needsReason || !isBlankText(text) ? checkReason(text) : undefined;
+
+  // The live record may show the decision although its reply was lost.
+  const isDecided = record.approvals.some((approval) => approval.id === task.id && approval.decision === decision);
+  const wasReplyLost = isDecided && isUnreachable(sending.error);
+  const finish = useEffectEvent(() => {
+    markSent();
+    onClose();
+  });
+  useEffect(() => {
+    if (wasReplyLost) finish();
+  }, [wasReplyLost]);
 
   function confirm(): void {
     setTried(true);

@@ -38,6 +38,6 @@ export function DetailPopup({ record, offered, popup, onChange }: DetailPopupPro
     case 'pass':
       return <PassDialog record={record} task={popup.task} onClose={close} />;
     default:
-      return <DecisionDialog task={popup.task} decision={popup.kind} onClose={close} />;
+      return <DecisionDialog record={record} task={popup.task} decision={popup.kind} onClose={close} />;
   }
 }

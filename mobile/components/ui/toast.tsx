@@ -29,7 +29,7 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-function hideToasts(): void {
+export function hideToasts(): void {
   stack.current?.hideAll();
 }
 
