@@ -1,7 +1,6 @@
 // A sample form with times, formatted text, a note, a related form and an amount in a chosen currency.
 import type { Page } from '@playwright/test';
-import { choose } from './building';
-import { input } from './filling';
+import { chip, input } from './filling';
 import type { TemplateSketch } from './forms';
 
 export const VISIT_CLAIM = {
@@ -22,7 +21,7 @@ export const VISIT_CLAIM = {
 
 /** Fills in all but the related form. */
 export async function fillVisitClaim(page: Page): Promise<void> {
-  await choose(page, 'Paid in', 'GBP');
+  await chip(page, 'Paid in', 'GBP').tap();
   const answers = {
     'Left, date': '2027-03-28',
     'Left, time': '02:30',
