@@ -24,12 +24,17 @@ const TOO_MUCH = 'This form has more formulas than can be worked out at once. Sh
 
 /** What is wrong with a template's conditions, calculations and checks, by path. */
 export function checkRules(definition: TemplateDefinition, lists?: Lists): FieldErrors {
-  const errors: FieldErrors = {};
+  const rules = rulesOf(definition);
+  // This comes first, since parsing megabytes of formulas would itself take seconds.
   let size = 0;
-  for (const rule of rulesOf(definition)) {
-    const problem = checkRule(rule, { ...rule.reach, lists });
+  for (const rule of rules) {
     size += sizeOf(rule);
-    if (size > LIMITS.formulaPartsPerForm) return { ...errors, [rule.path]: problem ?? TOO_MUCH };
+    if (size > LIMITS.formulaPartsPerForm) return { [rule.path]: TOO_MUCH };
+  }
+
+  const errors: FieldErrors = {};
+  for (const rule of rules) {
+    const problem = checkRule(rule, { ...rule.reach, lists });
     if (problem) errors[rule.path] = problem;
   }
 

@@ -18,6 +18,7 @@ export class Plan {
   private readonly fields: readonly Field[];
   /** What each field is still waiting for. After sorting, only those last ones are left. */
   private readonly waiting = new Map<Field, Set<Field>>();
+  private readonly reachedFrom = new Map<Field, Set<Field>>();
   private readonly otherRules = new WeakMap<RuleSource, Rule | undefined>();
 
   private static readonly made = new WeakMap<readonly Field[], Plan>();
@@ -39,14 +40,15 @@ export class Plan {
     return this.otherRules.get(source);
   }
 
-  /** Whether `from` is `to`, or cannot be worked out before it because of a cycle. */
+  /** Whether `to` is caught in a cycle by reading `from`. */
   leadsBackTo(from: Field, to: Field): boolean {
-    const reached = new Set(this.waiting.has(to) ? [from] : []);
-    for (const field of reached) {
-      if (field === to) return true;
-      for (const next of this.waiting.get(field) ?? []) reached.add(next);
+    if (!this.waiting.has(to)) return false;
+    let reached = this.reachedFrom.get(from);
+    if (!reached) {
+      this.reachedFrom.set(from, (reached = new Set([from])));
+      for (const field of reached) for (const next of this.waiting.get(field) ?? []) reached.add(next);
     }
-    return false;
+    return reached.has(to);
   }
 
   private plan(field: Field, table?: Field): PlannedField {
