@@ -7,58 +7,59 @@ import type { Rule } from './rules';
 import { readsFields, referencesOf, type Call, type Formula } from './tree';
 import type { Workspace } from './workspace';
 
-/** Works a rule out. `inputs` holds what each of its targets reads as. */
-export function evaluateRule(
-  { formula, paths, targets }: Rule,
-  inputs: readonly Result[],
-  workspace: Workspace,
-): Result {
-  const { context } = workspace;
+interface Evaluation {
+  rule: Rule;
+  /** What each of the rule's targets reads as. */
+  inputs: readonly Result[];
+  workspace: Workspace;
+}
 
-  function evaluate(part: Formula | undefined): Result {
-    switch (part?.kind) {
-      case 'literal':
-        return part.value;
-      case 'field':
-        return inputs[paths.indexOf(part.path)] ?? UNKNOWN;
-      case 'applicant':
-        return context ? includesMember(part.scope, context.applicant) : UNKNOWN;
-      case 'call':
-        return evaluateCall(part);
-      case undefined:
-        return BLANK;
-    }
+export function evaluateRule(rule: Rule, inputs: Evaluation['inputs'], workspace: Workspace): Result {
+  return workspace.isOverworked ? UNKNOWN : evaluate(rule.formula, { rule, inputs, workspace });
+}
+
+function evaluate(part: Formula | undefined, within: Evaluation): Result {
+  const { context } = within.workspace;
+  switch (part?.kind) {
+    case 'literal':
+      return part.value;
+    case 'field':
+      return within.inputs[within.rule.paths.indexOf(part.path)] ?? UNKNOWN;
+    case 'applicant':
+      return context ? includesMember(part.scope, context.applicant) : UNKNOWN;
+    case 'call':
+      return evaluateCall(part, within);
+    case undefined:
+      return BLANK;
+  }
+}
+
+function evaluateCall({ name, args }: Call, within: Evaluation): Result {
+  if (name === 'IF') return evaluateIf(args, within);
+  const results: Result[] = [];
+  let hasFilledField = false;
+  for (const arg of args) {
+    const result = evaluate(arg, within);
+    hasFilledField ||= result !== BLANK && readsFields(arg);
+    results.push(result);
   }
 
-  function evaluateCall({ name, args }: Call): Result {
-    if (name === 'IF') return evaluateIf(args);
-    const results: Result[] = [];
-    let hasFilledField = false;
-    for (const arg of args) {
-      const result = evaluate(arg);
-      hasFilledField ||= result !== BLANK && readsFields(arg);
-      results.push(result);
-    }
+  const gap = !hasFilledField && results.includes(BLANK) ? BLANK : UNKNOWN;
+  if (!ANSWERS_DESPITE_GAPS.has(name) && (gap === BLANK || results.includes(UNKNOWN))) return gap;
+  return (name === 'LOOKUP' ? lookUp(args, results, within) : OPERATIONS[name](results, within.workspace)) ?? gap;
+}
 
-    const gap = !hasFilledField && results.includes(BLANK) ? BLANK : UNKNOWN;
-    if (!ANSWERS_DESPITE_GAPS.has(name) && (gap === BLANK || results.includes(UNKNOWN))) return gap;
-    return (name === 'LOOKUP' ? lookUp(args, results) : OPERATIONS[name](results, workspace)) ?? gap;
-  }
+function evaluateIf([test, ...branches]: Formula[], within: Evaluation): Result {
+  const answer = evaluate(test, within);
+  if (typeof answer === 'boolean') return evaluate(branches[answer ? 0 : 1], within);
+  if (answer !== BLANK) return UNKNOWN;
+  return branches.flatMap(referencesOf).every((field) => evaluate(field, within) === BLANK) ? BLANK : UNKNOWN;
+}
 
-  function evaluateIf([test, ...branches]: Formula[]): Result {
-    const answer = evaluate(test);
-    if (typeof answer === 'boolean') return evaluate(branches[answer ? 0 : 1]);
-    const isAllBlank = answer === BLANK && branches.flatMap(referencesOf).every((field) => evaluate(field) === BLANK);
-    return isAllBlank ? BLANK : UNKNOWN;
-  }
-
-  function lookUp([choice]: Formula[], [item, column]: Result[]): Result | undefined {
-    const listId = choice?.kind === 'field' && targets[paths.indexOf(choice.path)]?.field.listId;
-    if (!listId || typeof item !== 'string' || typeof column !== 'string') return undefined;
-    const found = context?.lists.get(listId)?.lookUp(item, column) ?? '';
-    if (typeof found === 'number') return toFraction(found);
-    return isBlankText(found) ? undefined : found;
-  }
-
-  return workspace.isOverworked ? UNKNOWN : evaluate(formula);
+function lookUp([choice]: Formula[], [item, column]: Result[], { rule, workspace }: Evaluation): Result | undefined {
+  const listId = choice?.kind === 'field' && rule.targets[rule.paths.indexOf(choice.path)]?.field.listId;
+  if (!listId || typeof item !== 'string' || typeof column !== 'string') return undefined;
+  const found = workspace.context?.lists.get(listId)?.lookUp(item, column) ?? '';
+  if (typeof found === 'number') return toFraction(found);
+  return isBlankText(found) ? undefined : found;
 }

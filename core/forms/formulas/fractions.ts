@@ -13,7 +13,8 @@ export function powerOfTen(exponent: number): bigint {
 
 /** The number that was written, so 0.1 is a tenth. Given a double, fraction.js would only find a fraction near it. */
 export function toFraction(decimal: number | string): Fraction {
-  const [whole = '', decimals = ''] = new Big(decimal).toFixed().split('.');
+  const text = String(decimal);
+  const [whole = '', decimals = ''] = (text.includes('e') ? new Big(text).toFixed() : text).split('.');
   return new Fraction(BigInt(whole + decimals), powerOfTen(decimals.length));
 }
 
