@@ -2,9 +2,11 @@ import { sql, type AliasedRawBuilder, type Expression, type OperationNode } from
 
 /** Stands for an argument of a `prepared` query. It is an SQL expression, and holds no value to look into. */
 export class Placeholder<Value> implements Expression<Value> {
-  declare readonly expressionType: Value | undefined;
-
   constructor(readonly name: string) {}
+
+  get expressionType(): Value | undefined {
+    return undefined;
+  }
 
   as<Alias extends string>(alias: Alias): AliasedRawBuilder<Value, Alias> {
     return sql<Value>`${this}`.as(alias);
