@@ -56,7 +56,7 @@ test('formulas, a check and combined conditions are built by label, and followed
   await choose(page, 'Field', 'A formula…');
   await input(page, 'Formula').fill('{Pay} > 100');
   await button(page, 'Add a condition').tap();
-  await input(page, 'Field').last().selectOption({ label: 'The applicant’s department or role…' });
+  await input(page, 'Field').last().selectOption({ label: 'Who is applying…' });
   await button(page, /^Roles/).tap();
   await page.getByRole('checkbox', { name: 'Everyone' }).tap();
   await button(page.getByRole('dialog'), 'Done').tap();

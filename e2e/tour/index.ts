@@ -3,6 +3,7 @@ import { confidentialStops } from './confidential';
 import { draftsStops } from './drafts';
 import { fieldsStops } from './fields';
 import { formsStops } from './forms';
+import { formulasStops } from './formulas';
 import { listsStops } from './lists';
 import { progressStops } from './progress';
 import { quickFillingStops } from './quick-filling';
@@ -17,6 +18,7 @@ export const TOUR = {
   progress: progressStops,
   confidential: confidentialStops,
   builder: builderStops,
+  formulas: formulasStops,
   lists: listsStops,
   shell: shellStops,
 };

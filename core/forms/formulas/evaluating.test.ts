@@ -3,6 +3,7 @@ import {
   checkForm,
   checkValues,
   DEFAULT_CALENDAR,
+  displayAnswer,
   emptyRowIndexes,
   NOBODY,
   REQUIRED_MESSAGE,
@@ -124,6 +125,11 @@ test('what reads a rounded field gets the rounded value', () => {
     calculated('e', 'number', '1/3'),
   ];
   expect(resolve([...thirds, calculated('all', 'number', '3 * ({m} + {d} + {e})')], {}).values.all).toBe(1.09);
+});
+
+test('a calculated number whose decimals never end is shown with four of them', () => {
+  const shown = (value) => displayAnswer(calculated('hours', 'number', '1'), value, { locale: 'en' });
+  expect([25 / 3, 1 / 3000, 0.008125].map(shown)).toEqual(['8.3333', '0.0003333', '0.008125']);
 });
 
 test('money that works out below zero is an error on its field, unless it rounds to nothing', () => {

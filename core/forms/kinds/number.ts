@@ -27,6 +27,12 @@ export const numberComparison: Comparison = {
   describe: (comparand, { locale }) => (typeof comparand === 'number' ? formatNumber(comparand, locale) : ''),
 };
 
+/** Twenty minutes are stored as 0.3333333333333333 hours, and shown as 0.3333. */
+function shorten(value: number): number {
+  if (Number(value.toFixed(10)) === value) return value;
+  return Number(Math.abs(value) < 1 ? value.toPrecision(4) : value.toFixed(4));
+}
+
 /** A bare figure says nothing. */
 export const digestWithLabel = (_: unknown, shown: string, { label }: Pick<Field, 'label'>): string =>
   `${label} ${shown}`;
@@ -43,7 +49,7 @@ export const number: FieldKind<number> = {
   arithmetic: { decimals: ({ decimals }) => decimals, fromDecimal: Number },
   gist: () => 'quantity',
   oftenShared: true,
-  display: (value, { locale }) => formatNumber(value, locale),
+  display: (value, { locale }, field) => formatNumber(field?.computed ? shorten(value) : value, locale),
   digest: digestWithLabel,
   searchText: (value) => String(value),
   exportCell: (value) => value,

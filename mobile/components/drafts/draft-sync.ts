@@ -126,7 +126,7 @@ async function fetchAndReconcile(id: string): Promise<FormRecord | undefined> {
 async function applyRecord(id: string, record: FormRecord | undefined): Promise<void> {
   const draft = findDraft(id);
   if (!draft) return;
-  const { next, hasLateChanges } = reconcile(draft, record);
+  const { next, hasLateChanges } = reconcile(draft, record, currentFormulaContext());
   if (record && hasLateChanges) {
     const note = `These changes were made here, but ${record.serialNo ?? 'the form'} was submitted without them.`;
     await moveToNewDraft(id, { note, next, serverFiles: filesById(record.attachments) });

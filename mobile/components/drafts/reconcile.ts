@@ -1,7 +1,5 @@
-import { isEditable, resolveForm, withUntickedBoxes } from '@form-approval/core';
+import { isEditable, resolveForm, withUntickedBoxes, type FormulaContext } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
-
-import { currentFormulaContext } from '@/components/fields/formula-context';
 
 import { areSameAnswers, differingFields } from './answers';
 import { draftOf, hasChanges, newDraft, onLatestVersion, type Draft } from './draft';
@@ -14,14 +12,14 @@ export interface Reconciled {
 }
 
 /** Decides what becomes of a device's draft, given the server's record or the lack of one. It loses nothing of either. */
-export function reconcile(held: Draft, record: FormRecord | undefined): Reconciled {
+export function reconcile(held: Draft, record: FormRecord | undefined, context: FormulaContext): Reconciled {
   if (!record) return { next: afterDeletion(held) };
   const draft = onLatestVersion(held, record.template);
   const server = onLatestVersion(draftOf(record), draft.template);
   if (record.round <= draft.round) return { next: withinRound(draft, server) };
   return {
     next: isEditable(record) ? withServerAnswers(draft, server) : undefined,
-    hasLateChanges: hasLateChanges(draft, record),
+    hasLateChanges: hasLateChanges(draft, record, context),
   };
 }
 
@@ -58,12 +56,12 @@ function withinRound(draft: Draft, server: Draft): Draft {
   return { ...withServerAnswers(draft, server), notes: [...told, ...server.notes] };
 }
 
-function hasLateChanges(draft: Draft, record: FormRecord): boolean {
+function hasLateChanges(draft: Draft, record: FormRecord, context: FormulaContext): boolean {
   if (!hasChanges(draft)) return false;
   const { template, content, base } = draft;
   const { fields } = template;
   const changedHere = base ? differingFields(fields, base.values, content.values) : fields;
   const submitted = record.earlierRounds.find(({ round }) => round === draft.round + 1)?.values ?? record.values;
-  const { values } = resolveForm(fields, withUntickedBoxes(fields, content.values), currentFormulaContext());
+  const { values } = resolveForm(fields, withUntickedBoxes(fields, content.values), context);
   return differingFields(changedHere, submitted, values).length > 0;
 }

@@ -38,12 +38,14 @@ export function NumberInput(props: NumberInputProps): ReactElement {
   const { field, value, frame, currency, locked, nextKey, onChange, onDone } = props;
   const type = currency ? 'money' : 'number';
   // The text stays as typed until the user leaves. Then it shows the number that it was read as.
-  const [typing, setTyping] = useState<NumberEdit>();
+  const [typed, setTyped] = useState<{ edited: NumberEdit; read: unknown }>();
+  // The form may change the value meanwhile, as it clears a rate when another currency is tapped.
+  const typing = typed?.read === value ? typed?.edited : undefined;
 
   function edit(text: string): void {
     const edited = continueNumberEdit(typing ?? startNumberEdit(value, locale), text);
     const read = readNumberEdit(edited, (figures) => readTypedNumber(figures, type, locale, currency));
-    setTyping(edited);
+    setTyped({ edited, read });
     onChange(read);
     // More digits cannot mend this one, so it need not wait.
     if (field.max !== undefined && field.max >= 0 && Number(read) > field.max) onDone();
@@ -61,7 +63,7 @@ export function NumberInput(props: NumberInputProps): ReactElement {
       value={typing?.text ?? writeTypedNumber(value, locale)}
       onChangeText={edit}
       onBlur={() => {
-        setTyping(undefined);
+        setTyped(undefined);
         onDone();
       }}
     />

@@ -19,7 +19,7 @@ import { FormulaField } from './formula-field';
 
 /** What a condition can test besides a field. No key has a space in it. */
 const OTHER_SUBJECTS: { value: string; label: string; start: SingleCondition }[] = [
-  { value: 'the applicant', label: 'The applicant’s department or role…', start: { applicantIn: NOBODY } },
+  { value: 'the applicant', label: 'Who is applying…', start: { applicantIn: NOBODY } },
   { value: 'a formula', label: 'A formula…', start: { formula: '' } },
 ];
 

@@ -5,7 +5,7 @@ import { nameOfTemplate } from '@/components/builder/words';
 import { TrialForm } from '@/components/fill/trial-form';
 
 function Preview({ editing: { definition } }: EditingProps): ReactElement {
-  return <TrialForm template={{ name: nameOfTemplate(definition), fields: definition.fields }} />;
+  return <TrialForm template={{ ...definition, name: nameOfTemplate(definition) }} />;
 }
 
 export default function PreviewRoute(): ReactElement {
