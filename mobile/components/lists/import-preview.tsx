@@ -46,9 +46,8 @@ export function ImportPreview({ list, sheets, onBack, onDone }: ImportPreviewPro
   const outcome = `${countOf(added, 'new item')}, ${changed.toLocaleString('en')} changed`;
 
   const importing = useMutation({
-    mutationFn: () =>
-      changeList(list, (latest) => ({ items: mergeItems(latest.items, imported, deactivateMissing).items })),
-    onSuccess() {
+    async mutationFn() {
+      await changeList(list, (latest) => ({ items: mergeItems(latest.items, imported, deactivateMissing).items }));
       showToast(`Imported: ${outcome}.`);
       onDone();
     },
