@@ -11,6 +11,8 @@ export interface BackfillOptions<Row> {
   /** The other columns to read. */
   read: (keyof Row & string)[];
   where?: RawBuilder<SqlBool>;
+  /** What the progress report calls the rows, if not by their table's name. */
+  label?: string;
 }
 
 type Connection = Pick<MigrationConnection, 'flavor' | 'run'>;
@@ -67,7 +69,7 @@ export class BackfillDb extends Kysely<PlainTables> {
 export async function backfill<Row>(
   { connection, db, resumeFrom, checkpoint }: Step,
   table: string,
-  { key, read, where = sql.lit(true) }: BackfillOptions<Row>,
+  { key, read, where = sql.lit(true), label = table }: BackfillOptions<Row>,
   fill: FillBatch<Row>,
 ): Promise<void> {
   const wanted = db.selectFrom(table).where(sql<SqlBool>`(${where})`);
@@ -85,7 +87,7 @@ export async function backfill<Row>(
       await fill(rows as Row[], new BackfillDb(connection, companyId));
     }
     rowsDone += page.length;
-    const progress = `${rowsDone} of ${Math.max(total, rowsDone)} ${table}`;
+    const progress = `${rowsDone} of ${Math.max(total, rowsDone)} ${label}`;
     await checkpoint({ lastKey: keyOf(page.at(-1) ?? {}, wholeKey), rowsDone }, progress);
   }
 }

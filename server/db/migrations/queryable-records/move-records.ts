@@ -1,5 +1,5 @@
 import { entryWords } from '../../../support/search-words';
-import type { BackfillDb } from '../../backfill';
+import type { BackfillDb, BackfillOptions } from '../../backfill';
 import type { PlainRow } from '../../bulk-sql';
 import { newJobRow } from '../../new-job-row';
 import type { Schema } from '../../schema';
@@ -23,7 +23,8 @@ type NewRows = Record<(typeof TABLES)[number], PlainRow[]>;
 
 export function moveRecords(schema: Schema, oldTable: string): Promise<void> {
   let company: OldCompany | undefined;
-  return schema.backfill<OldRecordRow>(oldTable, { key: ['position'], read: OLD_COLUMNS }, async (records, db) => {
+  const options: BackfillOptions<OldRecordRow> = { key: ['position'], read: OLD_COLUMNS, label: 'records' };
+  return schema.backfill(oldTable, options, async (records, db) => {
     if (company?.id !== db.companyId) company = await loadCompany(db);
     const converted: NewRows[] = [];
     for (const record of records) converted.push(convertRecord(record, await company.templateOf(record), company));
