@@ -5,7 +5,10 @@ import { submitWithLongHistory } from './support/long-history';
 
 test('a long history opens short, grows on request and prints whole', async ({ company, openApp }) => {
   const id = await submitWithLongHistory(company);
-  const page = await openApp(company.employee, { path: `/records/${id}` });
+  const page = await openApp(company.employee, {
+    path: `/records/${id}`,
+    prepare: (blank) => blank.addInitScript(() => (window.print = () => undefined)),
+  });
   await expect(headline(page)).toContainText(/and 11 others.*0 of 12 approved/);
 
   const holders = stop(page, 'Step 2, Audit').getByText('Not opened yet');
@@ -37,6 +40,13 @@ test('To Do and its badge follow other people without fetching a list', async ({
   const desk = await submit('Desk');
   const page = await openApp(manager, { path: '/todo' });
   const rows = button(page, /FIN-\d{8}-\d{4}/);
+  // The list reuses its cells, so their order in the page is not their order on the screen.
+  const itemsFromTop = () =>
+    rows.evaluateAll((cells) =>
+      cells
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((cell) => /Desk|Lamp|Fuse/.exec(cell.textContent)[0]),
+    );
   await untilLive(page);
   await expect(rows).toHaveText([/Desk/]);
 
@@ -44,8 +54,8 @@ test('To Do and its badge follow other people without fetching a list', async ({
   await page.route(/\/api\/(records\?|records\/counts|notifications)/, () => undefined);
   await submit('Lamp');
   await submit('Fuse', { urgent: true });
-  await expect(rows).toHaveText([/Fuse/, /Desk/, /Lamp/]);
+  await expect.poll(itemsFromTop).toEqual(['Fuse', 'Desk', 'Lamp']);
   await decide(manager, desk);
-  await expect(rows).toHaveText([/Fuse/, /Lamp/]);
+  await expect.poll(itemsFromTop).toEqual(['Fuse', 'Lamp']);
   await expect(page.getByRole('tab', { name: /To Do/ })).toContainText('2');
 });
