@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
     marginVertical: -space.md,
   },
-  commentWords: { flex: 1, paddingVertical: space.md },
+  commentWords: { flex: 1, paddingVertical: space.md, paddingEnd: space.md },
 });
