@@ -6,7 +6,13 @@ import type { Approval, Flow, Step } from './schema';
 export function stepAt(route: readonly RouteStep[], order: number): Pick<Step, 'name' | 'rule'> {
   const step = route[order - 1];
   if (!step) return { name: 'Review', rule: 'any' };
-  const byType = { manager: 'Manager', role: roleLabel(step.approverRef ?? ''), user: 'Approver' };
+  const byType = {
+    manager: 'Manager',
+    role: roleLabel(step.approverRef ?? ''),
+    user: 'Approver',
+    head: 'Department head',
+    field: 'Chosen approver',
+  };
   return { name: step.name || byType[step.approverType], rule: step.rule };
 }
 

@@ -88,6 +88,8 @@ const columnSchema = z.object({
     )
     .optional(),
   inSummary: z.boolean().optional(),
+  /** The `order` of the step whose approver fills it in. Without one, the applicant does. */
+  step: z.int().optional(),
 });
 
 export const fieldSchema = columnSchema.extend({

@@ -8,13 +8,23 @@ import { CATEGORIES } from './categories';
 export const routeStepSchema = z.object({
   order: z.int(),
   name: textUpTo(LIMITS.nameLength).optional(),
-  approverType: z.enum(['user', 'role', 'manager']),
-  /** A user's id or a role's name. */
+  approverType: z.enum(['user', 'role', 'manager', 'head', 'field']),
+  /** A user's id, a role's name or a person field's key. */
   approverRef: z.string().max(100).optional(),
+  /** On a manager step, how far up the chain it asks. Without one, the applicant's own manager. */
+  level: z.int().min(1).max(LIMITS.managerLevels).optional(),
   rule: z.enum(['any', 'all']),
   when: conditionSchema.optional(),
   /** The role that is asked when the step has nobody else. */
   secondChoice: z.string().trim().toLowerCase().min(1).max(100).optional(),
+  /** It opens together with the step before it. */
+  alongside: z.boolean().optional(),
+  /** It asks nobody who has approved in this round. */
+  distinct: z.boolean().optional(),
+  /** Whom its approvers may pass it to, or add. Without it, anyone. */
+  passTo: z.enum(['anyone', 'holders', 'nobody']).optional(),
+  /** The words on its Approve button, such as "Mark paid". */
+  verb: textUpTo(LIMITS.verbLength).optional(),
 });
 
 /** What an admin writes. */
@@ -32,6 +42,8 @@ export const templateDefinitionSchema = z.object({
   route: listUpTo(routeStepSchema, LIMITS.stepsPerRoute, 'steps'),
   useScope: scopeSchema,
   browseScope: scopeSchema,
+  /** Those who may read a form once it is approved, and are told. */
+  copyTo: scopeSchema.optional(),
 });
 
 export const templateSchema = templateDefinitionSchema.extend({

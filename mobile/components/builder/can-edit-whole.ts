@@ -2,7 +2,10 @@ import { fieldsByKey, TEXT_FORMATS, type RouteStep, type TemplateDefinition } fr
 
 import { canShowWhole, isKnownCondition } from '@/components/fields/understood';
 
-const APPROVER_TYPES = { user: true, role: true, manager: true } satisfies Record<RouteStep['approverType'], true>;
+const APPROVER_TYPES = { user: true, role: true, manager: true, head: true, field: true } satisfies Record<
+  RouteStep['approverType'],
+  true
+>;
 const RULES = { any: true, all: true } satisfies Record<RouteStep['rule'], true>;
 
 /** A formula is edited as text, so even one that does not parse loses nothing. */

@@ -62,6 +62,8 @@ function StepSummary({ editing, step, problem }: EditingProps & { step: RouteSte
   const person = usePersonName(approverType === 'user' ? approverRef : undefined);
   const who = {
     manager: 'The applicant’s manager',
+    head: 'The head of the applicant’s department',
+    field: 'A person whom the applicant chooses',
     user: person ?? 'A person',
     role: approverRef ? `${nameOfRole(approverRef)} · ${rule === 'all' ? 'all of them' : 'any one'}` : 'A role',
   };
