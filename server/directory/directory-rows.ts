@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Away, Department, User } from '@form-approval/core';
 import type { CompanyDb, Tx } from '../db';
 
-const PAGE_ROWS = 1000;
+const PAGE_ROWS = 250;
 
 export interface DirectoryRows {
   people: readonly User[];

@@ -3,7 +3,7 @@ import { foldForSearch, layerIndex, searchFor, type Directory, type User } from 
 
 /** A position becomes a cursor, which has to stay short. */
 const ORDERED_CHARACTERS = 100;
-const PEOPLE_PER_SEGMENT = 1000;
+const PEOPLE_PER_SEGMENT = 500;
 
 interface Placed {
   person: User;
@@ -11,7 +11,7 @@ interface Placed {
   position: string;
 }
 
-/** One line a person, in the order of their names. One text is searched many times faster than 1,000 small ones. */
+/** One line a person, in the order of their names. One text is searched many times faster than hundreds of small ones. */
 interface Segment {
   text: string;
   peopleByLineStart: Map<number, User>;
