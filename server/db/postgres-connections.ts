@@ -1,9 +1,8 @@
-import type { Socket } from 'node:net';
+import { Socket } from 'node:net';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import pg from 'pg';
 import { DEADLINES } from './deadlines';
 import { FairShare } from './fair-share';
-import { GatheringSocket } from './gathering-socket';
 import { connectionConfig } from './postgres-config';
 import { ignore, isConnectionLoss, rethrowAsOutage, rethrowClassified } from './postgres-errors';
 import { PREPARE_FOR_LOCKS } from './postgres-locks';
@@ -16,6 +15,7 @@ export class PostgresConnections {
   readonly #pool: pg.Pool;
   readonly #shares = new FairShare(POOL_SIZE, DEADLINES.turn);
   readonly #sockets = new Set<Socket>();
+  #isGathering = false;
 
   constructor(url: string) {
     this.#config = { ...connectionConfig(url), stream: () => this.#newSocket() };
@@ -64,9 +64,10 @@ export class PostgresConnections {
     return new pg.Client(this.#config);
   }
 
-  /** Waits for a statement, which PostgreSQL either finishes or cancels by its deadline. */
-  answer<Answer>(pending: Promise<Answer>): Promise<Answer> {
-    return this.#within(DEADLINES.statement + DEADLINES.silence, pending);
+  /** Runs a statement, which PostgreSQL either finishes or cancels by its deadline. */
+  query<Row extends object>(client: pg.PoolClient, statement: string | pg.QueryConfig): Promise<pg.QueryResult<Row>> {
+    this.#gatherWrites();
+    return this.#within(DEADLINES.statement + DEADLINES.silence, client.query<Row>(statement));
   }
 
   /** Waits for something that takes PostgreSQL no time. */
@@ -78,6 +79,17 @@ export class PostgresConnections {
     await this.#pool.end();
     // A dead connection never confirms its end, and would keep the process alive.
     setTimeout(() => this.#cutAll(), DEADLINES.silence).unref();
+  }
+
+  /** The statements of one tick leave together, which takes one system call and one packet for each connection. */
+  #gatherWrites(): void {
+    if (this.#isGathering) return;
+    this.#isGathering = true;
+    for (const socket of this.#sockets) socket.cork();
+    process.nextTick(() => {
+      this.#isGathering = false;
+      for (const socket of this.#sockets) socket.uncork();
+    });
   }
 
   async #within<Answer>(limitMs: number, pending: Promise<Answer>): Promise<Answer> {
@@ -100,7 +112,7 @@ export class PostgresConnections {
   }
 
   #newSocket(): Socket {
-    const socket = new GatheringSocket();
+    const socket = new Socket();
     this.#sockets.add(socket);
     return socket.once('close', () => this.#sockets.delete(socket));
   }

@@ -107,13 +107,12 @@ export class PostgresEngine implements Engine {
   }
 
   #control(client: pg.PoolClient, text: string): Promise<pg.QueryResult<{ directoryVersion?: number }>> {
-    return this.#connections.answer(client.query(text));
+    return this.#connections.query(client, text);
   }
 
   async #run(client: pg.PoolClient, query: CompiledQuery): Promise<QueryResult<unknown>> {
-    const { rows, rowCount, command } = await this.#connections.answer(
-      client.query({ name: this.#nameOf(query), text: query.sql, values: query.parameters as unknown[] }),
-    );
+    const statement = { name: this.#nameOf(query), text: query.sql, values: query.parameters as unknown[] };
+    const { rows, rowCount, command } = await this.#connections.query(client, statement);
     return { rows, numAffectedRows: command === 'SELECT' ? undefined : BigInt(rowCount ?? 0) };
   }
 
