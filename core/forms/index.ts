@@ -30,7 +30,6 @@ export { chosenCurrency, offersCurrencies } from './kinds/money';
 export { nameOfRelatedForm } from './kinds/record';
 export type { Point } from './kinds/signature';
 export { textShapeOf } from './kinds/text-shapes';
-export { isTime } from './kinds/time';
 export * from './move-draft';
 export * from './number-edit';
 export * from './number-format';

@@ -26,6 +26,12 @@ const KEY_GISTS: (Gist | undefined)[][] = [
   ['title', 'prose'],
 ];
 
+/** An amount shows its chosen currency itself, and that choice says nothing of what a form or a row is about. */
+function withoutCurrencyChoices(filled: Field[]): Field[] {
+  const keys = new Set(filled.map(({ currencyField }) => currencyField));
+  return filled.filter(({ key }) => !keys.has(key));
+}
+
 /** Whether the field's answer reads well in a line of text. */
 export function canBeInSummary({ type }: Field): boolean {
   const { operand, refersTo } = kindOf(type);
@@ -36,7 +42,9 @@ export function canBeInSummary({ type }: Field): boolean {
 export function keyValuesOf(fields: readonly Field[], values: Values, names: Record<string, string> = {}): KeyValue[] {
   const filled = fields.filter(({ key, type }) => !isBlank(type, values[key]) && kindOf(type).accepts(values[key]));
   const isPicked = (field: Field): boolean => !!field.inSummary && canBeInSummary(field);
-  const shown = fields.some(isPicked) ? filled.filter(isPicked).slice(0, SUMMARY_VALUES) : pickKeyFields(filled);
+  const shown = fields.some(isPicked)
+    ? filled.filter(isPicked).slice(0, SUMMARY_VALUES)
+    : pickKeyFields(withoutCurrencyChoices(filled));
   return shown.flatMap((field): KeyValue | [] => {
     const { label, type, key } = field;
     const [value, currency] = [values[key], chosenCurrency(field, values)];
@@ -89,7 +97,8 @@ interface RowSummary {
 /** Picks the cells that head a row's card, from its resolved values. */
 export function summarizeRow(columns: readonly Field[], cells: Values): RowSummary {
   const filled = columns.filter(({ key, type }) => !isBlank(type, cells[key]));
-  const first = (gist: Gist): Field | undefined => filled.find((column) => gistOf(column) === gist);
+  const telling = withoutCurrencyChoices(filled);
+  const first = (gist: Gist): Field | undefined => telling.find((column) => gistOf(column) === gist);
   const amount = first('total') ?? (filled.filter(isAmount).length === 1 ? first('amount') : undefined);
   const title = first('title') ?? first('choice');
   return { title, amount, rest: filled.filter((column) => column !== title && column !== amount) };

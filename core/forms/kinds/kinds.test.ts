@@ -109,9 +109,9 @@ describe('an amount in a chosen currency', () => {
     expect(shownIn(own, { currency: 'not a code' })).toBe('cost $9.00');
   });
 
-  test('brings it to a list row', () => {
-    const [first] = keyValuesOf(fieldsOf(currency, cost), { currency: 'GBP', cost: '9.00' });
-    expect(first).toMatchObject({ value: '9.00', currency: 'GBP' });
+  test('brings it to a list row, which does not repeat the choice', () => {
+    const keyValues = keyValuesOf(fieldsOf(currency, cost), { currency: 'GBP', cost: '9.00' });
+    expect(keyValues).toMatchObject([{ value: '9.00', currency: 'GBP' }]);
   });
 
   test('is published only with a choice of currency codes', () => {
