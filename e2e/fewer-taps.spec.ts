@@ -1,5 +1,5 @@
 import { expect, expectAccessible, publishTemplate, test } from './support';
-import { choose, openPart, publish, rows } from './support/building';
+import { choose, openMoreSettings, openPart, publish, rows } from './support/building';
 import {
   attachFiles,
   button,
@@ -129,13 +129,13 @@ test('a checklist from the Builder takes 16 taps, and a failed line needs a note
   await input(admin, 'Search words').fill('stacker, pre-use');
   await openPart(admin, 'Fields');
   await rows(admin).getByText('Truck').tap();
-  await button(admin, 'More settings').tap();
+  await openMoreSettings(admin);
   await choose(admin, 'Starts with', 'A set answer');
   await chip(admin, 'Default answer', 'Diesel').tap();
   await admin.getByRole('switch', { name: 'Show in list rows' }).tap();
   await button(admin, 'Done').tap();
   await rows(admin).getByText('Checks').tap();
-  await button(admin, 'Set rows or a checklist').tap();
+  await openMoreSettings(admin);
   await choose(admin, 'Starts with', 'Set rows');
   await input(admin, 'Rows').fill(INSPECTION_LINES.join('\n'));
   await admin.getByRole('switch', { name: 'Checklist' }).tap();

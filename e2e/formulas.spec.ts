@@ -1,9 +1,7 @@
 import { expect, publishTemplate, test } from './support';
-import { addField, choose, openPart, publish, rows } from './support/building';
+import { addField, choose, openMoreSettings, openPart, publish, rows, turnOn } from './support/building';
 import { button, chip, input, landedRecordId, shown, startForm } from './support/filling';
 import { NIGHT_SHIFT } from './support/formula-forms';
-
-const turnOn = (page, name) => page.getByRole('switch', { name }).tap();
 
 test('formulas, a check and combined conditions are built by label, and followed as the form is filled in', async ({
   company,
@@ -24,7 +22,8 @@ test('formulas, a check and combined conditions are built by label, and followed
     await button(page, `Insert a ${what}`).tap();
     await page.getByRole('radio', { name: option }).tap();
   }
-  await expect(input(page, 'Formula')).toHaveValue('HOURS({Start}{Finish})');
+  await expect(input(page, 'Formula')).toHaveValue('HOURS({Start}, {Finish})');
+  await input(page, 'Formula').fill('HOURS({Start}{Finish})');
   await expect(page.getByTestId('formula-mistake')).toHaveText('{Finish}');
   await input(page, 'Formula').fill('hours({Start}, {finish}) * {Hourly rate}');
   await expect(shown(page, /^Sample result: .?85\.00/)).toBeVisible();
@@ -32,6 +31,7 @@ test('formulas, a check and combined conditions are built by label, and followed
 
   await button(page, /^Finish/).tap();
   await input(page, 'Label').fill('End');
+  await openMoreSettings(page);
   await turnOn(page, 'Accept only if…');
   await input(page, 'Formula').fill('HOURS({Start}, {End}) <= 12');
   await button(page, 'Done').tap();
@@ -45,6 +45,7 @@ test('formulas, a check and combined conditions are built by label, and followed
 
   await addField(page, 'Reason');
   await button(page, /^Reason/).tap();
+  await openMoreSettings(page);
   await turnOn(page, 'Require only if…');
   await choose(page, 'Field', 'Pay');
   await input(page, 'Value').fill('100');

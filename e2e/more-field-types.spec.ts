@@ -1,5 +1,5 @@
 import { expect, publishTemplate, PURCHASE, submitForm, test } from './support';
-import { addField, choose, publish } from './support/building';
+import { addField, choose, openMoreSettings, publish } from './support/building';
 import { button, input, landedRecordId, shown, startForm } from './support/filling';
 import { fillVisitClaim, VISIT_CLAIM } from './support/visit-claim';
 
@@ -71,7 +71,10 @@ test('the Builder sets formats, patterns, decimals, currencies, notes and relate
   const page = await openApp(admin, { path: `/admin/templates/${id}` });
   async function add(label, type, setUp) {
     await addField(page, label, type);
-    if (type !== 'Note') await button(page, new RegExp(`^${label}`)).tap();
+    if (type !== 'Note') {
+      await button(page, new RegExp(`^${label}`)).tap();
+      await openMoreSettings(page);
+    }
     await setUp();
     await button(page, 'Back').tap();
   }

@@ -19,6 +19,10 @@ export async function addField(page: Page, label: string, type = 'Text'): Promis
   await button(dialog, 'Add').tap();
 }
 
+export const openMoreSettings = (page: Page): Promise<void> => button(page, /^More settings/).tap();
+
+export const turnOn = (page: Page, name: string): Promise<void> => page.getByRole('switch', { name }).tap();
+
 export async function publish(page: Page, version: number): Promise<void> {
   await button(page, 'Publish').tap();
   await expect(shown(page, `Version ${version} is published.`)).toBeVisible();

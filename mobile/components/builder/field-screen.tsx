@@ -1,13 +1,4 @@
-import {
-  columnKey,
-  fieldsIn,
-  holdsValue,
-  LIMITS,
-  reachIn,
-  withField,
-  withoutField,
-  type Field,
-} from '@form-approval/core';
+import { fieldsIn, holdsValue, LIMITS, reachIn, withField, withoutField, type Field } from '@form-approval/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -15,11 +6,10 @@ import { partsOf } from '@/components/fields/by-type';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TextField } from '@/components/ui/text-field';
 
-import { FillingSettings } from './filling-settings';
 import { ItemScreen, MissingItem } from './item-screen';
+import { MoreSettings } from './more-settings';
 import type { EditingProps } from './open-template';
 import { fieldPath } from './problems';
-import { ChecksEditor } from './rules/checks-editor';
 import { ConditionEditor } from './rules/condition-editor';
 import { describeRemoval } from './rules/describe-rules';
 import { TypeSetting } from './type-setting';
@@ -35,13 +25,12 @@ export function FieldScreen({ editing }: EditingProps): ReactElement {
 
   const others = siblings.filter((one) => one !== field);
   const inReach = [...others, ...definition.fields.filter((outer) => !siblings.some((one) => one.key === outer.key))];
-  const place = reachIn(definition, table);
-  const fieldKey = table ? columnKey(table, key) : key;
   const isTyped = !field.computed && holdsValue(field);
   const errorOf = (setting: keyof Field): string | undefined =>
     problemAt(problems, `${fieldPath(definition, { key, table })}.${setting}`);
   const replace = (next: Field): void => change(withField(definition, next, table));
   const set = (changes: Partial<Field>): void => replace({ ...field, ...changes });
+  const settingProps = { editing, field, table, others, errorOf, set };
 
   return (
     <ItemScreen
@@ -66,8 +55,7 @@ export function FieldScreen({ editing }: EditingProps): ReactElement {
           onChange={(required) => set({ required, requiredIf: undefined })}
         />
       )}
-      <TypeSettings editing={editing} field={field} table={table} others={others} errorOf={errorOf} set={set} />
-      <FillingSettings editing={editing} field={field} table={table} others={others} errorOf={errorOf} set={set} />
+      <TypeSettings {...settingProps} />
       <TextField
         label={holdsValue(field) ? 'Help text' : 'Text'}
         help={holdsValue(field) ? 'Shown under the field.' : 'Shown under the label. Nothing is filled in.'}
@@ -90,26 +78,13 @@ export function FieldScreen({ editing }: EditingProps): ReactElement {
       <ConditionEditor
         label="Show only if…"
         help="A hidden field is neither required nor submitted."
-        place={{ ...place, decides: field }}
+        place={{ ...reachIn(definition, table), decides: field }}
         fields={inReach}
         value={field.showIf}
         error={errorOf('showIf')}
         onChange={(showIf) => set({ showIf })}
       />
-      {(isTyped || field.requiredIf) && (
-        <ConditionEditor
-          label="Require only if…"
-          help="Otherwise it may be left empty."
-          place={place}
-          fields={inReach}
-          value={field.requiredIf}
-          error={errorOf('requiredIf')}
-          onChange={(requiredIf) => set({ requiredIf, required: false })}
-        />
-      )}
-      {(holdsValue(field) || definition.checks?.some((check) => check.field === fieldKey)) && (
-        <ChecksEditor editing={editing} fieldKey={fieldKey} place={place} />
-      )}
+      <MoreSettings {...settingProps} inReach={inReach} />
     </ItemScreen>
   );
 }

@@ -27,6 +27,9 @@ const FUNCTIONS = FUNCTION_NAMES.map((name) => {
   return { value: `${name}()`, label: usage, detail: purpose };
 });
 
+/** Whether the text ends on a field inside a function's brackets, so that whatever comes next is another argument. */
+const awaitsComma = (text: string): boolean => /[a-z]\([^()]*\{\}$/i.test(text.replace(/\{[^{}]*\}/g, '{}'));
+
 interface FormulaFieldProps {
   place: RulePlace;
   /** Shown while the formula is empty. */
@@ -61,10 +64,12 @@ export function FormulaField({ place, example, value, error, onChange }: Formula
   function insert(piece: string): void {
     const { start, end } = selection.current ?? { start: text.length, end: text.length };
     const takesArguments = FUNCTIONS.some((one) => one.value === piece && one.label !== piece);
-    const cursor = start + piece.length - Number(takesArguments);
+    const before = text.slice(0, start);
+    const inserted = awaitsComma(before) ? `, ${piece}` : piece;
+    const cursor = start + inserted.length - Number(takesArguments);
     selection.current = { start: cursor, end: cursor };
     setInserting(undefined);
-    edit(text.slice(0, start) + piece + text.slice(end));
+    edit(before + inserted + text.slice(end));
   }
 
   return (

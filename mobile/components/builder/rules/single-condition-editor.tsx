@@ -2,6 +2,7 @@ import {
   kindOf,
   NOBODY,
   opsFor,
+  takesSetting,
   type ConditionOp,
   type Field,
   type FieldCondition,
@@ -94,7 +95,9 @@ interface ComparisonProps extends Pick<SingleConditionEditorProps, 'error' | 'on
 }
 
 function Comparison({ tested, value, error, onChange }: ComparisonProps): ReactElement {
-  const ops = opsFor(tested.type).filter((op) => op !== 'in' || tested.options || op === value.op);
+  const ops = opsFor(tested.type).filter(
+    (op) => op !== 'in' || takesSetting(tested.type, 'options') || op === value.op,
+  );
   const { Comparand } = partsOf(tested.type);
   return (
     <>

@@ -1,4 +1,4 @@
-import { kindOf, reachIn, type TypeSetting } from '@form-approval/core';
+import { kindOf, reachIn, type Field, type TypeSetting } from '@form-approval/core';
 import { createElement, type ComponentType, type ReactElement } from 'react';
 
 import { FieldList } from '@/components/builder/field-list';
@@ -9,7 +9,7 @@ import { Section } from '@/components/ui/section';
 import { ListSetting } from './list-setting';
 import { CurrencySetting, DecimalsSetting } from './number-settings';
 import { OptionsSetting } from './options-setting';
-import type { SettingProps } from './props';
+import type { ExtraSetting, SettingProps } from './props';
 import { RelatedTemplatesSetting } from './related-templates-setting';
 import { FormatSetting, MaskSetting, MultilineSetting } from './text-settings';
 
@@ -37,13 +37,40 @@ const EDITORS: Record<TypeSetting, ComponentType<SettingProps>> = {
   decimals: DecimalsSetting,
   currencyField: CurrencySetting,
   multiline: MultilineSetting,
-  format: FormatSetting,
-  mask: MaskSetting,
+  format: (props) => (
+    <>
+      <FormatSetting {...props} />
+      <MaskSetting {...props} />
+    </>
+  ),
+  // A pattern is one of the formats.
+  mask: () => null,
   templateIds: RelatedTemplatesSetting,
 };
 
-/** The settings that the field's kind lists, in its order. */
+/** What a setting is called under "More settings", if that is its place. */
+function extraNameOf(setting: TypeSetting, { type }: Field): string | undefined {
+  const names: Partial<Record<TypeSetting, string>> = {
+    format: 'Format',
+    decimals: 'Decimals',
+    currencyField: 'Currency',
+    ...(kindOf(type).operand !== 'number' && { computed: 'Calculation' }),
+  };
+  return names[setting];
+}
+
+/** The everyday settings that the field's kind lists, in its order. */
 export function TypeSettings(props: SettingProps): ReactElement {
   const { settings = [] } = kindOf(props.field.type);
-  return <>{settings.map((setting) => createElement(EDITORS[setting], { ...props, key: setting }))}</>;
+  const everyday = settings.filter((setting) => !extraNameOf(setting, props.field));
+  return <>{everyday.map((setting) => createElement(EDITORS[setting], { ...props, key: setting }))}</>;
+}
+
+export function extraTypeSettings(props: SettingProps): ExtraSetting[] {
+  const { field } = props;
+  return (kindOf(field.type).settings ?? []).flatMap((setting) => {
+    const name = extraNameOf(setting, field);
+    const isSet = (setting === 'format' ? (field.format ?? field.mask) : field[setting]) !== undefined;
+    return name ? { name, fits: true, isSet, editor: createElement(EDITORS[setting], props) } : [];
+  });
 }

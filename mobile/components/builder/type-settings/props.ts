@@ -1,4 +1,5 @@
 import type { Field } from '@form-approval/core';
+import type { ReactElement } from 'react';
 
 import type { EditingProps } from '@/components/builder/open-template';
 
@@ -10,4 +11,12 @@ export interface SettingProps extends EditingProps {
   others: readonly Field[];
   errorOf: (setting: keyof Field) => string | undefined;
   set: (changes: Partial<Field>) => void;
+}
+
+/** One of the settings behind "More settings". */
+export interface ExtraSetting {
+  name: string;
+  fits: boolean;
+  isSet: boolean;
+  editor: ReactElement;
 }
