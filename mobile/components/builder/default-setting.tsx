@@ -4,10 +4,12 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { partsOf } from '@/components/fields/by-type';
 import { createFormStore, EMPTY_CONTENT } from '@/components/fields/form-store';
 import { FormContext } from '@/components/fields/use-open-form';
-import { Select, type Option } from '@/components/ui/select';
+import { Select } from '@/components/ui/select';
 
 import { RowsSetting } from './rows-setting';
 import type { SettingProps } from './type-settings/props';
+
+type Choice = DefaultSource | 'value';
 
 const SOURCE_LABELS: Record<DefaultSource, string> = {
   today: 'Today',
@@ -22,16 +24,15 @@ const SOURCE_LABELS: Record<DefaultSource, string> = {
 
 export function DefaultSetting({ field, errorOf, set }: SettingProps): ReactElement {
   const { default: preset } = field;
-  const options: Option<DefaultSource | 'value'>[] = [
-    ...defaultSourcesFor(field).map((value) => ({ value, label: SOURCE_LABELS[value] })),
-    ...(takesDefaultValue(field)
-      ? [{ value: 'value', label: isTable(field) ? 'Set rows' : 'A set answer' } as const]
-      : []),
-  ];
+  const chosen = preset && ('value' in preset ? 'value' : preset.from);
+  const fitting: Choice[] = [...defaultSourcesFor(field), ...(takesDefaultValue(field) ? (['value'] as const) : [])];
+  const labels = { ...SOURCE_LABELS, value: isTable(field) ? 'Set rows' : 'A set answer' };
+  // One that no longer fits stays listed, so that it can be changed to Nothing.
+  const options = [...new Set(fitting.concat(chosen ?? []))].map((value) => ({ value, label: labels[value] }));
   const error = errorOf('default');
   const hasValue = !!preset && 'value' in preset;
 
-  function choose(choice: DefaultSource | 'value' | undefined): void {
+  function choose(choice: Choice | undefined): void {
     set({ default: choice && (choice === 'value' ? { value: null } : { from: choice }), fixedRows: undefined });
   }
 
@@ -42,7 +43,7 @@ export function DefaultSetting({ field, errorOf, set }: SettingProps): ReactElem
         label="Starts with"
         placeholder="Nothing"
         options={options}
-        value={hasValue ? 'value' : preset?.from}
+        value={chosen}
         error={hasValue ? undefined : error}
         onChange={choose}
       />

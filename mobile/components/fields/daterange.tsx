@@ -16,7 +16,7 @@ function RangeEditor({ field, address, value, frame, onChange, onDone }: EditorP
   const days = range ? countDays(range) : 0;
   // The span that a form is about is worth the room. Any other has the two pickers alone.
   const hasCalendar = useOpenForm(
-    ({ fields }) => !address.row && field === fields.find((one) => one.type === field.type && one.required),
+    ({ fields }) => !address.row && field.key === fields.find((one) => one.type === field.type && one.required)?.key,
   );
   const change = (next: Partial<DateRange>): void => onChange((next.start ?? next.end) ? next : undefined);
 

@@ -226,7 +226,7 @@ export function createFormStore(
       for (const table of fields) {
         // A row that only has its defaults is kept where they make it whole.
         const isUnwanted = (row: ResolvedFields): boolean =>
-          isUntouched(table, row.typed) && row.shown.some((column) => problemWith(row, column));
+          row.shown.some((column) => problemWith(row, column)) && isUntouched(table, row.typed);
         const empty = emptyRowIndexes(resolved, table, isUnwanted);
         for (const id of rowIds[table.key]?.filter((_, index) => empty.includes(index)) ?? []) removeRow(table.key, id);
       }

@@ -36,14 +36,19 @@ export function RangeCalendar({ label, start, end, onChange }: RangeCalendarProp
   const styles = useStyles();
   const { company } = useMe();
   const [today] = useState(() => dayIn(company.timeZone, new Date()));
+  const [tapped, setTapped] = useState<string>();
   // A month that was turned to holds until the first day changes.
   const [turned, setTurned] = useState<{ month: string; start: string | undefined }>();
   const month = turned && turned.start === start ? turned.month : monthOf(isDay(start) ? start : today);
   const weeks = weeksOf(month);
 
   const turn = (by: number): void => setTurned({ start, month: monthOf(toDay(addMonths(parseISO(month), by))) });
-  const choose = (day: string): void =>
-    onChange({ start: isDay(start) && (end ?? start) === start && day > start ? start : day, end: day });
+
+  function choose(day: string): void {
+    const isLastDay = isDay(start) && day > start && (!end || (end === start && start === tapped));
+    setTapped(day);
+    onChange({ start: isLastDay ? start : day, end: day });
+  }
 
   function drawDay(day: string): ReactElement {
     if (monthOf(day) !== month) return <View key={day} style={styles.cell} />;
