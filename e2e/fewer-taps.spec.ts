@@ -103,10 +103,11 @@ test('a claim with two receipts takes 14 taps, and the next one remembers how to
   await input(page, 'Date').fill(claim.values.items[0].date);
   await input(page, 'Amount').fill('18');
   await expect(shown(page, `Row 1: The same day and amount are in ${claim.serialNo}`)).toBeVisible();
-  const photo = await page.request.get(claim.attachments[0].url, {
-    headers: { authorization: `Bearer ${company.employee.session.token}` },
-  });
-  await attachFiles(page, 'Receipt', { name: 'again.jpg', mimeType: 'image/jpeg', buffer: await photo.body() });
+  const photo = await page.evaluate(
+    async ([url, token]) => [...(await (await fetch(url, { headers: { authorization: `Bearer ${token}` } })).bytes())],
+    [claim.attachments[0].url, company.employee.session.token],
+  );
+  await attachFiles(page, 'Receipt', { name: 'again.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(photo) });
   await expect(shown(page, `Row 1: The same file was sent with ${claim.serialNo}`)).toBeVisible();
   await input(page, 'Date').fill('2026-12-24');
   await button(page, 'Add row to Expenses').tap();
