@@ -4,7 +4,7 @@ import { FairQueue, type Waiter } from '../db/fair-queue';
 /** As long as Node allows for the handshake itself. */
 const PATIENCE_MS = 120_000;
 /** While connections keep arriving, taking them in may put the next handshake off by this long. */
-const INTAKE_MS = 10;
+const INTAKE_MS = 100;
 /** More would hold up other calls, and with fewer the line would barely move on a busy server. */
 const HANDSHAKES_AT_A_TIME = 3;
 
