@@ -1,4 +1,4 @@
-import { sql, type AliasedRawBuilder, type Expression, type OperationNode } from 'kysely';
+import { sql, ValueNode, type AliasedRawBuilder, type Expression, type OperationNode } from 'kysely';
 
 /** Stands for an argument of a `prepared` query. It is an SQL expression, and holds no value to look into. */
 export class Placeholder<Value> implements Expression<Value> {
@@ -13,7 +13,7 @@ export class Placeholder<Value> implements Expression<Value> {
   }
 
   toOperationNode(): OperationNode {
-    return sql.val(this).toOperationNode();
+    return ValueNode.create(this);
   }
 }
 
