@@ -1,13 +1,24 @@
+import { Plan } from './formulas/plan';
 import { gistOf, isBlank, kindOf } from './kinds';
 import type { Field, Values } from './schema';
+import { pickValues } from './step-fields';
 
 function spell({ key, type }: Field, values: Values): string {
   return isBlank(type, values[key]) ? '' : JSON.stringify(values[key]);
 }
 
-/** The fields whose submitted values differ between two rounds. */
+/** The fields that no approver has a part in. A table keeps only such columns. */
+function applicantsOwn(fields: readonly Field[], plan = Plan.of(fields)): Field[] {
+  return fields
+    .filter((field) => plan.stepsBehind(field).size === 0)
+    .map((field) => (field.columns ? { ...field, columns: applicantsOwn(field.columns, plan) } : field));
+}
+
+/** The fields that the applicant changed between two rounds. */
 export function changedFields(fields: readonly Field[], before: Values, after: Values): Field[] {
-  return fields.filter((field) => spell(field, before) !== spell(field, after));
+  const own = applicantsOwn(fields);
+  const [old, now] = [pickValues(own, before), pickValues(own, after)];
+  return fields.filter((field) => spell(field, old) !== spell(field, now));
 }
 
 export interface ComparedRow {
@@ -38,7 +49,7 @@ function isSameRow(columns: readonly Field[], old: string[], cells: string[]): b
 
 /** For each row that has one, the index of the earlier row that it came from. Rows have no ids, so the likest pair up. */
 function pairRows(allColumns: readonly Field[], before: Values[], after: Values[]): Map<number, number> {
-  const columns = allColumns.filter(({ computed }) => !computed);
+  const columns = applicantsOwn(allColumns).filter(({ computed }) => !computed);
   const spellRow = (row: Values): string[] => columns.map((column) => spell(column, row));
   const earlier = before.map(spellRow);
   const candidates = after.map(spellRow).flatMap((cells, to) =>

@@ -1,4 +1,5 @@
 // What a form or a row starts with. Only the app fills in defaults, and only once.
+import { columnsOf, stepOfField } from './formulas/targets';
 import { isBlank, isTable, kindOf, rowsOf } from './kinds';
 import type { DefaultFacts, DefaultSource } from './kinds/kind';
 import type { Field, Values } from './schema';
@@ -44,20 +45,27 @@ function defaultsOf(fields: readonly Field[], facts: DefaultFacts, last: Values 
   );
 }
 
+/** The columns that are filled in by whoever adds the table's rows. */
+function firstColumnsOf(table: Field): Field[] {
+  return columnsOf(table).filter((column) => stepOfField(column, table) === table.step);
+}
+
 /** A table that needs a row starts with one, which saves a tap. */
-export function startsWithRow({ required, columns = [] }: Field): boolean {
-  return required && columns.some((column) => column.required);
+export function startsWithRow(table: Field): boolean {
+  return table.required && firstColumnsOf(table).some((column) => column.required);
 }
 
 /** A new row takes its first date, and any "last answer", from the row above. */
 export function startRow(table: Field, facts: DefaultFacts, above?: Values): Values {
-  const { columns = [] } = table;
+  const columns = firstColumnsOf(table);
   const row = defaultsOf(columns, facts, above ?? rowsOf(table, facts.lastAnswers[table.key]).at(-1));
   const date = columns.find(({ type }) => kindOf(type).operand === 'date');
   return date && above?.[date.key] ? { ...row, [date.key]: above[date.key] } : row;
 }
 
-export function startValues(fields: readonly Field[], facts: DefaultFacts): Values {
+/** What the applicant's fields start with, or with `step`, that step's. */
+export function startValues(allFields: readonly Field[], facts: DefaultFacts, step?: number): Values {
+  const fields = allFields.filter((field) => field.step === step);
   const values = defaultsOf(fields, facts, facts.lastAnswers);
   for (const table of fields.filter(isTable)) {
     const [given, row] = [rowsOf(table, values[table.key]), startRow(table, facts)];

@@ -23,7 +23,9 @@ export function moveToVersion(from: FormVersion, to: FormVersion, typed: Values)
   return moveFields(from.fields, to.fields, typed, (key) => fieldIdentity(from, key) === fieldIdentity(to, key));
 }
 
-function moveFields(before: readonly Field[], after: readonly Field[], typed: Values, isSame: IsSameField): MovedDraft {
+function moveFields(from: readonly Field[], to: readonly Field[], typed: Values, isSame: IsSameField): MovedDraft {
+  const isApplicants = ({ step }: Field): boolean => step === undefined;
+  const [before, after] = [from.filter(isApplicants), to.filter(isApplicants)];
   const counterpart = (field: Field, others: readonly Field[]): Field | undefined =>
     others.find(({ key }) => key === field.key && isSame(key));
   const values: Values = {};
@@ -74,10 +76,14 @@ function moveValue(old: Field, field: Field, value: unknown, isSame: IsSameField
   return kind.accepts(value) ? kind.move(value, field) : { value: undefined, changes: [] };
 }
 
-/** The values that "Use as a new form" starts from. Evidence about one form, such as a signature, stays behind. */
+/** What "Use as a new form" starts from. The approvers' answers stay behind, as does evidence such as a signature. */
 export function copyValues(fields: readonly Field[], values: Values): Values {
   const copied = fields.filter(
-    (field) => field.key in values && !field.computed && kindOf(field.type).isCopied?.(field) !== false,
+    (field) =>
+      field.key in values &&
+      !field.computed &&
+      field.step === undefined &&
+      kindOf(field.type).isCopied?.(field) !== false,
   );
   return Object.fromEntries(
     copied.map((field) => [

@@ -1,11 +1,14 @@
 import { Calculation, type CalculationInput } from './formulas/calculation';
 import type { FormulaContext } from './formulas/context';
 import type { ResolvedFields } from './formulas/sheet';
+import type { StepTurn } from './formulas/step-turn';
 import { isBlank, kindOf, rowsOf } from './kinds';
 import type { Check, Condition, Field, Values } from './schema';
 
 export interface ResolvedForm extends ResolvedFields {
   fields: readonly Field[];
+  /** The step whose approver is filling it in, unless the applicant is. */
+  step?: number;
   /** The rows of each shown table, by its key. */
   rows: Record<string, ResolvedFields[] | undefined>;
   /** Whether a condition, such as a step's, holds. There is no answer while it is blank or unknown. */
@@ -14,14 +17,18 @@ export interface ResolvedForm extends ResolvedFields {
   withValues: (typed: Values, context: FormulaContext) => ResolvedForm;
 }
 
-/** Applies a form's conditions, calculations and checks to values that have yet to be submitted. */
+/**
+ * Applies a form's conditions, calculations and checks to values that have yet to be submitted. With `turn`, they are
+ * a submitted round's values with one step's answers among them.
+ */
 export function resolveForm(
   fields: readonly Field[],
   typed: Values,
   context: FormulaContext,
   checks?: readonly Check[],
+  turn?: StepTurn,
 ): ResolvedForm {
-  return resolve({ fields, typed, context, checks });
+  return resolve({ fields, typed, context, checks, turn });
 }
 
 function resolve(input: CalculationInput, previous?: Calculation): ResolvedForm {
@@ -29,6 +36,7 @@ function resolve(input: CalculationInput, previous?: Calculation): ResolvedForm 
   return {
     ...calculation.form,
     fields: input.fields,
+    step: input.turn?.step,
     rows: calculation.rows,
     test: (condition) => calculation.test(condition),
     withValues: (typed, context) => resolve({ ...input, typed, context }, calculation),

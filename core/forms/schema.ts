@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { scopeSchema } from '../access/schema';
 import { LIMITS } from '../limits';
+import { sharedListSchema } from '../lists/schema';
 import { id, listUpTo, textUpTo } from '../schema-parts';
 import { CONDITION_OPS, DEFAULT_SOURCES, FIELD_TYPES, TEXT_FORMATS } from './vocabulary';
 
@@ -120,6 +121,19 @@ export const valuesSchema = z
     `A form has at most ${LIMITS.fieldsPerTemplate} fields.`,
   );
 
+/** What a round's formulas read at its submit, so that they give the same results when an approver adds to it. */
+export const roundBasisSchema = z.object({
+  today: z.string(),
+  calendar: z.object({
+    workdays: z.array(z.int()),
+    workHours: z.object({ from: z.string(), to: z.string() }),
+    holidays: z.array(z.string()),
+  }),
+  applicant: z.object({ id, roles: z.array(z.string()).readonly(), departmentIds: z.array(id).readonly() }),
+  /** By the list's id, the items that were chosen. */
+  listItems: z.record(z.string(), sharedListSchema.shape.items),
+});
+
 export type FieldCondition = z.infer<typeof fieldConditionSchema>;
 export type SingleCondition = z.infer<typeof singleConditionSchema>;
 export type Condition = SingleCondition | { all: Condition[] } | { any: Condition[] };
@@ -128,4 +142,5 @@ export type Computed = z.infer<typeof computedSchema>;
 export type Field = z.infer<typeof fieldSchema>;
 export type FieldHistory = z.infer<typeof fieldHistorySchema>;
 export type Rewording = z.infer<typeof rewordingSchema>;
+export type RoundBasis = z.infer<typeof roundBasisSchema>;
 export type Values = z.infer<typeof valuesSchema>;

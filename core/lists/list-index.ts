@@ -14,6 +14,10 @@ export class ListIndex {
     for (const item of items) this.byName.set(item.name, item);
   }
 
+  find(name: string): ListItem | undefined {
+    return this.byName.get(name);
+  }
+
   offers(name: string): boolean {
     return this.byName.get(name)?.active === true;
   }

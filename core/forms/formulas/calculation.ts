@@ -1,5 +1,5 @@
 import { checkListedChoice } from '../../lists/listed-choices';
-import { isTable, rowsOf } from '../kinds';
+import { isTable, kindOf, rowsOf } from '../kinds';
 import type { Check, Condition, Field, Values } from '../schema';
 import { calculatedCell, readCell, typedCell } from './cells';
 import type { FormulaContext } from './context';
@@ -8,7 +8,8 @@ import { Plan, type PlannedField } from './plan';
 import { BLANK, ResultList, UNKNOWN, type Result } from './results';
 import type { Rule } from './rules';
 import { areSameItems, Sheet, type ResolvedFields } from './sheet';
-import { columnsOf, findTarget, type Target } from './targets';
+import { contextOfBasis, type StepTurn } from './step-turn';
+import { columnsOf, findTarget, stepOfField, type Target } from './targets';
 import { Workspace } from './workspace';
 
 const OVERWORKED = 'These numbers are too long to work out exactly. Use fewer rows or fewer decimals.';
@@ -20,6 +21,8 @@ export interface CalculationInput {
   checks?: readonly Check[];
   /** The values were stored by a submit. Each stands as it is, and none is calculated. */
   isSubmitted?: boolean;
+  /** An approver is adding to a submitted round. Only their fields, and what follows from those, can change. */
+  turn?: StepTurn;
 }
 
 /** One pass over a form: every field in its plan's order, a table column by column, then the checks. */
@@ -37,23 +40,29 @@ export class Calculation {
   private previous?: Calculation;
 
   constructor(input: CalculationInput, previous?: Calculation) {
-    const { fields, typed, context, checks = [] } = input;
+    const { fields, typed, context, checks = [], turn } = input;
+    const roundContext = turn && context ? contextOfBasis(turn.basis, context) : context;
     this.input = input;
     this.plan = Plan.of(fields);
-    this.workspace = new Workspace(context);
+    this.workspace = new Workspace(roundContext);
     this.previous = previous?.input.context === context && !previous?.workspace.isOverworked ? previous : undefined;
     this.formSheet = new Sheet(typed, this.previous?.formSheet);
 
     for (const planned of this.plan.order) this.inEachSheet(planned, (sheet) => this.settle(planned, sheet));
+    // What an approver enters, such as the day of a payment, is held against the day on which they enter it.
+    if (turn && context) this.workspace.context = { ...context, ...roundContext, today: context.today };
     for (const planned of this.plan.order) if (planned.requiredIf) this.applyRequiredIf(planned);
     for (const check of checks) this.applyCheck(check);
+    this.workspace.context = roundContext;
     this.form = this.finish();
     this.previous = undefined;
   }
 
-  /** Gives nothing where the condition is blank or unknown. */
+  /** Gives nothing where the condition is blank or unknown, or reads a step's field that has not been filled in. */
   test(condition: Condition): boolean | undefined {
-    const result = this.run(this.plan.ruleFor(condition), this.formSheet);
+    const rule = this.plan.ruleFor(condition);
+    if (![...this.plan.stepsReadBy(rule)].every((step) => this.isReached(step))) return undefined;
+    const result = this.run(rule, this.formSheet);
     return typeof result === 'boolean' ? result : undefined;
   }
 
@@ -64,16 +73,56 @@ export class Calculation {
     if (this.workspace.isOverworked !== isOverworked) this.formSheet.failedChecks[(table ?? field).key] = OVERWORKED;
   }
 
-  private settle({ field, table, showIf, computed }: PlannedField, sheet: Sheet): void {
-    const { fields, context, isSubmitted } = this.input;
-    const typed = sheet.typed[field.key];
-    const isShown = !field.showIf || (isSubmitted && typed !== undefined) || this.run(showIf, sheet) === true;
-    if (!isShown) return;
+  /** Whether the person at work, the applicant or a step's approver, can change the field's value. */
+  private isOpen(field: Field): boolean {
+    const { turn, isSubmitted } = this.input;
+    return turn ? this.plan.stepsBehind(field).has(turn.step) : !isSubmitted;
+  }
 
-    if (field.computed && !isSubmitted) sheet.fill(field, this.run(computed, sheet), calculatedCell);
+  /** Whether the step's fields have been filled in, or are being filled in now. */
+  private isReached(step: number): boolean {
+    const { turn } = this.input;
+    return !!turn && (step === turn.step || turn.filled.includes(step));
+  }
+
+  private awaitsAnyOf(steps: Iterable<number>): boolean {
+    return [...steps].some((step) => this.input.turn?.pending.includes(step) ?? true);
+  }
+
+  private isShown({ field, table, showIf }: PlannedField, sheet: Sheet): boolean {
+    const step = stepOfField(field, table);
+    if (!this.isOpen(field) && sheet.typed[field.key] !== undefined) return true;
+    return (step === undefined || this.isReached(step)) && (!field.showIf || this.run(showIf, sheet) === true);
+  }
+
+  private calculate({ field, computed }: PlannedField, sheet: Sheet): void {
+    sheet.fill(field, this.run(computed, sheet), calculatedCell);
+    const value = sheet.cells.get(field)?.value;
+    if (!this.isOpen(field)) {
+      // The stored value stands. It is worked out only for the exact fraction behind it.
+      if (value !== sheet.typed[field.key]) sheet.fill(field, sheet.typed[field.key], typedCell);
+    } else if (this.awaitsAnyOf(this.plan.stepsBehind(field))) {
+      // A balance may be missing or too low only because an approver has yet to enter their part of it.
+      const isTooLow = value !== undefined && !!kindOf(field.type).check?.(value, { ...field, max: undefined });
+      if (isTooLow) sheet.fill(field, UNKNOWN, calculatedCell);
+      if (isTooLow || value === undefined) sheet.unlisted.add(field);
+    }
+  }
+
+  private settle(planned: PlannedField, sheet: Sheet): void {
+    const { field, table } = planned;
+    const { fields, context, isSubmitted, turn } = this.input;
+    const typed = sheet.typed[field.key];
+    if (!this.isShown(planned, sheet)) return;
+
+    if (field.computed && !isSubmitted) this.calculate(planned, sheet);
     else sheet.fill(field, typed, typedCell);
-    const listProblem = field.listId && checkListedChoice(field, sheet.cells.get(field)?.value, fields, context?.lists);
-    if (listProblem) sheet.failedChecks[field.key] = listProblem;
+    if (turn && ![field, ...columnsOf(field)].some((one) => this.isOpen(one))) {
+      sheet.unlisted.add(field);
+    } else if (field.listId) {
+      const problem = checkListedChoice(field, sheet.cells.get(field)?.value, fields, context?.lists);
+      if (problem) sheet.failedChecks[field.key] = problem;
+    }
     if (isTable(field) && !table) {
       const earlier = this.previous?.rowSheets.get(field);
       const sheets = rowsOf(field, typed).map((row, index) => new Sheet(row, earlier?.[index]));
@@ -83,6 +132,7 @@ export class Calculation {
 
   private applyRequiredIf(planned: PlannedField): void {
     const { field, requiredIf } = planned;
+    if (!this.isOpen(field)) return;
     this.inEachSheet(planned, (sheet) => {
       if (sheet.cells.has(field) && this.run(requiredIf, sheet) === true) sheet.requiredKeys.push(field.key);
     });
@@ -94,9 +144,20 @@ export class Calculation {
     if (!target) return;
     const { field, table } = target;
     const rule = this.plan.ruleFor(check, table);
+    if (!this.isCheckDue(rule, target)) return;
     this.inEachSheet(target, (sheet) => {
-      if (sheet.cells.has(field) && this.run(rule, sheet) === false) sheet.failedChecks[field.key] ??= check.message;
+      if (!sheet.cells.has(field) || this.run(rule, sheet) !== false) return;
+      sheet.failedChecks[field.key] ??= check.message;
+      sheet.unlisted.delete(field);
+      if (table) this.formSheet.unlisted.delete(table);
     });
+  }
+
+  /** A check that involves the fields of steps is made when the last of those steps is approved. */
+  private isCheckDue(rule: Rule | undefined, { field, table }: Target): boolean {
+    const { turn } = this.input;
+    const steps = [...this.plan.stepsReadBy(rule), stepOfField(field, table)].filter((step) => step !== undefined);
+    return (!turn || steps.includes(turn.step)) && !this.awaitsAnyOf(steps);
   }
 
   private run(rule: Rule | undefined, sheet: Sheet): Result {

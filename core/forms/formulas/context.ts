@@ -9,4 +9,6 @@ export interface FormulaContext {
   calendar: WorkCalendar;
   applicant: ScopeMember;
   lists: Lists;
+  /** The items that a submitted round has chosen, as they were then. */
+  keptItems?: Lists;
 }

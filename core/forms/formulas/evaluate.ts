@@ -59,7 +59,9 @@ function evaluateIf([test, ...branches]: Formula[], within: Evaluation): Result 
 function lookUp([choice]: Formula[], [item, column]: Result[], { rule, workspace }: Evaluation): Result | undefined {
   const listId = choice?.kind === 'field' && rule.targets[rule.paths.indexOf(choice.path)]?.field.listId;
   if (!listId || typeof item !== 'string' || typeof column !== 'string') return undefined;
-  const found = workspace.context?.lists.get(listId)?.lookUp(item, column) ?? '';
+  const { lists, keptItems } = workspace.context ?? {};
+  const kept = keptItems?.get(listId);
+  const found = (kept?.find(item) ? kept : lists?.get(listId))?.lookUp(item, column) ?? '';
   if (typeof found === 'number') return toFraction(found);
   return isBlankText(found) ? undefined : found;
 }

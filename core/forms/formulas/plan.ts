@@ -1,6 +1,7 @@
+import { holdsValue } from '../kinds';
 import type { Field } from '../schema';
 import { prepareRule, type Rule, type RuleSource } from './rules';
-import { columnsOf } from './targets';
+import { columnsOf, stepOfField } from './targets';
 
 /** A field of the form, or a column of `table`, with its rules ready. One that cannot be read is missing. */
 export interface PlannedField {
@@ -11,6 +12,8 @@ export interface PlannedField {
   requiredIf?: Rule;
 }
 
+const NO_STEPS: ReadonlySet<number> = new Set();
+
 /** How a form is worked out. It is made once for each template version. */
 export class Plan {
   /** Each field comes after those that it reads. Any that are caught in a cycle, or read one that is, come last. */
@@ -19,6 +22,7 @@ export class Plan {
   /** What each field is still waiting for. After sorting, only those last ones are left. */
   private readonly waiting = new Map<Field, Set<Field>>();
   private readonly reachedFrom = new Map<Field, Set<Field>>();
+  private readonly stepsByField = new Map<Field, ReadonlySet<number>>();
   private readonly otherRules = new WeakMap<RuleSource, Rule | undefined>();
 
   private static readonly made = new WeakMap<readonly Field[], Plan>();
@@ -32,6 +36,23 @@ export class Plan {
   private constructor(fields: readonly Field[]) {
     this.fields = fields;
     this.sort(fields.flatMap((field) => [this.plan(field), ...columnsOf(field).map((one) => this.plan(one, field))]));
+    for (const { field, table, showIf, computed } of this.order) {
+      const isTyped = holdsValue(field) && !field.computed;
+      const steps = new Set(isTyped ? [] : [...this.stepsReadBy(showIf), ...this.stepsReadBy(computed)]);
+      const own = stepOfField(field, table);
+      if (own !== undefined) steps.add(own);
+      if (steps.size > 0) this.stepsByField.set(field, steps);
+    }
+  }
+
+  /** The steps whose approvers give a field its value, by filling in the field itself or one that it is worked out from. */
+  stepsBehind(field: Field): ReadonlySet<number> {
+    return this.stepsByField.get(field) ?? NO_STEPS;
+  }
+
+  stepsReadBy(rule: Rule | undefined): ReadonlySet<number> {
+    if (!rule || this.stepsByField.size === 0) return NO_STEPS;
+    return new Set(rule.targets.flatMap(({ field }) => [...this.stepsBehind(field)]));
   }
 
   /** A rule that no field holds: a step's condition, or a check. */

@@ -8,7 +8,7 @@ import type { Rule } from './rules';
 export interface ResolvedFields {
   /** The values as they were given. */
   typed: Values;
-  /** The fields that their conditions show, in order. */
+  /** The fields that their conditions show, in order. At a step, they are only those that its approver affects. */
   shown: Field[];
   /** What would be submitted: calculated values filled in, hidden and blank ones left out. */
   values: Values;
@@ -35,6 +35,8 @@ export class Sheet {
   readonly typed: Values;
   /** A hidden field has no cell. */
   readonly cells = new Map<Field, Cell>();
+  /** These have cells, which rules can read, but are not put before whoever fills the form in. */
+  readonly unlisted = new Set<Field>();
   readonly requiredKeys: string[] = [];
   readonly failedChecks: FieldErrors = {};
   private outcomes?: Map<Rule, Outcome>;
@@ -70,9 +72,9 @@ export class Sheet {
 
   private collect(fields: readonly Field[]): ResolvedFields {
     const { typed, requiredKeys, failedChecks } = this;
-    const shown = fields.filter((field) => this.cells.has(field));
+    const shown = fields.filter((field) => this.cells.has(field) && !this.unlisted.has(field));
     const values: Values = {};
-    for (const field of shown) {
+    for (const field of fields) {
       const value = this.cells.get(field)?.value;
       if (value !== undefined) values[field.key] = value;
     }

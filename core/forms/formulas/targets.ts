@@ -21,6 +21,11 @@ export function columnsOf(field: Field | undefined): readonly Field[] {
   return (field && isTable(field) && field.columns) || [];
 }
 
+/** The number of the step that fills in a field, or a column of `table`. There is none where the applicant does. */
+export function stepOfField(field: Field, table?: Field): number | undefined {
+  return field.step ?? table?.step;
+}
+
 const byKey = (fields: readonly Field[], key: string | undefined): Field | undefined =>
   fields.find((field) => field.key === key);
 

@@ -13,7 +13,7 @@ const LONGEST_NUMERATOR = powerOfTen(120);
 /** What all the formulas of one form share while it is worked out: the context, and the bounds on their effort. */
 export class Workspace {
   /** A submitted form is read without one. */
-  readonly context: FormulaContext | undefined;
+  context: FormulaContext | undefined;
   private longSteps = 0;
   private readonly comparableTexts = new Map<string, string>();
 
