@@ -1,4 +1,4 @@
-import { EMPLOYEE_ROLE, heldRoles, type Directory, type User } from '../people';
+import { EMPLOYEE_ROLE, hasRoleFor, heldRoles, scopeOfRole, type Directory, type User } from '../people';
 import type { Scope } from './schema';
 
 export const NOBODY: Scope = { departmentIds: [], userIds: [], roles: [] };
@@ -34,6 +34,21 @@ export function isInScope(scope: Scope, person: User, directory: Directory): boo
 /** For a scope that lets people read others' forms, where standing in for a role does not count. */
 export function isInBrowseScope(scope: Scope, person: User, directory: Directory): boolean {
   return isInScope(scope, { ...person, roles: heldRoles(person) }, directory);
+}
+
+/** The same for one form. A role that is held for chosen departments counts only for the forms sent from them. */
+export function readsFormsFrom(departmentId: string, scope: Scope, person: User, directory: Directory): boolean {
+  const roles = heldRoles(person).filter((role) => hasRoleFor(person, role, departmentId, directory));
+  return isInScope(scope, { ...person, roles }, directory);
+}
+
+/** For someone in a browse scope, every department whose forms they read, or nothing if they read everyone's. */
+export function browsedDepartments(scope: Scope, person: User, directory: Directory): string[] | undefined {
+  if (!person.roleScopes) return undefined;
+  const roles = heldRoles(person).filter((role) => !scopeOfRole(person, role));
+  if (isInScope(scope, { ...person, roles }, directory)) return undefined;
+  const departmentIds = scope.roles.flatMap((role) => scopeOfRole(person, role) ?? []);
+  return departmentIds.includes(directory.rootDepartment.id) ? undefined : directory.withDescendants(departmentIds);
 }
 
 export function isEmptyScope(scope: Scope): boolean {

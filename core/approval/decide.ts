@@ -1,9 +1,9 @@
 import { invalidField } from '../refusal';
-import { advance } from './advance';
+import { advanceFrom } from './advance';
 import { checkReason } from './comments';
 import { requireApproval } from './flow';
 import type { Flow } from './schema';
-import { onStep, pendingApprovalsOn, stepOf } from './steps';
+import { onStep, openTasksOn, stepOf } from './steps';
 import { Transition, unchanged, type FlowContext, type Outcome } from './transition';
 import type { Decision, RecordAction } from './vocabulary';
 
@@ -33,10 +33,13 @@ export function decide(before: Flow, command: Decide, context: FlowContext): Out
   transition.log({ type: decision, ...onStep(step), actorId, onBehalfOfId: task.onBehalfOfId, approvalId, comment });
 
   if (decision !== 'approved') {
-    transition.endRound(decision);
-  } else if (step.rule === 'any' || (pendingApprovalsOn(flow, step.id).length === 0 && !step.vacancies)) {
-    transition.closeStep(step, 'approved');
-    advance(transition);
+    transition.endRound(decision, step);
+  } else {
+    // One approval is enough from the step's own approvers, but each person who was added still has to give theirs.
+    if (step.rule === 'any' && !task.added) {
+      for (const other of openTasksOn(flow, step.id)) if (!other.added) other.decision = 'cancelled';
+    }
+    advanceFrom(transition, step);
   }
   return transition.finish();
 }

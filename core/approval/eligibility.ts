@@ -1,16 +1,24 @@
 import { referencesIn, type Values } from '../forms';
-import { firstChoiceOf, secondChoiceOf, type Routing } from './approvers';
+import { hasRoleFor } from '../people';
+import { departmentOf, firstChoicesOf, secondChoicesOf, type Choice, type Routing } from './approvers';
+import { choosingFieldOf } from './chosen-approvers';
+import { findBarredPeople } from './distinct';
 import type { Approval, Flow, Step } from './schema';
-import { neededRouteSteps, pendingApprovalsOn } from './steps';
+import { neededSteps, openTasksOn } from './steps';
 import type { LapseReason } from './vocabulary';
+
+const idsIn = (choices: Choice[]): string[] => choices.flatMap(({ people }) => people.map(({ id }) => id));
 
 function superiorsOf({ directory, applicant }: Routing): string[] {
   return [applicant.managerId, directory.headOf(applicant)?.id].filter((id) => id !== undefined);
 }
 
-/** The people whom these resolved values keep a form from: those chosen in the person fields of a confidential one. */
-export function findExcludedPeople({ confidential, fields }: Routing['template'], values: Values): string[] {
-  return confidential ? referencesIn(fields, values, 'user').map(({ id }) => id) : [];
+/** Whom these resolved values keep a confidential form from: those in its person fields, but for a chosen approver. */
+export function findExcludedPeople(template: Routing['template'], values: Values): string[] {
+  if (!template.confidential) return [];
+  const choosing = template.route.map(({ order }) => choosingFieldOf(template, order));
+  const others = template.fields.filter((field) => !choosing.includes(field));
+  return referencesIn(others, values, 'user').map(({ id }) => id);
 }
 
 /**
@@ -29,22 +37,23 @@ export function exclusionsAfterSubmit({ exclusions }: Flow, values: Values, rout
  * The one rule for who may hold a task on a step, however it comes to them. It also decides who may go on reading.
  *
  * The applicant never may. A confidential form is only for people whom its route names. Of those, it is kept from
- * anyone chosen in a person field, and from the applicant's manager and department head, unless by a manager step.
+ * anyone chosen in a person field, and from the applicant's manager and department head, unless by a manager or
+ * head step.
  */
 export function eligibilityFor(flow: Flow, step: Step, routing: Routing): (personId: string) => boolean {
   const { confidential, route } = routing.template;
   if (!confidential) return (personId) => personId !== flow.applicantId;
 
-  const named = neededRouteSteps(flow, route, step.round).flatMap((routeStep) => [
-    ...firstChoiceOf(routeStep, routing).people,
-    ...secondChoiceOf(routeStep, routing).people,
+  const named = neededSteps(flow, step.round).flatMap((needed) => [
+    ...firstChoicesOf(flow, needed, routing),
+    ...secondChoicesOf(flow, needed, routing),
   ]);
-  const routeStep = route[step.order - 1];
-  const [askedAsManager] = routeStep?.approverType === 'manager' ? firstChoiceOf(routeStep, routing).people : [];
+  const type = route[step.order - 1]?.approverType;
+  const askedAsSuperior = type === 'manager' || type === 'head' ? idsIn(firstChoicesOf(flow, step, routing)) : [];
   const { namedIds = [], superiorIds = [] } = flow.exclusions ?? {};
-  const superiors = [...superiorIds, ...superiorsOf(routing)].filter((id) => id !== askedAsManager?.id);
+  const superiors = [...superiorIds, ...superiorsOf(routing)].filter((id) => !askedAsSuperior.includes(id));
 
-  const eligible = new Set(named.map(({ id }) => id));
+  const eligible = new Set(idsIn(named));
   for (const id of [flow.applicantId, ...namedIds, ...superiors]) eligible.delete(id);
   return (personId) => eligible.has(personId);
 }
@@ -53,12 +62,17 @@ export function eligibilityFor(flow: Flow, step: Step, routing: Routing): (perso
 export function findLapsedTasks(flow: Flow, step: Step, routing: Routing): Map<Approval, LapseReason> {
   const { directory } = routing;
   const isEligible = eligibilityFor(flow, step, routing);
+  const barred = findBarredPeople(flow, step);
+  const departmentId = departmentOf(flow, routing);
   const lapsed = new Map<Approval, LapseReason>();
-  for (const task of pendingApprovalsOn(flow, step.id)) {
-    const owner = directory.people.get(task.onBehalfOfId ?? task.approverId);
+  for (const task of openTasksOn(flow, step.id)) {
+    const ownerId = task.onBehalfOfId ?? task.approverId;
+    const owner = directory.people.get(ownerId);
     if (!directory.present(task.approverId)) lapsed.set(task, 'deactivated');
-    else if (task.role && !owner?.roles.includes(task.role)) lapsed.set(task, 'role_lost');
+    else if (task.role && !(owner && hasRoleFor(owner, task.role, departmentId, directory)))
+      lapsed.set(task, 'role_lost');
     else if (!isEligible(task.approverId)) lapsed.set(task, 'excluded');
+    else if (barred.has(task.approverId) || barred.has(ownerId)) lapsed.set(task, 'has_approved');
   }
   return lapsed;
 }

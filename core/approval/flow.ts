@@ -40,6 +40,21 @@ export function pendingApprovalOf(flow: Flow, userId: string): Approval | undefi
   return pendingApprovals(flow).find(({ approverId }) => approverId === userId);
 }
 
+/** A returned form that its applicant has set aside. A resubmit starts a new round, and so ends that. */
+export function isSetAside(flow: Flow): boolean {
+  return flow.status === 'returned' && lastEvent(flow, 'set_aside') !== undefined;
+}
+
+/** Whether a task is still to be decided, now or when its turn comes. */
+export function isOpenTask({ decision }: Approval): boolean {
+  return decision === 'pending' || decision === 'queued';
+}
+
+/** The undecided tasks that this person has added, and so may take back. */
+export function tasksAddedBy({ approvals }: Flow, userId: string): Approval[] {
+  return approvals.filter((task) => task.added?.byId === userId && isOpenTask(task));
+}
+
 export function lastEvent<Type extends RecordEvent['type']>(
   flow: Flow,
   type: Type,

@@ -1,16 +1,16 @@
-import { isAway } from '../people';
-import { invalidField, Refusal } from '../refusal';
+import { isAway, roleLabel } from '../people';
+import type { RouteStep } from '../templates';
+import { findBarredPeople } from './distinct';
 import { eligibilityFor } from './eligibility';
-import { requireApproval } from './flow';
-import type { Approval, Flow, Step } from './schema';
+import type { Approval, Step } from './schema';
 import type { EventOfType } from './schema-events';
-import { findVacantStep, onStep, peopleOn, stepOf } from './steps';
-import { Transition, unchanged, type FlowContext, type Outcome } from './transition';
+import { onStep, peopleOn } from './steps';
+import type { Transition } from './transition';
 
 type Move = Pick<EventOfType<'reassigned'>, 'reason' | 'toId' | 'actorId' | 'onBehalfOfId' | 'comment'>;
 
 /** What is being given to someone: a task, or a place on a step that nobody holds. */
-interface Place {
+export interface Place {
   step: Step;
   task?: Approval;
 }
@@ -24,21 +24,49 @@ export function whyNotTo(toId: string, { step, task }: Place, { flow, context }:
       ? `This form is confidential, so it cannot go to ${person.name}.`
       : 'Nobody may approve their own form.';
   }
+  if (findBarredPeople(flow, step).has(toId)) {
+    return `${person.name} has approved this form already, and this step needs a different person.`;
+  }
   if (isAway(person, context.today)) return `${person.name} is away.`;
   const isOnStep = toId === task?.approverId || peopleOn(flow, step, task).has(toId);
   return isOnStep ? `${person.name} is already on this step.` : undefined;
 }
 
+/** The roles whose holders alone a step may be passed to, or nothing if it has no such limit. */
+export function rolesToPassTo(step: RouteStep | undefined): string[] | undefined {
+  if (step?.passTo !== 'holders') return undefined;
+  return [step.approverType === 'role' ? step.approverRef : undefined, step.secondChoice].flatMap((role) => role ?? []);
+}
+
+/** An approver who passes a task on, or adds someone, is also bound by the step's `passTo`. */
+export function whyNotPassTo(toId: string, place: Place, transition: Transition): string | undefined {
+  const { template, directory } = transition.context;
+  const routeStep = template.route[place.step.order - 1];
+  if (routeStep?.passTo === 'nobody') return 'This step cannot be given to anyone else.';
+  const roles = rolesToPassTo(routeStep);
+  if (roles && !roles.some((role) => directory.present(toId)?.roles.includes(role))) {
+    return `Choose someone who holds the role ${roles.map(roleLabel).join(' or ')}.`;
+  }
+  return whyNotTo(toId, place, transition);
+}
+
 /** The old approval is cancelled, not rewritten, so the record still shows who held it. */
 export function move(transition: Transition, { step, task }: Place, details: Move): void {
   const { reason, toId } = details;
+  const isQueued = task?.decision === 'queued';
   if (task) task.decision = 'cancelled';
   else if (step.vacancies) step.vacancies -= 1;
 
   // A delegate only acts for the task's owner. Any other move gives the task a new owner, by name and not by role.
   const kept = reason === 'delegated' || reason === 'back' ? task : undefined;
   const ownerId = kept?.onBehalfOfId ?? kept?.approverId;
-  transition.ask(step, toId, { onBehalfOfId: ownerId === toId ? undefined : ownerId, role: kept?.role });
+  const onBehalfOfId = ownerId === toId ? undefined : ownerId;
+  const [successor] = transition.ask(step, [toId], { onBehalfOfId, role: kept?.role, added: task?.added, isQueued });
+  // Those who were added before or after the old task keep their places around the new one.
+  for (const other of transition.flow.approvals) {
+    if (successor && task && other.added?.approvalId === task.id)
+      other.added = { ...other.added, approvalId: successor.id };
+  }
   const { directory } = transition.context;
   const from = task && {
     approvalId: task.id,
@@ -46,58 +74,4 @@ export function move(transition: Transition, { step, task }: Place, details: Mov
     fromName: directory.refTo(task.approverId).name,
   };
   transition.log({ type: 'reassigned', ...onStep(step), ...from, ...details, toName: directory.refTo(toId).name });
-}
-
-interface MoveTask {
-  actorId: string;
-  approvalId?: string;
-  toId: string;
-  comment?: string;
-}
-
-function findPlace(flow: Flow, approvalId: string | undefined): Place | undefined {
-  if (approvalId === undefined) {
-    const step = findVacantStep(flow);
-    return step && { step };
-  }
-  const task = requireApproval(flow, approvalId);
-  return { step: stepOf(flow, task), task };
-}
-
-function isRetry(flow: Flow, { actorId, approvalId, toId }: MoveTask, place: Place | undefined): boolean {
-  // An empty place may be given to the same person again, on a later step.
-  if (place && !place.task && !peopleOn(flow, place.step).has(toId)) return false;
-  return flow.timeline.some(
-    (event) =>
-      event.type === 'reassigned' &&
-      event.actorId === actorId &&
-      event.approvalId === approvalId &&
-      event.toId === toId,
-  );
-}
-
-function moveByHand(name: 'pass' | 'reassign', before: Flow, command: MoveTask, context: FlowContext): Outcome {
-  const { actorId, approvalId, toId, comment } = command;
-  const placeBefore = findPlace(before, approvalId);
-  if (isRetry(before, command, placeBefore)) return unchanged(before);
-
-  const transition = Transition.ofCommand(name, before, { actorId, task: placeBefore?.task }, context);
-  const place = findPlace(transition.flow, approvalId);
-  if (!place) throw invalidField('approvalId', 'Say which task to move.');
-  const problem = whyNotTo(toId, place, transition);
-  if (problem) throw invalidField('toId', problem);
-  const reason = name === 'pass' ? 'passed' : 'admin';
-  move(transition, place, { reason, actorId, toId, comment: comment || undefined });
-  return transition.finish();
-}
-
-/** An approver hands their own task to a colleague. */
-export function passTask(before: Flow, command: MoveTask, context: FlowContext): Outcome {
-  return moveByHand('pass', before, command, context);
-}
-
-/** An admin moves anyone's task, or gives an approver to a step that has none. */
-export function reassignTask(before: Flow, command: MoveTask, context: FlowContext): Outcome {
-  if (command.actorId === command.toId) throw new Refusal('forbidden', 'You cannot reassign a form to yourself.');
-  return moveByHand('reassign', before, command, context);
 }

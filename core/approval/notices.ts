@@ -46,7 +46,9 @@ function noticeForParticipants(before: Flow, { flow, events }: Outcome): Partici
   if (status === 'approved' || status === 'rejected' || status === 'returned') return tell([applicantId], status);
 
   // Someone on two steps in a row hears of the second: it is new work, whoever caused it.
-  const newTasks = flow.approvals.slice(before.approvals.length).filter(({ decision }) => decision === 'pending');
+  const newTasks = flow.approvals.filter(
+    ({ decision }, index) => decision === 'pending' && before.approvals[index]?.decision !== 'pending',
+  );
   return { type: 'approval_requested', userIds: newTasks.map(({ approverId }) => approverId), actorId: applicantId };
 }
 

@@ -1,8 +1,10 @@
 import type { Condition, ResolvedForm } from '../forms';
-import { firstChoiceOf, lastChoiceOf, secondChoiceOf, type Choice, type Routing } from './approvers';
+import { firstChoicesOf, lastChoiceOf, secondChoicesOf, type Choice, type Routing } from './approvers';
+import { checkChosenApprovers, chooseApprovers, isYetToBeChosen } from './chosen-approvers';
+import { findBarredPeople, leftForDistinctStep } from './distinct';
 import { eligibilityFor, exclusionsAfterSubmit } from './eligibility';
 import type { Flow, Step } from './schema';
-import { findVacantStep, neededRouteSteps, newStep, peopleOn, upcomingSteps } from './steps';
+import { findVacantStep, neededSteps, newStep, peopleOn, upcomingSteps } from './steps';
 
 export interface PlannedStep extends Choice {
   step: Step;
@@ -25,19 +27,23 @@ export function findLeftOutSteps(route: Routing['template']['route'], form: Reso
 
 /** Whom a step could ask, best first. The step that is added for review takes the skipped steps' second choices. */
 function choicesFor(flow: Flow, step: Step, routing: Routing): Choice[] {
-  const { route } = routing.template;
-  const routeStep = route[step.order - 1];
-  if (routeStep) return [firstChoiceOf(routeStep, routing), secondChoiceOf(routeStep, routing)];
-  const secondChoices = neededRouteSteps(flow, route, step.round).map((skipped) => secondChoiceOf(skipped, routing));
+  if (step.order <= routing.template.route.length) {
+    return [...firstChoicesOf(flow, step, routing), ...secondChoicesOf(flow, step, routing)];
+  }
+  const secondChoices = neededSteps(flow, step.round).flatMap((skipped) => secondChoicesOf(flow, skipped, routing));
   return [...secondChoices, lastChoiceOf(routing)];
 }
 
-/** The eligible people of a step's best choice that has any, leaving out those who are on the step already. */
-export function findApprovers(flow: Flow, step: Step, routing: Routing): Choice {
+/**
+ * The eligible people of a step's best choice that has any, leaving out those who are on the step already. `planned`
+ * has the steps before it that are not open yet.
+ */
+export function findApprovers(flow: Flow, step: Step, routing: Routing, planned: readonly PlannedStep[] = []): Choice {
   const isEligible = eligibilityFor(flow, step, routing);
-  const alreadyOn = peopleOn(flow, step);
+  const [alreadyOn, barred] = [peopleOn(flow, step), findBarredPeople(flow, step)];
   for (const choice of choicesFor(flow, step, routing)) {
-    const people = choice.people.filter(({ id }) => isEligible(id) && !alreadyOn.has(id));
+    const free = choice.people.filter(({ id }) => isEligible(id) && !alreadyOn.has(id) && !barred.has(id));
+    const people = step.distinct ? leftForDistinctStep(flow, step, free, planned) : free;
     if (people.length > 0) return { ...choice, people };
   }
   return { people: [] };
@@ -49,17 +55,25 @@ export function findNeededRole(flow: Flow, routing: Routing): string | undefined
   return step && choicesFor(flow, step, routing).find(({ role }) => role)?.role;
 }
 
+/** A step is skipped when it names only the applicant, unless it is distinct or they chose themselves for it. */
+function isSkipped(flow: Flow, step: Step, routing: Routing): boolean {
+  if (step.distinct || step.chosenId) return false;
+  const named = firstChoicesOf(flow, step, routing).flatMap(({ people }) => people);
+  return named.length > 0 && named.every(({ id }) => id === flow.applicantId);
+}
+
 /** Who would be asked at a step, as things stand. */
-export function planStep(flow: Flow, step: Step, routing: Routing): PlannedStep {
-  const routeStep = routing.template.route[step.order - 1];
-  const named = routeStep ? firstChoiceOf(routeStep, routing).people : [];
-  if (named.length === 1 && named[0]?.id === flow.applicantId) return { step, outcome: 'skipped', people: [] };
-  const approvers = findApprovers(flow, step, routing);
+export function planStep(flow: Flow, step: Step, routing: Routing, planned: readonly PlannedStep[] = []): PlannedStep {
+  if (isSkipped(flow, step, routing)) return { step, outcome: 'skipped', people: [] };
+  if (isYetToBeChosen(flow, step, routing)) return { step, outcome: 'asked', people: [] };
+  const approvers = findApprovers(flow, step, routing, planned);
   return { step, outcome: approvers.people.length > 0 ? 'asked' : 'no_approver', ...approvers };
 }
 
 export function planUpcomingSteps(flow: Flow, routing: Routing): PlannedStep[] {
-  return upcomingSteps(flow).map((step) => planStep(flow, step, routing));
+  const planned: PlannedStep[] = [];
+  for (const step of upcomingSteps(flow)) planned.push(planStep(flow, step, routing, planned));
+  return planned;
 }
 
 /** Gives the flow its next round and that round's steps. If nobody would be asked, a last step is added for review. */
@@ -72,7 +86,11 @@ export function addRound(flow: Flow, form: ResolvedForm, routing: Routing): Rout
     flow.steps.push({ ...newStep(route, flow.round, order), state: leftOut.includes(order) ? 'left_out' : 'upcoming' });
   }
 
+  chooseApprovers(flow, form.values, routing);
+
   const steps = planUpcomingSteps(flow, routing);
+  const [wrongChoice] = Object.values(checkChosenApprovers(form.values, routing));
+  if (wrongChoice) return { steps, problem: wrongChoice };
   const blocked = (order: number): RoutePlan => ({
     steps,
     problem: `No approver for step ${order}; contact your administrator.`,

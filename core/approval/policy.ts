@@ -3,7 +3,7 @@ import { isAdmin } from '../people';
 import { Refusal } from '../refusal';
 import type { Routing } from './approvers';
 import { findLapsedTasks } from './eligibility';
-import { isClosed, isEditable, lastEvent, pendingApprovalOf } from './flow';
+import { isClosed, isEditable, isOpenTask, isSetAside, lastEvent, pendingApprovalOf, tasksAddedBy } from './flow';
 import type { Approval, Flow } from './schema';
 import { stepOf } from './steps';
 import { RECORD_ACTIONS, RECORD_STATUS_LABELS, type RecordAction } from './vocabulary';
@@ -29,12 +29,20 @@ interface Policy {
   whyNotThem?: string;
   /** Why not now, where the status alone does not say. */
   whyNotNow?: string;
+  /** The task that its button would act on, if that is not the one that waits for the person. */
+  taskOf?: (flow: Flow, actorId: string) => Approval | undefined;
+  /** False where the command would be refused whatever it named, so that it gets no button. */
+  isOffered?: (attempt: Attempt) => boolean;
 }
 
 const isApplicant = ({ flow, actorId }: Attempt): boolean => flow.applicantId === actorId;
 const isInReview = ({ status }: Flow): boolean => status === 'in_review';
 const isDecidedThisRound = ({ approvals, round }: Flow): boolean =>
   approvals.some((approval) => approval.round === round && approval.decidedAt !== undefined);
+
+function isParticipant({ flow, actorId, routing }: Attempt): boolean {
+  return routing !== undefined && participantsOf(flow, routing).has(actorId);
+}
 
 function isAnotherAdmin(attempt: Attempt): boolean {
   const actor = attempt.routing?.directory.present(attempt.actorId);
@@ -60,6 +68,11 @@ const OWN_OPEN_TASK: Policy = {
   whyNotNow: TASK_IS_GONE,
 };
 
+const SHARE_TASK: Policy = {
+  ...OWN_OPEN_TASK,
+  isOffered: ({ task, routing }) => !!task && routing?.template.route[task.step - 1]?.passTo !== 'nobody',
+};
+
 const POLICIES: Record<Command, Policy> = {
   edit: { who: isApplicant, when: ({ flow }) => isEditable(flow) },
   delete: { who: isApplicant, when: ({ flow }) => flow.status === 'draft' },
@@ -75,11 +88,20 @@ const POLICIES: Record<Command, Policy> = {
     when: ({ flow }, now) => isInReview(flow) && Date.parse(now) >= nextReminderAt(flow),
     whyNotNow: 'A reminder went out less than an hour ago.',
   },
+  set_aside: { who: isApplicant, when: ({ flow }) => flow.status === 'returned' && !isSetAside(flow) },
   copy: { who: isApplicant, when: () => true },
   approve: OWN_OPEN_TASK,
   reject: OWN_OPEN_TASK,
   return: OWN_OPEN_TASK,
-  pass: OWN_OPEN_TASK,
+  pass: SHARE_TASK,
+  add_approver: SHARE_TASK,
+  remove_approver: {
+    who: (attempt) => attempt.task?.added?.byId === attempt.actorId && isParticipant(attempt),
+    when: ({ task }) => !!task && isOpenTask(task),
+    taskOf: (flow, actorId) => tasksAddedBy(flow, actorId)[0],
+    whyNotThem: 'Only whoever added an approver can take that back.',
+    whyNotNow: TASK_IS_GONE,
+  },
   view: { ...OWN_OPEN_TASK, when: ({ task }) => task?.decision === 'pending' },
   reassign: {
     who: isAnotherAdmin,
@@ -88,15 +110,19 @@ const POLICIES: Record<Command, Policy> = {
     whyNotNow: TASK_IS_GONE,
   },
   comment: {
-    who: ({ flow, actorId, routing }) => routing !== undefined && participantsOf(flow, routing).has(actorId),
+    who: isParticipant,
     when: ({ flow }) => flow.status !== 'draft' && !isClosed(flow),
   },
 };
 
 /** What someone who can see the record may do with it now. The app draws its buttons from this. */
 export function allowedActions(flow: Flow, actorId: string, now: string, routing: Routing): RecordAction[] {
-  const attempt = { flow, actorId, routing, task: pendingApprovalOf(flow, actorId) };
-  return RECORD_ACTIONS.filter((action) => POLICIES[action].who(attempt) && POLICIES[action].when(attempt, now));
+  const ownTask = pendingApprovalOf(flow, actorId);
+  return RECORD_ACTIONS.filter((action) => {
+    const { who, when, taskOf, isOffered } = POLICIES[action];
+    const attempt = { flow, actorId, routing, task: taskOf ? taskOf(flow, actorId) : ownTask };
+    return who(attempt) && when(attempt, now) && isOffered?.(attempt) !== false;
+  });
 }
 
 function requirePerson({ who, whyNotThem = 'You may not do that on this form.' }: Policy, attempt: Attempt): void {

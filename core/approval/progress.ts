@@ -26,11 +26,11 @@ export function describeRound(flow: Flow, round = flow.round): StepProgress[] {
 
 /** How many people a step asks, how many of them it waits for and how many have approved, listed or not. */
 export function countApprovals({ approvals, omitted }: StepProgress): Record<'total' | 'pending' | 'approved', number> {
-  const { pending = 0, approved = 0 } = omitted ?? {};
+  const { pending = 0, approved = 0, queued = 0 } = omitted ?? {};
   const listed = (wanted: Approval['decision']): number =>
     approvals.filter(({ decision }) => decision === wanted).length;
   return {
-    total: approvals.length + pending + approved,
+    total: approvals.length + pending + approved + queued,
     pending: listed('pending') + pending,
     approved: listed('approved') + approved,
   };

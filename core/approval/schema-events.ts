@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id, instant } from '../schema-parts';
-import { DECISIONS, LAPSE_REASONS, MOVE_REASONS, RECORD_STATUSES } from './vocabulary';
+import { ADDED_WHEN, DECISIONS, LAPSE_REASONS, MOVE_REASONS, RECORD_STATUSES } from './vocabulary';
 
 const event = z.object({
   /** Counts from 1, without gaps. */
@@ -58,6 +58,24 @@ export const eventSchema = z.discriminatedUnion('type', [
     fromId: id,
     fromName: z.string(),
   }),
+  stepEvent.extend({
+    type: z.literal('approver_added'),
+    ...actor.shape,
+    /** The task of whoever added them. */
+    approvalId: id,
+    when: z.enum(ADDED_WHEN),
+    toId: id,
+    toName: z.string(),
+    comment: z.string().optional(),
+  }),
+  stepEvent.extend({
+    type: z.literal('approver_removed'),
+    ...actor.shape,
+    approvalId: id,
+    fromId: id,
+    fromName: z.string(),
+  }),
+  event.extend({ type: z.literal('set_aside'), ...actor.shape }),
   /** The rules found people for a step that lacked an approver. */
   stepEvent.extend({ type: z.literal('assigned'), toIds: z.array(id), toNames: z.array(z.string()) }),
 ]);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { id, instant } from '../schema-parts';
 import { routeStepSchema } from '../templates/schema';
 import { eventSchema } from './schema-events';
-import { DECISIONS, RECORD_STATUSES, STEP_STATES } from './vocabulary';
+import { ADDED_WHEN, DECISIONS, RECORD_STATUSES, STEP_STATES } from './vocabulary';
 
 /** One step of one round. A submit makes the round's steps from the template's route, and they then live on their own. */
 const stepSchema = z.object({
@@ -13,6 +13,9 @@ const stepSchema = z.object({
   order: z.int(),
   name: z.string(),
   rule: routeStepSchema.shape.rule,
+  ...routeStepSchema.pick({ alongside: true, distinct: true, verb: true }).shape,
+  /** On a step that asks the person in a field, who was chosen there. */
+  chosenId: id.optional(),
   state: z.enum(STEP_STATES),
   openedAt: instant.optional(),
   /** When it was decided, withdrawn or skipped. */
@@ -20,7 +23,7 @@ const stepSchema = z.object({
   /** On an "all" step, how many approvals it still needs for tasks that were cancelled with nobody to take them. */
   vacancies: z.int().optional(),
   /** In a brief record, how many of the step's waiting tasks, given approvals and events are not listed. */
-  omitted: z.object({ pending: z.int(), approved: z.int(), events: z.int() }).optional(),
+  omitted: z.object({ pending: z.int(), approved: z.int(), events: z.int(), queued: z.int().optional() }).optional(),
 });
 
 const approvalSchema = z.object({
@@ -35,7 +38,10 @@ const approvalSchema = z.object({
   onBehalfOfId: id.optional(),
   /** The role by which the task was given. The task lapses when its owner loses that role. */
   role: z.string().optional(),
-  decision: z.enum(['pending', ...DECISIONS, 'cancelled']),
+  /** Set when an approver added this task to the step: who added whom, and before or after which task. */
+  added: z.object({ byId: id, userId: id, when: z.enum(ADDED_WHEN), approvalId: id }).optional(),
+  /** A `queued` task waits its turn behind another, and then becomes `pending`. */
+  decision: z.enum(['pending', 'queued', ...DECISIONS, 'cancelled']),
   comment: z.string().optional(),
   assignedAt: instant,
   viewedAt: instant.optional(),

@@ -1,13 +1,18 @@
 import { roleLabel } from '../people';
 import type { RouteStep } from '../templates';
+import { isOpenTask } from './flow';
 import type { Approval, Flow, Step } from './schema';
+
+export function managerLabel(level = 1): string {
+  return ['Manager', 'Manager’s manager'][level - 1] ?? `Manager ${level} levels up`;
+}
 
 /** The name and rule that a route gives a step. One past its end is the step added when nobody else would sign. */
 export function stepAt(route: readonly RouteStep[], order: number): Pick<Step, 'name' | 'rule'> {
   const step = route[order - 1];
   if (!step) return { name: 'Review', rule: 'any' };
   const byType = {
-    manager: 'Manager',
+    manager: managerLabel(step.level),
     role: roleLabel(step.approverRef ?? ''),
     user: 'Approver',
     head: 'Department head',
@@ -21,18 +26,26 @@ export function stepIdOf(round: number, order: number): string {
 }
 
 export function newStep(route: readonly RouteStep[], round: number, order: number): Step {
-  return { id: stepIdOf(round, order), round, order, ...stepAt(route, order), state: 'upcoming' };
+  const { alongside, distinct, verb } = route[order - 1] ?? {};
+  return {
+    id: stepIdOf(round, order),
+    round,
+    order,
+    ...stepAt(route, order),
+    ...(alongside && { alongside }),
+    ...(distinct && { distinct }),
+    ...(verb && { verb }),
+    state: 'upcoming',
+  };
 }
 
 export function stepsOfRound(flow: Flow, round = flow.round): Step[] {
   return flow.steps.filter((step) => step.round === round);
 }
 
-/** The template's steps behind a round, without those whose conditions were false. */
-export function neededRouteSteps(flow: Flow, route: readonly RouteStep[], round: number): RouteStep[] {
-  return stepsOfRound(flow, round).flatMap(({ order, state }) =>
-    state === 'left_out' ? [] : (route[order - 1] ?? []),
-  );
+/** A round's steps, without those whose conditions were false. */
+export function neededSteps(flow: Flow, round: number): Step[] {
+  return stepsOfRound(flow, round).filter(({ state }) => state !== 'left_out');
 }
 
 /** The steps that wait for a decision, lowest first. */
@@ -71,6 +84,20 @@ export function pendingApprovalsOn({ approvals }: Flow, stepId: string): Approva
   return approvals.filter((approval) => approval.stepId === stepId && approval.decision === 'pending');
 }
 
+export function openTasksOn({ approvals }: Flow, stepId: string): Approval[] {
+  return approvals.filter((approval) => approval.stepId === stepId && isOpenTask(approval));
+}
+
+/** Whether one of the step's own approvers has approved. Those who were added do not count. */
+export function hasOwnApproval(flow: Flow, step: Step): boolean {
+  return liveApprovalsOn(flow, step.id).some(({ decision, added }) => decision === 'approved' && !added);
+}
+
+/** The words on the button that approves a task. Someone who was added only approves. */
+export function verbOf(flow: Flow, task: Approval): string | undefined {
+  return task.added ? undefined : stepOf(flow, task).verb;
+}
+
 /** Who is on a step, in person or through a delegate. One person counts once on it. */
 export function peopleOn(flow: Flow, step: Step, apartFrom?: Approval): Set<string> {
   const approvals = liveApprovalsOn(flow, step.id).filter((approval) => approval !== apartFrom);
@@ -79,7 +106,9 @@ export function peopleOn(flow: Flow, step: Step, apartFrom?: Approval): Set<stri
 
 /** How many more approvers an open step needs before it can close. */
 export function vacanciesOn(flow: Flow, step: Step): number {
-  return Math.max(step.vacancies ?? 0, pendingApprovalsOn(flow, step.id).length === 0 ? 1 : 0);
+  const tasks = liveApprovalsOn(flow, step.id);
+  const hasSomeone = tasks.some(isOpenTask) && tasks.some(({ added }) => !added);
+  return Math.max(step.vacancies ?? 0, hasSomeone ? 0 : 1);
 }
 
 export function findVacantStep(flow: Flow): Step | undefined {

@@ -1,6 +1,7 @@
 import { checkForm, resolveForm, type FormulaContext, type Values } from '../forms';
 import { Refusal, refuseIfInvalid } from '../refusal';
 import { advance } from './advance';
+import { checkChosenApprovers } from './chosen-approvers';
 import { addRound } from './plan-route';
 import { movedOn, requireActor } from './policy';
 import type { Flow } from './schema';
@@ -36,7 +37,10 @@ export function submit(before: Flow, command: Submit, context: FlowContext): Sub
   if (round !== undefined && round !== before.round + 1) throw movedOn(before);
 
   const form = resolveForm(context.template.fields, command.values, command.formulaContext, context.template.checks);
-  refuseIfInvalid(checkForm(form), 'Some fields need your attention.');
+  refuseIfInvalid(
+    { ...checkChosenApprovers(form.values, context), ...checkForm(form) },
+    'Some fields need your attention.',
+  );
   const { flow } = transition;
   const { problem } = addRound(flow, form, context);
   if (problem) throw new Refusal('no_approver', problem);

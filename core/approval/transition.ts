@@ -1,8 +1,9 @@
 import type { Routing } from './approvers';
+import { pendingApprovals } from './flow';
 import { requireAllowed, type Command } from './policy';
 import type { Approval, Flow, Step } from './schema';
 import type { EventDetails, RecordEvent } from './schema-events';
-import { currentStepOf, onStep, openSteps, pendingApprovalsOn, upcomingSteps } from './steps';
+import { currentStepOf, onStep, openSteps, openTasksOn, upcomingSteps } from './steps';
 import type { Decision } from './vocabulary';
 
 export interface FlowContext extends Routing {
@@ -18,6 +19,7 @@ export interface Outcome {
 }
 
 type Ending = Decision | 'withdrawn';
+type TaskDetails = Pick<Approval, 'onBehalfOfId' | 'role' | 'added'> & { isQueued?: boolean };
 
 /** One action at work on a copy of a flow. */
 export class Transition {
@@ -59,20 +61,26 @@ export class Transition {
     });
   }
 
-  /** Gives someone a task on an open step. */
-  ask(step: Step, approverId: string, { onBehalfOfId, role }: Pick<Approval, 'onBehalfOfId' | 'role'>): void {
+  /** Gives these people tasks on an open step. Someone who has one on a step alongside is asked after that one. */
+  ask(step: Step, approverIds: readonly string[], { onBehalfOfId, role, added, isQueued }: TaskDetails): Approval[] {
     const { id, round, approvals } = this.flow;
-    approvals.push({
-      id: `${id}_${approvals.length + 1}`,
-      recordId: id,
-      round,
-      ...onStep(step),
-      approverId,
-      ...(onBehalfOfId && { onBehalfOfId }),
-      ...(role && { role }),
-      decision: 'pending',
-      assignedAt: this.context.now,
-    });
+    const busyIds = new Set(pendingApprovals(this.flow).map(({ approverId }) => approverId));
+    const start = approvals.length;
+    for (const approverId of approverIds) {
+      approvals.push({
+        id: `${id}_${approvals.length + 1}`,
+        recordId: id,
+        round,
+        ...onStep(step),
+        approverId,
+        ...(onBehalfOfId && { onBehalfOfId }),
+        ...(role && { role }),
+        ...(added && { added }),
+        decision: isQueued || busyIds.has(approverId) ? 'queued' : 'pending',
+        assignedAt: this.context.now,
+      });
+    }
+    return approvals.slice(start);
   }
 
   openStep(step: Step): void {
@@ -82,14 +90,16 @@ export class Transition {
     this.log({ type: 'step_opened', ...onStep(step) });
   }
 
-  closeStep(step: Step, state: Ending | 'skipped'): void {
-    for (const approval of pendingApprovalsOn(this.flow, step.id)) approval.decision = 'cancelled';
+  closeStep(step: Step, state: Ending | 'skipped' | 'stopped'): void {
+    for (const approval of openTasksOn(this.flow, step.id)) approval.decision = 'cancelled';
     step.state = state;
     step.closedAt = this.context.now;
   }
 
-  endRound(status: Ending): void {
-    for (const step of openSteps(this.flow)) this.closeStep(step, status);
+  /** `decided` is the step whose decision ends the round. Those alongside it are only stopped. */
+  endRound(status: Ending, decided?: Step): void {
+    for (const step of openSteps(this.flow)) this.closeStep(step, !decided || step === decided ? status : 'stopped');
+    if (decided) this.flow.currentStep = decided.order;
     for (const step of upcomingSteps(this.flow)) step.state = 'not_reached';
     this.flow.status = status;
     if (status !== 'returned') this.flow.closedAt = this.context.now;

@@ -13,11 +13,17 @@ export const RECORD_STATUSES = [
 export const SEGMENTS = ['draft', 'in_progress', 'done', 'returned'] as const;
 export const DECISIONS = ['approved', 'rejected', 'returned'] as const;
 
-/** Why someone may not keep a task. `excluded` means that the form is confidential, and is now kept from them. */
-export const LAPSE_REASONS = ['deactivated', 'role_lost', 'excluded'] as const;
+/**
+ * Why someone may not keep a task. `excluded` means that the form is confidential, and is now kept from them.
+ * `has_approved` means that they have approved another step, and this one needs a different person.
+ */
+export const LAPSE_REASONS = ['deactivated', 'role_lost', 'excluded', 'has_approved'] as const;
 
 /** Why a task changed hands. `back` means that a delegated task went back to its owner. */
 export const MOVE_REASONS = ['passed', 'delegated', 'back', 'admin', ...LAPSE_REASONS] as const;
+
+/** Whether an added approver is asked before or after the decision of whoever added them. */
+export const ADDED_WHEN = ['before', 'after'] as const;
 
 export const RECORD_ACTIONS = [
   'edit',
@@ -32,6 +38,9 @@ export const RECORD_ACTIONS = [
   'return',
   'pass',
   'comment',
+  'add_approver',
+  'remove_approver',
+  'set_aside',
 ] as const;
 
 export const STEP_STATES = [
@@ -44,6 +53,8 @@ export const STEP_STATES = [
   /** The step's condition was false. */
   'left_out',
   'not_reached',
+  /** It was open when a step alongside ended the round. */
+  'stopped',
 ] as const;
 
 export const NOTIFICATION_TYPES = [
@@ -58,6 +69,7 @@ export type RecordStatus = (typeof RECORD_STATUSES)[number];
 export type Segment = (typeof SEGMENTS)[number];
 export type Decision = (typeof DECISIONS)[number];
 export type LapseReason = (typeof LAPSE_REASONS)[number];
+export type AddedWhen = (typeof ADDED_WHEN)[number];
 export type RecordAction = (typeof RECORD_ACTIONS)[number];
 export type StepState = (typeof STEP_STATES)[number];
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];

@@ -1,5 +1,6 @@
 import type { FieldErrors } from '../refusal';
 import type { Directory } from './directory';
+import { checkRoleScopes } from './role-scopes';
 import { ADMIN_ROLE, EMPLOYEE_ROLE, isAdmin, MAX_ROLES } from './roles';
 import type { Department, User } from './schema';
 
@@ -30,6 +31,8 @@ export function checkPerson(directory: Directory, person: User): FieldErrors {
   if (person.roles.filter((role) => role !== EMPLOYEE_ROLE).length > MAX_ROLES) {
     errors.roles = `Give a person at most ${MAX_ROLES} roles.`;
   }
+  const scopeProblem = checkRoleScopes(person, directory);
+  if (scopeProblem) errors.roleScopes = scopeProblem;
   if (before && isActiveAdmin(before) && !isActiveAdmin(person) && !hasOtherActiveAdmin(directory, person.id)) {
     errors[isAdmin(person) ? 'status' : 'roles'] = LAST_ADMIN_MESSAGE;
   }

@@ -20,12 +20,23 @@ const peopleByRole = layerIndex((people) => {
   return byRole;
 });
 
+function childIdsOf(departments: Iterable<Department>): Map<string | undefined, string[]> {
+  const byParent = new Map<string | undefined, string[]>();
+  for (const { id, parentId } of departments) {
+    const siblings = byParent.get(parentId);
+    if (siblings) siblings.push(id);
+    else byParent.set(parentId, [id]);
+  }
+  return byParent;
+}
+
 /** One company's people and departments at one moment. The rules read it and never change it. */
 export class Directory {
   readonly people: Roster;
   readonly departments: ReadonlyMap<string, Department>;
   private readonly holdersByRole = new Map<string, User[]>();
   private root?: Department;
+  private childIds?: Map<string | undefined, string[]>;
 
   /** Of two entries with one id, the later wins. */
   constructor(people: Roster | readonly User[], departments: readonly Department[]) {
@@ -96,6 +107,15 @@ export class Directory {
       current = this.departments.get(current)?.parentId;
     }
     return lineage;
+  }
+
+  /** These departments' ids, and those of all the departments below them. */
+  withDescendants(departmentIds: readonly string[]): string[] {
+    this.childIds ??= childIdsOf(this.departments.values());
+    const ids = new Set(departmentIds);
+    // A set's iterator also visits what is added on the way.
+    for (const id of ids) for (const childId of this.childIds.get(id) ?? []) ids.add(childId);
+    return [...ids];
   }
 
   refTo(id: string): PersonRef {

@@ -2,6 +2,7 @@ export * from './checks';
 export * from './credentials';
 export * from './describe-changes';
 export * from './directory';
+export * from './role-scopes';
 export * from './roles';
 export * from './roster';
 export type * from './schema';

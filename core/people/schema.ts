@@ -48,6 +48,8 @@ export const userSchema = z.object({
   roles: z.array(z.string()),
   /** The roles that this person only covers until someone else holds them. */
   standsIn: z.array(z.string()),
+  /** By role, the departments that it is held for, with those below them. Any other role is held for everyone. */
+  roleScopes: z.record(z.string(), z.array(id)).optional(),
   status: z.enum(['invited', 'active', 'deactivated']),
   away: awaySchema.optional(),
   createdAt: instant,

@@ -6,7 +6,8 @@ import { isBlankText } from '../text';
 import { checkListUse } from './check-list-use';
 import { checkDefault } from './check-default';
 import { checkRules } from './check-rules';
-import type { RouteStep, TemplateDefinition } from './schema';
+import { checkStep } from './check-step';
+import type { TemplateDefinition } from './schema';
 
 /** What stops a template from being published, by path: `name`, `fields.2.options`, `fields.3.columns.0.key`, `route.0.when`. */
 export function checkTemplate(definition: TemplateDefinition, lists?: Lists): FieldErrors {
@@ -16,7 +17,7 @@ export function checkTemplate(definition: TemplateDefinition, lists?: Lists): Fi
     fields: fields.length === 0 && 'Add at least one field.',
     ...checkEach('fields', fields, (field) => checkField(field, fields)),
     route: route.length === 0 && 'Add at least one step.',
-    ...checkEach('route', route, checkStep),
+    ...checkEach('route', route, (step) => checkStep(step, definition)),
     ...checkRules(definition, lists),
     ...(lists && checkListUse(fields, lists)),
     useScope: isEmptyScope(useScope) && 'Choose who may use this form.',
@@ -42,17 +43,5 @@ function checkField(field: Field, siblings: readonly Field[], outer: readonly Fi
     ...checkEach('columns', columns, (column) =>
       isTable(column) ? { type: 'A table cannot hold a table.' } : checkField(column, columns, siblings),
     ),
-  };
-}
-
-function checkStep({ approverType, approverRef, secondChoice }: RouteStep): Problems {
-  return {
-    approverRef:
-      approverType !== 'manager' && !approverRef && `Choose a ${approverType === 'user' ? 'person' : 'role'}.`,
-    secondChoice:
-      approverType === 'role' &&
-      !!secondChoice &&
-      secondChoice === approverRef &&
-      'Choose another role than the step’s own.',
   };
 }

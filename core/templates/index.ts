@@ -10,3 +10,4 @@ export * from './ordering';
 export * from './outline';
 export type * from './schema';
 export { moveField } from './sections';
+export * from './stages';

@@ -17,12 +17,21 @@ function surplusOf(flow: Flow, step: Step, readerId: string, length: number): Su
     .slice(0, -length);
   const approvedIds = new Set(events.flatMap((event) => (event.type === 'approved' ? event.approvalId : [])));
   const others = flow.approvals.filter(({ stepId, approverId }) => stepId === step.id && approverId !== readerId);
-  const pending = others.filter(({ decision }) => decision === 'pending').slice(length);
+  // Those who were added are few, and whoever added them needs their tasks to take that back.
+  const beyondLength = (wanted: Approval['decision']): Approval[] =>
+    others.filter(({ decision, added }) => decision === wanted && !added).slice(length);
+  const pending = beyondLength('pending');
   const cancelled = others.filter(({ decision }) => decision === 'cancelled').slice(length);
-  const omitted = { pending: pending.length, approved: approvedIds.size, events: events.length };
+  const queued = beyondLength('queued');
+  const omitted = {
+    pending: pending.length,
+    approved: approvedIds.size,
+    events: events.length,
+    queued: queued.length || undefined,
+  };
   return {
-    step: pending.length + events.length > 0 ? { ...step, omitted } : step,
-    approvals: [...pending, ...cancelled, ...others.filter(({ id }) => approvedIds.has(id))],
+    step: pending.length + queued.length + events.length > 0 ? { ...step, omitted } : step,
+    approvals: [...pending, ...queued, ...cancelled, ...others.filter(({ id }) => approvedIds.has(id))],
     events,
   };
 }

@@ -2,12 +2,13 @@ import { pendingApprovalOf, type Approval, type Decision } from '@form-approval/
 import type { FormRecord } from '@form-approval/core/api';
 import { useState } from 'react';
 
-/** How a task ended. It is `gone` if its holder did not end it, as when a colleague decided first. */
-export type TaskEnd = Decision | 'passed' | 'gone';
+/** How a task ended. It is `gone` if its holder did not end it, as when a colleague decided first, and `queued` if it will come back. */
+export type TaskEnd = Decision | 'passed' | 'queued' | 'gone';
 
 /** "You approved this form." */
 export function describeTaskEnd(end: TaskEnd, form?: string): string {
   if (end === 'gone') return `${form ?? 'This form'} no longer waits for you.`;
+  if (end === 'queued') return `${form ?? 'This form'} comes back to you once your colleague has approved.`;
   return `You ${end === 'passed' ? 'passed on' : end} ${form ?? 'this form'}.`;
 }
 

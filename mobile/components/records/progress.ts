@@ -36,6 +36,7 @@ export const STEP_LOOKS = withFallback<StepState, StepLook>(
     skipped: { label: 'Skipped', tone: 'neutral', icon: 'redo', bar: 'outline' },
     left_out: { label: 'Not needed', tone: 'neutral', icon: 'redo' },
     not_reached: { label: 'Not reached', tone: 'neutral' },
+    stopped: { label: 'Stopped', tone: 'neutral', icon: 'remove', bar: 'outline' },
   },
   (state) => ({ label: wordsOfCode(state), tone: 'neutral' }),
 );

@@ -113,6 +113,7 @@ export function describeLapse(
 ): string {
   if (reason === 'deactivated') return `${personName(view, fromId)} has left`;
   if (reason === 'role_lost') return `${personName(view, onBehalfOfId ?? fromId)} no longer holds the role`;
+  if (reason === 'has_approved') return `${personName(view, fromId)} cannot approve both steps`;
   return `${personName(view, fromId)} may no longer handle this form`;
 }
 
@@ -130,6 +131,7 @@ export function describeMove(view: RecordView, move: EventOfType<'reassigned'>):
     case 'deactivated':
     case 'role_lost':
     case 'excluded':
+    case 'has_approved':
       return `${describeLapse(view, reason, move)}, so it went to ${to}`;
     case 'admin':
       return fromId ? `${actor} moved it from ${from} to ${to}` : `${actor} gave it to ${to}`;

@@ -110,6 +110,18 @@ function EventEntry({ view, step, event }: StepHistoryProps & { event: StepEvent
       return <Entry icon="swap-horiz" title={describeMove(view, event)} details={[moment]} quote={event.comment} />;
     case 'task_cancelled':
       return <Entry icon="person-off" title={describeLapse(view, event.reason, event)} details={[moment]} />;
+    case 'approver_added': {
+      const title = `${actorName} added ${mention(view, event.toId)} to approve ${event.when === 'before' ? 'first' : 'afterwards'}`;
+      return <Entry icon="person-add" title={title} details={[moment]} quote={event.comment} />;
+    }
+    case 'approver_removed':
+      return (
+        <Entry
+          icon="person-off"
+          title={`${actorName} took ${mention(view, event.fromId)} off this step`}
+          details={[moment]}
+        />
+      );
     case 'assigned': {
       const names = event.toIds.map((id) => mention(view, id));
       return <Entry icon="swap-horiz" title={`It went to ${listNames(names, 'and')}`} details={[moment]} />;

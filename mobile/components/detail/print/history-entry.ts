@@ -26,6 +26,11 @@ function describeAction(event: RecordEvent, people: FormRecord['people']): strin
       return `Taken from ${people[event.fromId] ?? ''}`;
     case 'assigned':
       return `Given to ${event.toIds.map((id) => people[id]).join(', ')}`;
+    case 'approver_added':
+      return `Added ${event.toName} to approve ${event.when === 'before' ? 'first' : 'afterwards'}`;
+    case 'approver_removed':
+      return `Took ${event.fromName} off the step`;
+    case 'set_aside':
     case 'step_opened':
     case 'viewed':
     case 'reminded':
