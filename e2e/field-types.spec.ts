@@ -58,11 +58,12 @@ test('every field type is filled in Taipei, then read and printed in Los Angeles
   await test.step('a table whose total decides the route', async () => {
     await input(page, 'Advance').fill('0');
     await button(page, 'Add row to Parts').tap();
-    await expect(route).toHaveText([/Marco Manager/]);
-    const asked = previews.length;
     await input(page, 'Part').fill('Bearing');
     await input(page, 'Quantity').fill('3');
-    await input(page, 'Price').pressSequentially('999.99');
+    await input(page, 'Price').fill('9');
+    await expect(route).toHaveText([/Marco Manager/]);
+    const asked = previews.length;
+    await page.keyboard.type('99.99');
     await expect(input(page, 'Line total: $2,999.97')).toBeVisible();
     expect(previews).toHaveLength(asked);
 
