@@ -3,10 +3,13 @@ import { LIMITS } from '../limits';
 import { checkEmail, checkStaffNo, normalizeEmail } from '../people/credentials';
 import { MAX_ROLES } from '../people/roles';
 import { departmentSchema, personRefSchema, userSchema } from '../people/schema';
-import { id, instant, name, rule, textUpTo } from '../schema-parts';
+import { id, instant, listUpTo, name, rule, textUpTo } from '../schema-parts';
 import { byId, pageOf, pageQuery, queryFlag, searchText, type Endpoint } from './endpoint';
 
-const roleList = z.array(textUpTo(40).toLowerCase().min(1, 'Enter a role.')).max(MAX_ROLES);
+const MAX_ROLE_DEPARTMENTS = 200;
+
+const roleName = textUpTo(40).toLowerCase().min(1, 'Enter a role.');
+const roleList = z.array(roleName).max(MAX_ROLES);
 
 const userInput = z.object({
   email: z.string().overwrite(normalizeEmail).check(rule(checkEmail)),
@@ -17,6 +20,7 @@ const userInput = z.object({
   departmentId: id.optional(),
   managerId: id.nullish(),
   roles: roleList.optional(),
+  roleScopes: z.record(roleName, listUpTo(id, MAX_ROLE_DEPARTMENTS, 'departments')).optional(),
 });
 
 const departmentInput = z.object({ name, parentId: id.nullish(), headId: id.nullish() });
@@ -96,7 +100,12 @@ export const peopleEndpoints = {
   'GET /users': {
     summary: 'People by name, invited ones included. Only admins see deactivated people, by asking for that status',
     access: 'user',
-    query: pageQuery.extend({ q: searchText.optional(), status: userSchema.shape.status.optional() }),
+    query: pageQuery.extend({
+      q: searchText.optional(),
+      status: userSchema.shape.status.optional(),
+      /** Only those who have this role. */
+      role: roleName.optional(),
+    }),
     reply: pageOf(listedUserSchema),
   },
   'GET /users/:id': { summary: 'One person', access: 'user', params: byId, reply: listedUserSchema },

@@ -52,6 +52,8 @@ const progressSchema = z.object({
   holders: z.array(personRefSchema),
   holderCount: z.int(),
   waitingSince: instant.optional(),
+  /** Its applicant has set this returned form aside. */
+  setAside: z.boolean().optional(),
 });
 
 export const recordSummarySchema = recordSchema

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DECISIONS, RECORD_STATUSES, SEGMENTS } from '../approval/vocabulary';
+import { ADDED_WHEN, DECISIONS, RECORD_STATUSES, SEGMENTS } from '../approval/vocabulary';
 import { valuesSchema } from '../forms/schema';
 import { LIMITS } from '../limits';
 import { clientId, day, id, textUpTo } from '../schema-parts';
@@ -120,6 +120,17 @@ export const recordEndpoints = {
     summary: "Pass the caller's task to a colleague",
     body: z.object({ approvalId: id, toId: id, comment: comment.optional() }),
   },
+  'POST /records/:id/add-approver': {
+    ...onRecord,
+    summary: "Add a colleague to the caller's step, before or after the caller's own decision",
+    body: z.object({ approvalId: id, userId: id, when: z.enum(ADDED_WHEN), comment: comment.optional() }),
+  },
+  'POST /records/:id/remove-approver': {
+    ...onRecord,
+    summary: "Take back an approver whom the caller added. `approvalId` is that person's task",
+    body: z.object({ approvalId: id }),
+  },
+  'POST /records/:id/set-aside': { ...onRecord, summary: 'Set a returned form aside, so that it is no longer counted' },
   'POST /records/:id/reassign': {
     summary: 'Move a task to someone else. Without `approvalId`, give a step that has nobody an approver',
     access: 'admin',

@@ -14,7 +14,7 @@ import { byId, pageOf, queryFlag, type Endpoint } from './endpoint';
 export const previewStepSchema = z.object({
   order: z.int(),
   name: z.string(),
-  rule: routeStepSchema.shape.rule,
+  ...routeStepSchema.pick({ rule: true, alongside: true, distinct: true }).shape,
   /** `skipped`: the applicant is the only approver. `no_approver`: this step blocks the submit. */
   outcome: z.enum(['asked', 'skipped', 'no_approver']),
   approvers: z.array(personRefSchema),
@@ -27,6 +27,17 @@ const routePreviewSchema = z.object({
   problem: z.string().optional(),
 });
 
+const routeTrialSchema = routePreviewSchema.extend({
+  steps: z.array(
+    previewStepSchema.extend({
+      outcome: z.enum([...previewStepSchema.shape.outcome.options, 'left_out']),
+      /** Why these people are asked, or why nobody is. */
+      why: z.string(),
+    }),
+  ),
+});
+
+export type RouteTrial = z.infer<typeof routeTrialSchema>;
 export type PreviewStep = z.infer<typeof previewStepSchema>;
 export type RoutePreview = z.infer<typeof routePreviewSchema>;
 
@@ -105,5 +116,15 @@ export const templateEndpoints = {
     params: byId,
     body: z.object({ values: valuesSchema, recordId: id.optional() }),
     reply: routePreviewSchema,
+  },
+  'POST /templates/try-route': {
+    summary: 'Who would be asked, and why, if this person sent these answers. The template need not be saved',
+    access: 'admin',
+    body: z.object({
+      template: templateDefinitionSchema.pick({ fields: true, route: true, confidential: true }),
+      applicantId: id,
+      values: valuesSchema,
+    }),
+    reply: routeTrialSchema,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -8,6 +8,7 @@ export * from './edit-rules';
 export * from './field-keys';
 export * from './ordering';
 export * from './outline';
+export * from './route-fields';
 export type * from './schema';
 export { moveField } from './sections';
 export * from './stages';

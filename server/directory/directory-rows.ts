@@ -37,7 +37,7 @@ async function loadPeopleChangedSince(db: CompanyDb, version: number): Promise<U
   const inOrder = db
     .selectFrom('users')
     .select(['id', 'createdAt', 'email', 'name', 'phone', 'staffNo', 'jobTitle', 'departmentId', 'managerId'])
-    .select(['roles', 'standsIn', 'status', 'away', 'directoryVersion'])
+    .select(['roles', 'standsIn', 'roleScopes', 'status', 'away', 'directoryVersion'])
     .orderBy('directoryVersion')
     .orderBy('id')
     .limit(PAGE_ROWS);
@@ -62,6 +62,7 @@ async function loadPeopleChangedSince(db: CompanyDb, version: number): Promise<U
         managerId: row.managerId ? sharedText(row.managerId) : undefined,
         roles: sharedList(row.roles),
         standsIn: sharedList(row.standsIn ?? '[]'),
+        roleScopes: row.roleScopes ? (JSON.parse(row.roleScopes) as User['roleScopes']) : undefined,
         status: sharedText(row.status) as User['status'],
         away: row.away ? (JSON.parse(row.away) as Away) : undefined,
         createdAt: sharedText(row.createdAt),
@@ -116,6 +117,7 @@ export async function saveRows(
       managerId: person.managerId ?? null,
       roles: JSON.stringify(person.roles),
       standsIn: person.standsIn.length > 0 ? JSON.stringify(person.standsIn) : null,
+      roleScopes: person.roleScopes ? JSON.stringify(person.roleScopes) : null,
       status: person.status,
       away: person.away ? JSON.stringify(person.away) : null,
       createdAt: person.createdAt,

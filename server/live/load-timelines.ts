@@ -11,7 +11,7 @@ import type { CompanyDb } from '../db';
 import { loadSideEvents, withSideEvents, type StoredHistory } from '../records/side-events';
 import { flowFrom } from '../records/stored-record';
 import type { Services } from '../services';
-import { findCurrent, mayBrowse } from '../templates/find-templates';
+import { findCurrent, mayBrowseRecord } from '../templates/find-templates';
 
 export interface TimelineRequest {
   userId: string;
@@ -81,6 +81,6 @@ function viewCheck(services: Services, db: CompanyDb): (record: FollowedRecord, 
     const user = directory.present(userId);
     if (!current || !user) return false;
     const routing = routingOf(flow, await services.templates.version(db, templateId, templateVersion), directory);
-    return canViewRecord(flow, userId, routing, mayBrowse(current, user, directory));
+    return canViewRecord(flow, userId, routing, mayBrowseRecord(current, flow.snapshot?.departmentId, user, directory));
   };
 }

@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { checkPerson, refuseIfInvalid, withEmployeeRole, type Directory, type User } from '@form-approval/core';
+import {
+  checkPerson,
+  keepRoleScopes,
+  refuseIfInvalid,
+  withEmployeeRole,
+  type Directory,
+  type User,
+} from '@form-approval/core';
 import type { Parsed, Reply } from '@form-approval/core/api';
 import { audited } from '../audit/audit-entry';
 import type { Services } from '../services';
@@ -33,6 +40,7 @@ export function newUser(directory: Directory, input: UserInput, now: Date): User
     managerId: input.managerId ?? undefined,
     roles: withEmployeeRole(input.roles ?? []),
     standsIn: [],
+    roleScopes: keepRoleScopes(input.roleScopes, () => true),
     status: 'invited',
     createdAt: now.toISOString(),
   };

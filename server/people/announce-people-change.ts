@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { heldRoles, type Directory, type User } from '@form-approval/core';
 import type { Tx } from '../db';
+import { hasDepartmentMoved } from '../directory/department-moves';
 import type { DirectoryRows } from '../directory/directory-rows';
 import { publishLostAccess } from '../notifications/changes';
 
@@ -11,12 +12,10 @@ export function announcePeopleChange(tx: Tx, before: Directory, after: Directory
     if (!was) return false;
     const roles = heldRoles(person);
     if (heldRoles(was).some((role) => !roles.includes(role))) return true;
+    if (!isDeepStrictEqual(was.roleScopes, person.roleScopes)) return true;
     return !isDeepStrictEqual(before.lineageOf(was.departmentId), after.lineageOf(person.departmentId));
   }
 
-  const hasDepartmentMoved = saved.departments.some(
-    ({ id, parentId }) => before.departments.has(id) && before.departments.get(id)?.parentId !== parentId,
-  );
-  const candidates = hasDepartmentMoved ? [...after.people.values()] : saved.people;
+  const candidates = hasDepartmentMoved(before, after) ? [...after.people.values()] : saved.people;
   publishLostAccess(tx, candidates.filter(mayHaveLostAccess));
 }

@@ -5,12 +5,13 @@ import type { Caller } from '../sessions/authenticate';
 
 export async function listUsers(
   caller: Caller,
-  { q = '', status, cursor = '', limit }: Parsed<'GET /users', 'query'>,
+  { q = '', status, role, cursor = '', limit }: Parsed<'GET /users', 'query'>,
 ): Promise<Page<ListedUser>> {
   if (status === 'deactivated' && !isAdmin(caller.user)) return { items: [], nextCursor: null };
   const found = await findPeople(caller.directory, {
     typed: q,
-    accepts: (person) => (status ? person.status === status : person.status !== 'deactivated'),
+    accepts: (person) =>
+      (status ? person.status === status : person.status !== 'deactivated') && (!role || person.roles.includes(role)),
     after: Buffer.from(cursor, 'base64url').toString(),
     count: limit + 1,
   });

@@ -1,4 +1,11 @@
-import { pendingApprovals, stepsOfRound, waitingSince, type Flow, type StepState } from '@form-approval/core';
+import {
+  isSetAside,
+  pendingApprovals,
+  stepsOfRound,
+  waitingSince,
+  type Flow,
+  type StepState,
+} from '@form-approval/core';
 import type { RecordRow } from '../db/tables/forms';
 
 const LISTED_HOLDERS = 3;
@@ -11,6 +18,7 @@ export interface FlowSummary extends Pick<Flow, 'round' | 'currentStep' | 'submi
   holderIds: string[];
   holderCount: number;
   waitingSince?: string;
+  setAside?: boolean;
 }
 
 function summarizeFlow(flow: Flow): FlowSummary {
@@ -27,10 +35,15 @@ function summarizeFlow(flow: Flow): FlowSummary {
     holderIds: tasks.slice(0, LISTED_HOLDERS).map(({ approverId }) => approverId),
     holderCount: tasks.length,
     waitingSince: waitingSince(flow),
+    setAside: isSetAside(flow) || undefined,
   };
 }
 
 /** A flow is always written together with its summary. */
-export function flowColumns(flow: Flow): Pick<RecordRow, 'flow' | 'summary'> {
-  return { flow: JSON.stringify({ ...flow, version: undefined }), summary: JSON.stringify(summarizeFlow(flow)) };
+export function flowColumns(flow: Flow): Pick<RecordRow, 'flow' | 'summary' | 'setAside'> {
+  return {
+    setAside: isSetAside(flow) ? 1 : null,
+    flow: JSON.stringify({ ...flow, version: undefined }),
+    summary: JSON.stringify(summarizeFlow(flow)),
+  };
 }

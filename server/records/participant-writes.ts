@@ -11,8 +11,9 @@ const insertParticipant = prepared((db, row: Placeholders<ParticipantRow>) =>
     .onConflict((conflict) => conflict.doNothing()),
 );
 
-/** Someone has handled a form once they have decided on it or passed it on. */
+/** Someone has handled a form once they have decided on it, passed it on or added an approver. */
 function isHandling(event: RecordEvent): boolean {
+  if (event.type === 'approver_added') return true;
   return event.type === 'reassigned' ? event.reason === 'passed' : DECISIONS.some((type) => type === event.type);
 }
 

@@ -71,7 +71,7 @@ export async function presentRecord(
     attachments,
     comments: commentsOf(flow),
     commentCount,
-    upcoming: presentSteps(planUpcomingSteps(stored, routing)).map(({ approvers, ...step }) => ({
+    upcoming: presentSteps(planUpcomingSteps(stored, routing), template.route).map(({ approvers, ...step }) => ({
       ...step,
       approvers: brief ? approvers.slice(0, BRIEF_EXTENT.perStep) : approvers,
       approverCount: approvers.length,

@@ -1,4 +1,13 @@
-import { newFlow, notFound, planNextRound, resolveForm, routingOf, type PlannedStep } from '@form-approval/core';
+import {
+  newFlow,
+  notFound,
+  planNextRound,
+  resolveForm,
+  routingOf,
+  stageAt,
+  type PlannedStep,
+  type RouteStep,
+} from '@form-approval/core';
 import type { Parsed, PreviewStep, RoutePreview } from '@form-approval/core/api';
 import type { Services } from '../services';
 import type { Caller } from '../sessions/authenticate';
@@ -7,14 +16,21 @@ import { getTemplate } from '../templates/find-templates';
 import { formulaContextFor } from './formula-context';
 import { findRecord } from './stored-record';
 
-export function presentSteps(steps: PlannedStep[]): PreviewStep[] {
-  return steps.map(({ step: { order, name, rule }, outcome, people }) => ({
-    order,
-    name,
-    rule,
-    outcome,
-    approvers: people.map(({ id, name }) => ({ id, name })),
-  }));
+/** One of a plan's steps. It runs alongside only if an earlier step of its stage is asked too. */
+export function presentStep(
+  { step, outcome, people }: PlannedStep,
+  plan: PlannedStep[],
+  route: readonly RouteStep[],
+): PreviewStep {
+  const { order, name, rule, distinct } = step;
+  const isAskedBefore = (other: RouteStep): boolean =>
+    other.order < order && plan.some((planned) => planned.step.order === other.order && planned.outcome !== 'skipped');
+  const alongside = step.alongside && stageAt(route, order).some(isAskedBefore);
+  return { order, name, rule, alongside, distinct, outcome, approvers: people.map(({ id, name }) => ({ id, name })) };
+}
+
+export function presentSteps(plan: PlannedStep[], route: readonly RouteStep[]): PreviewStep[] {
+  return plan.map((planned) => presentStep(planned, plan, route));
 }
 
 export async function previewRoute(
@@ -34,5 +50,5 @@ export async function previewRoute(
   const lists = await services.lists.usedBy(caller.db, template.fields);
   const form = resolveForm(template.fields, values, formulaContextFor(caller.company, { ...routing, today }, lists));
   const { steps, problem } = planNextRound(flow, form, routing);
-  return { steps: presentSteps(steps), problem };
+  return { steps: presentSteps(steps, template.route), problem };
 }

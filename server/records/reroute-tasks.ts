@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { rerouteTasks, type Directory, type FlowContext, type User } from '@form-approval/core';
 import type { Tx } from '../db';
+import { hasDepartmentMoved } from '../directory/department-moves';
 import { enqueue, type Job } from '../jobs';
 import type { Services } from '../services';
 import { applyAction, contextFor } from './act-on-record';
@@ -77,9 +78,10 @@ interface SavedPeople {
 /** Call it in the unit that changes people or departments, after the change is saved. */
 export async function rerouteAfterPeopleChange(services: Services, tx: Tx, saved: SavedPeople): Promise<void> {
   const { before, after, people, exclusive } = saved;
-  const changedIds = people
-    .filter((person) => affectsOwnTasks(before.people.get(person.id), person))
-    .map(({ id }) => id);
+  const changed = people.filter((person) => affectsOwnTasks(before.people.get(person.id), person));
+  // A department that moves may leave the part of the company that someone holds a role for.
+  const scoped = hasDepartmentMoved(before, after) ? after.people.values().filter(({ roleScopes }) => roleScopes) : [];
+  const changedIds = [...changed, ...scoped].map(({ id }) => id);
   // Any change may give a stuck form someone to ask, or change whom a confidential one is kept from.
   const batches: Batch[] = [
     { selection: { kind: 'stuck' } },
@@ -93,9 +95,10 @@ export async function rerouteAfterPeopleChange(services: Services, tx: Tx, saved
   if (!exclusive) for (const batch of batches) await enqueue(tx, rerouting, batch, { now: services.clock() });
 }
 
-function affectsOwnTasks(before: User | undefined, { status, away, roles }: User): boolean {
+function affectsOwnTasks(before: User | undefined, { status, away, roles, roleScopes }: User): boolean {
   if (!before) return false;
-  const hasLostRole = before.roles.some((role) => !roles.includes(role));
+  const hasLostRole =
+    before.roles.some((role) => !roles.includes(role)) || !isDeepStrictEqual(roleScopes, before.roleScopes);
   return hasLostRole || status !== before.status || !isDeepStrictEqual(away, before.away);
 }
 

@@ -1,4 +1,4 @@
-import { decide, passTask, remind, withdraw } from '@form-approval/core';
+import { addApprover, decide, passTask, remind, removeApprover, setAside, withdraw } from '@form-approval/core';
 import type { FormRecord, RecordExtent } from '@form-approval/core/api';
 import contentDisposition from 'content-disposition';
 import type { FastifyRequest } from 'fastify';
@@ -21,6 +21,7 @@ import { saveRecord } from './save-record';
 import { commentOnRecord, viewRecord } from './side-actions';
 import { loadVisibleRecord, type StoredRecord } from './stored-record';
 import { submitRecord } from './submit-record';
+import { tryRoute } from './try-route';
 
 interface RecordCall {
   services: Services;
@@ -74,6 +75,7 @@ function applicantRoutes(app: App): void {
   route(app, 'POST /templates/:id/route-preview', ({ caller, params, body }) =>
     previewRoute(services, caller, params.id, body),
   );
+  route(app, 'POST /templates/try-route', ({ caller, body }) => tryRoute(services, caller, body));
   route(app, 'POST /records', async (call) => present(call, await saveRecord(services, call.caller, call.body)));
   route(app, 'POST /records/:id/submit', async (call) =>
     present(call, await submitRecord(services, call.caller, call.params.id, call.body)),
@@ -88,6 +90,15 @@ function actionRoutes(app: App): void {
   );
   route(app, 'POST /records/:id/pass', (call) =>
     act(call, (flow, context) => passTask(flow, { ...call.body, actorId: call.caller.user.id }, context)),
+  );
+  route(app, 'POST /records/:id/add-approver', (call) =>
+    act(call, (flow, context) => addApprover(flow, { ...call.body, actorId: call.caller.user.id }, context)),
+  );
+  route(app, 'POST /records/:id/remove-approver', (call) =>
+    act(call, (flow, context) => removeApprover(flow, { ...call.body, actorId: call.caller.user.id }, context)),
+  );
+  route(app, 'POST /records/:id/set-aside', (call) =>
+    act(call, (flow, context) => setAside(flow, call.caller.user.id, context)),
   );
   route(app, 'POST /records/:id/withdraw', (call) =>
     act(call, (flow, context) => withdraw(flow, call.caller.user.id, context)),

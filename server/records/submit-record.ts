@@ -71,7 +71,8 @@ export function submitRecord(
 
     // The counter is locked from here to the commit, so it is taken last.
     const serialNo = record.serialNo ?? (await nextSerialNumber(tx, serialSeries(template.category, context.today)));
-    const listing = { serialNo, position, browsable: template.confidential ? 0 : 1 } as const;
+    const departmentId = outcome.flow.snapshot?.departmentId ?? null;
+    const listing = { serialNo, position, departmentId, browsable: template.confidential ? 0 : 1 } as const;
     return storeOutcome(tx, { ...next, serialNo }, outcome, context, { ...columns, ...(isFirst && listing) });
   });
 }

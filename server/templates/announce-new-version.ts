@@ -8,6 +8,6 @@ import { mayBrowse } from './find-templates';
 export function announceNewVersion(tx: Tx, directory: Directory, previous: Template, next: Template): void {
   if (previous.confidential === next.confidential && isDeepStrictEqual(previous.browseScope, next.browseScope)) return;
   const hasLostAccess = (person: User): boolean =>
-    mayBrowse(previous, person, directory) && !mayBrowse(next, person, directory);
+    mayBrowse(previous, person, directory) && (!!person.roleScopes || !mayBrowse(next, person, directory));
   publishLostAccess(tx, [...directory.people.values()].filter(hasLostAccess));
 }

@@ -3,6 +3,7 @@ import {
   isInBrowseScope,
   isInScope,
   notFound,
+  readsFormsFrom,
   type Directory,
   type Template,
   type TemplateOutline,
@@ -50,8 +51,19 @@ export function mayUse(current: Access, user: User, directory: Directory): boole
   return current.status === 'published' && isInScope(current.useScope, user, directory);
 }
 
+/** Whether they may browse any of the template's records. `mayBrowseRecord` says which. */
 export function mayBrowse(current: Access, user: User, directory: Directory): boolean {
   return !current.confidential && isInBrowseScope(current.browseScope, user, directory);
+}
+
+/** `departmentId` is the one that the record was sent from. A draft has none. */
+export function mayBrowseRecord(
+  current: Access,
+  departmentId: string | undefined,
+  user: User,
+  directory: Directory,
+): boolean {
+  return !current.confidential && !!departmentId && readsFormsFrom(departmentId, current.browseScope, user, directory);
 }
 
 export async function listUsable(services: Services, { db, user, directory }: Caller): Promise<TemplateOutline[]> {

@@ -10,6 +10,7 @@ import { live } from './live';
 import { newestRecords } from './newest-records';
 import { queryableRecords } from './queryable-records';
 import { recordLinks } from './record-links';
+import { roleScopes } from './role-scopes';
 import { serialSearch } from './serial-search';
 import { sharedLists } from './shared-lists';
 import { staffDetails } from './staff-details';
@@ -34,4 +35,5 @@ export const migrations: Record<string, Migration> = {
   sharedLists,
   staffDetails,
   fileDigests,
+  roleScopes,
 };

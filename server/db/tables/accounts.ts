@@ -38,6 +38,8 @@ export interface UserRow {
   roles: string;
   /** JSON, or null for none. */
   standsIn: string | null;
+  /** JSON, or null when every role is held for everyone. */
+  roleScopes: string | null;
   /** Set while someone has yet to read that an upgrade made them a stand-in. */
   standInNotice: 1 | null;
   status: 'invited' | 'active' | 'deactivated';

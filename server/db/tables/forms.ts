@@ -35,7 +35,9 @@ export interface RecordRow {
   position: string;
   /** Submitted, and not confidential. */
   browsable: 0 | 1;
-  /** These four follow from the flow, and are kept for the indexes. */
+  /** These six follow from the flow, and are kept for the queries. */
+  departmentId: string | null;
+  setAside: 1 | null;
   status: RecordStatus;
   segment: Segment;
   waitingPosition: string | null;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { EndpointName } from '@form-approval/core/api';
 import { PASSWORD, upload, type TestServer } from '../../testing';
-import { decisionOn, publishForm, saveDraft, submitForm, templateWith, userStep } from '../../testing/forms';
+import { decideOn, decisionOn, publishForm, saveDraft, submitForm, templateWith, userStep } from '../../testing/forms';
 
 export type Furnished = Awaited<ReturnType<typeof furnishCompany>>;
 export type IdName = keyof Furnished['ids'];
@@ -38,6 +38,12 @@ export async function furnishCompany(server: TestServer, mark: string) {
   const record = await submitForm(employee, template, { note: mark });
   await submitForm(employee, template, { note: mark, about: record.id });
   const comment = await employee.call('POST /records/:id/comments', { params: record, body: { body: mark } });
+  const added = await admin.call('POST /users', { body: { name: mark, email: `added.${randomUUID()}@example.com` } });
+  const { approvals } = await admin.call('POST /records/:id/add-approver', {
+    params: record,
+    body: { approvalId: decisionOn(record, admin).body.approvalId, userId: added.user.id, when: 'after' },
+  });
+  const returned = await decideOn(await submitForm(employee, template, { note: mark }), admin, 'returned');
   const device = randomUUID();
   await employee.call('POST /devices', { body: { pushId: device, platform: 'ios' } });
 
@@ -51,6 +57,8 @@ export async function furnishCompany(server: TestServer, mark: string) {
     attachment: attachment.id,
     record: record.id,
     approval: decisionOn(record, admin).body.approvalId,
+    addedApproval: approvals.at(-1)?.id ?? '',
+    returned: returned.id,
     comment: comment.id,
     device,
   };
@@ -98,7 +106,14 @@ export function sampleCalls(ids: Furnished['ids']): Record<SignedInEndpoint, Sam
     'GET /users/:id': user,
     'POST /users': {
       by,
-      body: { name: 'New', email: 'new@example.com', departmentId: ids.department, managerId: ids.user },
+      body: {
+        name: 'New',
+        email: 'new@example.com',
+        departmentId: ids.department,
+        managerId: ids.user,
+        roles: ['hr'],
+        roleScopes: { hr: [ids.department] },
+      },
     },
     'PATCH /users/:id': { by, ...user, body: { departmentId: ids.department, status: 'deactivated' } },
     'POST /users/:id/invitation': { by, ...user },
@@ -138,6 +153,10 @@ export function sampleCalls(ids: Furnished['ids']): Record<SignedInEndpoint, Sam
       body: { values: {}, recordId: ids.draft },
       mayBeForeign: ['draft'],
     },
+    'POST /templates/try-route': {
+      by,
+      body: { template: templateWith({ route: [userStep({ id: ids.user })] }), applicantId: ids.user, values: {} },
+    },
 
     'GET /records': { by, query: { view: 'browse', templateId: ids.template }, mayBeForeign: ['template'] },
     'GET /records/counts': {},
@@ -159,6 +178,13 @@ export function sampleCalls(ids: Furnished['ids']): Record<SignedInEndpoint, Sam
     'POST /records/:id/view': { by, ...record },
     'POST /records/:id/remind': record,
     'POST /records/:id/pass': { by, ...record, body: task },
+    'POST /records/:id/add-approver': {
+      by,
+      ...record,
+      body: { approvalId: ids.approval, userId: ids.user, when: 'after' },
+    },
+    'POST /records/:id/remove-approver': { by, ...record, body: { approvalId: ids.addedApproval } },
+    'POST /records/:id/set-aside': { params: { id: ids.returned } },
     'POST /records/:id/reassign': { by, ...record, body: task },
     'POST /records/:id/comments': { ...record, body: { id: ids.comment, body: 'ours' }, mayBeForeign: ['comment'] },
 

@@ -51,8 +51,11 @@ export function planImport(directory: Directory, rows: StaffRow[], now: Date): I
   return planner.finish();
 }
 
-/** The listed job roles replace a person's own, and are really held. A stand-in goes on covering the others. */
-function importedRoles(before: User, listed: string[] = []): Pick<User, 'roles' | 'standsIn'> {
+/**
+ * The listed job roles replace a person's own, and are really held. A stand-in goes on covering the others, and a role
+ * that is held for chosen departments stays so.
+ */
+function importedRoles(before: User, listed: string[] = []): Pick<User, 'roles' | 'standsIn' | 'roleScopes'> {
   if (listed.length === 0) return { roles: before.roles, standsIn: before.standsIn };
   const removeRoles = heldRoles(before).filter((role) => role !== ADMIN_ROLE && !listed.includes(role));
   return changeRoles(before, { addRoles: listed, removeRoles });

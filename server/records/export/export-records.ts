@@ -60,7 +60,7 @@ export async function countExport(
 ): Promise<Reply<'GET /records/export/count'>> {
   const template = await requireBrowsable(services, caller, filter.templateId);
   const search = await readFilter(filter, caller.directory);
-  const { length } = await searchView(caller.db, browseView(caller.db, [template]), search, MOST_COUNTED + 1);
+  const { length } = await searchView(caller.db, browseView(caller, [template]), search, MOST_COUNTED + 1);
   return { count: Math.min(length, MOST_COUNTED), more: length > MOST_COUNTED };
 }
 
@@ -72,13 +72,15 @@ async function requireBrowsable(services: Services, { db, user, directory }: Cal
 
 async function* matchingRecords(
   services: Services,
-  { db }: Caller,
+  caller: Caller,
   template: Template,
   search: Search,
 ): AsyncGenerator<StoredRecord> {
+  const { db } = caller;
+  const view = browseView(caller, [template]);
   let ceiling: string | undefined = search.ceiling;
   while (ceiling !== undefined) {
-    const positions = await searchView(db, browseView(db, [template]), { ...search, ceiling }, BATCH_RECORDS);
+    const positions = await searchView(db, view, { ...search, ceiling }, BATCH_RECORDS);
     for (const row of await rowsAt(db, positions, ['id', ...RECORD_COLUMNS])) yield await recordFrom(services, db, row);
     ceiling = positions[BATCH_RECORDS - 1];
     await nextTurn();

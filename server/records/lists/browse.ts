@@ -1,7 +1,8 @@
-import { SEGMENT_OF, SEGMENTS, type Template } from '@form-approval/core';
+import { browsedDepartments, SEGMENT_OF, SEGMENTS, type Template } from '@form-approval/core';
 import { sql } from 'kysely';
 import type { CompanyDb } from '../../db';
-import { matching, within, type Condition, type Search, type Span } from './filters';
+import type { Caller } from '../../sessions/authenticate';
+import { matching, newestOf, within, type Condition, type Search, type Span } from './filters';
 import type { View } from './search-view';
 
 /** Looking up one person's forms takes about as long as scanning this many records. */
@@ -10,26 +11,67 @@ const LEAST_DEPTH = 8;
 const DEPTH_GROWTH = 4;
 const WHOLE_DAY = 'yyyyMMdd'.length;
 
-type BrowsedTemplate = Pick<Template, 'id' | 'category'>;
+type BrowsedTemplate = Pick<Template, 'id' | 'category' | 'browseScope'>;
+
+/** Some templates whose records someone browses: all of them, or only those sent from `departmentIds`. */
+interface Reach {
+  templates: BrowsedTemplate[];
+  departmentIds: string[] | undefined;
+}
+
+/** The runs of an index that are each in order: one for each template, or for each template in each department. */
+interface Runs {
+  templateIds: string[];
+  departmentIds: string[] | undefined;
+}
 
 /** Written as the partial indexes have it. */
 const isBrowsable: Condition = (eb) => eb('browsable', '=', sql.lit(1));
 
-export function browseView(db: CompanyDb, templates: BrowsedTemplate[]): View {
-  const templateIds = templates.map(({ id }) => id);
+function reachesOf({ user, directory }: Caller, templates: BrowsedTemplate[]): Reach[] {
+  const reaches = new Map<string | undefined, Reach>();
+  for (const template of templates) {
+    const departmentIds = browsedDepartments(template.browseScope, user, directory);
+    const key = departmentIds?.join();
+    if (!reaches.has(key)) reaches.set(key, { templates: [], departmentIds });
+    reaches.get(key)?.templates.push(template);
+  }
+  return [...reaches.values()];
+}
+
+function sentFrom(db: CompanyDb, departmentIds: string[] | undefined): Condition[] {
+  return departmentIds ? [() => db.isAmongUnindexed('departmentId', departmentIds)] : [];
+}
+
+/** What the caller may browse of these templates' records. */
+export function browseView(caller: Caller, browsed: BrowsedTemplate[]): View {
+  const { db } = caller;
+  const reaches = reachesOf(caller, browsed);
+  const isIn =
+    ({ templates, departmentIds }: Reach): Condition =>
+    (eb) => {
+      const templateIds = templates.map(({ id }) => id);
+      return eb.and([
+        db.isAmongUnindexed('templateId', templateIds),
+        ...sentFrom(db, departmentIds).map((is) => is(eb)),
+      ]);
+    };
   return {
-    holds: (eb) => eb.and([isBrowsable(eb), db.isAmongUnindexed('templateId', templateIds)]),
-    newest: (search, count) => browsePositions(db, templates, search, count),
+    holds: (eb) => eb.and([isBrowsable(eb), eb.or(reaches.map((reach) => isIn(reach)(eb)))]),
+    async newest(search, count) {
+      const found = await Promise.all(reaches.map((reach) => browsePositions(db, reach, search, count)));
+      return newestOf(found.flat(), count);
+    },
   };
 }
 
 /**
  * The positions of the newest `count` matching records of these templates. One index finds the candidates: the serial
- * numbers', the applicants' or the templates'. The other filters are checked on each candidate.
+ * numbers', the applicants', the departments' or the templates'. The other filters are checked on each candidate.
  */
 async function browsePositions(
   db: CompanyDb,
-  templates: BrowsedTemplate[],
+  { templates, departmentIds }: Reach,
   search: Search,
   count: number,
 ): Promise<string[]> {
@@ -54,11 +96,17 @@ async function browsePositions(
   };
 
   const inTemplates: Condition = () => db.isAmongUnindexed('templateId', templateIds);
-  if (isSerialOfOneDay) return newest([matching(db, { serial, status }), inTemplates], search, count);
+  const inReach = [inTemplates, ...sentFrom(db, departmentIds)];
+  if (isSerialOfOneDay) return newest([matching(db, { serial, status }), ...inReach], search, count);
 
   const inSegments: Condition = (eb) => eb('segment', 'in', status ? [SEGMENT_OF[status]] : SEGMENTS);
-  const byApplicant = [matching(db, { applicantIds, status }), inSegments, inTemplates];
+  const byApplicant = [matching(db, { applicantIds, status }), inSegments, ...inReach];
+  // Most records are approved ones. For any other status, its index narrows the search more than the departments' does.
+  const isByDepartment = departmentIds !== undefined && (status ?? 'approved') === 'approved';
+  const runs = { templateIds, departmentIds: isByDepartment ? departmentIds : undefined };
   const byTemplate: Condition[] = [() => db.isAmong('templateId', templateIds), matching(db, { status })];
+  if (isByDepartment) byTemplate.push(() => db.isAmong('departmentId', departmentIds));
+  else byTemplate.push(...sentFrom(db, departmentIds));
   if (serial) byTemplate.push(() => sql`"serialNo" like ${`${serial.serialStart}%`}`);
   if (applicantIds) byTemplate.push(() => db.isAmongUnindexed('applicantId', applicantIds));
 
@@ -66,12 +114,12 @@ async function browsePositions(
   const arePeopleFew = (): boolean =>
     applicantIds !== undefined && applicantIds.length * RECORDS_PER_SEEK <= depth * templateIds.length;
 
-  if (templateIds.length === 1 && !applicantIds) return newest(byTemplate, search, count);
+  if (templateIds.length === 1 && !isByDepartment && !applicantIds) return newest(byTemplate, search, count);
 
   // Reads ever deeper into the templates' records, unless reading each named person's has become the shorter way.
   const found: string[] = [];
   for (let { ceiling } = search; found.length < count && ceiling > search.floor; depth *= DEPTH_GROWTH) {
-    const floor = arePeopleFew() ? search.floor : await floorAtDepth(db, templateIds, { ...search, ceiling }, depth);
+    const floor = arePeopleFew() ? search.floor : await floorAtDepth(db, runs, { ...search, ceiling }, depth);
     found.push(...(await newest(arePeopleFew() ? byApplicant : byTemplate, { floor, ceiling }, count - found.length)));
     ceiling = floor;
   }
@@ -79,13 +127,21 @@ async function browsePositions(
 }
 
 /**
- * The indexes order each template's records apart, and neither database merges them. So this finds a position above
- * which no template has more than `depth` records, and only those few need sorting, however many there are in all.
+ * The indexes order each run's records apart, and neither database merges them. So this finds a position above
+ * which no run has more than `depth` records, and only those few need sorting, however many there are in all.
  */
-async function floorAtDepth(db: CompanyDb, templateIds: string[], search: Search, depth: number): Promise<string> {
+async function floorAtDepth(
+  db: CompanyDb,
+  { templateIds, departmentIds }: Runs,
+  search: Search,
+  depth: number,
+): Promise<string> {
   const { floor } = await db
     .selectFrom('templates')
     .where(db.isAmong('templates.id', templateIds))
+    .$if(!!departmentIds, (query) =>
+      query.innerJoin('departments', (join) => join.on(db.isAmong('departments.id', departmentIds ?? []))),
+    )
     .select((eb) =>
       eb.fn
         .max(
@@ -93,6 +149,9 @@ async function floorAtDepth(db: CompanyDb, templateIds: string[], search: Search
             .selectFrom('records')
             .select('position')
             .whereRef('records.templateId', '=', 'templates.id')
+            .$if(!!departmentIds, (query) =>
+              query.where('records.departmentId', '=', sql.ref<string>('departments.id')),
+            )
             .where(isBrowsable)
             .where(matching(db, { status: search.status }))
             .where(within(search))

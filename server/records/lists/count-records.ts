@@ -16,12 +16,13 @@ const selectCounts = prepared((db, { userIds }: Placeholders<{ userIds: string[]
         .select(count)
         .whereRef('applicantId', '=', 'users.id')
         .where('segment', '=', 'returned')
+        .where('setAside', 'is', null)
         .as('returned'),
     ])
     .$castTo<Counts & { id: string }>();
 });
 
-/** Counts, for each of these people, the forms that wait for them and those of their own that stand returned. */
+/** Counts, for each of these people, the forms that wait for them and their returned forms that are not set aside. */
 export async function countRecords(db: CompanyDb, userIds: string[]): Promise<(userId: string) => Counts> {
   const rows = await selectCounts(db, { userIds }).execute();
   const counts = new Map(rows.map(({ id, todo, returned }) => [id, { todo, returned }]));

@@ -26,7 +26,7 @@ async function positionFinder(
   const views = {
     mine: () => myFormsView(caller, segment),
     handled: () => participantView(caller, 'handled'),
-    browse: async () => browseView(caller.db, await listBrowsable(services, caller)),
+    browse: async () => browseView(caller, await listBrowsable(services, caller)),
   };
   const chosen = await views[view]();
   return (after, count) =>

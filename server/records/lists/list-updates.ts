@@ -1,7 +1,7 @@
 import type { Template } from '@form-approval/core';
 import type { ListUpdate } from '@form-approval/core/api';
 import type { Services } from '../../services';
-import { findCurrent, mayBrowse } from '../../templates/find-templates';
+import { findCurrent, mayBrowseRecord } from '../../templates/find-templates';
 import { countRecords } from './count-records';
 import { loadListedRecords } from './listed-records';
 
@@ -35,7 +35,7 @@ export async function loadListUpdates(
   return (userId, recordId) => {
     const [record, user, counts] = [listed.get(recordId), directory.present(userId), countsOf(userId)];
     if (!record || !user || record.isKeptFrom(userId)) return { positions: {}, counts };
-    const { row, position, browsable } = record;
+    const { row, position, browsable, departmentId } = record;
     const isApplicant = row.applicant.id === userId;
     // Someone else may have used the id of a deleted draft again.
     if (row.status === 'draft' && !isApplicant) return { positions: {}, counts };
@@ -43,7 +43,7 @@ export async function loadListUpdates(
     const positions = {
       todo: taskPositions.get(userId + recordId),
       mine: isApplicant ? position : undefined,
-      browse: browsable && template && mayBrowse(template, user, directory) ? position : undefined,
+      browse: browsable && template && mayBrowseRecord(template, departmentId, user, directory) ? position : undefined,
     };
     return { row, positions, counts };
   };

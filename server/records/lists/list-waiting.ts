@@ -45,21 +45,23 @@ export async function listWaiting(
   for (const row of await rowsAt(db, positions.slice(0, limit), COLUMNS)) {
     const flow = flowFrom(row);
     const template = await services.templates.version(db, row.templateId, row.templateVersion);
+    const vacantStep = findVacantStep(flow);
+    const step = vacantStep ?? openSteps(flow)[0];
     items.push({
       id: flow.id,
       serialNo: row.serialNo ?? undefined,
       title: template.name,
       category: template.category,
       icon: template.icon,
-      currentStep: flow.currentStep,
-      stepName: openSteps(flow)[0]?.name ?? '',
+      currentStep: step?.order ?? flow.currentStep,
+      stepName: step?.name ?? '',
       waitingSince: waitingSince(flow) ?? row.updatedAt,
       tasks: pendingApprovals(flow).map(({ id, approverId }) => ({
         approvalId: id,
         holder: directory.refTo(approverId),
         deactivated: !directory.present(approverId),
       })),
-      vacant: findVacantStep(flow) !== undefined,
+      vacant: vacantStep !== undefined,
       neededRole: findNeededRole(flow, routingOf(flow, template, directory)),
       confidential: template.confidential,
       canReassign: flow.applicantId !== user.id,

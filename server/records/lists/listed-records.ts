@@ -11,6 +11,7 @@ export interface ListedRecord {
   /** Its place in every view but To Do. */
   position: string;
   browsable: boolean;
+  departmentId: string | undefined;
   /** Having taken part is enough to read a record, unless it is confidential. This says who may then. */
   isKeptFrom: (userId: string) => boolean;
 }
@@ -19,7 +20,7 @@ const selectListed = prepared((db, { ids }: Placeholders<{ ids: string[] }>) =>
   db
     .selectFrom('records')
     .select(['id', 'templateId', 'templateVersion', 'applicantId', 'serialNo', 'urgent', 'revision', 'version'])
-    .select(['updatedAt', 'position', 'browsable', 'status', 'summary', 'keyValues'])
+    .select(['updatedAt', 'position', 'browsable', 'departmentId', 'status', 'summary', 'keyValues'])
     // The readers of a confidential form depend on today's people, so they cannot be stored.
     .select(sql<string | null>`case when browsable = 0 and "serialNo" is not null then flow end`.as('confidentialFlow'))
     .where(db.isAmong('id', ids)),
@@ -60,6 +61,7 @@ export async function loadListedRecords(
       row,
       position,
       browsable: stored.browsable === 1,
+      departmentId: stored.departmentId ?? undefined,
       isKeptFrom: (userId) => readerIds?.has(userId) === false,
     });
   }

@@ -59,6 +59,7 @@ function convertRecord(
     records: [
       {
         ...record,
+        departmentId: flow.snapshot?.departmentId ?? null,
         version: timeline.length,
         commentCount: comments.length,
         summary: summaryOf(flow),

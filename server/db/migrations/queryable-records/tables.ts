@@ -19,6 +19,8 @@ export async function createTables(schema: Schema): Promise<void> {
       updatedAt: 'text',
       position: 'text',
       browsable: 'integer',
+      departmentId: 'text?',
+      setAside: 'integer?',
       status: 'text',
       segment: 'text',
       waitingPosition: 'text?',
@@ -59,7 +61,8 @@ export async function createIndexes(schema: Schema): Promise<void> {
   // Columns after `position` let a filter be answered from the index alone.
   await index('by_applicant', ['applicantId', 'segment', 'position', 'templateId', 'status', 'browsable']);
   await index('by_template', ['templateId', 'position', 'serialNo', 'applicantId'], 'browsable = 1');
-  await index('by_status', ['templateId', 'status', 'position', 'applicantId'], 'browsable = 1');
+  await index('by_status', ['templateId', 'status', 'position', 'applicantId', 'departmentId'], 'browsable = 1');
+  await index('by_department', ['departmentId', 'templateId', 'position'], 'browsable = 1');
   await index('by_serial', ['serialNo', 'position', 'templateId', 'browsable'], '"serialNo" is not null');
   await index('waiting', ['waitingPosition'], '"waitingPosition" is not null');
   await index('approved', ['templateId', 'updatedAt', 'approvedInMs'], '"approvedInMs" is not null');
