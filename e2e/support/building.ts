@@ -11,8 +11,9 @@ export async function choose(page: Page | Locator, label: string, option: string
   await input(page, label).selectOption({ label: option });
 }
 
+/** On a table's screen it adds a column. */
 export async function addField(page: Page, label: string, type = 'Text'): Promise<void> {
-  await button(page, 'Add field').tap();
+  await button(page, /^Add (field|column)$/).tap();
   const dialog = page.getByRole('dialog');
   await input(dialog, 'Label').fill(label);
   await choose(dialog, 'Type', type);
@@ -26,4 +27,36 @@ export const turnOn = (page: Page, name: string): Promise<void> => page.getByRol
 export async function publish(page: Page, version: number): Promise<void> {
   await button(page, 'Publish').tap();
   await expect(shown(page, `Version ${version} is published.`)).toBeVisible();
+}
+
+/** From the list of templates to a new one's empty list of fields. */
+export async function startTemplate(page: Page, name: string): Promise<void> {
+  await button(page, 'Start blank').tap();
+  await input(page, 'Name').fill(name);
+  await openPart(page, 'Fields');
+}
+
+/** These are of no use without settings, so the Builder opens them at once. */
+const OPENED_TYPES = ['One choice', 'Several choices', 'Table', 'Note'];
+
+/** Adds a field or a column, and runs `setUp` on its own screen. */
+export async function buildField(page: Page, label: string, type: string, setUp: () => Promise<void>): Promise<void> {
+  await addField(page, label, type);
+  if (!OPENED_TYPES.includes(type)) await rows(page).getByText(label, { exact: true }).tap();
+  await expect(button(page, `Remove ${label}`)).toBeVisible();
+  await setUp();
+  await button(page, 'Done').tap();
+  await expect(button(page, `Remove ${label}`)).toHaveCount(0);
+}
+
+export function addChoice(page: Page, label: string, ...options: string[]): Promise<void> {
+  return buildField(page, label, 'One choice', () => input(page, 'Options').fill(options.join('\n')));
+}
+
+export function addFormula(page: Page, label: string, type: 'Number' | 'Money', formula: string): Promise<void> {
+  return buildField(page, label, type, async () => {
+    await choose(page, 'Calculation', 'A formula…');
+    await input(page, 'Formula').fill(formula);
+    await expect(shown(page, /^Sample result: /)).toBeVisible();
+  });
 }
