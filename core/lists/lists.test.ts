@@ -38,6 +38,30 @@ test('a column says which decimal mark it uses, and a doubt is pointed out', () 
   expect(ratesIn(['1,234', '7']).notes).toEqual(['In “Rate”, 1,234 is read as 1234.']);
 });
 
+test('numbers are read as a spreadsheet shows them, and codes stay text', () => {
+  expect(rates(['$0.45', '£1,200.50', '19%', '0.7 %', '6.5E-05', '０．４５'])).toEqual([
+    0.45, 1200.5, 0.19, 0.007, 0.000065, 0.45,
+  ]);
+  expect(rates(['0,30 €', '1,125 €'])).toEqual([0.3, 1.125]);
+  const codes = ['12E3', '$', '0042', '4-5', '10 km'];
+  expect(rates(codes)).toEqual(codes);
+});
+
+test('headings under a row of groups are found, and a total or a text among numbers is pointed out', () => {
+  const { items, notes } = read([
+    ['Details', 'Values'],
+    ['Name', 'Rate'],
+    ['Car', 1],
+    ['Van', '#DIV/0!'],
+    ['Total', 1],
+  ]);
+  expect(items[0]).toEqual({ name: 'Car', active: true, columns: { Rate: 1 } });
+  expect(notes.slice(1)).toEqual([
+    expect.stringContaining('“#DIV/0!” is not a number'),
+    expect.stringContaining('“Total”'),
+  ]);
+});
+
 test('each faulty row is named as the spreadsheet numbers it', () => {
   const rows = [['Name', 'Active'], ['Car'], [], ['car'], ['', 'yes'], ['Van', 'maybe']];
   expect(read(rows).problems).toEqual([

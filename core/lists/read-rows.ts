@@ -26,18 +26,24 @@ export interface ReadRows {
 
 const YES = /^(|yes|y|true|1|active)$/i;
 const NO = /^(no|n|false|0|inactive)$/i;
+const TOTAL = /^((grand )?total|sum):?$/i;
 
 const filledIn = (row: Row): number => row.filter((cell) => cell !== '').length;
+
+const isNameHeading = (cell: ListCell): boolean => isSameText(String(cell), 'name');
 
 /** Where the table starts, below any title. A title fills one cell, and so does an item with nothing in its columns. */
 function headingIndexOf(rows: readonly Row[]): number {
   const firstWide = rows.findIndex((row) => filledIn(row) > 1);
-  return firstWide >= 0 ? firstWide : rows.findIndex((row) => filledIn(row) > 0);
+  if (firstWide < 0) return rows.findIndex((row) => filledIn(row) > 0);
+  // Headings may stand in groups, under a row that names the groups.
+  const isGrouped = !rows[firstWide]?.some(isNameHeading) && rows[firstWide + 1]?.some(isNameHeading);
+  return isGrouped ? firstWide + 1 : firstWide;
 }
 
 export function guessLayout(rows: readonly Row[]): RowLayout {
   const first = rows[headingIndexOf(rows)] ?? [];
-  const named = first.findIndex((cell) => isSameText(String(cell), 'name'));
+  const named = first.findIndex(isNameHeading);
   const isAllWords = first.every((cell) => typeof readListCell(cell, 'en') === 'string');
   const firstFilled = first.findIndex((cell) => cell !== '');
   return {
@@ -71,7 +77,10 @@ export function readRows(rows: readonly Row[], { hasHeadings, nameColumn }: RowL
     const shown = localeShownBy(cells);
     const doubtful = shown ? undefined : cells.find(isAmbiguousNumber);
     if (doubtful) notes.push(`In “${name}”, ${doubtful} is read as ${readListCell(doubtful, locale)}.`);
-    return { name, cells: cells.map((cell) => readListCell(cell, shown ?? locale)) };
+    const read = cells.map((cell) => readListCell(cell, shown ?? locale));
+    const stray = textAmongNumbers(read);
+    if (stray) notes.push(`In “${name}”, “${stray}” is not a number, so a formula cannot calculate with it.`);
+    return { name, cells: read };
   });
 
   const columnNames = columns.map(({ name }) => name);
@@ -90,7 +99,15 @@ export function readRows(rows: readonly Row[], { hasHeadings, nameColumn }: RowL
     );
     return { name, active: !NO.test(active), ...(filled.length > 0 && { columns: Object.fromEntries(filled) }) };
   });
+  const last = items.at(-1)?.name ?? '';
+  if (TOTAL.test(last)) notes.push(`The last row, “${last}”, will be an item that people can choose.`);
   return { headings, columnNames, items, notes, problems };
+}
+
+/** The first text in a column that mostly holds numbers. A code such as 0042 does not count. */
+function textAmongNumbers(cells: Row): string | undefined {
+  const texts = cells.filter((cell): cell is string => typeof cell === 'string' && /\D/.test(cell));
+  return cells.filter((cell) => typeof cell === 'number').length > texts.length ? texts[0] : undefined;
 }
 
 function checkRow(cells: Row, name: string, active: string, earlierRow: number | undefined): string | undefined {
