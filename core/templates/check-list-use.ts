@@ -1,4 +1,5 @@
-import { rowsOf, type Field, type SettingProblems } from '../forms';
+import { offersCurrencies, rowsOf, type Field, type SettingProblems } from '../forms';
+import { currencyChoiceOf } from '../forms/formulas/currencies';
 import type { Lists } from '../lists';
 import { checkListedChoice } from '../lists/listed-choices';
 
@@ -10,7 +11,7 @@ function presetOf({ default: preset }: Field): unknown {
 export function checkListUse(fields: readonly Field[], lists: Lists): SettingProblems {
   const problems: SettingProblems = {};
 
-  function check(field: Field, path: string): void {
+  function check(field: Field, path: string, table?: Field): void {
     const { listId, columns = [] } = field;
     const rows = rowsOf(field, presetOf(field));
     const presetProblem =
@@ -27,7 +28,11 @@ export function checkListUse(fields: readonly Field[], lists: Lists): SettingPro
         .find(Boolean);
     if (presetProblem) problems[`${path}.default`] = presetProblem;
     if (listId && !lists.has(listId)) problems[`${path}.listId`] = 'There is no such shared list.';
-    columns.forEach((column, index) => check(column, `${path}.columns.${index}`));
+    const choice = currencyChoiceOf({ field, table }, { fields })?.field;
+    if (choice?.listId && !offersCurrencies(choice, lists)) {
+      problems[`${path}.currencyField`] = `The items of “${choice.label}” must be codes, such as EUR and USD.`;
+    }
+    columns.forEach((column, index) => check(column, `${path}.columns.${index}`, field));
   }
 
   fields.forEach((field, index) => check(field, `fields.${index}`));

@@ -120,3 +120,10 @@ export function followOption(
   const rewordAll = (value: unknown): unknown => (Array.isArray(value) ? value.map<unknown>(reword) : reword(value));
   return { ...followed, fields: mapDefaultValues(followed.fields, place, rewordAll) };
 }
+
+/** The items of a shared list that the template's conditions and formulas test for. */
+export function itemsTestedBy(definition: TemplateDefinition, listId: string): string[] {
+  return rulesOf(definition)
+    .flatMap((rule) => singlesOf(rule).flatMap((single) => findOptionTests(treeOf(single, rule.reach), rule.reach)))
+    .flatMap(({ field, literal }) => (field.listId === listId && literal.value !== '' ? literal.value : []));
+}

@@ -1,28 +1,9 @@
-import { notFound, Refusal, type TemplateDefinition } from '@form-approval/core';
+import { notFound, Refusal } from '@form-approval/core';
 import { auditEntry } from '../audit/audit-entry';
 import type { Tx } from '../db';
 import type { Services } from '../services';
 import type { Caller } from '../sessions/authenticate';
-
-/** Earlier versions count, since a returned form is resubmitted on its own version. */
-async function findTemplateUsing(tx: Tx, listId: string): Promise<TemplateDefinition | undefined> {
-  // A list's id is a UUID, so it holds none of LIKE's wildcards.
-  const mention = `%"listId":"${listId}"%`;
-  const row =
-    (await tx
-      .selectFrom('templates')
-      .select('workingCopy as json')
-      .where('workingCopy', 'like', mention)
-      .limit(1)
-      .executeTakeFirst()) ??
-    (await tx
-      .selectFrom('templateVersions')
-      .select('definition as json')
-      .where('definition', 'like', mention)
-      .limit(1)
-      .executeTakeFirst());
-  return row?.json ? (JSON.parse(row.json) as TemplateDefinition) : undefined;
-}
+import { findTemplateUsing } from './list-use';
 
 export function deleteList({ store, clock }: Services, { company, user }: Caller, id: string): Promise<void> {
   async function remove(tx: Tx): Promise<void> {

@@ -13,14 +13,16 @@ import type { Tx } from '../db';
 import type { Services } from '../services';
 import type { Caller } from '../sessions/authenticate';
 import { listSummaries } from './find-lists';
+import { requireTestedItems } from './list-use';
 
 /** Creates a list or replaces it. Every form follows at once, with no new version of its template. */
 export function saveList(
-  { store, clock }: Services,
+  services: Services,
   { company, user }: Caller,
   id: string,
   { name, items, revision }: ListDefinition & { revision?: number },
 ): Promise<SharedList> {
+  const { store, clock } = services;
   const problems = checkListItems(items);
   refuseIfInvalid(problems, Object.values(problems)[0] ?? '');
   const json = JSON.stringify(items);
@@ -41,6 +43,7 @@ export function saveList(
     if (!before && all.length >= LIMITS.listsPerCompany) {
       throw new Refusal('invalid', `A company has at most ${LIMITS.listsPerCompany} lists.`);
     }
+    await requireTestedItems(services, tx, id, items);
 
     const now = clock();
     const summary = { id, ...content, revision: (before?.revision ?? 0) + 1, updatedAt: now.toISOString() };

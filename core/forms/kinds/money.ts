@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import type { Lists } from '../../lists/list-index';
 import { formatMoney } from '../number-format';
 import type { Field, Values } from '../schema';
 import { isString, type FieldKind } from './kind';
@@ -14,9 +15,10 @@ export function chosenCurrency(field: Field | undefined, answers: Values | undef
   return isCurrencyCode(choice) ? choice : undefined;
 }
 
-/** Whether an amount can take its currency from this field. */
-export function offersCurrencies({ type, options = [] }: Field): boolean {
-  return type === 'select' && options.every(isCurrencyCode);
+/** Whether an amount can take its currency from this field. A list that is not at hand is taken on trust. */
+export function offersCurrencies({ type, options = [], listId = '' }: Field, lists?: Lists): boolean {
+  const listsCodes = lists?.get(listId)?.items.some(({ name }) => isCurrencyCode(name)) ?? true;
+  return type === 'select' && options.every(isCurrencyCode) && listsCodes;
 }
 
 export const money: FieldKind<string> = {

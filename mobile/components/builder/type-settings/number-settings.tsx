@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { nameOfField } from '@/components/builder/words';
 import { Select } from '@/components/ui/select';
 import { ShortSelect } from '@/components/ui/short-select';
+import { useListsFor } from '@/lib/cache/kept-lists';
 import { useMe } from '@/stores/session';
 
 import type { SettingProps } from './props';
@@ -34,7 +35,8 @@ export function CurrencySetting({ editing, field, table, others, errorOf, set }:
   const { currency } = useMe().company;
   const isHiddenByColumn = (key: string): boolean => [field, ...others].some((column) => column.key === key);
   const onForm = table === undefined ? [] : editing.definition.fields.filter(({ key }) => !isHiddenByColumn(key));
-  const choices = [...others, ...onForm].filter(offersCurrencies);
+  const lists = useListsFor(editing.definition.fields);
+  const choices = [...others, ...onForm].filter((choice) => offersCurrencies(choice, lists));
   return (
     <Select
       label="Currency"
