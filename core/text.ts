@@ -42,3 +42,14 @@ export function countOf(count: number, noun: string): string {
 export function wordsOfCode(code: string): string {
   return code.charAt(0).toUpperCase() + code.slice(1).replaceAll('_', ' ');
 }
+
+/** The zeros of the Arabic, Persian, Devanagari, Bengali, Thai and Myanmar digits that phone keypads offer. */
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040];
+
+/** A keypad may offer no other digits than its own script's. */
+export function withAsciiDigits(text: string): string {
+  return text.normalize('NFKC').replace(/[\u0660-\u1049]/g, (character) => {
+    const digit = ZEROS.map((zero) => character.charCodeAt(0) - zero).find((offset) => offset >= 0 && offset <= 9);
+    return digit === undefined ? character : String(digit);
+  });
+}

@@ -1,4 +1,4 @@
-import { isBlankText, isSameText } from '../text';
+import { isBlankText, isSameText, withAsciiDigits } from '../text';
 import { isObject, isString } from './kinds/kind';
 import { currencySigns, formatNumber } from './number-format';
 
@@ -26,17 +26,9 @@ export function isUnreadableNumber(value: unknown): value is UnreadableNumber {
   );
 }
 
-/** The zeros of the Arabic, Persian, Devanagari, Bengali, Thai and Myanmar digits that phone keypads offer. */
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040];
-
 /** Rewrites a number with ASCII digits and marks. Spaces and apostrophes, which only ever group, become "_". */
 function toAscii(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/[\u0660-\u1049]/g, (character) => {
-      const digit = ZEROS.map((zero) => character.charCodeAt(0) - zero).find((offset) => offset >= 0 && offset <= 9);
-      return digit === undefined ? character : String(digit);
-    })
+  return withAsciiDigits(text)
     .replace(/[\u200e\u200f\u061c]/g, '')
     .trim()
     .replace(/\u2212/g, '-')

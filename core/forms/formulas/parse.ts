@@ -10,9 +10,12 @@ const PRECEDENCE: readonly (readonly Operator[])[] = [COMPARISONS, ['+', '-'], [
 
 const LONGEST_NUMBER = 30;
 
-const UNCLOSED = new Map([
+/** What is meant, or missing, where one of these signs stands alone. */
+const STRAY_SIGNS = new Map([
   ['"', 'This text has no closing quote.'],
   ['{', 'This field has no closing brace.'],
+  [';', 'Write a comma here, in place of the semicolon.'],
+  ['%', 'Write a percentage as a decimal, such as 0.19.'],
 ]);
 
 /** Reads a formula's text, or throws a `FormulaError` at the first mistake. */
@@ -61,7 +64,7 @@ class Parser {
 
   private mistake(message: string): FormulaError {
     const { next } = this;
-    return new FormulaError((next?.kind === 'symbol' && UNCLOSED.get(next.value)) || message, next ?? this.textEnd);
+    return new FormulaError((next?.kind === 'symbol' && STRAY_SIGNS.get(next.value)) || message, next ?? this.textEnd);
   }
 
   /** From a token's start to the end of what has been read. */
@@ -98,12 +101,18 @@ class Parser {
     return { kind: 'literal', value: kind === 'number' ? toFraction(value) : value, start, end };
   }
 
-  private checkNumber({ value, start }: Token): void {
+  private checkNumber({ value, start, end }: Token): void {
     if (value.length > LONGEST_NUMBER) throw this.mistake(`A number can have at most ${LONGEST_NUMBER} digits.`);
-    // MIN({cost}, 5,000) would otherwise be read as the lowest of three, and give 0.
-    const [before, comma] = [this.tokens[this.position - 2], this.tokens[this.position - 1]];
-    if (/^0\d\d/.test(value) && before?.kind === 'number' && comma?.value === ',' && before.end + 1 === start) {
-      throw this.mistake('Write numbers without commas, such as 5000.');
+    const [comma, digits] = [this.tokens[this.position + 1], this.tokens[this.position + 2]];
+    if (comma?.value !== ',' || digits?.kind !== 'number' || digits.start !== end + 1) return;
+    // MIN({cost}, 5,000) and MIN({km} * 0,45, 100) would otherwise be read as the lowest of three, and give 0.
+    const isFactor = ['*', '/'].includes(this.tokens[this.position - 1]?.value ?? '');
+    const isFraction = value === '0' && isFactor;
+    if (!isFraction && /^0\d\d/.test(digits.value)) {
+      throw new FormulaError('Write numbers without commas, such as 5000.', digits);
+    }
+    if (isFraction || this.level === 0) {
+      throw new FormulaError('Write decimals with a point and no commas, such as 0.45.', { start, end: digits.end });
     }
   }
 

@@ -1,4 +1,5 @@
 import { checkEmail, normalizeEmail } from '../../people/credentials';
+import { withAsciiDigits } from '../../text';
 import type { Field } from '../schema';
 import type { TextFormat } from '../vocabulary';
 
@@ -40,8 +41,7 @@ const FORMATS: Record<TextFormat, TextShape> = {
     expected: 'Enter a phone number, such as +44 20 7946 0000.',
     // A number that is copied from a phone's contacts brings direction marks, and its own spaces and dashes.
     normalize: (text) =>
-      text
-        .normalize('NFKC')
+      withAsciiDigits(text)
         .replace(/\p{Cf}/gu, '')
         .replace(/\p{Pd}/gu, '-')
         .trim(),
@@ -56,7 +56,10 @@ const FORMATS: Record<TextFormat, TextShape> = {
     example: 'GB82 WEST 1234 5698 7654 32',
     fits: isIban,
     expected: 'This is not a valid IBAN. Check it for a typing mistake.',
-    normalize: (text) => text.replace(/[\s\p{Cf}]/gu, '').toUpperCase(),
+    normalize: (text) =>
+      withAsciiDigits(text)
+        .replace(/[\s\p{Cf}]/gu, '')
+        .toUpperCase(),
     display: (text) => text.replace(/\s/g, '').replace(/.{4}(?=.)/g, '$& '),
   },
 };
@@ -83,7 +86,7 @@ function fillMask(mask: string, typed: string): string | undefined {
 
 /** For text that gives only what the mask leaves open, with any separators or none. */
 function fillSlots(mask: string, typed: string): string | undefined {
-  const given = Array.from(typed.normalize('NFKC').replace(/[^\p{L}\d]/gu, ''));
+  const given = Array.from(withAsciiDigits(typed).replace(/[^\p{L}\d]/gu, ''));
   const filled = mask.replace(/[#A]/g, () => given.shift() ?? '?');
   return given.length === 0 ? fillMask(mask, filled) : undefined;
 }
