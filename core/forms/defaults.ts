@@ -1,7 +1,11 @@
 // What a form or a row starts with. Only the app fills in defaults, and only once.
 import { columnsOf, stepOfField } from './formulas/targets';
+import { checkListedChoice } from '../lists/listed-choices';
+import { alignWithLines } from './fixed-rows';
+import { withoutStaleRates } from './formulas/rates';
 import { isBlank, isTable, kindOf, rowsOf } from './kinds';
 import type { DefaultFacts, DefaultSource } from './kinds/kind';
+import { copyValues } from './move-draft';
 import type { Field, Values } from './schema';
 import { checkValue } from './validate';
 import { DEFAULT_SOURCES } from './vocabulary';
@@ -22,24 +26,39 @@ export function defaultSourcesFor(field: Field): DefaultSource[] {
   return takesDefault(field) ? DEFAULT_SOURCES.filter((source) => source === 'last' || source in defaults) : [];
 }
 
+function sourceOf({ default: preset }: Field): DefaultSource | undefined {
+  return preset && 'from' in preset ? preset.from : undefined;
+}
+
 /** Whether the field, or one of its columns, starts from the applicant's last answer. */
-export function needsLastAnswer({ default: preset, columns = [] }: Field): boolean {
-  return (!!preset && 'from' in preset && preset.from === 'last') || columns.some(needsLastAnswer);
+export function needsLastAnswer(field: Field): boolean {
+  return sourceOf(field) === 'last' || !!field.columns?.some(needsLastAnswer);
+}
+
+/** The shared lists that say whether a default can still be chosen. */
+export function listIdsOfDefaults(fields: readonly Field[]): string[] {
+  return fields.flatMap(
+    ({ default: preset, listId, columns = [] }) => (preset && listId) ?? listIdsOfDefaults(columns),
+  );
 }
 
 function defaultOf(field: Field, facts: DefaultFacts, last: Values): unknown {
   const { default: preset, type, key } = field;
   if (!preset || !takesDefault(field)) return undefined;
-  if ('value' in preset) return preset.value;
+  const ifOffered = (value: unknown): unknown => (checkListedChoice(field, value, [], facts.lists) ? undefined : value);
+  if ('value' in preset) return ifOffered(preset.value);
   const value = preset.from === 'last' ? last[key] : kindOf(type).defaults?.[preset.from]?.(facts);
   // A department may not be among the options, and an old answer may break a newer rule.
-  return checkValue(field, value) ? undefined : value;
+  return checkValue(field, value) ? undefined : ifOffered(value);
 }
 
 function defaultsOf(fields: readonly Field[], facts: DefaultFacts, last: Values = {}): Values {
+  const values = Object.fromEntries(fields.map((field) => [field.key, defaultOf(field, facts, last)]));
+  // The last rate is repeated only along with the currency that it was for.
+  const repeatable = withoutStaleRates(fields, last, values);
   return Object.fromEntries(
     fields.flatMap((field) => {
-      const value = defaultOf(field, facts, last);
+      const value = (sourceOf(field) === 'last' ? repeatable : values)[field.key];
       return isBlank(field.type, value) ? [] : [[field.key, value]];
     }),
   );
@@ -63,14 +82,27 @@ export function startRow(table: Field, facts: DefaultFacts, above?: Values): Val
   return date && above?.[date.key] ? { ...row, [date.key]: above[date.key] } : row;
 }
 
+/** A line's "last answer" is the one that the same line had. */
+function startLines(table: Field, lines: readonly Values[], facts: DefaultFacts): Values[] {
+  const answered = alignWithLines(table, rowsOf(table, facts.lastAnswers[table.key]));
+  return lines.map((line, index) => ({ ...defaultsOf(firstColumnsOf(table), facts, answered[index]), ...line }));
+}
+
 /** What the applicant's fields start with, or with `step`, that step's. */
 export function startValues(allFields: readonly Field[], facts: DefaultFacts, step?: number): Values {
   const fields = allFields.filter((field) => field.step === step);
   const values = defaultsOf(fields, facts, facts.lastAnswers);
   for (const table of fields.filter(isTable)) {
     const [given, row] = [rowsOf(table, values[table.key]), startRow(table, facts)];
-    if (given.length > 0) values[table.key] = given.map((cells) => ({ ...row, ...cells }));
+    if (table.fixedRows) values[table.key] = startLines(table, given, facts);
+    else if (given.length > 0) values[table.key] = given.map((cells) => ({ ...row, ...cells }));
     else if (startsWithRow(table)) values[table.key] = [row];
   }
   return values;
+}
+
+/** "Use as a new form" repeats the answers, apart from those that say when the form was started. */
+export function startFromCopy(fields: readonly Field[], values: Values, facts: DefaultFacts): Values {
+  const timed = fields.filter((field) => !field.step && ['today', 'now'].includes(sourceOf(field) ?? ''));
+  return { ...copyValues(fields, values), ...defaultsOf(timed, facts) };
 }

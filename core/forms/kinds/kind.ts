@@ -1,3 +1,4 @@
+import type { Lists } from '../../lists/list-index';
 import type { PersonRef, User } from '../../people/schema';
 import type { Field, Values } from '../schema';
 import type { ConditionOp, DEFAULT_SOURCES, TypeSetting } from '../vocabulary';
@@ -23,6 +24,7 @@ export interface DefaultFacts {
   departmentName: string;
   /** The values of the applicant's latest form of this template. */
   lastAnswers: Values;
+  lists?: Lists;
 }
 
 /** What a value is to a condition or a calculation. */

@@ -1,14 +1,15 @@
-import { copyValues } from '@form-approval/core';
+import { startFromCopy } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 import { router } from 'expo-router';
 
+import { currentDefaultFacts } from '@/components/fields/default-facts';
 import { EMPTY_CONTENT } from '@/components/fields/form-store';
 import { currentKeptTemplate, findTemplate } from '@/lib/cache/kept-templates';
 import { queryClient } from '@/lib/cache/query-client';
 import { cachedRecord, recordQuery } from '@/lib/cache/record-cache';
 import { newId } from '@/lib/ids';
 
-import { blankDraft, fetchLastAnswers, usesLastAnswers } from './blank-draft';
+import { blankDraft, canStartAtOnce, prepareDefaults } from './blank-draft';
 import { draftOf, newDraft, type Draft } from './draft';
 import { findDraft, loadDrafts, putDraft } from './draft-store';
 
@@ -16,14 +17,15 @@ import { findDraft, loadDrafts, putDraft } from './draft-store';
 export function startForm(templateId: string): void {
   const id = newId();
   const template = currentKeptTemplate(templateId);
-  if (template && !usesLastAnswers(template)) putDraft(blankDraft(id, template));
+  if (template && canStartAtOnce(template)) putDraft(blankDraft(id, template));
   // With the template in it, the address survives a reload, and the screen fetches one that the device lacks.
   router.push(`/fill/${id}?template=${templateId}`);
 }
 
 /** "Use as a new form": opens Form Fill on a new draft with the values of one of the user's own records. */
 export function startFromRecord({ template, values, people, serialNo, snapshot }: FormRecord): void {
-  const draft = newDraft(newId(), template, { ...EMPTY_CONTENT, people, values: copyValues(template.fields, values) });
+  const copied = startFromCopy(template.fields, values, currentDefaultFacts());
+  const draft = newDraft(newId(), template, { ...EMPTY_CONTENT, people, values: copied });
   const notes = [
     `Copied from ${serialNo ?? 'a draft'}`,
     'Check each answer. Files, signatures, locations and declarations are not copied.',
@@ -50,7 +52,7 @@ export async function openDraft(id: string, templateId: string | undefined): Pro
 
 async function startDraft(id: string, templateId: string): Promise<Draft> {
   const template = await findTemplate(templateId);
-  await fetchLastAnswers(template);
+  await prepareDefaults(template);
   return blankDraft(id, template);
 }
 

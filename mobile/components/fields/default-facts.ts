@@ -1,5 +1,6 @@
 import { referencesIn, startValues, type DefaultFacts, type Field, type Values } from '@form-approval/core';
 
+import { useKeptLists } from '@/lib/cache/kept-lists';
 import { dateTimeIn } from '@/lib/format/dates';
 import { currentMe } from '@/stores/session';
 
@@ -16,6 +17,7 @@ export function currentDefaultFacts(lastAnswers: Values = {}): DefaultFacts {
     manager: user.managerId ? { id: user.managerId, name: managerName } : undefined,
     departmentName,
     lastAnswers,
+    lists: useKeptLists.getState().lists,
   };
 }
 
