@@ -1,23 +1,29 @@
+import type { Values } from '../forms';
 import { invalidField } from '../refusal';
 import { advanceFrom } from './advance';
 import { checkReason } from './comments';
 import { requireApproval } from './flow';
 import type { Flow } from './schema';
+import { fillInStep, type StepAnswers } from './step-values';
 import { onStep, openTasksOn, stepOf } from './steps';
 import { Transition, unchanged, type FlowContext, type Outcome } from './transition';
 import type { Decision, RecordAction } from './vocabulary';
 
 const ACTION_OF: Record<Decision, RecordAction> = { approved: 'approve', rejected: 'reject', returned: 'return' };
 
-interface Decide {
+interface Decide extends StepAnswers {
   actorId: string;
   /** Naming the approval is what makes a retry harmless and a stale screen refused. */
   approvalId: string;
-  decision: Decision;
   comment?: string;
 }
 
-export function decide(before: Flow, command: Decide, context: FlowContext): Outcome {
+interface Decided extends Outcome {
+  /** The round's values, if the decision has added to them. */
+  values?: Values;
+}
+
+export function decide(before: Flow, command: Decide, context: FlowContext): Decided {
   const { actorId, approvalId, decision } = command;
   const task = requireApproval(before, approvalId);
   if (task.approverId === actorId && task.decision === decision) return unchanged(before);
@@ -27,6 +33,7 @@ export function decide(before: Flow, command: Decide, context: FlowContext): Out
   const problem = decision !== 'approved' && checkReason(comment ?? '');
   if (problem) throw invalidField('comment', problem);
 
+  const values = fillInStep(transition, task, command);
   const { flow } = transition;
   const step = stepOf(flow, task);
   Object.assign(requireApproval(flow, approvalId), { decision, comment, decidedAt: context.now });
@@ -41,5 +48,5 @@ export function decide(before: Flow, command: Decide, context: FlowContext): Out
     }
     advanceFrom(transition, step);
   }
-  return transition.finish();
+  return { ...transition.finish(), values };
 }

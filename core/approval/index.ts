@@ -19,6 +19,7 @@ export type { EventOfType, RecordEvent } from './schema-events';
 export * from './serial';
 export * from './set-aside';
 export { keptNames } from './snapshot';
+export { stepTurnOf } from './step-values';
 export {
   findVacantStep,
   liveApprovalsOn,

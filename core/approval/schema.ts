@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { roundBasisSchema } from '../forms/schema';
 import { id, instant } from '../schema-parts';
 import { routeStepSchema } from '../templates/schema';
 import { eventSchema } from './schema-events';
@@ -16,6 +17,8 @@ const stepSchema = z.object({
   ...routeStepSchema.pick({ alongside: true, distinct: true, verb: true }).shape,
   /** On a step that asks the person in a field, who was chosen there. */
   chosenId: id.optional(),
+  /** Who filled in the step's fields, once they have. */
+  filledById: id.optional(),
   state: z.enum(STEP_STATES),
   openedAt: instant.optional(),
   /** When it was decided, withdrawn or skipped. */
@@ -75,6 +78,8 @@ export const flowSchema = z.object({
   closedAt: instant.optional(),
   /** A draft has none. */
   snapshot: snapshotSchema.optional(),
+  /** Only a form with fields that approvers fill in has one. */
+  basis: roundBasisSchema.optional(),
   /** Whom a confidential form is kept from: the people in its fields, and the applicant's superiors at each submit. */
   exclusions: z.object({ namedIds: z.array(id), superiorIds: z.array(id) }).optional(),
   /** The steps, approvals and events of every round, oldest first. */

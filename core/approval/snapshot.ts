@@ -3,14 +3,17 @@ import type { Routing } from './approvers';
 import type { Flow, Snapshot } from './schema';
 import type { RecordEvent } from './schema-events';
 
+export function namesOfChosenPeople(values: Values, { template, directory }: Routing): Snapshot['names'] {
+  const chosen = referencesIn(template.fields, values, 'user').flatMap(({ id }) => directory.people.get(id) ?? []);
+  return Object.fromEntries(chosen.map(({ id, name }) => [id, name]));
+}
+
 /**
  * What a submit fixes on the record. A resubmit keeps the first one's currency and department, because the amounts were
  * written in that currency and the record is dated by its first submit.
  */
 export function takeSnapshot(before: Flow, values: Values, currency: string, routing: Routing): Snapshot {
-  const { template, directory, applicant } = routing;
-  const ids = [applicant.id, ...referencesIn(template.fields, values, 'user').map(({ id }) => id)];
-  const named = ids.flatMap((id) => directory.people.get(id) ?? []);
+  const { directory, applicant } = routing;
   return {
     currency,
     departmentId: applicant.departmentId,
@@ -19,7 +22,7 @@ export function takeSnapshot(before: Flow, values: Values, currency: string, rou
     applicantEmail: applicant.email,
     applicantStaffNo: applicant.staffNo,
     applicantJobTitle: applicant.jobTitle,
-    names: { ...before.snapshot?.names, ...Object.fromEntries(named.map(({ id, name }) => [id, name])) },
+    names: { ...before.snapshot?.names, [applicant.id]: applicant.name, ...namesOfChosenPeople(values, routing) },
   };
 }
 

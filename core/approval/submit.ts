@@ -1,4 +1,4 @@
-import { checkForm, resolveForm, type FormulaContext, type Values } from '../forms';
+import { checkForm, hasStepFields, resolveForm, takeBasis, type FormulaContext, type Values } from '../forms';
 import { Refusal, refuseIfInvalid } from '../refusal';
 import { advance } from './advance';
 import { checkChosenApprovers } from './chosen-approvers';
@@ -48,6 +48,7 @@ export function submit(before: Flow, command: Submit, context: FlowContext): Sub
   flow.status = 'in_review';
   flow.submittedAt ??= context.now;
   flow.snapshot = takeSnapshot(before, form.values, currency, context);
+  if (hasStepFields(form.fields)) flow.basis = takeBasis(form.fields, form.values, command.formulaContext);
   const leftOutSteps = stepsOfRound(flow).flatMap(({ state, order }) => (state === 'left_out' ? [order] : []));
   transition.log({ type: 'submitted', actorId, leftOutSteps });
   advance(transition);

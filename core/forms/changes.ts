@@ -14,10 +14,14 @@ function applicantsOwn(fields: readonly Field[], plan = Plan.of(fields)): Field[
     .map((field) => (field.columns ? { ...field, columns: applicantsOwn(field.columns, plan) } : field));
 }
 
+/** A round's values without what approvers have entered, or what follows from that. */
+export function applicantsValues(fields: readonly Field[], values: Values): Values {
+  return pickValues(applicantsOwn(fields), values);
+}
+
 /** The fields that the applicant changed between two rounds. */
 export function changedFields(fields: readonly Field[], before: Values, after: Values): Field[] {
-  const own = applicantsOwn(fields);
-  const [old, now] = [pickValues(own, before), pickValues(own, after)];
+  const [old, now] = [applicantsValues(fields, before), applicantsValues(fields, after)];
   return fields.filter((field) => spell(field, old) !== spell(field, now));
 }
 

@@ -13,7 +13,6 @@ export { sampleFormula } from './formulas/sample';
 export type { ResolvedFields } from './formulas/sheet';
 export { describeFunction, FUNCTION_NAMES } from './formulas/signatures';
 export { takeBasis, type StepTurn } from './formulas/step-turn';
-export { stepOfField } from './formulas/targets';
 export type { Span } from './formulas/tree';
 export * from './kinds';
 export { checkFileCount, checkFileSize } from './kinds/attachment';

@@ -2,7 +2,7 @@
 import type { FieldErrors } from '../refusal';
 import { countOf } from '../text';
 import { startRow, startValues } from './defaults';
-import { columnsOf, stepOfField } from './formulas/targets';
+import { columnsOf, findTarget, stepOfField } from './formulas/targets';
 import { rowsOf, valueAs } from './kinds';
 import type { DefaultFacts } from './kinds/kind';
 import { cellPath } from './references';
@@ -17,6 +17,12 @@ export function hasStepFields(fields: readonly Field[], step?: number): boolean 
       (field.step !== undefined && field.step === (step ?? field.step)) ||
       (!!field.columns && hasStepFields(field.columns, step)),
   );
+}
+
+/** The step that fills in the field with this key, or the column that `table.column` names. */
+export function stepOfFieldKey(fields: readonly Field[], fieldKey: string): number | undefined {
+  const target = findTarget(fieldKey, { fields });
+  return target && stepOfField(target.field, target.table);
 }
 
 /** A step's own fields, and the tables that it has columns in. Each table has only that step's columns. */

@@ -3,12 +3,13 @@ import { Plan } from '../forms/formulas/plan';
 import { columnsOf, findTarget, stepOfField } from '../forms/formulas/targets';
 import type { FieldErrors } from '../refusal';
 import type { RouteStep, TemplateDefinition } from './schema';
+import { stageAt } from './stages';
 import { rulesOf } from './template-rules';
 
 /** Whether one step has closed by the time that another opens. The applicant, who has no step, comes before them all. */
 function comesBefore(route: readonly RouteStep[], earlier: number | undefined, later: number | undefined): boolean {
   if (earlier === undefined || later === undefined) return later !== undefined;
-  return route.slice(earlier, later).some(({ alongside }) => !alongside);
+  return stageAt(route, later).every(({ order }) => earlier < order);
 }
 
 /** What is wrong with the fields that approvers fill in, and with the rules that read them, by path. */
@@ -41,12 +42,9 @@ export function checkStepFields(definition: TemplateDefinition): FieldErrors {
     columnsOf(field).forEach((column, at) => checkField(column, `fields.${index}.columns.${at}`, field));
   });
 
-  route.forEach(({ order, rule, approverType, approverRef }, index) => {
+  route.forEach(({ order, rule }, index) => {
     if (rule === 'all' && hasStepFields(fields, order)) {
       errors[`route.${index}.rule`] = 'One approver fills in this step’s fields, so it cannot need all of them.';
-    }
-    if (approverType === 'field' && fields.some(({ key, step }) => key === approverRef && step !== undefined)) {
-      errors[`route.${index}.approverRef`] = 'Choose a field that the applicant fills in.';
     }
   });
 

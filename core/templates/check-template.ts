@@ -7,18 +7,22 @@ import { checkListUse } from './check-list-use';
 import { checkDefault } from './check-default';
 import { checkRules } from './check-rules';
 import { checkStep } from './check-step';
+import { checkStepFields } from './check-step-fields';
 import type { TemplateDefinition } from './schema';
 
 /** What stops a template from being published, by path: `name`, `fields.2.options`, `fields.3.columns.0.key`, `route.0.when`. */
 export function checkTemplate(definition: TemplateDefinition, lists?: Lists): FieldErrors {
   const { name, fields, route, useScope } = definition;
+  const ruleProblems = checkRules(definition, lists);
   const problems: Problems = {
     name: isBlankText(name) && 'Enter a name.',
     fields: fields.length === 0 && 'Add at least one field.',
     ...checkEach('fields', fields, (field) => checkField(field, fields)),
     route: route.length === 0 && 'Add at least one step.',
     ...checkEach('route', route, (step) => checkStep(step, definition)),
-    ...checkRules(definition, lists),
+    ...ruleProblems,
+    // This reads every rule, so it waits until they are known to be sound and not too many.
+    ...(Object.keys(ruleProblems).length === 0 && checkStepFields(definition)),
     ...(lists && checkListUse(fields, lists)),
     useScope: isEmptyScope(useScope) && 'Choose who may use this form.',
   };

@@ -3,15 +3,20 @@ import {
   findField,
   kindOf,
   invalidField,
+  LIMITS,
   Refusal,
   requireAction,
   requireActor,
   rowsOf,
+  stepOfFieldKey,
 } from '@form-approval/core';
 import type { Tx } from '../db';
 import type { AttachmentRow } from '../db/tables/attachments';
-import { fileReferences, loadAttachments } from '../records/record-attachments';
+import { fileReferences, isFieldOf, loadAttachments } from '../records/record-attachments';
 import type { StoredRecord } from '../records/stored-record';
+
+/** An approver saves no draft that would release a file. So a step's field has room for this many tries at filling it. */
+const STEP_TRIES = 3;
 
 interface Arrival {
   id: string;
@@ -29,18 +34,20 @@ export function idInUse(): Refusal {
 
 export async function admitUpload(tx: Tx, record: StoredRecord, arrival: Arrival): Promise<Admission> {
   const { id, fieldKey, userId, now } = arrival;
-  requireActor('edit', record.flow, userId);
+  const isStepField = stepOfFieldKey(record.template.fields, fieldKey) !== undefined;
+  if (!isStepField) requireActor('edit', record.flow, userId);
+  if (!isFieldOf(userId, record, fieldKey)) throw new Refusal('forbidden', 'This field is not yours to fill in.');
   const earlier = await tx.selectFrom('attachments').selectAll().where('id', '=', id).executeTakeFirst();
   if (earlier?.recordId === record.flow.id && earlier.fieldKey === fieldKey) return { earlier };
   if (earlier) throw idInUse();
 
-  requireAction('edit', record.flow, userId, now);
+  if (!isStepField) requireAction('edit', record.flow, userId, now);
   const field = findField(record.template.fields, fieldKey);
   if (!field || kindOf(field.type).refersTo !== 'attachment') {
     throw invalidField('fieldKey', 'This form has no attachment field with that key.');
   }
   const stored = (await loadAttachments(tx, record)).filter((row) => row.fieldKey === fieldKey);
-  return { heldBy: findPlace(record, stored, arrival) };
+  return { heldBy: findPlace(record, stored, arrival, isStepField ? STEP_TRIES : 1) };
 }
 
 /**
@@ -51,6 +58,7 @@ function findPlace(
   { template, edits, submitted }: StoredRecord,
   stored: readonly AttachmentRow[],
   { id, fieldKey }: Arrival,
+  tries: number,
 ): AttachmentRow['heldBy'] {
   const values = edits ?? submitted ?? {};
   const inField = fileReferences(template.fields, values).filter((reference) => reference.fieldKey === fieldKey);
@@ -64,8 +72,9 @@ function findPlace(
   const named = new Set(inField.map((reference) => reference.id));
   const count = stored.filter((row) => row.heldBy === 'nothing' || named.has(row.id)).length + 1;
   const table = template.fields.find((field) => findField([field], fieldKey));
-  const rowCount = table ? rowsOf(table, values[table.key]).length : 0;
-  refuseCount(fieldKey, Math.ceil(count / Math.max(rowCount, 1)));
+  const savedRows = table ? rowsOf(table, values[table.key]).length : 0;
+  const rowCount = table?.step !== undefined && table.key !== fieldKey ? LIMITS.tableRows : savedRows;
+  refuseCount(fieldKey, Math.ceil(count / Math.max(rowCount, 1) / tries));
   return 'nothing';
 }
 

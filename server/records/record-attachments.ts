@@ -1,7 +1,10 @@
 import {
   canReferTo,
+  pendingApprovalOf,
   referencesIn,
   refuseIfInvalid,
+  stepOfFieldKey,
+  stepTurnOf,
   type Field,
   type Reference,
   type Values,
@@ -20,9 +23,16 @@ export function presentAttachment({ id, recordId, fieldKey, fileName, mime, size
   return { id, recordId, fieldKey, fileName, mime, sizeBytes, url: `${API_PREFIX}/attachments/${id}` };
 }
 
-/** Until a file is submitted, it is the applicant's alone. */
-export function isShownTo(userId: string, { flow }: StoredRecord, { heldBy }: AttachmentRow): boolean {
-  return heldBy === 'round' || userId === flow.applicantId;
+/** Whether a field is this person's: as the applicant, or as someone who may fill in its step now. */
+export function isFieldOf(userId: string, { flow, template: { fields } }: StoredRecord, fieldKey: string): boolean {
+  const step = stepOfFieldKey(fields, fieldKey);
+  if (step === undefined) return userId === flow.applicantId;
+  return stepTurnOf(flow, pendingApprovalOf(flow, userId), fields)?.step === step;
+}
+
+/** Until a file is submitted or goes with an approval, it is only for whoever fills in its field. */
+export function isShownTo(userId: string, record: StoredRecord, { heldBy, fieldKey }: AttachmentRow): boolean {
+  return heldBy === 'round' || isFieldOf(userId, record, fieldKey);
 }
 
 export async function listAttachments(db: CompanyDb, record: StoredRecord, userId: string): Promise<Attachment[]> {
@@ -51,12 +61,16 @@ export async function settleSavedFiles(
   await setHolder(tx, adopted, 'draft');
 }
 
-/** Refuses a form with a file missing. The new round keeps the files that it names, and other new files are released. */
+/**
+ * Refuses a form with a file missing. The round keeps the files that it names, and other new files are released. With
+ * `step`, all of this concerns only that step's fields.
+ */
 export async function settleSubmittedFiles(
   services: Services,
   tx: Tx,
   record: StoredRecord,
   values: Values,
+  step?: number,
 ): Promise<void> {
   const rows = await loadAttachments(tx, record);
   const references = fileReferences(record.template.fields, values);
@@ -68,7 +82,9 @@ export async function settleSubmittedFiles(
   );
 
   const named = namedAmong(rows, references);
-  const fresh = rows.filter(({ heldBy }) => heldBy !== 'round');
+  const fresh = rows
+    .filter(({ heldBy }) => heldBy !== 'round')
+    .filter(({ fieldKey }) => step === undefined || stepOfFieldKey(record.template.fields, fieldKey) === step);
   const [kept, dropped] = [fresh.filter((row) => named.has(row)), fresh.filter((row) => !named.has(row))];
   await releaseAttachments(services, tx, dropped);
   await setHolder(tx, kept, 'round');

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
+  applicantsValues,
   invalidField,
   isEditable,
   keyValuesOf,
@@ -129,9 +130,9 @@ async function createDraft(save: Save, template: Template): Promise<StoredRecord
 async function isRepeat(save: Save, record: StoredRecord, template: Template): Promise<boolean> {
   const { values, urgent } = save.input;
   if (template.version !== record.template.version || (urgent ?? record.urgent) !== record.urgent) return false;
-  return isEditable(record.flow)
-    ? isDeepStrictEqual(values, record.edits)
-    : isDeepStrictEqual(await resolvedValues(save, template), record.submitted);
+  if (isEditable(record.flow)) return isDeepStrictEqual(values, record.edits);
+  const saved = applicantsValues(template.fields, await resolvedValues(save, template));
+  return isDeepStrictEqual(saved, applicantsValues(template.fields, record.submitted ?? {}));
 }
 
 async function replaceValues(save: Save, record: StoredRecord, template: Template): Promise<StoredRecord> {

@@ -15,6 +15,7 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 
 import { DefaultSetting } from './default-setting';
+import { FilledInBy } from './filled-in-by';
 import { ChecksEditor } from './rules/checks-editor';
 import { ConditionEditor } from './rules/condition-editor';
 import { extraTypeSettings } from './type-settings';
@@ -58,6 +59,7 @@ function commonSettings(props: MoreSettingsProps): ExtraSetting[] {
       isSet: !!field.default || !!field.fixedRows,
       editor: <DefaultSetting key={field.type} {...props} />,
     },
+    { name: 'Who fills it in', fits: true, isSet: field.step !== undefined, editor: <FilledInBy {...props} /> },
     {
       name: 'List rows',
       fits: !table && canBeInSummary(field),

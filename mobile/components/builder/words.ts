@@ -48,13 +48,14 @@ export function nameOfRole(role: string): string {
   return role === EMPLOYEE_ROLE ? 'Everyone' : roleLabel(role);
 }
 
-export function describeField({ type, required, requiredIf, computed, options, columns }: Field): string {
+export function describeField({ type, required, requiredIf, computed, options, columns, step }: Field): string {
   return [
     kindOf(type).name,
     options && countOf(options.length, 'option'),
     columns && countOf(columns.length, 'column'),
     !kindOf(type).holdsNoValue &&
       (computed ? 'Calculated' : required ? 'Required' : requiredIf ? 'Sometimes required' : 'Optional'),
+    !!step && `At step ${step}`,
   ]
     .filter(Boolean)
     .join(' · ');

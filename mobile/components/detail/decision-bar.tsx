@@ -10,31 +10,33 @@ import { ErrorNotice } from '@/components/ui/error-notice';
 import { Text } from '@/components/ui/text';
 import { hideToasts, showToast } from '@/components/ui/toast';
 import { useOnline } from '@/hooks/use-online';
-import { describeError, isUnreachable } from '@/lib/api/api-error';
+import { describeError, fieldErrors, isUnreachable } from '@/lib/api/api-error';
 
-import { postDecision } from './record-actions';
-import { usePostUnsentComment } from './unsent-comment';
+import { useDecide } from './use-decide';
 
 /** Longer than the gap in a double tap, and shorter than anyone takes to read a form. */
 const ARMING_MS = 400;
 
 interface DecisionBarProps {
   task: Approval;
+  /** The step's own words for Approve. */
+  verb: string | undefined;
   onAskReason: (decision: 'rejected' | 'returned') => void;
 }
 
 /** Approve is one tap, so it ignores a tap that was meant for whatever stood in its place a moment ago. */
-export function DecisionBar({ task, onAskReason }: DecisionBarProps): ReactElement {
+export function DecisionBar({ task, verb, onAskReason }: DecisionBarProps): ReactElement {
   const online = useOnline();
   const [armed, setArmed] = useState(false);
-  const { hasComment, act } = usePostUnsentComment(task.recordId);
+  const { hasComment, decide } = useDecide(task);
   const approving = useMutation({
-    mutationFn: () => act(() => postDecision(task, 'approved')),
+    mutationFn: () => decide('approved'),
     // An earlier “Not approved” would otherwise stay over the approved form, or over the next one.
     onMutate: hideToasts,
-    // A refusal takes this bar away with it.
+    // A refusal takes this bar away with it. A problem with a field shows at that field.
     onError(error) {
-      if (!isUnreachable(error)) showToast(describeError(error), { tone: 'danger', title: 'Not approved' });
+      if (isUnreachable(error) || Object.keys(fieldErrors(error)).length > 0) return;
+      showToast(describeError(error), { tone: 'danger', title: 'Not approved' });
     },
   });
   const isBusy = !online || approving.isPending;
@@ -44,6 +46,16 @@ export function DecisionBar({ task, onAskReason }: DecisionBarProps): ReactEleme
     return () => clearTimeout(timer);
   }, []);
 
+  const approve = (
+    <Button
+      label={verb || 'Approve'}
+      size="large"
+      disabled={!online || !armed}
+      loading={approving.isPending}
+      onPress={() => approving.mutate()}
+      style={online && styles.undimmed}
+    />
+  );
   return (
     <>
       <ConnectHint />
@@ -64,15 +76,10 @@ export function DecisionBar({ task, onAskReason }: DecisionBarProps): ReactEleme
           onPress={() => onAskReason('rejected')}
         />
         <Button label="Return" size="large" variant="grey" disabled={isBusy} onPress={() => onAskReason('returned')} />
-        <Button
-          label="Approve"
-          size="large"
-          disabled={!online || !armed}
-          loading={approving.isPending}
-          onPress={() => approving.mutate()}
-          style={online && styles.undimmed}
-        />
+        {!verb && approve}
       </ButtonRow>
+      {/* A step's own words seldom fit in a third of the width. */}
+      {!!verb && approve}
     </>
   );
 }

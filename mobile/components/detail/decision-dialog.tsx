@@ -1,4 +1,4 @@
-import { checkReason, isBlankText, type Approval, type Decision } from '@form-approval/core';
+import { checkReason, isBlankText, verbOf, type Approval, type Decision } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
@@ -8,9 +8,8 @@ import { ErrorNotice } from '@/components/ui/error-notice';
 import { TextField } from '@/components/ui/text-field';
 import { isUnreachable } from '@/lib/api/api-error';
 
-import { postDecision } from './record-actions';
-import { usePostUnsentComment } from './unsent-comment';
 import { useUnsentWords } from './unsent-words';
+import { useDecide } from './use-decide';
 
 const WORDING: Record<Decision, Record<'title' | 'message' | 'confirmLabel', string>> = {
   approved: { title: 'Approve with a comment', message: 'The comment shows on the timeline.', confirmLabel: 'Approve' },
@@ -38,10 +37,11 @@ export function DecisionDialog({ record, task, decision, onClose }: DecisionDial
   const needsReason = decision !== 'approved';
   // A reason against a form serves to reject or return it, and must never go out with an approval.
   const { text, setText, markSent } = useUnsentWords(task.recordId, needsReason ? 'reason' : 'approval');
-  const { act } = usePostUnsentComment(task.recordId);
+  const { decide } = useDecide(task);
+  const verb = !needsReason && verbOf(record, task);
   const [tried, setTried] = useState(false);
   const sending = useMutation({
-    mutationFn: (comment: string) => act(() => postDecision(task, decision, comment)).then(markSent),
+    mutationFn: (comment: string) => decide(decision, comment).then(markSent),
     onSuccess: onClose,
   });
   const problem = needsReason || !isBlankText(text) ? checkReason(text) : undefined;
@@ -65,6 +65,7 @@ export function DecisionDialog({ record, task, decision, onClose }: DecisionDial
   return (
     <ConfirmDialog
       {...WORDING[decision]}
+      {...(verb && { confirmLabel: verb })}
       visible
       holdsInput
       destructive={decision === 'rejected'}

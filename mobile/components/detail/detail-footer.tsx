@@ -1,3 +1,4 @@
+import { verbOf } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 import type { ReactElement } from 'react';
 
@@ -33,7 +34,12 @@ export function DetailFooter({ record, task, run, queue, open, showTop }: Detail
     return (
       <>
         {run && <QueueStrip run={run} queue={queue} />}
-        <DecisionBar key={offered.id} task={offered} onAskReason={(kind) => open({ kind, task: offered })} />
+        <DecisionBar
+          key={offered.id}
+          task={offered}
+          verb={verbOf(record, offered)}
+          onAskReason={(kind) => open({ kind, task: offered })}
+        />
       </>
     );
   }

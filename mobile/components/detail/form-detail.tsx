@@ -1,7 +1,8 @@
 import type { FormRecord } from '@form-approval/core/api';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import type { ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
+import { useFormScrolling } from '@/components/fill/use-form-scrolling';
 import { ChangesAppear } from '@/components/timeline/appear';
 import { EarlierRound } from '@/components/timeline/earlier-round';
 import { ProgressCard } from '@/components/timeline/progress-card';
@@ -10,6 +11,7 @@ import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
+import { space } from '@/constants/theme';
 import { useMotion } from '@/hooks/use-motion';
 import { useNow } from '@/hooks/use-now';
 import type { StreamState } from '@/lib/api/event-stream';
@@ -21,6 +23,8 @@ import { DetailPopup } from './detail-popup';
 import { LaterForms } from './later-forms';
 import type { Popup } from './popup';
 import { RepeatWarnings } from './repeat-warnings';
+import { StepFields, StepFieldsNotice } from './step-fields';
+import { StepFormContext, useStepForm } from './step-form';
 import { SubmittedValues } from './submitted-values';
 import { useKeyboardOpen } from './use-keyboard-open';
 import { useMarkRecordSeen } from './use-mark-record-seen';
@@ -46,6 +50,9 @@ export function FormDetail({ record, stream, notice, commentNews, run, onGoOn }:
   const keyboardOpen = useKeyboardOpen();
   const animated = useMotion();
   const page = useRef<ScrollView>(null);
+  const body = useRef<View>(null);
+  const scrolling = useFormScrolling(page, body);
+  const stepForm = useStepForm(record, task.offered);
   useMarkRecordSeen(record, userId);
 
   const showTop = (): void => page.current?.scrollTo({ y: 0, animated });
@@ -84,23 +91,31 @@ export function FormDetail({ record, stream, notice, commentNews, run, onGoOn }:
   );
 
   return (
-    <Screen header={header} footer={footer} scrollRef={page}>
-      <ChangesAppear fromStart={run !== undefined}>
-        {notice}
-        <ProgressCard view={view} stream={stream} onShowComments={showComments} />
-        <RepeatWarnings record={record} />
-        {!isApplicant && values}
-        <Section title={round > 1 ? `Progress, round ${round}` : 'Progress'}>
-          <Timeline view={view} round={round} />
-          {Array.from({ length: round - 1 }, (_, index) => round - 1 - index).map((earlier) => (
-            <EarlierRound key={earlier} view={view} round={earlier} />
-          ))}
-        </Section>
-        {isApplicant && values}
-        <LaterForms recordId={record.id} />
-        <Comments view={view} scrollToEnd={showComments} />
-      </ChangesAppear>
-      {popup && <DetailPopup record={record} offered={task.offered} popup={popup} onChange={setPopup} />}
-    </Screen>
+    <StepFormContext value={stepForm}>
+      <Screen header={header} footer={footer} scrollRef={page} onScroll={scrolling.onScroll}>
+        <View ref={body} collapsable={false} onLayout={scrolling.onLayout} style={styles.body}>
+          <ChangesAppear fromStart={run !== undefined}>
+            {notice}
+            <ProgressCard view={view} stream={stream} onShowComments={showComments} />
+            <RepeatWarnings record={record} />
+            {stepForm && <StepFieldsNotice store={stepForm.store} />}
+            {!isApplicant && values}
+            {stepForm && <StepFields key={stepForm.place} store={stepForm.store} scrolling={scrolling} />}
+            <Section title={round > 1 ? `Progress, round ${round}` : 'Progress'}>
+              <Timeline view={view} round={round} />
+              {Array.from({ length: round - 1 }, (_, index) => round - 1 - index).map((earlier) => (
+                <EarlierRound key={earlier} view={view} round={earlier} />
+              ))}
+            </Section>
+            {isApplicant && values}
+            <LaterForms recordId={record.id} />
+            <Comments view={view} scrollToEnd={showComments} />
+          </ChangesAppear>
+        </View>
+        {popup && <DetailPopup record={record} offered={task.offered} popup={popup} onChange={setPopup} />}
+      </Screen>
+    </StepFormContext>
   );
 }
+
+const styles = StyleSheet.create({ body: { gap: space.xl } });

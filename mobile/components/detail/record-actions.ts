@@ -1,7 +1,5 @@
-import type { Approval, Decision } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 
-import { api } from '@/lib/api';
 import { hasCode } from '@/lib/api/api-error';
 import { fetchAgain, recordQuery, refreshRecordLists, storeRecord } from '@/lib/cache/record-cache';
 import { haptic } from '@/lib/device/haptics';
@@ -18,12 +16,4 @@ export async function applyAction(id: string, reply: Promise<FormRecord>): Promi
     }
     throw error;
   }
-}
-
-export function postDecision(
-  { id: approvalId, recordId: id }: Approval,
-  decision: Decision,
-  comment?: string,
-): Promise<FormRecord> {
-  return api('POST /records/:id/decision', { params: { id }, body: { approvalId, decision, comment } });
 }

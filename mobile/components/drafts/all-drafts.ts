@@ -7,6 +7,7 @@ import { hasChanges, hasUnsavedWork, type Draft } from './draft';
 import { sweepDraftFiles } from './draft-files';
 import { discardDraft, listDrafts, loadDrafts } from './draft-store';
 import { keepBothVersions, saveDraft } from './draft-sync';
+import { eraseStepDrafts } from './step-drafts';
 
 /** Stores on the server whatever only this device holds. Gives the drafts for which that failed. */
 export async function saveAllDrafts(): Promise<Draft[]> {
@@ -34,7 +35,7 @@ export async function saveAllDrafts(): Promise<Draft[]> {
 /** Takes the user's drafts and files off the device, other than the drafts given. */
 export async function eraseAllDrafts(except: readonly Draft[]): Promise<void> {
   const erased = listDrafts().filter(({ id }) => !except.some((kept) => kept.id === id));
-  await Promise.all(erased.map(({ id }) => discardDraft(id)));
+  await Promise.all([...erased.map(({ id }) => discardDraft(id)), eraseStepDrafts()]);
   await sweepDraftFiles();
   deviceFiles.forgetDownloads();
 }

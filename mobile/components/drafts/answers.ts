@@ -7,9 +7,9 @@ export interface Answers {
   urgent: boolean;
 }
 
-/** What the user has said in a field. Totals, blanks, empty rows and the spelling of an amount say nothing. */
+/** What the applicant has said in a field. Totals, blanks, empty rows and the spelling of an amount say nothing. */
 function meaningOf(field: Field, value: unknown): unknown {
-  if (field.computed || isBlank(field.type, value)) return undefined;
+  if (field.computed || field.step !== undefined || isBlank(field.type, value)) return undefined;
   if (isTable(field)) {
     const rows = rowsOf(field, value)
       .map((row) => (field.columns ?? []).map((column) => meaningOf(column, row[column.key])))

@@ -10,14 +10,24 @@ import { newId } from '@/lib/ids';
 import { useUploads } from '@/stores/uploads';
 
 import type { Draft } from './draft';
-import { listDrafts, loadDrafts, requireDraft, updateDraft } from './draft-store';
+import { listDrafts, loadDrafts } from './draft-store';
+import { listStepDrafts } from './step-drafts';
+
+interface FileSource {
+  /** The files that were attached on this device, by id. */
+  known: Record<string, FileInfo>;
+  onSent: (fileId: string) => void;
+}
 
 export function refusedFields(fields: FieldErrors): ApiError {
   return new ApiError({ error: 'invalid', message: 'Some fields need your attention.', fields });
 }
 
 /** An error on each field that names one of these files. Only the device that attached a file knows its name. */
-export function describeMissingFiles({ template, content }: Draft, missing: readonly Reference[]): FieldErrors {
+export function describeMissingFiles(
+  { template, content }: Pick<Draft, 'template' | 'content'>,
+  missing: readonly Reference[],
+): FieldErrors {
   const errors: FieldErrors = {};
   for (const { path } of missing) {
     const sentences = missing
@@ -36,9 +46,10 @@ export function describeMissingFiles({ template, content }: Draft, missing: read
 async function uploadFile(
   recordId: string,
   { id, fieldKey, path }: Reference,
+  { known, onSent }: FileSource,
   report: (share: number) => void,
 ): Promise<boolean> {
-  const info = requireDraft(recordId).content.files[id];
+  const info = known[id];
   if (!info) return false;
   const { fileName } = info;
 
@@ -55,12 +66,12 @@ async function uploadFile(
     if (error instanceof RangeError) throw refusal('The picture is damaged.');
     throw hasCode(error, 'invalid', 'too_large') ? refusal(error.message) : error;
   }
-  updateDraft(recordId, (draft) => ({ ...draft, uploadedIds: [...draft.uploadedIds, id] }));
+  onSent(id);
   return true;
 }
 
-/** Sends a draft's files one at a time, so that a dropped connection costs at most one. Gives those that it lacks. */
-export async function uploadFiles(id: string, files: readonly Reference[]): Promise<Reference[]> {
+/** Sends a form's files one at a time, so that a dropped connection costs at most one. Gives those that it lacks. */
+export async function uploadFiles(id: string, files: readonly Reference[], source: FileSource): Promise<Reference[]> {
   const fileIds = files.map((file) => file.id);
   const missing = [];
   try {
@@ -68,7 +79,7 @@ export async function uploadFiles(id: string, files: readonly Reference[]): Prom
       // The last byte has left long before the server says that it has the file.
       const report = (share: number): void => useUploads.setState({ [id]: { fileIds, sent: index + share * 0.95 } });
       report(0);
-      if (!(await uploadFile(id, file, report))) missing.push(file);
+      if (!(await uploadFile(id, file, source, report))) missing.push(file);
     }
   } finally {
     useUploads.setState({ [id]: undefined });
@@ -91,6 +102,7 @@ export async function copyFile(id: string, info: FileInfo | undefined): Promise<
 export async function sweepDraftFiles(): Promise<void> {
   const kept = await deviceFiles.keptIds();
   if (!(await loadDrafts()).isComplete) return;
-  const named = new Set(listDrafts().flatMap(({ content }) => Object.keys(content.files)));
+  const contents = [...(await listStepDrafts()), ...listDrafts().map(({ content }) => content)];
+  const named = new Set(contents.flatMap(({ files }) => Object.keys(files)));
   await deviceFiles.release(kept.filter((id) => !named.has(id)));
 }

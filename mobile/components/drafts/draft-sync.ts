@@ -201,7 +201,11 @@ async function sendDraft(
   }));
   const named = referencesIn(record.template.fields, record.values, 'attachment');
   const due = named.filter((file) => !uploadedIds.includes(file.id));
-  return { outcome: 'saved', record, missing: await uploadFiles(id, due) };
+  const missing = await uploadFiles(id, due, {
+    known: findDraft(id)?.content.files ?? {},
+    onSent: (fileId) => updateDraft(id, (draft) => ({ ...draft, uploadedIds: [...draft.uploadedIds, fileId] })),
+  });
+  return { outcome: 'saved', record, missing };
 }
 
 async function postAnswers(id: string): Promise<FormRecord> {

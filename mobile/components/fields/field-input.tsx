@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 
 import { partsOf } from './by-type';
 import { ComputedField } from './computed';
-import { errorAt, inputName, isRequiredAt, valueAt, type Address } from './form-store';
+import { errorAt, inputName, isRequiredAt, isSomeoneElses, valueAt, type Address } from './form-store';
 import { ScrollTarget } from './scroll-target';
 import { useFormStore, useOpenForm } from './use-open-form';
 
@@ -16,9 +16,10 @@ interface FieldInputProps {
 /** One field or cell, tied to the open form. */
 export const FieldInput = memo(function FieldInput({ field, row, labelHidden }: FieldInputProps): ReactElement {
   const address = { key: field.key, row };
+  const store = useFormStore();
   return (
     <ScrollTarget name={inputName(address)}>
-      {field.computed ? (
+      {field.computed || isSomeoneElses(store.getState(), address) ? (
         <ComputedField field={field} address={address} />
       ) : (
         <TypedField field={field} address={address} labelHidden={labelHidden} />

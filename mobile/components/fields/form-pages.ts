@@ -10,7 +10,7 @@ export interface FormPage extends Section {
 }
 
 function sectionsOf(fields: readonly Field[]): Section[] {
-  const questions = fields.filter((field) => holdsValue(field) && !field.computed);
+  const questions = fields.filter((field) => holdsValue(field) && !field.computed && field.step === undefined);
   return questions.length > SHORT_FORM ? groupBySection(fields) : [{ heading: undefined, fields: [...fields] }];
 }
 

@@ -11,12 +11,14 @@ import {
   resolveForm,
   startRow,
   startsWithRow,
+  stepOfFieldKey,
   valueAs,
   withoutStaleRates,
   type Field,
   type FieldErrors,
   type ResolvedFields,
   type ResolvedForm,
+  type StepTurn,
   type TemplateDefinition,
   type Values,
 } from '@form-approval/core';
@@ -40,7 +42,10 @@ export interface FormContent {
 
 export const EMPTY_CONTENT: FormContent = { values: {}, urgent: false, files: {}, people: {} };
 
-type FormRules = Pick<TemplateDefinition, 'fields' | 'checks'>;
+interface FormRules extends Pick<TemplateDefinition, 'fields' | 'checks'> {
+  /** Given when an approver fills the form in. Its values are then the submitted ones, with theirs among them. */
+  turn?: StepTurn;
+}
 
 /** Names a field, or a cell. A row's id stays with it when rows above it come and go. */
 export interface Address {
@@ -133,6 +138,11 @@ function resolvedAround({ resolved, rowIds }: FormState, { row }: Address): Reso
   return row ? resolved.rows[row.table]?.[rowIds[row.table]?.indexOf(row.id) ?? -1] : resolved;
 }
 
+/** An approver is shown someone else's field where it has a check that their answers fail. They cannot type in it. */
+export function isSomeoneElses({ fields, resolved }: FormState, { key, row }: Address): boolean {
+  return resolved.step !== undefined && stepOfFieldKey(fields, row ? columnKey(row.table, key) : key) !== resolved.step;
+}
+
 export function isRequiredAt(state: FormState, field: Field, address: Address): boolean {
   const around = field.requiredIf && resolvedAround(state, address);
   return around ? isRequired(around, field) : field.required;
@@ -151,9 +161,9 @@ export function errorAt(state: FormState, field: Field, address: Address): strin
 }
 
 /** Values from elsewhere may lack a table's first row, or the lines of a checklist. */
-function withFirstRows(fields: readonly Field[], loaded: Values): Values {
+function withFirstRows(fields: readonly Field[], loaded: Values, step: number | undefined): Values {
   const values = { ...loaded };
-  for (const table of fields) {
+  for (const table of fields.filter((field) => field.step === step)) {
     if (table.fixedRows) values[table.key] = alignWithLines(table, rowsAt(loaded, table.key));
     else if (startsWithRow(table)) values[table.key] ??= [{}];
   }
@@ -171,8 +181,9 @@ export function createFormStore(
   const newRow = (table: Field, above: Values | undefined): Values =>
     startRow(table, currentDefaultFacts(lastAnswers?.()), above);
 
-  function viewOf({ fields, checks }: FormRules, loaded: FormContent, earlierIds: FormView['rowIds'] = {}): FormView {
-    const values = withFirstRows(fields, loaded.values);
+  function viewOf(rules: FormRules, loaded: FormContent, earlierIds: FormView['rowIds'] = {}): FormView {
+    const { fields, checks, turn } = rules;
+    const values = withFirstRows(fields, loaded.values, turn?.step);
     const tables = fields.filter(isTable).map(({ key }) => key);
     // A table that keeps its length keeps its ids, so that a pending value still finds its row.
     function idsOf(table: string): number[] {
@@ -183,7 +194,7 @@ export function createFormStore(
     return {
       fields,
       content: { ...loaded, values },
-      resolved: resolveForm(fields, values, currentFormulaContext(), checks),
+      resolved: resolveForm(fields, values, currentFormulaContext(), checks, turn),
       rowIds,
       openRows: Object.fromEntries(tables.map((key) => [key, rowIds[key]?.length === 1 ? rowIds[key][0] : undefined])),
       visited: {},
@@ -223,7 +234,7 @@ export function createFormStore(
 
     function removeEmptyRows(): void {
       const { fields, resolved, rowIds, removeRow } = get();
-      for (const table of fields) {
+      for (const table of fields.filter(({ step }) => step === resolved.step)) {
         // A row that only has its defaults is kept where they make it whole.
         const isUnwanted = (row: ResolvedFields): boolean =>
           row.shown.some((column) => problemWith(row, column)) && isUntouched(table, row.typed);

@@ -7,7 +7,7 @@ import {
   type Values,
 } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
-import { Fragment, memo, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LabelValue } from '@/components/ui/label-value';
@@ -19,14 +19,16 @@ import { themedStyles } from '@/hooks/use-theme';
 import { filesById } from '@/lib/files/file-info';
 
 import { partsOf } from './by-type';
+import { describeWhoEntered } from './entered-by';
 import { FieldValue } from './field-value';
 import type { ValueProps } from './parts';
 import { SectionHeading } from './section-heading';
 import { TableValue } from './table-value';
 
 interface FormValuesProps {
-  record: Pick<FormRecord, 'id' | 'template' | 'values' | 'people' | 'attachments' | 'snapshot'>;
-  /** Another round's values, in place of the record's own. */
+  record: Pick<FormRecord, 'id' | 'template' | 'values' | 'people' | 'attachments' | 'snapshot' | 'steps' | 'round'>;
+  /** Another round, with its values, in place of the record's own. */
+  round?: number;
   values?: Values;
   /** The values of the round before. What differs from them is marked, with the old value beside the new. */
   previous?: Values;
@@ -37,7 +39,7 @@ export const FormValues = memo(function FormValues(props: FormValuesProps): Reac
   const { id, template, people, attachments, snapshot, values: ownValues } = props.record;
   const { fields } = template;
   const styles = useStyles();
-  const { values = ownValues, previous: before } = props;
+  const { round = props.record.round, values = ownValues, previous: before } = props;
   const shown = shownAsSubmitted(fields, values);
   const changed = before ? changedFields(fields, before, values) : [];
   const sections = groupBySection(fields, [
@@ -54,10 +56,18 @@ export const FormValues = memo(function FormValues(props: FormValuesProps): Reac
           {!!heading && <SectionHeading title={heading} ruled={index > 0} />}
           {fields.map((field) => {
             const now = { field, context, value: values[field.key] };
-            if (before && changed.includes(field)) return <ChangedValue key={field.key} {...now} before={before} />;
+            const whoEntered = describeWhoEntered(props.record, round, field, values).map((line) => (
+              <Text key={line} variant="caption" color="secondary">
+                {line}
+              </Text>
+            ));
+            if (before && changed.includes(field)) {
+              return <ChangedValue key={field.key} {...now} before={before} footnote={whoEntered} />;
+            }
             return (
               <LabelValue key={field.key} label={field.label}>
                 {isTable(field) ? <TableValue {...now} /> : <FieldValue {...now} />}
+                {whoEntered}
               </LabelValue>
             );
           })}
@@ -67,7 +77,11 @@ export const FormValues = memo(function FormValues(props: FormValuesProps): Reac
   );
 });
 
-function ChangedValue({ before, ...now }: ValueProps & { before: Values }): ReactElement {
+function ChangedValue({
+  before,
+  footnote,
+  ...now
+}: ValueProps & { before: Values; footnote: ReactNode }): ReactElement {
   const styles = useStyles();
   const { key, label, type } = now.field;
   const side = partsOf(type).width === 'narrow' ? styles.half : styles.whole;
@@ -95,6 +109,7 @@ function ChangedValue({ before, ...now }: ValueProps & { before: Values }): Reac
           </View>
         </View>
       )}
+      {footnote}
     </View>
   );
 }

@@ -13,21 +13,22 @@ interface Input {
   address: Address;
 }
 
-/** The cells that can be filled in: those of the open row, or in a checklist, the answers of every line. */
+/** The cells that can be filled in: those of the open row, a checklist's answers, or an approver's in every row. */
 function cellsOf({ rowIds, openRows, resolved }: FormState, table: Field): Input[] {
   const lines = linesOf(table);
   return (rowIds[table.key] ?? []).flatMap((id, index) => {
     const row = resolved.rows[table.key]?.[index];
-    if (!row || (!table.fixedRows && id !== openRows[table.key])) return [];
-    const columns = table.fixedRows ? answerColumnsOf(lines[index] ?? {}, row, id === openRows[table.key]) : row.shown;
+    const isOpen = id === openRows[table.key] || table.step !== resolved.step;
+    if (!row || (!table.fixedRows && !isOpen)) return [];
+    const columns = table.fixedRows ? answerColumnsOf(lines[index] ?? {}, row, isOpen) : row.shown;
     return columns.map((field) => ({ field, address: { key: field.key, row: { table: table.key, id } } }));
   });
 }
 
 /** The next input on the page that is typed in. The way there stops at any other that still needs its answer. */
 function findNext(state: FormState, from: Address): Input | undefined {
-  const { shown } = state.resolved;
-  const fields = findPage(pagesOf(state.fields, shown), state.pageId)?.fields ?? [];
+  const { shown, step } = state.resolved;
+  const fields = step === undefined ? (findPage(pagesOf(state.fields, shown), state.pageId)?.fields ?? []) : shown;
   for (const field of fields.slice(fields.findIndex(({ key }) => key === (from.row?.table ?? from.key)))) {
     if (!shown.includes(field)) continue;
     const inputs = isTable(field) ? cellsOf(state, field) : [{ field, address: { key: field.key } }];

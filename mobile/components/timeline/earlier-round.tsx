@@ -56,7 +56,7 @@ function RoundValues({ view: briefView, round }: EarlierRoundProps): ReactElemen
     record.earlierRounds.find((earlier) => earlier.round === round)?.values;
   const { view, error, retry } = useLongerHistory(briefView, valuesIn(briefView) ? undefined : { round });
   const values = valuesIn(view);
-  if (values) return <FormValues record={view.record} values={values} />;
+  if (values) return <FormValues record={view.record} round={round} values={values} />;
   return error ? <ErrorNotice error={error} onRetry={retry} /> : <LoadingState />;
 }
 

@@ -1,7 +1,8 @@
-import { describeRound, RECORD_STATUS_LABELS, type DisplayContext } from '@form-approval/core';
+import { describeRound, RECORD_STATUS_LABELS, type DisplayContext, type Field } from '@form-approval/core';
 import type { FormRecord, Me } from '@form-approval/core/api';
 
 import { submittedValuesOf } from '@/components/detail/round-values';
+import { describeWhoEntered } from '@/components/fields/entered-by';
 import { wholeRecordOf } from '@/lib/cache/record-cache';
 import { locale } from '@/lib/device/locale';
 import { instantFormatIn } from '@/lib/format/dates';
@@ -53,6 +54,8 @@ function recordPage(record: FormRecord, company: Me['company']): Html {
     currency: snapshot?.currency ?? company.currency,
     nameOf: (id) => people[id] ?? attachments.find((file) => file.id === id)?.fileName,
   };
+  const values = submittedValuesOf(record);
+  const whoEntered = (field: Field): string[] => describeWhoEntered(record, record.round, field, values);
   return html`${RECORD_STYLE}
     <header>
       <div>
@@ -65,7 +68,7 @@ function recordPage(record: FormRecord, company: Me['company']): Html {
         ><br />${RECORD_STATUS_LABELS[status]}${urgent && ' · Urgent'}
       </div>
     </header>
-    ${printFields(template.fields, submittedValuesOf(record), display)} ${printHistory(record, company.timeZone)}`;
+    ${printFields(template.fields, values, display, whoEntered)} ${printHistory(record, company.timeZone)}`;
 }
 
 /** Prints a form, or saves it as a PDF: its values, tables, signatures and sign-off history. */

@@ -72,7 +72,12 @@ function printRowBlocks(table: Field, value: unknown, display: DisplayContext): 
   return html`${blocks}`;
 }
 
-export function printFields(fields: readonly Field[], values: Values, display: DisplayContext): Html[] {
+export function printFields(
+  fields: readonly Field[],
+  values: Values,
+  display: DisplayContext,
+  whoEntered?: (field: Field) => string[],
+): Html[] {
   const shown = shownAsSubmitted(fields, values);
   const amongValues = { ...display, answers: { ...display.answers, ...values } };
   return groupBySection(fields, shown).map((section) => {
@@ -80,6 +85,7 @@ export function printFields(fields: readonly Field[], values: Values, display: D
       const isWide = isTable(field) || !holdsValue(field) || field.multiline;
       return html`<div class="${isWide && 'wide'} ${field.computed && 'total'}">
         <small>${field.label}</small>${printValue(field, values[field.key], amongValues)}
+        ${whoEntered?.(field).map((line) => html`<small>${typed(line)}</small>`)}
       </div>`;
     });
     return html`${!!section.heading && html`<h2>${section.heading}</h2>`}
