@@ -110,7 +110,13 @@ export const recordEndpoints = {
   'POST /records/:id/decision': {
     ...onRecord,
     summary: 'Approve, reject or return',
-    body: z.object({ approvalId: id, decision: z.enum(DECISIONS), comment: comment.optional() }),
+    body: z.object({
+      approvalId: id,
+      decision: z.enum(DECISIONS),
+      comment: comment.optional(),
+      /** The step's own fields. For someone else's table, a list in row order of only the step's columns. */
+      values: valuesSchema.optional(),
+    }),
   },
   'POST /records/:id/withdraw': { ...onRecord, summary: 'Withdraw a form on which nobody has decided' },
   'POST /records/:id/view': { ...onRecord, summary: 'Note that the approver has opened the form' },

@@ -1,4 +1,4 @@
-import { addApprover, decide, passTask, remind, removeApprover, setAside, withdraw } from '@form-approval/core';
+import { addApprover, passTask, remind, removeApprover, setAside, withdraw } from '@form-approval/core';
 import type { FormRecord, RecordExtent } from '@form-approval/core/api';
 import contentDisposition from 'content-disposition';
 import type { FastifyRequest } from 'fastify';
@@ -7,6 +7,7 @@ import { prefers } from '../http/prefers';
 import type { Services } from '../services';
 import type { Caller } from '../sessions/authenticate';
 import { actOnRecord, type Action } from './act-on-record';
+import { decideRecord } from './decide-record';
 import { deleteDraft } from './delete-draft';
 import { estimateFor } from './estimate';
 import { countExport, exportRecords } from './export/export-records';
@@ -85,8 +86,8 @@ function applicantRoutes(app: App): void {
 
 function actionRoutes(app: App): void {
   const { services } = app;
-  route(app, 'POST /records/:id/decision', (call) =>
-    act(call, (flow, context) => decide(flow, { ...call.body, actorId: call.caller.user.id }, context)),
+  route(app, 'POST /records/:id/decision', async (call) =>
+    present(call, await decideRecord(services, call.caller, call.params.id, call.body)),
   );
   route(app, 'POST /records/:id/pass', (call) =>
     act(call, (flow, context) => passTask(flow, { ...call.body, actorId: call.caller.user.id }, context)),

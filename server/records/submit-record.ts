@@ -1,15 +1,4 @@
-import {
-  isEditable,
-  isSubmitRetry,
-  keyValuesOf,
-  referencesIn,
-  Refusal,
-  refuseIfInvalid,
-  serialSeries,
-  submit,
-  type FlowContext,
-  type Values,
-} from '@form-approval/core';
+import { isEditable, isSubmitRetry, Refusal, serialSeries, submit, type FlowContext } from '@form-approval/core';
 import type { Parsed } from '@form-approval/core/api';
 import type { Tx } from '../db';
 import type { Services } from '../services';
@@ -17,11 +6,10 @@ import type { Caller } from '../sessions/authenticate';
 import { findCurrent } from '../templates/find-templates';
 import { requireUsable } from '../templates/require-usable';
 import { withRecord } from './act-on-record';
+import { admitValues } from './admit-values';
 import { formulaContextFor } from './formula-context';
 import { listPosition } from './positions';
-import { settleSubmittedFiles } from './record-attachments';
-import { linkWrites, withRelatedForms } from './related/link-related';
-import { earlierRoundWrites, searchEntryWrite } from './rounds';
+import { earlierRoundWrites } from './rounds';
 import { requireRevision } from './save-record';
 import { nextSerialNumber } from './serial-counter';
 import { storeOutcome } from './store-outcome';
@@ -51,29 +39,22 @@ export function submitRecord(
     const command = { actorId: caller.user.id, values: typed, formulaContext, currency, round };
     const { values, ...routed } = submit(flow, command, context);
     if (!values) return record;
-    requirePresentPeople(context, values);
-    const applicant = { user: context.applicant, directory: context.directory };
-    const outcome = await withRelatedForms(services, tx, applicant, record, { values, outcome: routed });
-    await settleSubmittedFiles(services, tx, record, values);
 
     const position = isFirst ? listPosition(id, context) : record.position;
+    const entered = { values, outcome: routed, author: { user: context.applicant, directory: context.directory } };
+    const { outcome, columns, writes } = await admitValues(services, tx, { ...record, position }, entered);
+    await tx.applyAll([...earlierRoundWrites(tx, record), ...writes]);
     const next = { ...record, position, edits: undefined, submitted: values };
-    await tx.applyAll([
-      ...earlierRoundWrites(tx, record),
-      ...linkWrites(tx, record, next),
-      searchEntryWrite(tx, next, outcome.flow),
-    ]);
-    const columns = {
-      keyValues: JSON.stringify(keyValuesOf(template.fields, values, outcome.flow.snapshot?.names)),
-      edits: null,
-      submitted: JSON.stringify(values),
-    };
 
     // The counter is locked from here to the commit, so it is taken last.
     const serialNo = record.serialNo ?? (await nextSerialNumber(tx, serialSeries(template.category, context.today)));
     const departmentId = outcome.flow.snapshot?.departmentId ?? null;
     const listing = { serialNo, position, departmentId, browsable: template.confidential ? 0 : 1 } as const;
-    return storeOutcome(tx, { ...next, serialNo }, outcome, context, { ...columns, ...(isFirst && listing) });
+    return storeOutcome(tx, { ...next, serialNo }, outcome, context, {
+      ...columns,
+      edits: null,
+      ...(isFirst && listing),
+    });
   });
 }
 
@@ -88,11 +69,4 @@ async function requireCurrentVersion(
   if (requireUsable(current, applicant, directory, 'template_unavailable').version !== template.version) {
     throw new Refusal('template_changed', 'This form has been updated. Check your answers and submit again.');
   }
-}
-
-/** Someone who was chosen in a draft may have left since. */
-function requirePresentPeople({ template, directory }: FlowContext, values: Values): void {
-  const absent = referencesIn(template.fields, values, 'user').filter(({ id }) => !directory.present(id));
-  const errors = absent.map(({ path }) => [path, 'Choose someone who works at your company.'] as const);
-  refuseIfInvalid(Object.fromEntries(errors), 'Some fields need your attention.');
 }
