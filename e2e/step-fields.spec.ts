@@ -26,7 +26,7 @@ test('an approver’s answers outlast a reload, a cut connection and an approval
   await expect(allowed.first()).toHaveValue('500.00');
 
   await page.context().setOffline(true);
-  await button(page, /^Sign.*Checked by/).tap();
+  await button(page, 'Checked by: Tap to sign').tap();
   await drawSignature(page);
   await button(page, 'Done').tap();
   await page.context().setOffline(false);

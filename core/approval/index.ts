@@ -6,6 +6,7 @@ export * from './comments';
 export * from './decide';
 export { findExcludedPeople } from './eligibility';
 export * from './estimate';
+export { explainStep } from './explain-step';
 export * from './flow';
 export { rolesToPassTo } from './move-task';
 export * from './notices';

@@ -42,4 +42,3 @@ export function endingOf(flow: Flow, round = flow.round): EndingEvent | undefine
   const isUnderWay = status === 'draft' || status === 'submitted' || status === 'in_review';
   return isUnderWay ? undefined : lastEvent(flow, status, round);
 }
-export { explainStep } from './explain-step';

@@ -8,6 +8,7 @@ import { listsStops } from './lists';
 import { progressStops } from './progress';
 import { quickFillingStops } from './quick-filling';
 import { shellStops } from './shell';
+import { stepFieldsStops } from './step-fields';
 
 /** Every screen and state of the app, by area. */
 export const TOUR = {
@@ -16,6 +17,7 @@ export const TOUR = {
   'quick-filling': quickFillingStops,
   drafts: draftsStops,
   progress: progressStops,
+  'step-fields': stepFieldsStops,
   confidential: confidentialStops,
   builder: builderStops,
   formulas: formulasStops,

@@ -63,7 +63,7 @@ describe('a claim whose lines finance may cut', async () => {
     route: [roleStep('finance'), { ...userStep(eve), when: { field: 'total', op: 'gt', value: 1000 } }],
   });
   const lines = [{ amount: '900.00' }, { amount: '300.00' }];
-  const cut = { code: 'Zanzibar', lines: [{ allowed: 500 }, {}] };
+  const cut = { code: 'Zanzibar', lines: [{ allowed: '500' }, {}] };
 
   test('the total, the later step, the list row, the search and the export follow the cut', async () => {
     const sent = await submitForm(ann, claim, { lines });
