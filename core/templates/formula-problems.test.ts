@@ -10,7 +10,7 @@ import {
   translateSpan,
   withoutField,
 } from '..';
-import { fieldsOf, formulaContext } from '../testing/fixtures';
+import { fieldsOf, formulaContext, standardRates } from '../testing/fixtures';
 import { calculated, definitionOf, inputs, problemsOf } from '../testing/formulas';
 
 const problemWith = (formula, type = 'number', fields = inputs, more = {}) =>
@@ -85,7 +85,9 @@ test('every kind of rule is checked, each at its own path', () => {
 
 test('a list’s missing column is refused where the lists are known', () => {
   const definition = definitionOf([calculated('due', 'money', 'LOOKUP({car}, "rat")'), ...inputs]);
-  expect(checkTemplate(definition, () => ['Rate'])['fields.0.computed']).toContain('no column called “rat”');
+  expect(checkTemplate(definition, standardRates({ cars: 1 }))['fields.0.computed']).toContain(
+    'no column called “rat”',
+  );
 });
 
 test('a cycle through a table is marked on its members, and a share of a total is no cycle', () => {
