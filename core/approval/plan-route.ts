@@ -1,6 +1,6 @@
 import type { Condition, ResolvedForm } from '../forms';
 import { firstChoicesOf, lastChoiceOf, secondChoicesOf, type Choice, type Routing } from './approvers';
-import { checkChosenApprovers, chooseApprovers, isYetToBeChosen } from './chosen-approvers';
+import { checkChosenApprovers, chooseApprovers, choosingFieldOf, isYetToBeChosen } from './chosen-approvers';
 import { findBarredPeople, leftForDistinctStep } from './distinct';
 import { eligibilityFor, exclusionsAfterSubmit } from './eligibility';
 import type { Flow, Step } from './schema';
@@ -62,10 +62,12 @@ function isSkipped(flow: Flow, step: Step, routing: Routing): boolean {
   return named.length > 0 && named.every(({ id }) => id === flow.applicantId);
 }
 
+const toBeChosen = (step: Step): PlannedStep => ({ step, outcome: 'asked', people: [] });
+
 /** Who would be asked at a step, as things stand. */
 export function planStep(flow: Flow, step: Step, routing: Routing, planned: readonly PlannedStep[] = []): PlannedStep {
   if (isSkipped(flow, step, routing)) return { step, outcome: 'skipped', people: [] };
-  if (isYetToBeChosen(flow, step, routing)) return { step, outcome: 'asked', people: [] };
+  if (isYetToBeChosen(flow, step, routing)) return toBeChosen(step);
   const approvers = findApprovers(flow, step, routing, planned);
   return { step, outcome: approvers.people.length > 0 ? 'asked' : 'no_approver', ...approvers };
 }
@@ -88,7 +90,12 @@ export function addRound(flow: Flow, form: ResolvedForm, routing: Routing): Rout
 
   chooseApprovers(flow, form.values, routing);
 
-  const steps = planUpcomingSteps(flow, routing);
+  // In a preview, an approver whom the applicant has not chosen yet is no obstacle. A submit requires that field.
+  const isUnanswered = ({ chosenId, order }: Step): boolean => {
+    const field = chosenId ? undefined : choosingFieldOf(routing.template, order);
+    return field !== undefined && form.shown.some(({ key }) => key === field.key);
+  };
+  const steps = planUpcomingSteps(flow, routing).map((one) => (isUnanswered(one.step) ? toBeChosen(one.step) : one));
   const [wrongChoice] = Object.values(checkChosenApprovers(form.values, routing));
   if (wrongChoice) return { steps, problem: wrongChoice };
   const blocked = (order: number): RoutePlan => ({

@@ -34,8 +34,9 @@ export function putInOrder(definition: TemplateDefinition): TemplateDefinition {
   return withRoute({ ...definition, fields: renumber(fields) }, sortByOrder(definition.route));
 }
 
-export function moveItem<T extends { order: number }>(items: readonly T[], from: number, to: number): T[] {
+/** The items keep their old numbers, by which `withRoute` follows them. */
+export function moveItem<T>(items: readonly T[], from: number, to: number): T[] {
   const moved = [...items];
   moved.splice(to, 0, ...moved.splice(from, 1));
-  return renumber(moved);
+  return moved;
 }

@@ -1,4 +1,4 @@
-import { checkEmail, isBlankText } from '@form-approval/core';
+import { checkEmail, isBlankText, keepRoleScopes } from '@form-approval/core';
 import type { Invitation, ListedUser } from '@form-approval/core/api';
 import { useState, type ReactElement } from 'react';
 
@@ -19,23 +19,40 @@ import { DepartmentSelect } from './department-select';
 import { InvitationSheet } from './invitation-sheet';
 import { refreshPeople } from './people-data';
 import { PersonAccess } from './person-access';
-import { NO_ROLE_EDITS, RoleChips } from './role-chips';
+import { NO_ROLE_EDITS, RoleChips, tickedRoles } from './role-chips';
+import { RoleDepartments } from './role-departments';
 
 /** Edits a person, or without one adds and invites a new one. */
 export function PersonEditor({ person }: { person?: ListedUser }): ReactElement {
   const [invitation, setInvitation] = useState<Invitation>();
   const { name = '', email = '', phone = '', staffNo = '', jobTitle = '', departmentId, managerId } = person ?? {};
   const form = useForm({
-    initial: { name, email, phone, staffNo, jobTitle, departmentId, managerId, roles: NO_ROLE_EDITS },
+    initial: {
+      name,
+      email,
+      phone,
+      staffNo,
+      jobTitle,
+      departmentId,
+      managerId,
+      roles: NO_ROLE_EDITS,
+      roleScopes: person?.roleScopes ?? {},
+    },
     check: (values) => ({ name: isBlankText(values.name) && 'Enter a name.', email: checkEmail(values.email) }),
     async send(values, { roles, ...changes }) {
+      const ticked = tickedRoles(person, values.roles);
+      const roleScopes = changes.roleScopes && {
+        ...keepRoleScopes(values.roleScopes, (role) => ticked.includes(role)),
+      };
       if (person) {
-        const body = { ...changes, ...roles, departmentId: changes.departmentId ?? undefined };
+        const body = { ...changes, ...roles, roleScopes, departmentId: changes.departmentId ?? undefined };
         await api('PATCH /users/:id', { params: { id: person.id }, body });
         showToast('Saved.');
         goBack();
       } else {
-        const { user, ...code } = await api('POST /users', { body: { ...values, roles: values.roles.addRoles } });
+        const { user, ...code } = await api('POST /users', {
+          body: { ...values, roles: values.roles.addRoles, roleScopes },
+        });
         setInvitation({ userId: user.id, name: user.name, email: user.email, ...code });
       }
       refreshPeople();
@@ -63,6 +80,7 @@ export function PersonEditor({ person }: { person?: ListedUser }): ReactElement 
         {...form.choice('managerId')}
       />
       <RoleChips person={person} {...form.choice('roles')} />
+      <RoleDepartments roles={tickedRoles(person, form.values.roles)} {...form.choice('roleScopes')} />
       {person && <PersonAccess person={person} />}
       {invitation && <InvitationSheet invitation={invitation} onClose={goBack} />}
       <LeaveGuard when={form.changed && !form.sending && !invitation} />

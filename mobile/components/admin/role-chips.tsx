@@ -16,6 +16,10 @@ interface RoleEdits {
 
 export const NO_ROLE_EDITS: RoleEdits = { addRoles: [], removeRoles: [] };
 
+export function tickedRoles(person: User | undefined, { addRoles, removeRoles }: RoleEdits): string[] {
+  return [...(person ? heldRoles(person) : []), ...addRoles].filter((role) => !removeRoles.includes(role));
+}
+
 interface RoleChipsProps {
   /** Absent for someone new. */
   person?: User;
@@ -26,7 +30,7 @@ interface RoleChipsProps {
 
 export function RoleChips({ person, value: { addRoles, removeRoles }, onChange, error }: RoleChipsProps): ReactElement {
   const saved = person ? heldRoles(person) : [];
-  const ticked = [...saved, ...addRoles].filter((role) => !removeRoles.includes(role));
+  const ticked = tickedRoles(person, { addRoles, removeRoles });
   const covered = person ? standInRoles(person).filter((role) => !ticked.includes(role)) : [];
   const roles = useRoleNames([...saved, ...addRoles]).filter((role) => role !== EMPLOYEE_ROLE);
   // The name being typed, while the dialog is open.

@@ -24,15 +24,37 @@ interface ApplicantBarProps {
 }
 
 export function ApplicantBar({ record, onWithdraw }: ApplicantBarProps): ReactElement {
-  if (record.actions.includes('resubmit')) {
-    // Back to Form Fill if that is where the user came from, and otherwise in place of this screen.
-    const edit = (): void => router.dismissTo(`/fill/${record.id}`);
-    return <Button label="Edit and resubmit" size="large" icon="edit" onPress={edit} />;
-  }
+  if (record.actions.includes('resubmit')) return <WhileReturned record={record} />;
   if (isClosed(record)) {
     return <Button label="Start again from a copy" variant="tinted" onPress={() => startFromRecord(record)} />;
   }
   return <WhileInReview record={record} onWithdraw={onWithdraw} />;
+}
+
+function WhileReturned({ record: { id, actions } }: { record: FormRecord }): ReactElement {
+  const online = useOnline();
+  const settingAside = useMutation({
+    mutationFn: () => applyAction(id, api('POST /records/:id/set-aside', { params: { id } })),
+    onSuccess: () => showToast('Set aside. It stays under Returned, and you can still resubmit it.'),
+    onError: (error) => showToast(describeError(error), { tone: 'danger', title: 'Not set aside' }),
+  });
+  // Back to Form Fill if that is where the user came from, and otherwise in place of this screen.
+  const edit = (): void => router.dismissTo(`/fill/${id}`);
+  return (
+    <ButtonRow>
+      {actions.includes('set_aside') && (
+        <Button
+          label="Set aside"
+          size="large"
+          variant="grey"
+          disabled={!online}
+          loading={settingAside.isPending}
+          onPress={() => settingAside.mutate()}
+        />
+      )}
+      <Button label="Edit and resubmit" size="large" icon="edit" onPress={edit} />
+    </ButtonRow>
+  );
 }
 
 function WhileInReview({ record, onWithdraw }: ApplicantBarProps): ReactElement {

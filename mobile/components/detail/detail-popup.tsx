@@ -2,9 +2,11 @@ import type { Approval } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 import type { ReactElement } from 'react';
 
+import { personName } from '@/components/timeline/progress-words';
 import { ActionDialog } from '@/components/ui/action-dialog';
 import { api } from '@/lib/api';
 
+import { AddApproverDialog } from './add-approver-dialog';
 import { DecisionDialog } from './decision-dialog';
 import { MoreSheet } from './more-sheet';
 import { PassDialog } from './pass-dialog';
@@ -37,6 +39,20 @@ export function DetailPopup({ record, offered, popup, onChange }: DetailPopupPro
       );
     case 'pass':
       return <PassDialog record={record} task={popup.task} onClose={close} />;
+    case 'add_approver':
+      return <AddApproverDialog record={record} task={popup.task} onClose={close} />;
+    case 'remove_approver': {
+      const body = { approvalId: popup.task.id };
+      return (
+        <ActionDialog
+          title={`Take ${personName({ record }, popup.task.approverId)} off this step?`}
+          message="It no longer waits for them. If they are the last, the form goes on at once."
+          confirmLabel="Take off"
+          action={() => applyAction(id, api('POST /records/:id/remove-approver', { params: { id }, body }))}
+          onClose={close}
+        />
+      );
+    }
     default:
       return <DecisionDialog record={record} task={popup.task} decision={popup.kind} onClose={close} />;
   }

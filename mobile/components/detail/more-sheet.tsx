@@ -7,6 +7,7 @@ import { ConnectHint } from '@/components/ui/connect-hint';
 import { MenuRow } from '@/components/ui/menu-row';
 import { Sheet } from '@/components/ui/sheet';
 import { useOnline } from '@/hooks/use-online';
+import { useMe } from '@/stores/session';
 
 import type { Popup } from './popup';
 import { sheetActionsFor } from './sheet-actions';
@@ -21,7 +22,7 @@ interface MoreSheetProps {
 /** The actions that have no place in the footer. */
 export function MoreSheet({ record, task, onReplace }: MoreSheetProps): ReactElement {
   const online = useOnline();
-  const actions = sheetActionsFor(record, task);
+  const actions = sheetActionsFor(record, useMe().user.id, task);
   return (
     <Sheet visible title="Actions" subtitle={record.serialNo} onClose={() => onReplace(undefined)}>
       <View>

@@ -1,4 +1,4 @@
-import { liveApprovalsOn, type Approval } from '@form-approval/core';
+import type { Approval } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 import type { ReactElement } from 'react';
 
@@ -6,6 +6,7 @@ import { MoveTaskDialog } from '@/components/records/move-task-dialog';
 import { TextField } from '@/components/ui/text-field';
 import { api } from '@/lib/api';
 
+import { colleaguesFor } from './colleagues-for';
 import { usePostUnsentComment } from './unsent-comment';
 import { useUnsentWords } from './unsent-words';
 
@@ -16,7 +17,7 @@ interface PassDialogProps {
 }
 
 export function PassDialog({ record, task, onClose }: PassDialogProps): ReactElement {
-  const { id, applicantId } = record;
+  const { id } = record;
   const { text, setText, markSent } = useUnsentWords(id, 'pass');
   const { act } = usePostUnsentComment(id);
 
@@ -31,7 +32,7 @@ export function PassDialog({ record, task, onClose }: PassDialogProps): ReactEle
       title="Pass to a colleague"
       message="They decide this step in your place."
       confirmLabel="Pass on"
-      excludeIds={[applicantId, ...liveApprovalsOn(record, task.stepId).map(({ approverId }) => approverId)]}
+      {...colleaguesFor(record, task)}
       move={pass}
       onClose={onClose}
     >

@@ -1,7 +1,8 @@
-import type { Approval, RecordAction } from '@form-approval/core';
+import { tasksAddedBy, type Approval, type RecordAction } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 
 import { startFromRecord } from '@/components/drafts/open-draft';
+import { personName } from '@/components/timeline/progress-words';
 import type { IconName } from '@/components/ui/icon';
 import { showToast } from '@/components/ui/toast';
 
@@ -28,6 +29,12 @@ const SHEET_ACTIONS: SheetAction[] = [
     allowedBy: 'pass',
     dialogFor: (task) => task && { kind: 'pass', task },
   },
+  {
+    icon: 'person-add',
+    label: 'Add an approver',
+    allowedBy: 'add_approver',
+    dialogFor: (task) => task && { kind: 'add_approver', task },
+  },
   { icon: 'content-copy', label: 'Use as a new form', allowedBy: 'copy', run: startFromRecord },
   {
     icon: 'print',
@@ -36,8 +43,15 @@ const SHEET_ACTIONS: SheetAction[] = [
   },
 ];
 
-export function sheetActionsFor({ actions }: FormRecord, task: Approval | undefined): SheetAction[] {
-  return SHEET_ACTIONS.filter(
+export function sheetActionsFor(record: FormRecord, userId: string, task: Approval | undefined): SheetAction[] {
+  const { actions } = record;
+  const takeBacks = tasksAddedBy(record, userId).map((added): SheetAction => ({
+    icon: 'person-off',
+    label: `Take ${personName({ record }, added.approverId)} off this step`,
+    allowedBy: 'remove_approver',
+    dialogFor: () => ({ kind: 'remove_approver', task: added }),
+  }));
+  return [...takeBacks, ...SHEET_ACTIONS].filter(
     ({ allowedBy, dialogFor }) => (!allowedBy || actions.includes(allowedBy)) && (!dialogFor || dialogFor(task)),
   );
 }

@@ -19,6 +19,8 @@ interface PersonPickerProps {
   selectedId?: string;
   /** People who cannot be chosen, such as the user. */
   excludeIds?: readonly string[];
+  /** Lists only the holders of this role. */
+  holdersOf?: string;
   onPick: (person: ListedUser) => void;
   /** Adds a button that empties the choice. */
   onClear?: () => void;
@@ -30,12 +32,13 @@ export function PersonPicker({
   title,
   selectedId,
   excludeIds = [],
+  holdersOf,
   onPick,
   onClear,
   onClose,
 }: PersonPickerProps): ReactElement {
   const [search, setSearch] = useState('');
-  const { people, partial, searching, error, retry } = usePeopleSearch(search);
+  const { people, partial, searching, error, retry } = usePeopleSearch(search, holdersOf);
   const shown = people?.filter((person) => !excludeIds.includes(person.id)) ?? [];
 
   function status(): ReactElement | false {

@@ -11,12 +11,13 @@ interface PersonSelectProps extends FieldProps {
   value: string | undefined;
   onChange: (id: string | undefined) => void;
   excludeIds?: readonly string[];
+  holdersOf?: string;
   placeholder?: string;
 }
 
 /** A field that holds one colleague. Unless it is required, it can be emptied again. */
 export function PersonSelect(props: PersonSelectProps): ReactElement {
-  const { value, onChange, excludeIds, placeholder = 'Choose a person', ...field } = props;
+  const { value, onChange, excludeIds, holdersOf, placeholder = 'Choose a person', ...field } = props;
   const [open, setOpen] = useState(false);
   const name = usePersonName(value);
 
@@ -39,6 +40,7 @@ export function PersonSelect(props: PersonSelectProps): ReactElement {
           title={field.label}
           selectedId={value}
           excludeIds={excludeIds}
+          holdersOf={holdersOf}
           onPick={(person) => choose(person.id)}
           onClear={value && !field.required ? () => choose(undefined) : undefined}
           onClose={() => setOpen(false)}

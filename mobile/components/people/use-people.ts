@@ -23,12 +23,12 @@ interface PeopleSearch {
 }
 
 /** Answers each keystroke from the colleagues at hand, and asks the server only if those are not everyone. */
-export function usePeopleSearch(search: string): PeopleSearch {
+export function usePeopleSearch(search: string, role?: string): PeopleSearch {
   const typed = search.trim();
   const [q] = useDebounce(typed, SEARCH_DELAY_MS);
-  const known = useQuery(colleaguesQuery);
+  const known = useQuery(role ? apiQuery('GET /users', { query: { role, limit: LIMITS.pageRows } }) : colleaguesQuery);
   const knowsEveryone = known.data?.nextCursor === null;
-  const found = useQuery({ ...apiQuery('GET /users', { query: { q } }), enabled: q !== '' && !knowsEveryone });
+  const found = useQuery({ ...apiQuery('GET /users', { query: { q, role } }), enabled: q !== '' && !knowsEveryone });
   const asksServer = typed !== '' && !knowsEveryone;
   const answer = asksServer && q === typed ? found.data : undefined;
   const source = asksServer ? found : known;

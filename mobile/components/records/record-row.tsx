@@ -30,9 +30,10 @@ interface RecordRowProps {
 }
 
 function whereabouts(
-  { status, holders, holderCount, waitingSince, closedAt, updatedAt }: RecordSummary,
+  { status, setAside, holders, holderCount, waitingSince, closedAt, updatedAt }: RecordSummary,
   now: number,
 ): string {
+  if (setAside) return 'Set aside';
   if (status === 'returned') return `Back with you since ${describeMoment(updatedAt, now)}`;
   if (!waitingSince) return `Closed ${describeMoment(closedAt ?? updatedAt, now)}`;
   if (holders.length === 0) return 'Waiting for an approver to be named';

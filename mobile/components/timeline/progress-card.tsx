@@ -28,8 +28,8 @@ export function ProgressCard({ view, stream, onShowComments }: ProgressCardProps
   const { record } = view;
   const steps = describeRound(record).filter(({ state }) => state !== 'left_out');
   const { lead, time } = headlineOf(view, steps);
-  const current = steps.find(({ state }) => state === 'current');
-  const tally = current?.rule === 'all' ? describeTally(current) : undefined;
+  const [current, alongside] = steps.filter(({ state }) => state === 'current');
+  const tally = current?.rule === 'all' && !alongside ? describeTally(current) : undefined;
   const detail = tally ? `${time} · ${tally}` : time;
   const ending = endingOf(record);
   const reason = (ending?.type === 'rejected' || ending?.type === 'returned') && ending.comment;

@@ -2,6 +2,7 @@ import {
   countApprovals,
   describeRound,
   RECORD_STATUS_LABELS,
+  type Approval,
   type EventOfType,
   type StepEvent,
   type StepProgress,
@@ -19,10 +20,13 @@ import { describeMoment, describeTimeSince } from '@/lib/format/time-words';
 
 import { Entry } from './entry';
 import {
+  describeDecision,
   describeLapse,
+  describeManner,
   describeMove,
   describeOutlook,
   describeTally,
+  describeTurn,
   isWaiting,
   mention,
   personName,
@@ -65,7 +69,9 @@ export function StepHistory({ view: briefView, step: briefStep }: StepHistoryPro
     />
   );
   const wait = step.state === 'current' && step.openedAt && `Waiting ${describeTimeSince(step.openedAt, view.now)}`;
-  const note = [wait, describeTally(step), describeOutlook(view, step)].filter(Boolean).join(' · ');
+  const note = [...describeManner(view.record, step), wait, describeTally(step), describeOutlook(view, step)]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <>
       {!!note && (
@@ -100,7 +106,7 @@ function EventEntry({ view, step, event }: StepHistoryProps & { event: StepEvent
       const details = [
         onBehalf(view, event),
         opened && opened !== moment && `Opened ${opened}`,
-        `${RECORD_STATUS_LABELS[event.type]} ${moment}`,
+        `${describeDecision(view.record, event)} ${moment}`,
       ];
       return <Entry title={actorName} details={details} quote={event.comment} />;
     }
@@ -153,7 +159,12 @@ function Holders({
   children,
 }: StepHistoryProps & { count: number; children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const holders = step.approvals.filter(isWaiting);
+  const holders = [
+    ...step.approvals.filter(isWaiting),
+    ...step.approvals.filter(({ decision }) => decision === 'queued'),
+  ];
+  const describeOpening = ({ viewedAt }: Approval): string =>
+    viewedAt ? `Opened ${describeMoment(viewedAt, view.now)}` : 'Not opened yet';
   return (
     <View style={styles.holders}>
       {(holders.length === 0 || !!step.vacancies) && (
@@ -165,10 +176,7 @@ function Holders({
         <Entry
           key={`${task.id}/${task.viewedAt ?? ''}`}
           title={personName(view, task.approverId)}
-          details={[
-            onBehalf(view, task),
-            task.viewedAt ? `Opened ${describeMoment(task.viewedAt, view.now)}` : 'Not opened yet',
-          ]}
+          details={[onBehalf(view, task), isWaiting(task) ? describeOpening(task) : describeTurn(view, step, task)]}
         />
       ))}
       {children}

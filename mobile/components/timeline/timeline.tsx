@@ -44,7 +44,7 @@ export function Timeline({ view, round }: { view: RecordView; round: number }): 
             number={order}
             look={STEP_LOOKS[state]}
             isCurrent={state === 'current'}
-            onward={isLast ? undefined : order < reached ? 'travelled' : 'ahead'}
+            onward={isLast ? undefined : order < reached && state !== 'current' ? 'travelled' : 'ahead'}
           >
             <StepHistory view={view} step={step} />
           </Stop>

@@ -10,19 +10,20 @@ import { Touchable } from './touchable';
 interface SwitchRowProps {
   label: string;
   help?: string;
+  error?: string;
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
 }
 
 /** The whole row is the switch; the one drawn at its end only shows the state. */
-export function SwitchRow({ label, help, value, onChange, disabled }: SwitchRowProps): ReactElement {
+export function SwitchRow({ label, help, error, value, onChange, disabled }: SwitchRowProps): ReactElement {
   return (
     <Touchable
       role="switch"
       aria-label={label}
       aria-checked={value}
-      accessibilityHint={help}
+      accessibilityHint={error ?? help}
       disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.row}
@@ -32,6 +33,11 @@ export function SwitchRow({ label, help, value, onChange, disabled }: SwitchRowP
         {!!help && (
           <Text variant="small" color="muted">
             {help}
+          </Text>
+        )}
+        {!!error && (
+          <Text role="alert" variant="small" color="danger">
+            {error}
           </Text>
         )}
       </View>

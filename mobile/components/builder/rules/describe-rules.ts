@@ -60,5 +60,10 @@ export function describeRemoval(definition: TemplateDefinition, place: FieldPlac
     };
     return `${nameOfHolder(rule)} ${outcomes[fate]}.`;
   });
+  for (const { order, approverType, approverRef } of definition.route) {
+    if (approverType === 'field' && !place.table && approverRef === place.key) {
+      sentences.push(`The step “${stepAt(definition.route, order).name}” will need another approver.`);
+    }
+  }
   return [...new Set(sentences), 'Forms already submitted keep it.'].join(' ');
 }

@@ -1,6 +1,8 @@
 import { RECORD_STATUS_LABELS, type RecordEvent } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 
+import { describeDecision, describeManner } from '@/components/timeline/progress-words';
+
 interface HistoryEntry {
   stepName: string | undefined;
   who: string;
@@ -9,7 +11,8 @@ interface HistoryEntry {
 }
 
 /** Gives nothing for an event that is no part of the sign-off. */
-function describeAction(event: RecordEvent, people: FormRecord['people']): string | undefined {
+function describeAction(event: RecordEvent, record: FormRecord): string | undefined {
+  const { people } = record;
   switch (event.type) {
     case 'submitted':
       return event.round > 1 ? 'Resubmitted' : 'Submitted';
@@ -18,6 +21,7 @@ function describeAction(event: RecordEvent, people: FormRecord['people']): strin
     case 'approved':
     case 'rejected':
     case 'returned':
+      return describeDecision(record, event);
     case 'withdrawn':
       return RECORD_STATUS_LABELS[event.type];
     case 'reassigned':
@@ -44,13 +48,15 @@ function describeAction(event: RecordEvent, people: FormRecord['people']): strin
 }
 
 /** An event's line in the printed sign-off history, if it has one. */
-export function historyEntryOf({ steps, people }: FormRecord, event: RecordEvent): HistoryEntry | undefined {
-  const action = describeAction(event, people);
+export function historyEntryOf(record: FormRecord, event: RecordEvent): HistoryEntry | undefined {
+  const { steps, people } = record;
+  const action = describeAction(event, record);
   if (!action) return undefined;
   const actor = 'actorId' in event && event.actorId && (event.actorName ?? people[event.actorId]);
   const owner = 'onBehalfOfId' in event && event.onBehalfOfId && (event.onBehalfOfName ?? people[event.onBehalfOfId]);
+  const step = 'stepId' in event ? steps.find(({ id }) => id === event.stepId) : undefined;
   return {
-    stepName: 'stepId' in event ? steps.find(({ id }) => id === event.stepId)?.name : undefined,
+    stepName: step && [step.name, ...describeManner(record, step)].join(' · '),
     who: [actor, owner].filter(Boolean).join(' for '),
     action,
     comment: 'comment' in event ? event.comment : undefined,
