@@ -1,13 +1,8 @@
 import { decide, expect, expectAccessible, publishTemplate, submitForm, test, type Page } from './support';
-import { button, shown } from './support/filling';
+import { button, choosePerson, shown } from './support/filling';
 import { headline, stop, untilLive } from './support/form-detail';
 
 const DAY_MS = 86_400_000;
-
-async function choosePerson(page: Page, field: string, name: string) {
-  await page.getByRole('button', { name: field }).click();
-  await page.getByRole('radio', { name }).click();
-}
 
 /** Leaves the streams open, but lets a test swallow what they send, as a dead connection would. */
 function makeStreamsMutable() {

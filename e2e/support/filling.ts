@@ -21,6 +21,11 @@ export const shown = (page: Page | Locator, text: string | RegExp): Locator =>
 export const chip = (page: Page | Locator, label: string, option: string): Locator =>
   page.getByRole('radiogroup', { name: label, exact: true }).getByRole('radio', { name: option, exact: true });
 
+export async function choosePerson(page: Page, label: string, name: string): Promise<void> {
+  await page.getByRole('button', { name: label }).click();
+  await page.getByRole('radio', { name }).click();
+}
+
 /** From any tab, finds a template in New and opens it. */
 export async function startForm(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name: 'New' }).tap();

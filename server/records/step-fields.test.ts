@@ -162,22 +162,24 @@ test('a check and a balance that read a step’s field wait for that step', asyn
   });
 });
 
-test('steps alongside each other both keep their answers, and the last of them meets the check on both', async () => {
+test('steps alongside each other both keep their answers, and each meets a check that reads both', async () => {
   const template = await publishForm(admin, {
     fields: [
       { key: 'laptop', type: 'money', step: 1 },
       { key: 'desk', type: 'money', step: 2 },
       calculated('total', 'money', '{laptop} + {desk}'),
     ],
-    checks: [{ formula: '{total} >= 100', message: 'Too little.', field: 'total' }],
+    checks: [{ formula: '{total} <= 100', message: 'Too much.', field: 'total' }],
     route: [userStep(ivy), { ...userStep(fay), alongside: true }],
   });
   const sent = await submitForm(ann, template, {});
   await Promise.all([fillIn(sent, ivy, { laptop: '70' }), fillIn(sent, fay, { desk: '30' })]);
   expect((await reread(ann, sent)).values).toEqual({ laptop: '70.00', desk: '30.00', total: '100.00' });
 
-  const other = await fillIn(await submitForm(ann, template, {}), fay, { desk: '30' });
-  expect(await problemsOf(other, ivy, { laptop: '60' })).toEqual({ total: 'Too little.' });
+  const other = await submitForm(ann, template, {});
+  expect(await problemsOf(other, fay, { desk: '101' })).toEqual({ total: 'Too much.' });
+  await fillIn(other, fay, { desk: '30' });
+  expect(await problemsOf(other, ivy, { laptop: '71' })).toEqual({ total: 'Too much.' });
 });
 
 test('an approver’s table, signature and files are theirs alone until they approve', async () => {

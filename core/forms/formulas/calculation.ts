@@ -85,8 +85,8 @@ export class Calculation {
     return !!turn && (step === turn.step || turn.filled.includes(step));
   }
 
-  private awaitsAnyOf(steps: Iterable<number>): boolean {
-    return [...steps].some((step) => this.input.turn?.pending.includes(step) ?? true);
+  private awaitsAnApprover(field: Field): boolean {
+    return [...this.plan.stepsBehind(field)].some((step) => this.input.turn?.pending.includes(step) ?? true);
   }
 
   private isShown({ field, table, showIf }: PlannedField, sheet: Sheet): boolean {
@@ -101,7 +101,7 @@ export class Calculation {
     if (!this.isOpen(field)) {
       // The stored value stands. It is worked out only for the exact fraction behind it.
       if (value !== sheet.typed[field.key]) sheet.fill(field, sheet.typed[field.key], typedCell);
-    } else if (this.awaitsAnyOf(this.plan.stepsBehind(field))) {
+    } else if (this.awaitsAnApprover(field)) {
       // A balance may be missing or too low only because an approver has yet to enter their part of it.
       const isTooLow = value !== undefined && !!kindOf(field.type).check?.(value, { ...field, max: undefined });
       if (isTooLow) sheet.fill(field, UNKNOWN, calculatedCell);
@@ -153,11 +153,11 @@ export class Calculation {
     });
   }
 
-  /** A check that involves the fields of steps is made when the last of those steps is approved. */
+  /** A check that reads a step's field, or shows on one, is made at that step's approval and not at the submit. */
   private isCheckDue(rule: Rule | undefined, { field, table }: Target): boolean {
     const { turn } = this.input;
     const steps = [...this.plan.stepsReadBy(rule), stepOfField(field, table)].filter((step) => step !== undefined);
-    return (!turn || steps.includes(turn.step)) && !this.awaitsAnyOf(steps);
+    return turn ? steps.includes(turn.step) : steps.length === 0;
   }
 
   private run(rule: Rule | undefined, sheet: Sheet): Result {

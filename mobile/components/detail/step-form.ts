@@ -8,6 +8,7 @@ import {
   stepTurnOf,
   withStepValues,
   type Approval,
+  type Field,
   type StepTurn,
   type Values,
 } from '@form-approval/core';
@@ -45,14 +46,18 @@ function blankContent({ template, values }: FormRecord, step: number): FormConte
   };
 }
 
+/** Nothing of the applicant's is kept in a step's draft, which may outlast the right to read the form. */
+function ownPartOf(content: FormContent, ownFields: readonly Field[]): FormContent {
+  const values = pickValues(ownFields, content.values);
+  const named = [...referencesIn(ownFields, values, 'user'), ...referencesIn(ownFields, values, 'record')];
+  const people = Object.entries(content.people).filter(([id]) => named.some((one) => one.id === id));
+  return { ...content, values, people: Object.fromEntries(people) };
+}
+
 function openStepForm(place: string, record: FormRecord, turn: StepTurn): StepForm {
   const { template } = record;
   const ownFields = fieldsOfStep(template.fields, turn.step);
   const uploadedIds = new Set<string>();
-  const ownPartOf = (content: FormContent): FormContent => ({
-    ...content,
-    values: pickValues(ownFields, content.values),
-  });
   const within = ({ values, people }: FormRecord, own: FormContent): FormContent => ({
     ...own,
     values: withStepValues(template.fields, turn.step, values, own.values),
@@ -60,7 +65,9 @@ function openStepForm(place: string, record: FormRecord, turn: StepTurn): StepFo
   });
 
   const start = within(record, findStepDraft(place) ?? blankContent(record, turn.step));
-  const store = createFormStore({ ...template, turn }, start, (content) => setStepDraft(place, ownPartOf(content)));
+  const store = createFormStore({ ...template, turn }, start, (content) =>
+    setStepDraft(place, ownPartOf(content, ownFields)),
+  );
 
   async function upload(values: Values): Promise<void> {
     const { content } = store.getState();
@@ -93,7 +100,7 @@ function openStepForm(place: string, record: FormRecord, turn: StepTurn): StepFo
 
   function follow(latest: FormRecord, latestTurn: StepTurn): void {
     const { content, load } = store.getState();
-    load({ ...template, turn: latestTurn }, within(latest, ownPartOf(content)));
+    load({ ...template, turn: latestTurn }, within(latest, ownPartOf(content, ownFields)));
   }
 
   return { place, store, follow, send };
