@@ -1,8 +1,8 @@
 // What a form or a row starts with. Only the app fills in defaults, and only once.
-import { columnsOf, stepOfField } from './formulas/targets';
 import { checkListedChoice } from '../lists/listed-choices';
 import { alignWithLines } from './fixed-rows';
 import { withoutStaleRates } from './formulas/rates';
+import { columnsOf, stepOfField } from './formulas/targets';
 import { isBlank, isTable, kindOf, rowsOf } from './kinds';
 import type { DefaultFacts, DefaultSource } from './kinds/kind';
 import { copyValues } from './move-draft';
@@ -33,6 +33,17 @@ function sourceOf({ default: preset }: Field): DefaultSource | undefined {
 /** Whether the field, or one of its columns, starts from the applicant's last answer. */
 export function needsLastAnswer(field: Field): boolean {
   return sourceOf(field) === 'last' || !!field.columns?.some(needsLastAnswer);
+}
+
+/** What the defaults need of the applicant's last form. Its currencies say what its rates were for. */
+export function lastAnswersIn(fields: readonly Field[], values: Values): Values {
+  const currencyKeys = fields.flatMap((field) => [field, ...columnsOf(field)]).map((field) => field.currencyField);
+  const needed = fields.filter((field) => needsLastAnswer(field) || currencyKeys.includes(field.key));
+  // A checklist is never copied whole, but one of its columns may ask for its last answers.
+  return copyValues(
+    needed.map((field) => ({ ...field, fixedRows: false })),
+    values,
+  );
 }
 
 /** The shared lists that say whether a default can still be chosen. */

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { ListIndex } from '../lists';
-import { startFromCopy, startRow, startValues } from './index';
+import { lastAnswersIn, startFromCopy, startRow, startValues } from './index';
 
 const field = (key, type, rest = {}): any => ({ key, label: key, type, required: false, order: 1, ...rest });
 const LAST = { default: { from: 'last' } };
@@ -11,6 +11,7 @@ const factsWith = (lastAnswers, lists?) => ({
   lastAnswers,
   lists,
 });
+const startAfter = (fields, submitted) => startValues(fields, factsWith(lastAnswersIn(fields, submitted)));
 
 test('no default chooses an item that its list does not offer', () => {
   const projects = new ListIndex([
@@ -36,9 +37,9 @@ test('the last rate is repeated only with its currency, on a form and in a row',
     field('due', 'money', { computed: { op: 'formula', formula: '{cost} * {rate}' } }),
   ];
   const yen = { currency: 'JPY', rate: 0.0065 };
-  expect(startValues(claim(LAST), factsWith(yen))).toEqual(yen);
-  expect(startValues(claim(), factsWith(yen))).toEqual({});
-  expect(startValues(claim({ default: { value: 'GBP' } }), factsWith(yen))).toEqual({ currency: 'GBP' });
+  expect(startAfter(claim(LAST), yen)).toEqual(yen);
+  expect(startAfter(claim(), yen)).toEqual({});
+  expect(startAfter(claim({ default: { value: 'GBP' } }), yen)).toEqual({ currency: 'GBP' });
   expect(startRow(field('costs', 'table', { columns: claim(LAST) }), factsWith({}), yen)).toEqual(yen);
   expect(startRow(field('costs', 'table', { columns: claim() }), factsWith({}), yen)).toEqual({});
 });
@@ -53,7 +54,7 @@ test('each line of a checklist starts with its own last answer', () => {
     { meter: 'Gas', reading: 11 },
     { meter: 'Water', reading: 99 },
   ];
-  expect(startValues([meters], factsWith({ meters: [gas, water] }))).toEqual({
+  expect(startAfter([meters], { meters: [gas, water] })).toEqual({
     meters: [gas, { meter: 'Power' }, water],
   });
 });

@@ -1,4 +1,4 @@
-import { copyValues, moveToVersion, needsLastAnswer, RECORD_STATUSES } from '@form-approval/core';
+import { lastAnswersIn, moveToVersion, RECORD_STATUSES } from '@form-approval/core';
 import type { Reply } from '@form-approval/core/api';
 import type { Services } from '../../services';
 import type { Caller } from '../../sessions/authenticate';
@@ -22,7 +22,7 @@ export async function findLastAnswers(
 
   const { values } = moveToVersion(last.template, template, last.submitted);
   return {
-    values: copyValues(template.fields.filter(needsLastAnswer), values),
+    values: lastAnswersIn(template.fields, values),
     names: last.flow.snapshot?.names ?? {},
   };
 }
