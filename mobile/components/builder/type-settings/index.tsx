@@ -13,6 +13,8 @@ import type { ExtraSetting, SettingProps } from './props';
 import { RelatedTemplatesSetting } from './related-templates-setting';
 import { FormatSetting, MaskSetting, MultilineSetting } from './text-settings';
 
+const NOT_TYPED_IN: Partial<Field> = { required: false, requiredIf: undefined, default: undefined };
+
 const EDITORS: Record<TypeSetting, ComponentType<SettingProps>> = {
   options: (props) => !props.field.listId && <OptionsSetting {...props} />,
   // These follow from the edits to the options.
@@ -31,7 +33,7 @@ const EDITORS: Record<TypeSetting, ComponentType<SettingProps>> = {
       field={field}
       place={reachIn(editing.definition, table)}
       error={errorOf('computed')}
-      onChange={(computed) => set({ computed, required: field.required && !computed })}
+      onChange={(computed) => set({ computed, ...(computed && NOT_TYPED_IN) })}
     />
   ),
   decimals: DecimalsSetting,
