@@ -188,6 +188,6 @@ journey('a 12-line inspection where a failed line needs a note and a photo', ({ 
       await attachFiles(page, 'Photo', await receiptPhoto(page, 'horn.jpg'));
     },
     read: [/Tyres.*Pass.*Horn.*Fail.*No sound.*Fire extinguisher/s, /Faults\s*1/],
-    exported: { Parts: expect.stringMatching(/Horn.*Fail.*No sound.*horn\.jpg/), Faults: '1' },
+    exported: { Parts: expect.stringContaining('Horn; Result: Fail; Note: No sound; Photo: 1'), Faults: '1' },
   }),
 );

@@ -41,6 +41,14 @@ export const formulasStops: Stop[] = [
     },
   },
   {
+    name: 'The rarer settings of a field',
+    async steps(page) {
+      await button(page, 'Done').tap();
+      await button(page, /^Hourly rate/).tap();
+      await openField(page, /^More settings/, 'More settings');
+    },
+  },
+  {
     name: 'A check that fails while filling in',
     async steps(page) {
       await button(page, 'Done').tap();
