@@ -1,6 +1,7 @@
 export * from './access';
 export * from './approval';
 export * from './calendar';
+export * from './export-formats';
 export * from './forms';
 export * from './limits';
 export * from './lists';

@@ -3,6 +3,7 @@ import { sweepAttachments } from './attachments/sweep';
 import { sweepJob, type Job } from './jobs';
 import { sweepNotifications } from './notifications/notifications';
 import { settleAwayDay, sweepEndedAbsences, watchAwayDays } from './people/away-days';
+import { copying } from './records/copies';
 import { rerouting } from './records/reroute-tasks';
 
 /** Every job that a server runs. */
@@ -10,6 +11,7 @@ export const areaJobs: Job<unknown>[] = [
   watchAwayDays,
   settleAwayDay,
   rerouting,
+  copying,
   sweepJob('sweep-absences', sweepEndedAbsences),
   sweepJob('sweep-accounts', sweepAccounts),
   sweepJob('sweep-attachments', sweepAttachments),

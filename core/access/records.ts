@@ -19,8 +19,8 @@ export function participantsOf(flow: Flow, routing: Routing): Set<string> {
   return ids;
 }
 
-/** Being an admin gives no right to read. `inBrowseScope` is about the template's current version. */
-export function canViewRecord(flow: Flow, userId: string, routing: Routing, inBrowseScope: boolean): boolean {
+/** Being an admin gives no right to read. `isAdmitted` says that the template's browse scope or its copy-to does. */
+export function canViewRecord(flow: Flow, userId: string, routing: Routing, isAdmitted: boolean): boolean {
   if (routing.template.confidential) return participantsOf(flow, routing).has(userId);
-  return hasTakenPart(flow, userId) || (flow.status !== 'draft' && inBrowseScope);
+  return hasTakenPart(flow, userId) || (flow.status !== 'draft' && isAdmitted);
 }

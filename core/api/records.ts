@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ADDED_WHEN, DECISIONS, RECORD_STATUSES, SEGMENTS } from '../approval/vocabulary';
+import { EXPORT_FORMATS } from '../export-formats';
 import { valuesSchema } from '../forms/schema';
 import { LIMITS } from '../limits';
 import { clientId, day, id, textUpTo } from '../schema-parts';
@@ -16,6 +17,9 @@ const recordFilterSchema = z.object({
   /** Days of the first submit in the company's time zone. Both count. */
   from: day.optional(),
   to: day.optional(),
+  /** The same for the day of the approval, the rejection or the withdrawal. */
+  closedFrom: day.optional(),
+  closedTo: day.optional(),
   /** The start of a serial number, part of the applicant's name, or words of the submitted values. */
   q: searchText.optional(),
 });
@@ -42,11 +46,11 @@ const onRecord = { access: 'user', params: byRecordId, reply: recordSchema } as 
 
 export const recordEndpoints = {
   'GET /records': {
-    summary: 'To Do (urgent first, then longest waiting), or My Forms, Browse or Handled (newest first)',
+    summary: 'To Do (urgent first, then longest waiting), or My Forms, Browse, Handled or Copied (newest first)',
     access: 'user',
     query: pageQuery.extend({
       ...recordFilterSchema.shape,
-      view: z.enum(['todo', 'mine', 'browse', 'handled']).default('mine'),
+      view: z.enum(['todo', 'mine', 'browse', 'handled', 'copied']).default('mine'),
       segment: z.enum(SEGMENTS).optional(),
     }),
     reply: pageOf(recordSummarySchema),
@@ -57,9 +61,13 @@ export const recordEndpoints = {
     reply: z.object({ todo: z.int(), returned: z.int() }),
   },
   'GET /records/export': {
-    summary: "One template's browsable records as CSV",
+    summary: "One template's browsable records, as CSV or as an Excel workbook",
     access: 'user',
-    query: exportFilterSchema,
+    query: exportFilterSchema.extend({
+      /** A table's key. The file then has a row for each of that table's lines. */
+      table: z.string().max(100).optional(),
+      format: z.enum(EXPORT_FORMATS).default('csv'),
+    }),
     produces: 'text/csv',
   },
   'GET /records/export/count': {

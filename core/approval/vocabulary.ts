@@ -63,6 +63,7 @@ export const NOTIFICATION_TYPES = [
   ...DECISIONS,
   'commented',
   'approver_needed',
+  'copied',
 ] as const;
 
 export type RecordStatus = (typeof RECORD_STATUSES)[number];

@@ -1,4 +1,5 @@
 import type { Scope } from '../access/schema';
+import { NOBODY } from '../access/scope';
 import type { Directory } from '../people';
 import type { FieldErrors } from '../refusal';
 import type { TemplateDefinition } from './schema';
@@ -18,8 +19,8 @@ export function checkTemplatePeople(template: TemplateDefinition, { people, depa
   const isKnown = ({ userIds, departmentIds, excludeDepartmentIds = [] }: Scope): boolean =>
     userIds.every((id) => people.has(id)) &&
     [...departmentIds, ...excludeDepartmentIds].every((id) => departments.has(id));
-  for (const scope of ['useScope', 'browseScope'] as const) {
-    if (!isKnown(template[scope])) errors[scope] = NOT_OURS;
+  for (const scope of ['useScope', 'browseScope', 'copyTo'] as const) {
+    if (!isKnown(template[scope] ?? NOBODY)) errors[scope] = NOT_OURS;
   }
   for (const rule of rulesOf(template)) {
     if (singlesOf(rule).some((one) => 'applicantIn' in one && !isKnown(one.applicantIn))) errors[rule.path] = NOT_OURS;

@@ -12,7 +12,7 @@ import type { TemplateDefinition } from './schema';
 
 /** What stops a template from being published, by path: `name`, `fields.2.options`, `fields.3.columns.0.key`, `route.0.when`. */
 export function checkTemplate(definition: TemplateDefinition, lists?: Lists): FieldErrors {
-  const { name, fields, route, useScope } = definition;
+  const { name, fields, route, useScope, confidential, copyTo } = definition;
   const ruleProblems = checkRules(definition, lists);
   const problems: Problems = {
     name: isBlankText(name) && 'Enter a name.',
@@ -25,6 +25,7 @@ export function checkTemplate(definition: TemplateDefinition, lists?: Lists): Fi
     ...(Object.keys(ruleProblems).length === 0 && checkStepFields(definition)),
     ...(lists && checkListUse(fields, lists)),
     useScope: isEmptyScope(useScope) && 'Choose who may use this form.',
+    copyTo: confidential && copyTo && !isEmptyScope(copyTo) && 'A confidential form cannot be copied to anyone.',
   };
   return Object.fromEntries(Object.entries(problems).filter((entry): entry is [string, string] => Boolean(entry[1])));
 }

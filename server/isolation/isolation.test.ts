@@ -1,10 +1,11 @@
 import { subscribe } from 'node:diagnostics_channel';
+import { EVERYONE } from '@form-approval/core';
 import { endpoints, type EndpointName } from '@form-approval/core/api';
 import type { FastifyInstance } from 'fastify';
 import { describe, expect, test } from 'vitest';
 import { setCompanyStatus } from '../companies';
 import { MIGRATIONS_TABLE } from '../db';
-import { Client, decideOn, listedIds, startServer, submitForm, upload } from '../testing';
+import { Client, decideOn, listedIds, publishForm, startServer, submitForm, upload, userStep } from '../testing';
 import { furnishCompany, sampleCalls, type Furnished, type IdName, type SampleCall } from './testing/sample-calls';
 
 const PUBLIC_ROUTES = [
@@ -79,6 +80,33 @@ test("no view finds another company's records, by a word of their values or by o
   expect(await found(ours.admin, 'handled')).toEqual(onlyOurs);
   expect(await found(ours.admin, 'browse')).toEqual(onlyOurs);
   expect(await found(ours.employee, 'mine')).toEqual(onlyOurs);
+});
+
+test('a copy to everyone, a closing day and a related form all stay inside their company', async () => {
+  async function approveOne(mark: string) {
+    const { admin, employee } = await furnishCompany(server, mark);
+    const fields = [
+      { key: 'note', type: 'text' },
+      { key: 'earlier', type: 'record' },
+    ];
+    const template = await publishForm(admin, {
+      fields,
+      route: [userStep(admin)],
+      browseScope: EVERYONE,
+      copyTo: EVERYONE,
+    });
+    const { id } = await decideOn(await submitForm(employee, template, { note: `Lisbon ${mark}` }), admin);
+    return { admin, employee, template, id };
+  }
+  const [ours, twin] = [await approveOne('ours'), await approveOne('twin')];
+  for (const view of ['copied', 'handled', 'browse']) {
+    expect(await listedIds(ours.admin, { view, q: 'lisbon', closedFrom: '2000-01-01' })).toEqual([ours.id]);
+    expect(await listedIds(ours.admin, { view, q: 'twin' })).toEqual([]);
+  }
+  expect(await listedIds(ours.admin, { view: 'copied' })).toEqual([ours.id]);
+  await submitForm(ours.employee, ours.template, { earlier: ours.id });
+  await expect(submitForm(ours.employee, ours.template, { earlier: twin.id })).rejects.toMatchObject({ status: 422 });
+  expect(await twin.admin.call('GET /records/:id/related', { params: twin })).toEqual({ earlier: [], later: [] });
 });
 
 describe.each(guarded)('%s', (name) => {

@@ -11,7 +11,7 @@ import type { CompanyDb } from '../db';
 import { loadSideEvents, withSideEvents, type StoredHistory } from '../records/side-events';
 import { flowFrom } from '../records/stored-record';
 import type { Services } from '../services';
-import { findCurrent, mayBrowseRecord } from '../templates/find-templates';
+import { findCurrent, mayReadByTemplate } from '../templates/find-templates';
 
 export interface TimelineRequest {
   userId: string;
@@ -80,7 +80,8 @@ function viewCheck(services: Services, db: CompanyDb): (record: FollowedRecord, 
     ]);
     const user = directory.present(userId);
     if (!current || !user) return false;
-    const routing = routingOf(flow, await services.templates.version(db, templateId, templateVersion), directory);
-    return canViewRecord(flow, userId, routing, mayBrowseRecord(current, flow.snapshot?.departmentId, user, directory));
+    const own = await services.templates.version(db, templateId, templateVersion);
+    const isAdmitted = mayReadByTemplate(flow, { own, current }, user, directory);
+    return canViewRecord(flow, userId, routingOf(flow, own, directory), isAdmitted);
   };
 }

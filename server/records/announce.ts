@@ -15,6 +15,7 @@ import type { Notification } from '@form-approval/core/api';
 import type { Compilable } from 'kysely';
 import { prepared, type Placeholders, type Tx } from '../db';
 import { orderedId } from '../db/ordered-id';
+import { rowForEach } from '../db/row-for-each';
 import type { NotificationRow } from '../db/tables/live';
 import { publishChange } from '../notifications/changes';
 import { notificationFrom } from '../notifications/notifications';
@@ -22,18 +23,12 @@ import type { StoredRecord } from './stored-record';
 
 type SharedColumns = Omit<NotificationRow, 'userId'>;
 
-/** One statement with the same few parameters, whether it is for one approver or for a role of thousands. */
-const insertNotifications = prepared(
+export const insertNotifications = prepared(
   (db, { userIds, ...shared }: Placeholders<SharedColumns & { userIds: string[] }>) =>
     db
       .insertInto('notifications')
       .columns(['userId', ...(Object.keys(shared) as (keyof SharedColumns)[])])
-      .expression(
-        db
-          .selectFrom('users')
-          .select(['users.id as userId', ...Object.entries(shared).map(([column, value]) => value.as(column))])
-          .where(db.isAmong('users.id', userIds)),
-      ),
+      .expression(rowForEach(db, userIds, shared)),
 );
 
 function contentOf(notice: Notice, record: StoredRecord): Pick<NotificationRow, 'title' | 'serialNo' | 'actorId'> {

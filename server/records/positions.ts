@@ -11,11 +11,15 @@ import { sql, type RawBuilder } from 'kysely';
 // A position is text that sorts a record into a list and ends in the record's id. It also serves as the cursor.
 
 const UUID_LENGTH = 36;
+const TIME_LENGTH = 9;
+const MOMENT_LENGTH = 'yyyyMMdd'.length + TIME_LENGTH;
+
+type Moment = Record<'now' | 'today', string>;
 
 /** Sorts after every position, and after every one that starts with the text before it. */
 export const END = '~';
 
-const sortableTime = (instant: string): string => Date.parse(instant).toString(36).padStart(9, '0');
+const sortableTime = (instant: string): string => Date.parse(instant).toString(36).padStart(TIME_LENGTH, '0');
 
 export const dayPrefix = (day: string): string => day.replaceAll('-', '');
 
@@ -27,8 +31,21 @@ export function recordIdIn(column: string): RawBuilder<string> {
 }
 
 /** The first submit, or a draft's last save. It starts with the company's day, so a date filter is a range. */
-export function listPosition(id: string, { now, today }: { now: string; today: string }): string {
+export function listPosition(id: string, { now, today }: Moment): string {
   return dayPrefix(today) + sortableTime(now) + id;
+}
+
+/** Sorts a record by a later moment, such as its closing. It ends in the record's own position. */
+export function laterPosition(ownPosition: string, moment: Moment): string {
+  return listPosition(ownPosition, moment);
+}
+
+/** The record's own position, from that or from a later one. */
+export const ownPositionAt = (position: string): string => position.slice(-MOMENT_LENGTH - UUID_LENGTH);
+
+/** The same in SQL, for a column of later positions. */
+export function ownPositionIn(column: string): RawBuilder<string> {
+  return sql`substr(${sql.ref(column)}, ${sql.lit(MOMENT_LENGTH + 1)})`;
 }
 
 /** Urgent first, then the longest waiting. */

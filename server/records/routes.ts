@@ -55,11 +55,9 @@ function listRoutes(app: App): void {
   route(app, 'GET /records/counts', async ({ caller: { db, user } }) => (await countRecords(db, [user.id]))(user.id));
   route(app, 'GET /records/waiting', ({ caller, query }) => listWaiting(services, caller, query));
   route(app, 'GET /records/export', async ({ caller, query, reply }) => {
-    const { fileName, csv } = await exportRecords(services, caller, query);
-    void reply
-      .type('text/csv; charset=utf-8')
-      .header('content-disposition', contentDisposition(fileName.replace(/[/\\]/g, '-')));
-    return csv;
+    const { fileName, mime, content } = await exportRecords(services, caller, query);
+    void reply.type(mime).header('content-disposition', contentDisposition(fileName.replace(/[/\\]/g, '-')));
+    return content;
   });
   route(app, 'GET /records/export/count', ({ caller, query }) => countExport(services, caller, query));
   route(app, 'GET /records/:id', async (call) =>

@@ -1,10 +1,11 @@
-import { lastEvent, SEGMENT_OF, type Flow, type FlowContext, type Outcome } from '@form-approval/core';
+import { isCopied, lastEvent, SEGMENT_OF, type FlowContext, type Outcome } from '@form-approval/core';
 import { prepared, type Placeholders, type Tx } from '../db';
 import type { RecordRow } from '../db/tables/forms';
 import { announce } from './announce';
+import { sendCopies } from './copies';
 import { flowColumns } from './flow-summary';
 import { participantWrites } from './participant-writes';
-import { waitingPosition } from './positions';
+import { laterPosition, waitingPosition } from './positions';
 import { isSideEvent, sideEventWrite } from './side-events';
 import type { StoredRecord } from './stored-record';
 import { taskWrites } from './task-writes';
@@ -33,6 +34,8 @@ export async function storeOutcome(
     ? { ...outcome.flow, timeline: [...before.timeline, ...flowEvents] }
     : { ...before, version };
   const commentCount = record.commentCount + sideEvents.filter(({ type }) => type === 'commented').length;
+  const after = { ...record, flow, commentCount, position: columns.position ?? record.position };
+  const isStatusChanged = flow.status !== before.status;
 
   await tx.applyAll([
     updateRecord(tx, {
@@ -42,20 +45,22 @@ export async function storeOutcome(
       updatedAt: context.now,
       ...columns,
       // SQLite rewrites an index whenever its column is set, changed or not.
-      ...(flow.status !== before.status && statusColumns(flow)),
+      ...(isStatusChanged && statusColumns(after, context)),
       ...(isFlowChanged && { ...flowColumns(flow), waitingPosition: waitingPosition(flow, context.directory) }),
     }),
     ...sideEvents.map((event) => sideEventWrite(tx, id, event)),
     ...(isFlowChanged ? taskWrites(tx, record, flow) : []),
-    ...participantWrites(tx, record, flowEvents),
+    ...participantWrites(tx, record, flowEvents, context),
     ...announce(tx, record, outcome, context),
   ]);
-  return { ...record, flow, commentCount };
+  if (isStatusChanged && isCopied(flow, record.template)) await sendCopies(tx, after, context);
+  return after;
 }
 
-function statusColumns(flow: Flow): Partial<RecordRow> {
+function statusColumns({ flow, position }: StoredRecord, context: FlowContext): Partial<RecordRow> {
   const { status, closedAt } = flow;
   const started = status === 'approved' && lastEvent(flow, 'submitted');
   const approvedInMs = started && closedAt ? Date.parse(closedAt) - Date.parse(started.at) : null;
-  return { status, segment: SEGMENT_OF[status], approvedInMs };
+  const closedPosition = closedAt ? laterPosition(position, context) : null;
+  return { status, segment: SEGMENT_OF[status], approvedInMs, closedPosition };
 }

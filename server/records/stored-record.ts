@@ -12,7 +12,7 @@ import {
 import { prepared, Tx, type CompanyDb, type Placeholders } from '../db';
 import type { RecordRow } from '../db/tables/forms';
 import type { Services } from '../services';
-import { findCurrent, mayBrowseRecord } from '../templates/find-templates';
+import { findCurrent, mayReadByTemplate } from '../templates/find-templates';
 
 export interface StoredRecord {
   /** Without its comments and views: see `side-events.ts`. */
@@ -95,8 +95,8 @@ export async function isVisible(
   { flow, template }: StoredRecord,
 ): Promise<boolean> {
   const current = hasTakenPart(flow, user.id) ? undefined : await findCurrent(services, db, template.id);
-  const inBrowseScope = current !== undefined && mayBrowseRecord(current, flow.snapshot?.departmentId, user, directory);
-  return canViewRecord(flow, user.id, routingOf(flow, template, directory), inBrowseScope);
+  const isAdmitted = current !== undefined && mayReadByTemplate(flow, { own: template, current }, user, directory);
+  return canViewRecord(flow, user.id, routingOf(flow, template, directory), isAdmitted);
 }
 
 /** A record that may not be seen is answered like one that does not exist. */

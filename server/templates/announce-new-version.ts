@@ -1,13 +1,19 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Directory, Template, User } from '@form-approval/core';
+import { isInBrowseScope, NOBODY, type Directory, type Scope, type Template, type User } from '@form-approval/core';
 import type { Tx } from '../db';
 import { publishLostAccess } from '../notifications/changes';
-import { mayBrowse } from './find-templates';
 
-/** A template's new version may let fewer people browse its records. */
+const READING_SCOPES = ['browseScope', 'copyTo'] as const;
+
+const scopeInForce = (template: Template, name: (typeof READING_SCOPES)[number]): Scope =>
+  template.confidential ? NOBODY : (template[name] ?? NOBODY);
+
+/** A template's new version may let fewer people read its records. */
 export function announceNewVersion(tx: Tx, directory: Directory, previous: Template, next: Template): void {
-  if (previous.confidential === next.confidential && isDeepStrictEqual(previous.browseScope, next.browseScope)) return;
-  const hasLostAccess = (person: User): boolean =>
-    mayBrowse(previous, person, directory) && (!!person.roleScopes || !mayBrowse(next, person, directory));
-  publishLostAccess(tx, [...directory.people.values()].filter(hasLostAccess));
+  for (const name of READING_SCOPES) {
+    const [before, after] = [scopeInForce(previous, name), scopeInForce(next, name)];
+    const hasLostAccess = (person: User): boolean =>
+      isInBrowseScope(before, person, directory) && (!!person.roleScopes || !isInBrowseScope(after, person, directory));
+    if (!isDeepStrictEqual(before, after)) publishLostAccess(tx, directory.people.values().filter(hasLostAccess));
+  }
 }

@@ -1,10 +1,13 @@
 import {
   isAdmin,
+  isCopied,
   isInBrowseScope,
   isInScope,
   notFound,
+  readsCopy,
   readsFormsFrom,
   type Directory,
+  type Flow,
   type Template,
   type TemplateOutline,
   type User,
@@ -16,7 +19,7 @@ import type { Caller } from '../sessions/authenticate';
 import { loadWorkingCopy } from './working-copy';
 
 type Head = Pick<TemplateRow, 'id' | 'status' | 'version'>;
-type Access = Pick<Template, 'status' | 'confidential' | 'useScope' | 'browseScope'>;
+type Access = Pick<Template, 'status' | 'confidential' | 'useScope' | 'browseScope' | 'copyTo'>;
 
 /** A published version, with the status that its template has now. */
 export async function loadVersion(
@@ -31,6 +34,11 @@ export async function loadVersion(
 const selectHead = prepared((db, { id }: Placeholders<{ id: string }>) =>
   db.selectFrom('templates').select(['id', 'status', 'version']).where('id', '=', id),
 );
+
+export async function isCurrent(db: CompanyDb, { id, version }: Template): Promise<boolean> {
+  const [head] = await selectHead(db, { id }).execute();
+  return head?.version === version;
+}
 
 /** The latest published version, which may be retired. Its scopes are the ones in force. */
 export async function findCurrent(services: Services, db: CompanyDb, id: string): Promise<Template | undefined> {
@@ -64,6 +72,17 @@ export function mayBrowseRecord(
   directory: Directory,
 ): boolean {
   return !current.confidential && !!departmentId && readsFormsFrom(departmentId, current.browseScope, user, directory);
+}
+
+/** Whether a record's template lets them read it, by browsing or as a copy. `own` is the record's own version. */
+export function mayReadByTemplate(
+  flow: Flow,
+  { own, current }: Record<'own' | 'current', Access>,
+  user: User,
+  directory: Directory,
+): boolean {
+  if (mayBrowseRecord(current, flow.snapshot?.departmentId, user, directory)) return true;
+  return isCopied(flow, own) && readsCopy(flow, current, user, directory);
 }
 
 export async function listUsable(services: Services, { db, user, directory }: Caller): Promise<TemplateOutline[]> {

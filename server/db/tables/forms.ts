@@ -35,12 +35,13 @@ export interface RecordRow {
   position: string;
   /** Submitted, and not confidential. */
   browsable: 0 | 1;
-  /** These six follow from the flow, and are kept for the queries. */
+  /** These seven follow from the flow, and are kept for the queries. */
   departmentId: string | null;
   setAside: 1 | null;
   status: RecordStatus;
   segment: Segment;
   waitingPosition: string | null;
+  closedPosition: string | null;
   approvedInMs: number | null;
   /** The `seq` of the latest event. */
   version: number;
@@ -86,7 +87,9 @@ export interface TaskViewRow {
 /** A record in a list of those that someone has had a part in. */
 export interface ParticipantRow {
   userId: string;
-  part: 'handled';
+  part: 'handled' | 'copied';
+  /** Orders the list by when they last had that part: see `laterPosition`. */
+  partPosition: string;
   /** The record's position and applicant, neither of which changes after the first submit. */
   position: string;
   applicantId: string;

@@ -11,11 +11,9 @@ import {
   type Field,
   type Values,
 } from '@form-approval/core';
+import { plainCell, type Cell } from '../../spreadsheets/cell';
 
-export type Cell = string | number;
-
-/** Text that a spreadsheet would take for a number or a date, and so change: account numbers, codes, "3-4". */
-const LOOKS_NUMERIC = /^[\s(]*\d[\d\s.,:/%)eE+-]*$/;
+const MOMENTS = ['date', 'time', 'datetime'] as const;
 
 /** The cells of a form's answers, or of one row's, by key. A checkbox that was shown and left alone is an answer too. */
 export function cellsOf(fields: readonly Field[], values: Values, context: DisplayContext): Map<string, Cell> {
@@ -40,23 +38,20 @@ function cellFor(field: Field, value: unknown, context: DisplayContext): Cell {
       .join('\n');
   }
   const kind = kindOf(field.type);
-  return kind.exportCell && kind.accepts(value) ? kind.exportCell(value) : displayAnswer(field, value, context);
+  if (!kind.accepts(value)) return displayAnswer(field, value, context);
+  const cell = kind.exportCell?.(value) ?? displayAnswer(field, value, context);
+  const type = MOMENTS.find((moment) => moment === kind.operand);
+  return type ? { type, text: String(cell) } : cell;
 }
 
 function lineFor(columns: readonly Field[], row: Values, context: DisplayContext): string {
   const cells = cellsOf(columns, row, context);
   function partFor(column: Field): string {
     const unit = column.currencyField ? ` ${chosenCurrency(column, context.answers) ?? context.currency}` : '';
-    return `${column.label}: ${quoteIf(/[;\r\n]|^"/, String(cells.get(column.key)))}${unit}`;
+    return `${column.label}: ${quoteIf(/[;\r\n]|^"/, String(plainCell(cells.get(column.key) ?? '')))}${unit}`;
   }
   return columns
     .filter(({ key }) => cells.has(key))
     .map(partFor)
     .join('; ');
-}
-
-/** A leading apostrophe is how a spreadsheet is told that a cell is text. The CSV writer adds one before formulas. */
-export function keepAsText(cell: Cell, field?: Field): Cell {
-  const isTemporal = field && kindOf(field.type).temporal;
-  return typeof cell === 'string' && !isTemporal && LOOKS_NUMERIC.test(cell) ? `'${cell}` : cell;
 }

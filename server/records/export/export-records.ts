@@ -1,65 +1,69 @@
-import { pipeline, Readable } from 'node:stream';
+import type { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { notFound, type Template } from '@form-approval/core';
+import { EXPORT_MIME_TYPES, notFound, refuseIfInvalid, type Template } from '@form-approval/core';
 import type { Parsed, Reply } from '@form-approval/core/api';
-import { stringify } from 'csv-stringify';
 import type { Services } from '../../services';
 import type { Caller } from '../../sessions/authenticate';
+import type { Cell } from '../../spreadsheets/cell';
+import { writeCsv } from '../../spreadsheets/write-csv';
+import { writeWorkbook } from '../../spreadsheets/write-workbook';
 import { findCurrent, mayBrowse } from '../../templates/find-templates';
-import { browseView } from '../lists/browse';
+import { browseOrder, browseView } from '../lists/browse';
 import { readFilter, type Search } from '../lists/filters';
 import { rowsAt } from '../lists/page';
 import { searchView } from '../lists/search-view';
 import { RECORD_COLUMNS, recordFrom, type StoredRecord } from '../stored-record';
-import type { Cell } from './cells';
 import { ExportLayout } from './layout';
 
 /** Small enough that other calls hardly wait on one batch. */
 const BATCH_RECORDS = 200;
+const ROWS_A_TURN = 500;
 /** Counting stops here, for the same reason. */
 const MOST_COUNTED = 10_000;
 
-type ExportFilter = Parsed<'GET /records/export', 'query'>;
+const FORMATS = {
+  csv: { write: writeCsv, mime: `${EXPORT_MIME_TYPES.csv}; charset=utf-8` },
+  xlsx: { write: writeWorkbook, mime: EXPORT_MIME_TYPES.xlsx },
+};
 
-/** One row a record, newest first, read only as fast as the client takes it. */
+type ExportFilter = Parsed<'GET /records/export/count', 'query'>;
+
+/** In the order of Browse, and read only as fast as the client takes it. */
 export async function exportRecords(
   services: Services,
   caller: Caller,
-  filter: ExportFilter,
-): Promise<{ fileName: string; csv: Readable }> {
+  { table, format, ...filter }: Parsed<'GET /records/export', 'query'>,
+): Promise<{ fileName: string; mime: string; content: Readable }> {
   const template = await requireBrowsable(services, caller, filter.templateId);
-  const search = await readFilter(filter, caller.directory);
-  const layout = new ExportLayout(caller.directory);
+  const search = await readFilter(filter, browseOrder(filter), caller.directory);
+  const layout = new ExportLayout(caller.directory, table);
   for (let version = template.version; version > 0; version--) {
     layout.addVersion(await services.templates.version(caller.db, template.id, version));
   }
+  if (layout.lacksTable) refuseIfInvalid({ table: 'Give the key of a table.' }, 'This template has no such table.');
 
-  async function* lines(): AsyncGenerator<Cell[]> {
-    yield layout.headings();
+  async function* rows(): AsyncGenerator<Cell[]> {
+    let count = 0;
     for await (const record of matchingRecords(services, caller, template, search)) {
-      yield layout.rowFor(record, caller.company);
+      for (const row of layout.rowsFor(record, caller.company)) {
+        yield row;
+        if (++count % ROWS_A_TURN === 0) await nextTurn();
+      }
     }
   }
 
-  // Without the byte-order mark, Excel reads the file in the system's code page.
-  const writer = stringify({
-    bom: true,
-    escape_formulas: true,
-    record_delimiter: 'windows',
-    quoted_match: /[\n\r;\t]/,
-  });
-  // A failure destroys the writer, which the reply then reports.
-  return { fileName: `${template.name}.csv`, csv: pipeline(Readable.from(lines()), writer, () => undefined) };
+  const { write, mime } = FORMATS[format];
+  return { fileName: `${template.name}.${format}`, mime, content: write(layout.headings(), rows()) };
 }
 
-/** How many rows the export would have. */
+/** How many records the export would hold. */
 export async function countExport(
   services: Services,
   caller: Caller,
   filter: ExportFilter,
 ): Promise<Reply<'GET /records/export/count'>> {
   const template = await requireBrowsable(services, caller, filter.templateId);
-  const search = await readFilter(filter, caller.directory);
+  const search = await readFilter(filter, browseOrder(filter), caller.directory);
   const { length } = await searchView(caller.db, browseView(caller, [template]), search, MOST_COUNTED + 1);
   return { count: Math.min(length, MOST_COUNTED), more: length > MOST_COUNTED };
 }

@@ -1,98 +1,125 @@
 import {
-  chosenCurrency,
-  fieldIdentity,
   fieldsByKey,
-  groupBySection,
-  holdsValue,
   isAmount,
+  isTable,
+  quoteIf,
   RECORD_STATUS_LABELS,
+  rowsOf,
+  withinRow,
   type Company,
   type Directory,
+  type Field,
+  type Flow,
   type Template,
 } from '@form-approval/core';
+import type { Cell } from '../../spreadsheets/cell';
 import { companyTime } from '../../support/company-day';
 import type { StoredRecord } from '../stored-record';
-import { cellsOf, keepAsText, type Cell } from './cells';
+import { FieldColumns } from './field-columns';
 import { distinctHeadings, type Labelled } from './headings';
 
 const LEADING = ['Serial number', 'Status', 'Applicant', 'Department', 'Submitted', 'Closed'];
-
-const currencyColumnOf = (identity: string): string => `${identity} currency`;
 
 const STAFF_DETAILS = [
   { heading: 'Applicant staff number', ofPerson: 'staffNo', ofSnapshot: 'applicantStaffNo' },
   { heading: 'Applicant job title', ofPerson: 'jobTitle', ofSnapshot: 'applicantJobTitle' },
 ] as const;
 
-/** The columns of one template's export, and what a record puts in them. */
+/** A form's own amounts and totals stay off its lines, where a sum would count them once for each line. */
+const repeatsOnLines = (field: Field): boolean => !isTable(field) && !isAmount(field) && !field.computed;
+
+/** Those who approved in the latest round, in order, by the names that they had then. */
+function approversOf({ timeline, round }: Flow): string {
+  const names = timeline.flatMap((event) => {
+    if (event.type !== 'approved' || event.round !== round) return [];
+    const { actorName = '', onBehalfOfName } = event;
+    return quoteIf(/,|^"/, onBehalfOfName ? `${actorName} for ${onBehalfOfName}` : actorName);
+  });
+  return names.join(', ');
+}
+
+/** The columns of one template's export, and what a record puts in them: one row, or one for each line of a table. */
 export class ExportLayout {
-  /** By each field's identity, since two fields of different versions may share a key. */
-  readonly #fields = new Map<string, Labelled>();
+  readonly #tableKey: string | undefined;
+  readonly #ofForm = new FieldColumns();
+  readonly #ofLine = new FieldColumns();
   /** Whether any amount is in the record's own currency. */
   #hasMoney = false;
 
   /** Those that the company keeps for anyone. */
   readonly #staffDetails: (typeof STAFF_DETAILS)[number][];
 
-  constructor(directory: Directory) {
+  constructor(directory: Directory, tableKey: string | undefined) {
     const people = directory.people.values();
     this.#staffDetails = STAFF_DETAILS.filter(({ ofPerson }) => people.some((person) => person[ofPerson]));
+    this.#tableKey = tableKey;
   }
 
-  /** Adds a column for each field that has none yet. Give the newest version first, so that its labels are used. */
+  /** Whether a table was asked for that no version has. */
+  get lacksTable(): boolean {
+    return this.#tableKey !== undefined && this.#ofLine.labels.length === 0;
+  }
+
+  /** Give the newest version first, so that its labels are used. */
   addVersion(version: Template): void {
-    for (const { heading, fields } of groupBySection(version.fields)) {
-      const add = (identity: string, label: string): void => {
-        if (!this.#fields.has(identity)) this.#fields.set(identity, { label, section: heading });
-      };
-      for (const field of fields.filter(holdsValue)) {
-        const identity = fieldIdentity(version, field.key);
-        add(identity, field.label);
-        if (isAmount(field) && field.currencyField) add(currencyColumnOf(identity), `${field.label} (currency)`);
-      }
-    }
-    this.#hasMoney ||= [...fieldsByKey(version.fields).values()].some(
-      (field) => isAmount(field) && !field.currencyField,
-    );
+    const table = this.#tableIn(version);
+    if (this.#tableKey !== undefined && !table) return;
+    this.#ofForm.add({ version }, table && repeatsOnLines);
+    if (table) this.#ofLine.add({ version, table });
+    const fields = table?.columns ?? [...fieldsByKey(version.fields).values()];
+    this.#hasMoney ||= fields.some((field) => isAmount(field) && !field.currencyField);
   }
 
-  headings(): Cell[] {
+  headings(): string[] {
+    const isByLine = this.#tableKey !== undefined;
     // These follow the fields, because programs that count columns expect the first field in the seventh.
     const trailing = [
       'Applicant e-mail',
       ...(this.#hasMoney ? ['Currency'] : []),
       ...this.#staffDetails.map(({ heading }) => heading),
+      ...(isByLine ? ['Approvers'] : []),
     ];
     const labelled = (label: string): Labelled => ({ label });
-    const columns = [...LEADING.map(labelled), ...this.#fields.values(), ...trailing.map(labelled)];
-    return distinctHeadings(columns).map((heading) => keepAsText(heading));
+    return distinctHeadings([
+      ...[...LEADING, ...(isByLine ? ['Line'] : [])].map(labelled),
+      ...this.#ofLine.labels,
+      ...this.#ofForm.labels,
+      ...trailing.map(labelled),
+    ]);
   }
 
-  rowFor({ flow, template, serialNo = '', submitted = {} }: StoredRecord, company: Company): Cell[] {
+  rowsFor({ flow, template: version, serialNo = '', submitted = {} }: StoredRecord, company: Company): Cell[][] {
     const { names = {}, currency = company.currency, departmentName = '', applicantEmail = '' } = flow.snapshot ?? {};
     const context = { locale: 'en', currency, nameOf: (id: string) => names[id], answers: submitted };
-    const cells = cellsOf(template.fields, submitted, context);
-    const answers = new Map<string, Cell>();
-    for (const field of template.fields) {
-      const [identity, cell] = [fieldIdentity(template, field.key), cells.get(field.key)];
-      if (cell === undefined) continue;
-      answers.set(identity, keepAsText(cell, field));
-      if (isAmount(field)) answers.set(currencyColumnOf(identity), chosenCurrency(field, submitted) ?? currency);
-    }
-    const localTime = (instant?: string): string =>
-      instant ? companyTime(company, new Date(instant)).replace('T', ' ') : '';
+    const localTime = (instant?: string): Cell =>
+      instant ? { type: 'datetime', text: companyTime(company, new Date(instant)).replace('T', ' ') } : '';
 
-    return [
+    const leading = [
       serialNo,
       RECORD_STATUS_LABELS[flow.status],
-      keepAsText(names[flow.applicantId] ?? ''),
-      keepAsText(departmentName),
+      names[flow.applicantId] ?? '',
+      departmentName,
       localTime(flow.submittedAt),
       localTime(flow.closedAt),
-      ...Array.from(this.#fields.keys(), (identity) => answers.get(identity) ?? ''),
+    ];
+    const rest = [
+      ...this.#ofForm.cellsFor({ version }, submitted, context),
       applicantEmail,
       ...(this.#hasMoney ? [currency] : []),
-      ...this.#staffDetails.map(({ ofSnapshot }) => keepAsText(flow.snapshot?.[ofSnapshot] ?? '')),
+      ...this.#staffDetails.map(({ ofSnapshot }) => flow.snapshot?.[ofSnapshot] ?? ''),
     ];
+    if (this.#tableKey === undefined) return [[...leading, ...rest]];
+
+    const table = this.#tableIn(version);
+    if (!table) return [];
+    const approvers = approversOf(flow);
+    return rowsOf(table, submitted[table.key]).map((line, index) => {
+      const cells = this.#ofLine.cellsFor({ version, table }, line, withinRow(context, table, line));
+      return [...leading, index + 1, ...cells, ...rest, approvers];
+    });
+  }
+
+  #tableIn({ fields }: Template): Field | undefined {
+    return fields.find((field) => field.key === this.#tableKey && isTable(field));
   }
 }

@@ -1,8 +1,11 @@
 import { browsedDepartments, SEGMENT_OF, SEGMENTS, type Template } from '@form-approval/core';
+import type { RecordFilter } from '@form-approval/core/api';
 import { sql } from 'kysely';
 import type { CompanyDb } from '../../db';
 import type { Caller } from '../../sessions/authenticate';
-import { matching, newestOf, within, type Condition, type Search, type Span } from './filters';
+import { ownPositionIn } from '../positions';
+import { matching, newestOf, within, type Condition, type Order, type Search, type Span } from './filters';
+import { rowsAt } from './page';
 import type { View } from './search-view';
 
 /** Looking up one person's forms takes about as long as scanning this many records. */
@@ -27,6 +30,13 @@ interface Runs {
 
 /** Written as the partial indexes have it. */
 const isBrowsable: Condition = (eb) => eb('browsable', '=', sql.lit(1));
+
+/** Asked for days of closing, Browse runs by the closing too, so that those days are one range of an index. */
+export function browseOrder({ closedFrom, closedTo }: RecordFilter): Order {
+  return (closedFrom ?? closedTo) ? 'closed' : 'submitted';
+}
+
+const columnOf = ({ order }: Search): string => (order === 'closed' ? 'records.closedPosition' : 'records.position');
 
 function reachesOf({ user, directory }: Caller, templates: BrowsedTemplate[]): Reach[] {
   const reaches = new Map<string | undefined, Reach>();
@@ -58,6 +68,8 @@ export function browseView(caller: Caller, browsed: BrowsedTemplate[]): View {
     };
   return {
     holds: (eb) => eb.and([isBrowsable(eb), eb.or(reaches.map((reach) => isIn(reach)(eb)))]),
+    positionsOf: async (ownPositions) =>
+      (await rowsAt(db, ownPositions, ['id', 'closedPosition'])).flatMap(({ closedPosition }) => closedPosition ?? []),
     async newest(search, count) {
       const found = await Promise.all(reaches.map((reach) => browsePositions(db, reach, search, count)));
       return newestOf(found.flat(), count);
@@ -75,7 +87,8 @@ async function browsePositions(
   search: Search,
   count: number,
 ): Promise<string[]> {
-  const { templateId, status, serial, applicantIds } = search;
+  const { templateId, status, submitted, serial, applicantIds } = search;
+  const column = columnOf(search);
   const isSerialOfOneDay = serial?.dayStart.length === WHOLE_DAY;
   const templateIds = templates
     .filter(({ id }) => templateId === undefined || id === templateId)
@@ -84,12 +97,15 @@ async function browsePositions(
     .map(({ id }) => id);
   if (templateIds.length === 0) return [];
 
+  const always = [isBrowsable];
+  if (submitted) always.push(() => within(ownPositionIn(column), submitted));
   const newest = async (conditions: Condition[], span: Span, limit: number): Promise<string[]> => {
     const rows = await db
       .selectFrom('records')
-      .select('position')
-      .where((eb) => eb.and([isBrowsable, within(span), ...conditions].map((condition) => condition(eb))))
-      .orderBy('position', 'desc')
+      .select(sql.ref<string>(column).as('position'))
+      .where(within(column, span))
+      .where((eb) => eb.and([...always, ...conditions].map((condition) => condition(eb))))
+      .orderBy(sql.ref(column), 'desc')
       .limit(limit)
       .execute();
     return rows.map(({ position }) => position);
@@ -147,15 +163,15 @@ async function floorAtDepth(
         .max(
           eb
             .selectFrom('records')
-            .select('position')
+            .select(sql.ref<string>(columnOf(search)).as('position'))
             .whereRef('records.templateId', '=', 'templates.id')
             .$if(!!departmentIds, (query) =>
               query.where('records.departmentId', '=', sql.ref<string>('departments.id')),
             )
             .where(isBrowsable)
             .where(matching(db, { status: search.status }))
-            .where(within(search))
-            .orderBy('position', 'desc')
+            .where(within(columnOf(search), search))
+            .orderBy(sql.ref(columnOf(search)), 'desc')
             .limit(1)
             .offset(depth - 1),
         )

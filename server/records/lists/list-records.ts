@@ -1,12 +1,12 @@
 import type { Page, Parsed, RecordSummary } from '@form-approval/core/api';
 import type { Services } from '../../services';
 import type { Caller } from '../../sessions/authenticate';
-import { listBrowsable } from '../../templates/find-templates';
+import { listBrowsable, listCurrent } from '../../templates/find-templates';
 import { END, recordIdAt } from '../positions';
-import { browseView } from './browse';
+import { browseOrder, browseView } from './browse';
 import { earlier, readFilter } from './filters';
 import { loadListedRecords } from './listed-records';
-import { myFormsView, participantView, toDoPositions } from './own-views';
+import { copiedView, myFormsView, participantView, toDoPositions } from './own-views';
 import { nextCursorOf } from './page';
 import { searchView } from './search-view';
 
@@ -18,7 +18,14 @@ async function positionFinder(
   caller: Caller,
   { view, segment, ...filter }: Omit<ListQuery, 'cursor' | 'limit'>,
 ): Promise<FindPositions> {
-  const search = await readFilter(filter, caller.directory);
+  const orders = {
+    todo: 'submitted',
+    mine: 'submitted',
+    handled: 'part',
+    copied: 'part',
+    browse: browseOrder(filter),
+  } as const;
+  const search = await readFilter(filter, orders[view], caller.directory);
   if (view === 'todo') {
     return (after, count) =>
       toDoPositions(caller, Object.keys(filter).length > 0 ? search : undefined, after ?? '', count);
@@ -26,9 +33,11 @@ async function positionFinder(
   const views = {
     mine: () => myFormsView(caller, segment),
     handled: () => participantView(caller, 'handled'),
+    copied: async () => copiedView(caller, await listCurrent(services, caller.db)),
     browse: async () => browseView(caller, await listBrowsable(services, caller)),
   };
   const chosen = await views[view]();
+  if (!chosen) return () => Promise.resolve([]);
   return (after, count) =>
     searchView(caller.db, chosen, { ...search, ceiling: earlier(search.ceiling, after ?? END) }, count);
 }

@@ -1,9 +1,17 @@
-import { SEGMENT_OF, SEGMENTS, type Segment } from '@form-approval/core';
+import {
+  copyScopeOf,
+  isInBrowseScope,
+  SEGMENT_OF,
+  SEGMENTS,
+  type Segment,
+  type TemplateOutline,
+} from '@form-approval/core';
 import { sql } from 'kysely';
 import { hasWords } from '../../db/search-index';
 import type { ParticipantRow } from '../../db/tables/forms';
 import type { Caller } from '../../sessions/authenticate';
-import { recordIdIn } from '../positions';
+import { ownPositionIn, recordIdIn } from '../positions';
+import { browseView } from './browse';
 import { matching, newestOf, within, type Condition, type Search } from './filters';
 import type { View } from './search-view';
 
@@ -26,7 +34,9 @@ export async function toDoPositions(
       db
         .selectFrom('records')
         .select((eb) =>
-          eb.and([matching(db, filters)(eb), within(search)(eb), eb.or(ways.map((way) => way(eb)))]).as('passes'),
+          eb
+            .and([matching(db, filters)(eb), within('records.position', search), eb.or(ways.map((way) => way(eb)))])
+            .as('passes'),
         )
         .where('records.id', '=', sql.ref<string>('tasks.recordId'))
         .$asScalar(),
@@ -41,7 +51,11 @@ export function myFormsView({ db, user }: Caller, chosen: Segment | undefined): 
     async newest(search, count) {
       const only = chosen ?? (search.status && SEGMENT_OF[search.status]);
       const own = db.selectFrom('records').select('position').where('applicantId', '=', user.id);
-      const newest = own.where(matching(db, search)).where(within(search)).orderBy('position', 'desc').limit(count);
+      const newest = own
+        .where(matching(db, search))
+        .where(within('position', search))
+        .orderBy('position', 'desc')
+        .limit(count);
       const bySegment = await Promise.all(
         (only ? [only] : SEGMENTS).map((segment) => newest.where('segment', '=', segment).execute()),
       );
@@ -53,28 +67,43 @@ export function myFormsView({ db, user }: Caller, chosen: Segment | undefined): 
   };
 }
 
-/** The records in which the caller has had this part. */
-export function participantView({ db, user }: Caller, part: ParticipantRow['part']): View {
+/** The records in which the caller has had this part, the latest part first. `isReadable` may leave some out. */
+export function participantView({ db, user }: Caller, part: ParticipantRow['part'], isReadable?: Condition): View {
   const own = db
     .selectFrom('participants')
-    .select('participants.position')
+    .select('partPosition')
     .where('userId', '=', user.id)
     .where('part', '=', part);
+  const positionsIn = async (query: typeof own): Promise<string[]> =>
+    (await query.execute()).map(({ partPosition }) => partPosition);
+  const holds: Condition = isReadable ?? ((eb) => eb.and([]));
   return {
-    holds: (eb) => eb(own.where('participants.position', '=', sql.ref<string>('records.position')), 'is not', null),
-    async newest({ floor, ceiling, applicantIds, templateId, status, serial }, count) {
-      let query = own.where('position', '>=', floor).where('position', '<', ceiling);
+    holds,
+    positionsOf: (ownPositions) => positionsIn(own.where(db.isAmong('position', ownPositions))),
+    newest({ floor, ceiling, submitted, applicantIds, templateId, status, closed, serial }, count) {
+      let query = own.where(within('partPosition', { floor, ceiling }));
+      if (submitted) query = query.where(within(ownPositionIn('partPosition'), submitted));
       if (applicantIds) query = query.where(db.isAmongUnindexed('applicantId', applicantIds));
-      if (templateId ?? status ?? serial) {
+      if (isReadable ?? templateId ?? status ?? closed ?? serial) {
+        const matches = matching(db, { templateId, status, closed, serial });
         query = query.where(
           db
             .selectFrom('records')
-            .select((eb) => eb.parens(matching(db, { templateId, status, serial })(eb)).as('passes'))
-            .where('records.id', '=', recordIdIn('participants.position'))
+            .select((eb) => eb.and([holds(eb), matches(eb)]).as('passes'))
+            .where('records.id', '=', recordIdIn('participants.partPosition'))
             .$asScalar(),
         );
       }
-      return (await query.orderBy('position', 'desc').limit(count).execute()).map(({ position }) => position);
+      return positionsIn(query.orderBy('partPosition', 'desc').limit(count));
     },
   };
+}
+
+/** The forms that were copied to the caller, for as long as their template's copy-to lets them read those. */
+export function copiedView(caller: Caller, templates: TemplateOutline[]): View | undefined {
+  const copying = templates.flatMap((template) => {
+    const scope = copyScopeOf(template);
+    return scope && isInBrowseScope(scope, caller.user, caller.directory) ? { ...template, browseScope: scope } : [];
+  });
+  return copying.length > 0 ? participantView(caller, 'copied', browseView(caller, copying).holds) : undefined;
 }

@@ -1,14 +1,15 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { CompanyDb } from '../../db';
 import { hasWords, lookUpWords } from '../../db/search-index';
-import { recordIdAt } from '../positions';
-import { matching, newestOf, spanOfSerial, type Condition, type Search } from './filters';
+import { ownPositionAt, recordIdAt } from '../positions';
+import { matching, narrowToSerial, newestOf, type Condition, type Search } from './filters';
 
 /** How many of a view's records to scan in each turn. Later turns repeat the last size, and leave the index alone. */
 const SCAN_SIZES = [128, 512, 2048] as const;
 /** Reading this many hits from the index takes about as long as scanning one record. */
 const HITS_PER_SCANNED = 8;
 const CHECKED_AT_ONCE = 200;
+const PLACED_AT_ONCE = 1024;
 
 /** A list of records that runs from the newest to the oldest. */
 export interface View {
@@ -16,12 +17,14 @@ export interface View {
   newest: (search: Search, count: number) => Promise<string[]>;
   /** Whether a record that was found by its id is in the view. */
   holds: Condition;
+  /** Where these records stand when the view does not run by the first submit. */
+  positionsOf?: (ownPositions: string[]) => Promise<string[]>;
 }
 
 /** The positions of the view's first `count` records that match in any way. */
 export async function searchView(db: CompanyDb, view: View, search: Search, count: number): Promise<string[]> {
   const found = await Promise.all([
-    search.applicantIds?.length === 0 ? [] : view.newest({ ...search, ...spanOfSerial(search) }, count),
+    search.applicantIds?.length === 0 ? [] : view.newest(narrowToSerial(search), count),
     search.words.length === 0
       ? []
       : findByWords(db, view, { ...search, serial: undefined, applicantIds: undefined }, count),
@@ -52,24 +55,40 @@ async function findByWords(db: CompanyDb, view: View, search: Search, count: num
 
 async function keepWithWords(db: CompanyDb, positions: string[], words: string[]): Promise<string[]> {
   if (positions.length === 0) return [];
-  const entries = db.selectFrom('searchEntries').select('position').where(db.isAmong('position', positions));
-  return (await entries.where(hasWords(db, words)).execute()).map(({ position }) => position);
+  const entries = db
+    .selectFrom('searchEntries')
+    .select('position')
+    .where(db.isAmong('position', positions.map(ownPositionAt)));
+  const found = new Set((await entries.where(hasWords(db, words)).execute()).map(({ position }) => position));
+  return positions.filter((position) => found.has(ownPositionAt(position)));
+}
+
+/** The search index knows records by their own positions, which the view may not run by. */
+async function inViewOrder({ positionsOf }: View, { order }: Search, hits: string[]): Promise<string[]> {
+  if (order === 'submitted' || !positionsOf) return hits;
+  const positions: string[] = [];
+  for (let start = 0; start < hits.length; start += PLACED_AT_ONCE) {
+    positions.push(...(await positionsOf(hits.slice(start, start + PLACED_AT_ONCE))));
+    await nextTurn();
+  }
+  return positions;
 }
 
 /** Goes from the newest hit to the oldest, until at least `count` have passed. */
 async function keepInView(db: CompanyDb, view: View, search: Search, hits: string[], count: number): Promise<string[]> {
-  const ids = newestOf(hits.filter((position) => position >= search.floor && position < search.ceiling)).map(
-    recordIdAt,
-  );
+  const positions = await inViewOrder(view, search, hits);
+  const unchecked = newestOf(positions.filter((position) => position >= search.floor && position < search.ceiling));
   const kept: string[] = [];
-  for (let size = count; ids.length > 0 && kept.length < count; size = CHECKED_AT_ONCE) {
+  for (let size = count; unchecked.length > 0 && kept.length < count; size = CHECKED_AT_ONCE) {
+    const batch = unchecked.splice(0, size);
     // The conditions are selected, not applied, so that no other index can draw the planner away from the ids.
     const rows = await db
       .selectFrom('records')
-      .select((eb) => ['position', eb.and([view.holds(eb), matching(db, search)(eb)]).as('passes')])
-      .where(db.isAmong('id', ids.splice(0, size)))
+      .select((eb) => ['id', eb.and([view.holds(eb), matching(db, search)(eb)]).as('passes')])
+      .where(db.isAmong('id', batch.map(recordIdAt)))
       .execute();
-    kept.push(...rows.filter(({ passes }) => passes).map(({ position }) => position));
+    const passedIds = new Set(rows.filter(({ passes }) => passes).map(({ id }) => id));
+    kept.push(...batch.filter((position) => passedIds.has(recordIdAt(position))));
     await nextTurn();
   }
   return kept;

@@ -1,3 +1,4 @@
+import { companyDay } from '../../../support/company-day';
 import { entryWords } from '../../../support/search-words';
 import type { BackfillDb, BackfillOptions } from '../../backfill';
 import type { PlainRow } from '../../bulk-sql';
@@ -8,6 +9,7 @@ import {
   loadCompany,
   valuesOfTypes,
   type OldCompany,
+  type OldEvent,
   type OldFlow,
   type OldRecordRow,
   type OldTemplate,
@@ -47,19 +49,22 @@ function convertRecord(
   const { id: recordId, position, applicantId } = record;
   const rounds = JSON.parse(roundsJson) as OldValues[];
   const flow = convertFlow(JSON.parse(record.flow) as OldFlow, rounds, template, company);
-  const { approvals, timeline } = flow;
+  const { timeline } = flow;
   const submitted = rounds.pop();
   const comments = timeline.filter(({ type }) => type === 'commented');
-  const handlerIds = new Set([
-    ...approvals.filter(({ decidedAt }) => decidedAt).map(({ approverId }) => approverId),
-    ...timeline.filter(({ reason }) => reason === 'passed').flatMap(({ actorId }) => actorId ?? []),
-  ]);
+  // Of someone's several decisions, the map keeps the last.
+  const handledAt = new Map(timeline.filter(isHandling).map(({ actorId = '', at }) => [actorId, at]));
+  const positionAt = (instant: string): string =>
+    companyDay(company, new Date(instant)).replaceAll('-', '') +
+    Date.parse(instant).toString(36).padStart(9, '0') +
+    position;
 
   return {
     records: [
       {
         ...record,
         departmentId: flow.snapshot?.departmentId ?? null,
+        closedPosition: flow.closedAt ? positionAt(flow.closedAt) : null,
         version: timeline.length,
         commentCount: comments.length,
         summary: summaryOf(flow),
@@ -75,7 +80,13 @@ function convertRecord(
       authorId: event.actorId ?? '',
       event: JSON.stringify(event),
     })),
-    participants: Array.from(handlerIds, (userId) => ({ userId, part: 'handled', position, applicantId })),
+    participants: Array.from(handledAt, ([userId, at]) => ({
+      userId,
+      part: 'handled',
+      position,
+      partPosition: positionAt(at),
+      applicantId,
+    })),
     searchEntries: submitted
       ? [
           {
@@ -85,6 +96,10 @@ function convertRecord(
         ]
       : [],
   };
+}
+
+function isHandling({ type, reason }: Pick<OldEvent, 'type' | 'reason'>): boolean {
+  return ['approved', 'rejected', 'returned'].includes(type) || reason === 'passed';
 }
 
 function summaryOf(flow: NewFlow): string {

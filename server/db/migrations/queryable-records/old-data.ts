@@ -83,6 +83,7 @@ export type OldValues = Record<string, unknown>;
 export interface OldCompany {
   id: string;
   currency: string;
+  timeZone: string;
   people: Map<string | undefined, Record<'name' | 'email' | 'roles' | 'departmentId' | 'managerId', string>>;
   departments: Map<string | undefined, Record<'name' | 'headId', string>>;
   templateOf: (record: OldRecordRow) => Promise<OldTemplate>;
@@ -91,7 +92,7 @@ export interface OldCompany {
 export async function loadCompany(db: BackfillDb): Promise<OldCompany> {
   const read = <Column extends string>(table: string, ...columns: Column[]): Promise<Record<Column, string>[]> =>
     db.selectFrom(table).select<string>(columns).$castTo<Record<Column, string>>().execute();
-  const [company] = await read('companies', 'currency');
+  const [company] = await read('companies', 'currency', 'timeZone');
   const people = await read('users', 'id', 'name', 'email', 'roles', 'departmentId', 'managerId');
   const departments = await read('departments', 'id', 'name', 'headId');
   const templates = new Map<string, OldTemplate>();
@@ -115,6 +116,7 @@ export async function loadCompany(db: BackfillDb): Promise<OldCompany> {
   return {
     id: db.companyId,
     currency: company?.currency ?? '',
+    timeZone: company?.timeZone ?? 'UTC',
     people: new Map(people.map((person) => [person.id, person])),
     departments: new Map(departments.map((department) => [department.id, department])),
     templateOf,

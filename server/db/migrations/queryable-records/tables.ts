@@ -24,6 +24,7 @@ export async function createTables(schema: Schema): Promise<void> {
       status: 'text',
       segment: 'text',
       waitingPosition: 'text?',
+      closedPosition: 'text?',
       approvedInMs: 'integer?',
       summary: 'text',
       keyValues: 'text',
@@ -50,7 +51,7 @@ export async function createTables(schema: Schema): Promise<void> {
   );
   await schema.table(
     'participants',
-    { userId: 'text', part: 'text', position: 'text', applicantId: 'text' },
+    { userId: 'text', part: 'text', position: 'text', partPosition: 'text', applicantId: 'text' },
     { key: ['userId', 'part', 'position'] },
   );
 }
@@ -63,9 +64,15 @@ export async function createIndexes(schema: Schema): Promise<void> {
   await index('by_template', ['templateId', 'position', 'serialNo', 'applicantId'], 'browsable = 1');
   await index('by_status', ['templateId', 'status', 'position', 'applicantId', 'departmentId'], 'browsable = 1');
   await index('by_department', ['departmentId', 'templateId', 'position'], 'browsable = 1');
+  await index(
+    'by_closing',
+    ['templateId', 'closedPosition', 'status', 'applicantId', 'departmentId'],
+    'browsable = 1 and "closedPosition" is not null',
+  );
   await index('by_serial', ['serialNo', 'position', 'templateId', 'browsable'], '"serialNo" is not null');
   await index('waiting', ['waitingPosition'], '"waitingPosition" is not null');
   await index('approved', ['templateId', 'updatedAt', 'approvedInMs'], '"approvedInMs" is not null');
   await index('confidential', ['status', 'position'], 'browsable = 0 and "serialNo" is not null');
+  await schema.index('participants_in_order', 'participants', ['userId', 'part', 'partPosition', 'applicantId']);
   await schema.index('comments_by_author', 'comments', ['recordId', 'authorId', 'seq', 'id']);
 }
