@@ -1,25 +1,32 @@
-import { countOf } from '@form-approval/core';
+import { countOf, isTable, type ExportFormat } from '@form-approval/core';
 import type { Reply } from '@form-approval/core/api';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
+import { Select } from '@/components/ui/select';
 import { Sheet } from '@/components/ui/sheet';
 import { apiQuery } from '@/lib/cache/queries';
 
 import { FilterChips } from './filter-chips';
-import { endsBeforeStart, FilterInputs } from './filter-inputs';
+import { FilterInputs } from './filter-inputs';
 import type { FilterSheetProps } from './filter-sheet';
-import { describeFilters } from './filter-words';
+import { describeFilters, type ExportQuery } from './filter-words';
+import { endsBeforeStart } from './period-inputs';
+
+interface ExportSheetProps extends Omit<FilterSheetProps, 'onApply'> {
+  onExport: (query: ExportQuery) => void;
+}
 
 function describeCount({ count, more }: Reply<'GET /records/export/count'>): string {
   return count === 0 ? 'Nothing to export' : `${more ? 'More than ' : ''}${countOf(count, 'record')}`;
 }
 
 /** Says what the file will hold before it is made. It needs a template, whose fields are the file's columns. */
-export function ExportSheet({ initial, templates, onApply, onClose }: FilterSheetProps): ReactElement {
+export function ExportSheet({ initial, templates, onExport, onClose }: ExportSheetProps): ReactElement {
   const [filter, setFilter] = useState(initial);
   const { templateId = '', q } = filter;
   const isComplete = templateId !== '' && !endsBeforeStart(filter);
@@ -29,6 +36,14 @@ export function ExportSheet({ initial, templates, onApply, onClose }: FilterShee
     gcTime: 0,
   });
   const inForce = describeFilters(filter, templates.find(({ id }) => id === templateId)?.name);
+  const template = useQuery({
+    ...apiQuery('GET /templates/:id', { params: { id: templateId } }),
+    enabled: templateId !== '',
+  });
+  const tables = template.data?.fields.filter(isTable) ?? [];
+  const [chosenTable, setChosenTable] = useState<string>();
+  const table = tables.find(({ key }) => key === chosenTable)?.key;
+  const exportAs = (format: ExportFormat): void => onExport({ ...filter, templateId, table, format });
 
   const footer = (
     <>
@@ -40,7 +55,10 @@ export function ExportSheet({ initial, templates, onApply, onClose }: FilterShee
           message={inForce.map(([, words]) => words).join(' · ')}
         />
       )}
-      <Button label="Export CSV" disabled={!matches.data?.count} onPress={() => onApply(filter)} />
+      <ButtonRow>
+        <Button variant="outline" label="Export CSV" disabled={!matches.data?.count} onPress={() => exportAs('csv')} />
+        <Button label="Export Excel" disabled={!matches.data?.count} onPress={() => exportAs('xlsx')} />
+      </ButtonRow>
     </>
   );
   return (
@@ -53,6 +71,17 @@ export function ExportSheet({ initial, templates, onApply, onClose }: FilterShee
     >
       <FilterChips filter={{ q }} onChange={() => setFilter({ ...filter, q: undefined })} />
       <FilterInputs needsTemplate filter={filter} templates={templates} onChange={setFilter} />
+      <ErrorNotice error={template.error} onRetry={() => void template.refetch()} />
+      {tables.length > 0 && (
+        <Select
+          label="Rows"
+          clearable
+          placeholder="One for each form"
+          options={tables.map(({ key, label }) => ({ value: key, label: `One for each line of ${label}` }))}
+          value={table}
+          onChange={setChosenTable}
+        />
+      )}
     </Sheet>
   );
 }

@@ -2,10 +2,9 @@ import { CATEGORY_LABELS, RECORD_STATUS_LABELS, RECORD_STATUSES } from '@form-ap
 import type { RecordFilter, Reply } from '@form-approval/core/api';
 import type { ReactElement } from 'react';
 
-import { DayInput } from '@/components/ui/day-input';
 import { Select } from '@/components/ui/select';
 
-import { MonthChips } from './month-chips';
+import { PeriodInputs } from './period-inputs';
 
 /** Drafts are private, and a submitted form is in review at once. */
 const STATUSES = RECORD_STATUSES.filter((status) => status !== 'draft' && status !== 'submitted').map((value) => ({
@@ -22,13 +21,9 @@ interface FilterInputsProps {
   onChange: (filter: RecordFilter) => void;
 }
 
-export function endsBeforeStart({ from, to }: RecordFilter): boolean {
-  return !!from && !!to && to < from;
-}
-
 export function FilterInputs({ filter, templates, needsTemplate, onChange }: FilterInputsProps): ReactElement {
   const set = (changes: RecordFilter): void => onChange({ ...filter, ...changes });
-  const { templateId, status, from, to } = filter;
+  const { templateId, status } = filter;
   const options = templates.map(({ id, name, category }) => ({
     value: id,
     label: name,
@@ -53,15 +48,7 @@ export function FilterInputs({ filter, templates, needsTemplate, onChange }: Fil
         value={status}
         onChange={(chosen) => set({ status: chosen })}
       />
-      <MonthChips value={filter} onChange={set} />
-      <DayInput label="Submitted from" value={from} onChange={(day) => set({ from: day })} />
-      <DayInput
-        label="Submitted to"
-        min={from}
-        value={to}
-        error={endsBeforeStart(filter) ? 'The end is before the start.' : undefined}
-        onChange={(day) => set({ to: day })}
-      />
+      <PeriodInputs filter={filter} onChange={onChange} />
     </>
   );
 }

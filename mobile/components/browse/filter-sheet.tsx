@@ -5,7 +5,8 @@ import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Sheet } from '@/components/ui/sheet';
 
-import { endsBeforeStart, FilterInputs, type BrowsableTemplates } from './filter-inputs';
+import { FilterInputs, type BrowsableTemplates } from './filter-inputs';
+import { endsBeforeStart } from './period-inputs';
 
 export interface FilterSheetProps {
   initial: RecordFilter;

@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import { isEmptyScope, NOBODY } from '@form-approval/core';
+import { useState, type ReactElement } from 'react';
 
+import { Button } from '@/components/ui/button';
 import { SwitchRow } from '@/components/ui/switch-row';
 
 import type { EditingProps } from './open-template';
@@ -7,6 +9,9 @@ import { ScopeEditor } from './scope-editor';
 import { problemAt } from './words';
 
 export function AccessSettings({ editing: { definition, problems, change } }: EditingProps): ReactElement {
+  const { copyTo = NOBODY } = definition;
+  const [wantsCopies, setWantsCopies] = useState(false);
+  const isCopyToShown = !isEmptyScope(copyTo) || (wantsCopies && !definition.confidential);
   return (
     <>
       <ScopeEditor
@@ -30,6 +35,27 @@ export function AccessSettings({ editing: { definition, problems, change } }: Ed
           error={problemAt(problems, 'browseScope')}
           onChange={(browseScope) => change({ browseScope })}
         />
+      )}
+      {isCopyToShown ? (
+        <ScopeEditor
+          title="Who gets a copy"
+          help="They are told when a form is approved, and can then read it under Copied in To Do."
+          value={copyTo}
+          error={problemAt(problems, 'copyTo')}
+          onChange={(scope) => {
+            setWantsCopies(true);
+            change({ copyTo: scope });
+          }}
+        />
+      ) : (
+        !definition.confidential && (
+          <Button
+            variant="outline"
+            icon="add"
+            label="Copy approved forms to others"
+            onPress={() => setWantsCopies(true)}
+          />
+        )
       )}
     </>
   );

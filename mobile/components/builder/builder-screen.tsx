@@ -34,7 +34,7 @@ const PARTS = [
   { value: 'details', label: 'Details', paths: ['name', 'description', 'keywords'], Content: Details },
   { value: 'fields', label: 'Fields', paths: ['fields', 'checks'], Content: FieldList },
   { value: 'route', label: 'Route', paths: ['route'], Content: StepList },
-  { value: 'access', label: 'Access', paths: ['useScope', 'browseScope'], Content: AccessSettings },
+  { value: 'access', label: 'Access', paths: ['useScope', 'browseScope', 'copyTo'], Content: AccessSettings },
 ] as const;
 
 type Part = (typeof PARTS)[number];

@@ -35,7 +35,10 @@ export function SubmittedValues({ view }: { view: RecordView }): ReactElement {
     <View style={styles.block}>
       <Entry
         title={personName(view, record.applicantId)}
-        details={[submittedAt && `${previous ? 'Resubmitted' : 'Submitted'} ${describeMoment(submittedAt, now)}`]}
+        details={[
+          record.snapshot?.departmentName,
+          submittedAt && `${previous ? 'Resubmitted' : 'Submitted'} ${describeMoment(submittedAt, now)}`,
+        ]}
       />
       {Object.keys(values).length > SHORT_FORM && keyValues.length > 0 && (
         <View style={styles.figures}>

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { templateLook } from '@/components/records/categories';
+import { NothingFound, type ListSearch } from '@/components/records/list-search';
 import { UrgentPill } from '@/components/records/record-pills';
 import { useKeyValuesLine } from '@/components/records/use-key-values';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -24,8 +25,8 @@ import { resumeDraft } from './open-draft';
 import { useDraftRows, type DraftRow } from './use-draft-rows';
 
 /** The Draft segment of My Forms. */
-export function DraftList(): ReactElement {
-  const { rows, query } = useDraftRows();
+export function DraftList({ search }: { search: ListSearch }): ReactElement {
+  const { rows, query } = useDraftRows(search.q);
   const online = useOnline();
   const [deleting, setDeleting] = useState<DraftRow>();
   const isKnown = rows.length > 0 || query.data !== undefined || !online;
@@ -36,12 +37,16 @@ export function DraftList(): ReactElement {
         items={isKnown ? rows : undefined}
         renderItem={(row) => <Row row={row} onDelete={() => setDeleting(row)} />}
         empty={
-          <EmptyState
-            icon="edit-note"
-            message="No drafts."
-            hint="A form is kept here from the moment you start filling it in."
-            action={{ label: 'Start a form', onPress: () => router.navigate('/new') }}
-          />
+          search.q ? (
+            <NothingFound listName="Draft" {...search} />
+          ) : (
+            <EmptyState
+              icon="edit-note"
+              message="No drafts."
+              hint="A form is kept here from the moment you start filling it in."
+              action={{ label: 'Start a form', onPress: () => router.navigate('/new') }}
+            />
+          )
         }
       />
       {deleting && <DeleteDraftDialog id={deleting.id} title={deleting.title} onClose={() => setDeleting(undefined)} />}

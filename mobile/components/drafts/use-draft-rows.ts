@@ -1,13 +1,16 @@
-import { keyValuesOf, resolveForm } from '@form-approval/core';
+import { keyValuesOf, resolveForm, searchFor, searchTextsOf } from '@form-approval/core';
 import type { RecordSummary } from '@form-approval/core/api';
 import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 
 import { currentFormulaContext } from '@/components/fields/formula-context';
 import { useRecordList } from '@/components/records/use-record-list';
+import { cachedRecord } from '@/lib/cache/record-cache';
+import { locale } from '@/lib/device/locale';
+import { useMe } from '@/stores/session';
 
 import { hasUnsavedWork, type Draft } from './draft';
-import { listDrafts, loadDrafts, onDraftsChange } from './draft-store';
+import { findDraft, listDrafts, loadDrafts, onDraftsChange } from './draft-store';
 import { refreshDraft } from './draft-sync';
 
 export interface DraftRow extends Pick<
@@ -47,10 +50,21 @@ async function refreshOutdatedDrafts(listed: readonly RecordSummary[]): Promise<
   await Promise.all(outdated.map(({ id }) => refreshDraft(id)));
 }
 
+/** The server searches only submitted values, so a draft is found by what this device holds of it. */
+function textOf({ id, title, keyValues }: DraftRow, currency: string): string {
+  const draft = findDraft(id);
+  const held = draft ? { ...draft.content, template: draft.template } : cachedRecord(id);
+  const answers = held
+    ? searchTextsOf(held.template.fields, held.values, { locale, currency, nameOf: (named) => held.people[named] })
+    : keyValues.map(({ value }) => value).filter((value) => typeof value === 'string');
+  return [title, ...answers].join(' ');
+}
+
 /** The device's drafts merged with the server's, latest first, and the query behind the server's. */
-export function useDraftRows(): { rows: DraftRow[]; query: ReturnType<typeof useRecordList> } {
+export function useDraftRows(q: string | undefined): { rows: DraftRow[]; query: ReturnType<typeof useRecordList> } {
   const query = useRecordList({ view: 'mine', segment: 'draft' });
   const { data, dataUpdatedAt } = query;
+  const { currency } = useMe().company;
   const focused = useIsFocused();
   const [drafts, setDrafts] = useState(listDrafts);
 
@@ -73,6 +87,8 @@ export function useDraftRows(): { rows: DraftRow[]; query: ReturnType<typeof use
   const isAheadOfList = (draft: Draft): boolean =>
     hasUnsavedWork(draft) || !onServer.some(({ id, revision }) => id === draft.id && revision >= draft.revision);
   const merged = [...onServer, ...drafts.filter(isListed).filter(isAheadOfList).map(rowOf)];
-  const rows = [...new Map<string, DraftRow>(merged.map((row) => [row.id, row])).values()];
+  const rows = [...new Map<string, DraftRow>(merged.map((row) => [row.id, row])).values()].filter(
+    (row) => !q || searchFor(q).matches(textOf(row, currency)),
+  );
   return { rows: rows.sort((a, b) => b.updatedAt.localeCompare(a.updatedAt)), query };
 }

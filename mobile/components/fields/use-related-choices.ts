@@ -8,7 +8,7 @@ import { api } from '@/lib/api';
 import { queryClient } from '@/lib/cache/query-client';
 
 /** The user's own forms come first. */
-const VIEWS = ['mine', 'todo', 'handled', 'browse'] as const;
+const VIEWS = ['mine', 'todo', 'handled', 'copied', 'browse'] as const;
 const ROWS_PER_VIEW = 20;
 
 interface RelatedChoices {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { unreadIn, useNotificationList } from '@/components/notifications/use-notifications';
@@ -10,13 +10,14 @@ import { themedStyles } from '@/hooks/use-theme';
 import { useConnection } from './connection-store';
 import { LiveMark } from './live-mark';
 
-/** What stands beside the title of a live list: the stream's mark, and the bell. */
-export function ListActions(): ReactElement {
+/** What stands beside the title of a live list: the stream's mark, the list's own buttons and the bell. */
+export function ListActions({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const hasUnread = unreadIn(useNotificationList()).length > 0;
   return (
     <View style={styles.row}>
       <LiveMark state={useConnection()} />
+      {children}
       <IconButton
         icon={hasUnread ? 'notifications' : 'notifications-none'}
         label={hasUnread ? 'Notifications, some unread' : 'Notifications'}

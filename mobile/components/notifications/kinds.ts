@@ -21,6 +21,12 @@ export const NOTIFICATION_KINDS = withFallback<NotificationType, NotificationKin
     rejected: { setting: 'results', icon: 'close', tone: 'danger', deed: 'rejected your form' },
     returned: { setting: 'results', icon: 'undo', tone: 'warning', deed: 'returned your form for changes' },
     commented: { setting: 'comments', icon: 'chat-bubble-outline', tone: 'info', deed: 'wrote a comment' },
+    copied: {
+      setting: 'results',
+      icon: 'visibility',
+      tone: 'info',
+      deed: 'had a form approved, which is copied to you',
+    },
     approver_needed: {
       setting: 'tasks',
       icon: 'person-off',

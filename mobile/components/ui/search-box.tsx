@@ -13,10 +13,11 @@ interface SearchBoxProps {
   /** Both the placeholder and what a screen reader says, such as "Search forms". */
   label: string;
   value: string;
+  autoFocus?: boolean;
   onChange: (text: string) => void;
 }
 
-export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactElement {
+export function SearchBox({ label, value, autoFocus, onChange }: SearchBoxProps): ReactElement {
   const control = useControlStyles();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
@@ -28,6 +29,7 @@ export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactElem
         aria-label={label}
         placeholder={label}
         value={value}
+        autoFocus={autoFocus}
         onChangeText={onChange}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}

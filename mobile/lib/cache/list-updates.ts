@@ -62,19 +62,20 @@ function patchList(
   { row, positions }: ListUpdate,
 ): RecordList | undefined {
   const [, { query }] = queryKey as [string, { query: ListQuery }];
-  const { view = 'mine', q, from, to } = query;
+  const { view = 'mine', q, from, to, closedFrom, closedTo } = query;
   const rows = list.pages.flatMap(({ items }) => items);
   const held = rows.find((item) => item.id === id);
   if (held && row && held.seq > row.seq) return undefined;
 
-  const isInView = view === 'handled' || positions[view] !== undefined;
-  const belongs = row && isInView && passesFilters(row, query) && !(view === 'todo' && isDealtWith(row));
+  const isByPart = view === 'handled' || view === 'copied';
+  const mayBeInView = isByPart ? view === 'handled' || row?.status === 'approved' : positions[view] !== undefined;
+  const belongs = row && mayBeInView && passesFilters(row, query) && !(view === 'todo' && isDealtWith(row));
   if (!belongs) {
     if (held && rows.length <= SCREENFUL && list.pages.at(-1)?.nextCursor) fetchSoon(queryKey);
     return held && withRow(list, id, undefined, 1);
   }
-  // Only the server can tell whether a record has come into a search, a range of dates or Handled.
-  const position = view === 'handled' || (q ?? from ?? to) ? held?.position : positions[view];
+  // Only the server can tell whether a record has come into a search, a range of dates, Handled or Copied.
+  const position = isByPart || (q ?? from ?? to ?? closedFrom ?? closedTo) ? held?.position : positions[view];
   if (position !== undefined) return withRow(list, id, { ...row, position }, view === 'todo' ? 1 : -1);
   fetchSoon(queryKey);
   return undefined;

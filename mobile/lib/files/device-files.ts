@@ -55,6 +55,10 @@ export const deviceFiles = {
     return (await new File(uri).bytes()).buffer;
   },
 
+  async readAsDataUri(uri: string, mime: string): Promise<string> {
+    return `data:${mime};base64,${await new File(uri).base64()}`;
+  },
+
   /** React Native streams such a part from disk. The real name travels in a field of its own. */
   async uploadPart(uri: string, { mime }: FileInfo): Promise<Blob> {
     return { uri, name: 'file', type: mime } as unknown as Blob;

@@ -55,6 +55,14 @@ export const deviceFiles: typeof onPhone = {
 
   read: async (uri) => (await blobAt(uri)).arrayBuffer(),
 
+  async readAsDataUri(uri) {
+    const reader = new FileReader();
+    reader.readAsDataURL(await blobAt(uri));
+    await new Promise((ended) => (reader.onloadend = ended));
+    if (reader.error) throw reader.error;
+    return reader.result as string;
+  },
+
   uploadPart: blobAt,
 
   async keptIds() {

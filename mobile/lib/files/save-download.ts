@@ -1,3 +1,4 @@
+import { EXPORT_MIME_TYPES, type ExportFormat } from '@form-approval/core';
 import type { EndpointName, Sent } from '@form-approval/core/api';
 import axios from 'axios';
 
@@ -6,12 +7,15 @@ import { apiPath } from '@/lib/api';
 import { downloadTo } from './download-to';
 import { shareWritten } from './share-file';
 
-/** Hands an endpoint's CSV file to the user. The system writes it straight to disk, so it may be of any size. */
+/** Hands an endpoint's spreadsheet to the user. The system writes it straight to disk, so it may be of any size. */
 export function saveDownload<Name extends EndpointName>(
   name: Name,
   query: Sent<Name, 'query'>,
   title: string,
+  format: ExportFormat = 'csv',
 ): Promise<void> {
   const path = axios.getUri({ url: apiPath(name), params: query });
-  return shareWritten({ name: `${title}.csv`, mime: 'text/csv' }, (file) => downloadTo(file, path));
+  return shareWritten({ name: `${title}.${format}`, mime: EXPORT_MIME_TYPES[format] }, (file) =>
+    downloadTo(file, path),
+  );
 }

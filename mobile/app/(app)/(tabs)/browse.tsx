@@ -8,7 +8,7 @@ import { useDebounce } from 'use-debounce';
 import { ExportSheet } from '@/components/browse/export-sheet';
 import { FilterChips } from '@/components/browse/filter-chips';
 import { FilterSheet } from '@/components/browse/filter-sheet';
-import { exportTitle } from '@/components/browse/filter-words';
+import { exportTitle, type ExportQuery } from '@/components/browse/filter-words';
 import { SEARCH_DELAY_MS } from '@/components/people/use-people';
 import { RecordRow } from '@/components/records/record-row';
 import { useRecordList } from '@/components/records/use-record-list';
@@ -38,14 +38,8 @@ export default function BrowseScreen(): ReactElement {
     templates.find(({ id }) => id === templateId)?.name;
 
   const exporting = useMutation({
-    mutationFn(chosen: RecordFilter) {
-      const { templateId = '' } = chosen;
-      return saveDownload(
-        'GET /records/export',
-        { ...chosen, templateId },
-        exportTitle(chosen, templateNameOf(templateId)),
-      );
-    },
+    mutationFn: (query: ExportQuery) =>
+      saveDownload('GET /records/export', query, exportTitle(query, templateNameOf(query.templateId)), query.format),
   });
 
   function open(purpose: typeof sheet): void {
@@ -62,8 +56,8 @@ export default function BrowseScreen(): ReactElement {
   }
 
   // The list then shows what the file holds.
-  function startExport(chosen: RecordFilter): void {
-    const { q: keptSearch = '', ...rest } = chosen;
+  function startExport(chosen: ExportQuery): void {
+    const { q: keptSearch = '', table: _table, format: _format, ...rest } = chosen;
     setSearch(keptSearch);
     applyFilter(rest);
     exporting.mutate(chosen);
@@ -127,7 +121,7 @@ export default function BrowseScreen(): ReactElement {
         <ExportSheet
           initial={{ ...filter, q: typedSearch }}
           templates={templates}
-          onApply={startExport}
+          onExport={startExport}
           onClose={closeSheet}
         />
       )}

@@ -4,6 +4,13 @@ import { useState, type ComponentProps, type ReactElement } from 'react';
 
 import { DraftList } from '@/components/drafts/draft-list';
 import { ListActions } from '@/components/live/list-actions';
+import {
+  ListSearchBox,
+  ListSearchButton,
+  NothingFound,
+  useListSearch,
+  type ListSearch,
+} from '@/components/records/list-search';
 import { RecordRow } from '@/components/records/record-row';
 import { useRecordCounts, useRecordList } from '@/components/records/use-record-list';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -42,29 +49,42 @@ const WHEN_EMPTY: Record<SentSegment, ComponentProps<typeof EmptyState>> = {
 
 export default function MyFormsScreen(): ReactElement {
   const [segment, setSegment] = useState<Segment>('in_progress');
+  const search = useListSearch();
   const returned = useRecordCounts()?.returned;
   const options = SEGMENTS.map((value) => ({
     value,
     label: value === 'returned' && returned ? `${LABELS[value]} (${returned})` : LABELS[value],
   }));
+  const actions = (
+    <ListActions>
+      <ListSearchButton {...search} />
+    </ListActions>
+  );
   const header = (
-    <TabTitle title="My Forms" actions={<ListActions />}>
+    <TabTitle title="My Forms" actions={actions}>
+      <ListSearchBox label="Answer or serial number" {...search} />
       <Segments label="My forms by state" options={options} value={segment} onChange={setSegment} />
     </TabTitle>
   );
   return (
     <Screen scroll={false} header={header}>
-      {segment === 'draft' ? <DraftList /> : <SentForms key={segment} segment={segment} />}
+      {segment === 'draft' ? (
+        <DraftList search={search} />
+      ) : (
+        <SentForms key={segment} segment={segment} search={search} />
+      )}
     </Screen>
   );
 }
 
-function SentForms({ segment }: { segment: SentSegment }): ReactElement {
+function SentForms({ segment, search }: { segment: SentSegment; search: ListSearch }): ReactElement {
   return (
     <PagedList
-      query={useRecordList({ view: 'mine', segment })}
+      query={useRecordList({ view: 'mine', segment, q: search.q })}
       renderItem={(record) => <RecordRow record={record} view="mine" />}
-      empty={<EmptyState {...WHEN_EMPTY[segment]} />}
+      empty={
+        search.q ? <NothingFound listName={LABELS[segment]} {...search} /> : <EmptyState {...WHEN_EMPTY[segment]} />
+      }
     />
   );
 }

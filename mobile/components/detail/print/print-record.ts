@@ -11,6 +11,7 @@ import { printHtml } from '@/lib/print/print-html';
 import { useSession } from '@/stores/session';
 
 import { historyEntryOf } from './history-entry';
+import { printAttachments } from './print-attachments';
 import { printFields, typed } from './print-values';
 import { RECORD_STYLE } from './record-style';
 
@@ -71,9 +72,11 @@ function recordPage(record: FormRecord, company: Me['company']): Html {
     ${printFields(template.fields, values, display, whoEntered)} ${printHistory(record, company.timeZone)}`;
 }
 
-/** Prints a form, or saves it as a PDF: its values, tables, signatures and sign-off history. */
+/** Prints a form, or saves it as a PDF: its values, tables, signatures, sign-off history and receipts. */
 export async function printRecord(shown: FormRecord): Promise<void> {
   const record = await wholeRecordOf(shown);
   const company = useSession.getState().me?.company;
-  if (company) await printHtml(`${record.serialNo ?? 'Draft'} ${record.template.name}`, recordPage(record, company));
+  if (!company) return;
+  const page = html`${recordPage(record, company)}${await printAttachments(record, submittedValuesOf(record))}`;
+  await printHtml(`${record.serialNo ?? 'Draft'} ${record.template.name}`, page);
 }

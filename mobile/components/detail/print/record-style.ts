@@ -79,6 +79,18 @@ export const RECORD_STYLE = html`<style>
     gap: 3pt 10pt;
     margin: 0;
   }
+  .pictures {
+    break-before: page;
+  }
+  figure {
+    margin: 0 0 10pt;
+  }
+  img {
+    display: block;
+    max-width: 100%;
+    max-height: 210mm;
+  }
+  figure,
   .row,
   tr,
   svg {
