@@ -1,5 +1,6 @@
 import { Calculation, type CalculationInput } from './formulas/calculation';
 import type { FormulaContext } from './formulas/context';
+import { Plan } from './formulas/plan';
 import type { ResolvedFields } from './formulas/sheet';
 import type { StepTurn } from './formulas/step-turn';
 import { isBlank, kindOf, rowsOf } from './kinds';
@@ -49,6 +50,18 @@ function resolve(input: CalculationInput, previous?: Calculation): ResolvedForm 
  */
 export function shownAsSubmitted(fields: readonly Field[], values: Values): Field[] {
   return new Calculation({ fields, typed: values, isSubmitted: true }).form.shown;
+}
+
+/** The calculated fields of a submitted round that have no value, although an answer that they read was given. */
+export function unknownAsSubmitted(fields: readonly Field[], values: Values): Field[] {
+  const answered = new Set<Field>();
+  return Plan.of(fields).order.flatMap(({ field, table, computed }) => {
+    const places = table ? rowsOf(table, values[table.key]) : [values];
+    const hasValue = places.some((place) => !isBlank(field.type, place[field.key]));
+    const isUnknown = !hasValue && !!computed?.targets.some((target) => answered.has(target.field));
+    if (hasValue || isUnknown) answered.add(field);
+    return isUnknown ? field : [];
+  });
 }
 
 export interface Section {

@@ -1,9 +1,10 @@
 import { mapSingleConditions, type Computed, type Condition, type Field, type SingleCondition } from '../forms';
 import { findOptionTests } from '../forms/formulas/check-types';
+import { currencyChoiceOf } from '../forms/formulas/currencies';
 import { plainLabel } from '../forms/formulas/labels';
 import { parseFormula } from '../forms/formulas/parse';
 import { treeOf } from '../forms/formulas/rules';
-import { findTarget, type Reach } from '../forms/formulas/targets';
+import { columnsOf, findTarget, type Reach } from '../forms/formulas/targets';
 import { quoteText, replaceTokens, tokenize } from '../forms/formulas/tokenize';
 import { catchMistake, FormulaError, referencesOf } from '../forms/formulas/tree';
 import { isSameText } from '../text';
@@ -68,6 +69,14 @@ export function dependentsOf(definition: TemplateDefinition, place: FieldPlace):
     if (readers.some((single) => 'formula' in single)) return [{ rule, fate: 'broken' }];
     return readers.length > 0 ? [{ rule, fate: readers.length < singles.length ? 'reduced' : 'dropped' }] : [];
   });
+}
+
+/** The amounts that take their currency from a field. */
+export function amountsPricedBy(definition: TemplateDefinition, place: FieldPlace): Field[] {
+  const choice = fieldAt(definition, place);
+  return definition.fields
+    .flatMap((field) => [{ field }, ...columnsOf(field).map((column) => ({ field: column, table: field }))])
+    .flatMap((amount) => (choice && currencyChoiceOf(amount, definition)?.field === choice ? amount.field : []));
 }
 
 /**

@@ -9,7 +9,9 @@ import type { ValueProps } from './parts';
 /** One field's or cell's value, read-only. */
 export function FieldValue(props: ValueProps): ReactElement {
   const { field, value, context } = props;
-  if (!hasSomethingToShow(field, value)) return <Text color="muted">Not filled in</Text>;
+  if (!hasSomethingToShow(field, value)) {
+    return <Text color="muted">{field.computed ? 'Not worked out' : 'Not filled in'}</Text>;
+  }
 
   const { Value } = partsOf(field.type);
   if (Value) return <Value {...props} />;

@@ -4,6 +4,7 @@ import {
   hasSomethingToShow,
   isTable,
   shownAsSubmitted,
+  unknownAsSubmitted,
   type Values,
 } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
@@ -41,9 +42,11 @@ export const FormValues = memo(function FormValues(props: FormValuesProps): Reac
   const styles = useStyles();
   const { round = props.record.round, values = ownValues, previous: before } = props;
   const shown = shownAsSubmitted(fields, values);
+  // An approver must see that a total is missing, so it is not left out as a blank answer is.
+  const unknown = unknownAsSubmitted(fields, values);
   const changed = before ? changedFields(fields, before, values) : [];
   const sections = groupBySection(fields, [
-    ...shown.filter((one) => hasSomethingToShow(one, values[one.key])),
+    ...shown.filter((one) => hasSomethingToShow(one, values[one.key]) || unknown.includes(one)),
     ...changed,
   ]);
   const display = useDisplayContext(people, snapshot?.currency);

@@ -1,4 +1,5 @@
 import {
+  amountsPricedBy,
   dependentsOf,
   displayValue,
   FieldNames,
@@ -64,6 +65,9 @@ export function describeRemoval(definition: TemplateDefinition, place: FieldPlac
     if (approverType === 'field' && !place.table && approverRef === place.key) {
       sentences.push(`The step “${stepAt(definition.route, order).name}” will need another approver.`);
     }
+  }
+  for (const amount of amountsPricedBy(definition, place)) {
+    sentences.push(`“${nameOfField(amount)}” will need another currency.`);
   }
   return [...new Set(sentences), 'Forms already submitted keep it.'].join(' ');
 }
