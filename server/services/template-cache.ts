@@ -23,7 +23,14 @@ interface CachedVersion {
 const sizeCalculation = (value: object): number => JSON.stringify(value).length;
 
 export function outlineOf(definition: StoredDefinition, size: number): DefinitionOutline {
-  const { fields: _fields, route: _route, fieldHistory: _fieldHistory, ...outline } = definition;
+  const {
+    fields: _fields,
+    checks: _checks,
+    route: _route,
+    copyTo: _copyTo,
+    fieldHistory: _history,
+    ...outline
+  } = definition;
   return { ...outline, size };
 }
 
