@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 const person = endpoints['POST /users'].body.shape;
 
-const timeZone = z.string().refine(isTimeZone, 'Use a time zone name, such as Europe/Berlin.');
+const timeZone = z.string().refine(isTimeZone, 'Use a time zone name, such as Europe/Berlin.').transform(withUsualCase);
 const currency = z
   .string()
   .trim()
@@ -37,6 +37,13 @@ export type NewCompany = z.input<typeof newCompanySchema>;
 /** Stands in until the admin gives their name at registration. */
 export function nameFromAddress(email: string): string {
   return email.slice(0, email.indexOf('@'));
+}
+
+/** `Intl` also swaps some names for older ones, such as Kyiv for Kiev, so only its capitals are taken. */
+function withUsualCase(name: string): string {
+  const resolved = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
+  if (resolved.toLowerCase() === name.toLowerCase()) return resolved;
+  return name.replace(/(?<=^|[/_])[a-z]/g, (initial) => initial.toUpperCase());
 }
 
 function isTimeZone(name: string): boolean {

@@ -11,6 +11,16 @@ async function workingCopy(admin: Person, name: string) {
 const executiveLimit = async (admin: Person, name: string) =>
   (await workingCopy(admin, name)).route.at(-1)?.when?.value;
 
+test.each([
+  ['asia/tokyo', 'Asia/Tokyo'],
+  ['utc', 'UTC'],
+  ['europe/kyiv', 'Europe/Kyiv'],
+])('the time zone %s is stored as %s', async (typed, timeZone) => {
+  const { admin } = await server.addCompany();
+  await admin.call('PATCH /company', { body: { timeZone: typed } });
+  expect((await admin.call('GET /me')).company).toMatchObject({ timeZone });
+});
+
 test('an admin confirms or changes the time zone and the currency', async () => {
   const { admin } = await server.addCompany();
   const company = async () => (await admin.call('GET /me')).company;
