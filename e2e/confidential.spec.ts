@@ -37,6 +37,10 @@ test('a confidential form goes to its second choice, waits for a holder and move
   await expect(shown(approver, 'Hana Personnel').first()).toBeVisible();
   await expect.poll(() => storedText(employee)).toContain('GET /records/:id');
   expect(await storedText(approver)).not.toContain('GET /records/:id');
+  await button(approver, 'Back').tap();
+  await expect(button(approver, /Staff concern/)).toBeVisible();
+  await expect.poll(() => storedText(approver)).toMatch(/view\W+todo/);
+  expect(await storedText(approver)).not.toContain('keyValues');
 
   await setRoles(company, lena, []);
   const step = stop(employee, 'Step 1, Hearing');

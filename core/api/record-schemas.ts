@@ -74,6 +74,7 @@ export const recordSummarySchema = recordSchema
     title: z.string(),
     category: templateSchema.shape.category,
     icon: templateSchema.shape.icon,
+    confidential: z.boolean(),
     applicant: personRefSchema,
     keyValues: z.array(
       z.object({ label: z.string(), type: z.enum(FIELD_TYPES), value: z.unknown(), currency: z.string().optional() }),

@@ -1,4 +1,4 @@
-import type { FormRecord } from '@form-approval/core/api';
+import type { FormRecord, Page, RecordSummary } from '@form-approval/core/api';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { hashKey, type InfiniteData, type Query, type QueryKey } from '@tanstack/react-query';
 
@@ -51,16 +51,27 @@ function isWorthKeeping({ queryKey, meta }: Query): boolean {
   return String(name).startsWith('GET ') && !input?.query?.q && meta?.persist !== false;
 }
 
+const isOwner = (owner: string, userId: string): boolean => owner.endsWith(`/${userId}`);
+
 /** An approver may lose the right to a confidential form while their device is offline, so it is never stored there. */
 function isOthersSecret(owner: string, [name]: QueryKey, data: unknown): boolean {
   if (name !== 'GET /records/:id') return false;
   const { template, applicantId } = data as Partial<FormRecord>;
-  return !!template?.confidential && !owner.endsWith(`/${String(applicantId)}`);
+  return !!template?.confidential && !isOwner(owner, String(applicantId));
 }
 
-async function save(key: string, { queryKey, state }: Query): Promise<void> {
+/** A row names the applicant and shows some of the values, so the same goes for lists. */
+function withoutOthersSecrets(owner: string, [name]: QueryKey, answer: unknown): unknown {
+  if (name !== 'GET /records') return answer;
+  const page = answer as Page<RecordSummary>;
+  return { ...page, items: page.items.filter((row) => !row.confidential || isOwner(owner, row.applicant.id)) };
+}
+
+async function save(owner: string, key: string, { queryKey, state }: Query): Promise<void> {
+  const kept = (answer: unknown): unknown => withoutOthersSecrets(owner, queryKey, answer);
   const { pages, pageParams } = state.data as Partial<InfiniteData<unknown>>;
-  const data = pages && pageParams ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) } : state.data;
+  const data =
+    pages && pageParams ? { pages: pages.slice(0, 1).map(kept), pageParams: pageParams.slice(0, 1) } : kept(state.data);
   const json = format.serialize({ queryKey, data, updatedAt: state.dataUpdatedAt });
   if (json.length > LARGEST_ENTRY) return remove([key]);
   track(key, json, queryKey);
@@ -107,7 +118,7 @@ export async function openQueryStorage(owner: string): Promise<void> {
       isWorthKeeping(query) &&
       !isOthersSecret(owner, query.queryKey, query.state.data)
     ) {
-      save(key, query).catch(() => stored.delete(key));
+      save(owner, key, query).catch(() => stored.delete(key));
     }
   });
 }

@@ -50,6 +50,7 @@ export async function loadListedRecords(
       title: template.name,
       category: template.category,
       icon: template.icon,
+      confidential: template.confidential,
       serialNo: stored.serialNo ?? undefined,
       urgent: stored.urgent === 1,
       keyValues: JSON.parse(stored.keyValues) as KeyValue[],
