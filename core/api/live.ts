@@ -45,6 +45,11 @@ export interface StreamMessage extends Pick<RecordEvent, 'seq' | 'status' | 'cur
   lists?: ListUpdate;
 }
 
+/** On a user's stream that asks for read events: they have read some of their notifications, on any device. */
+export interface ReadMessage {
+  type: 'read';
+}
+
 const deviceSchema = z.object({ userId: id, pushId: id, platform: z.enum(['ios', 'android', 'web']) });
 
 export type Device = z.infer<typeof deviceSchema>;

@@ -1,5 +1,5 @@
 import type { OutgoingHttpHeaders, ServerResponse } from 'node:http';
-import type { StreamMessage } from '@form-approval/core/api';
+import type { ReadMessage, StreamMessage } from '@form-approval/core/api';
 import type { FastifyReply } from 'fastify';
 import type { Caller } from '../sessions/authenticate';
 
@@ -9,7 +9,7 @@ const FAREWELL_MS = 1000;
 
 export const HEARTBEAT = ': heartbeat\n\n';
 
-export function frameOf(message: StreamMessage, id?: number): string {
+export function frameOf(message: StreamMessage | ReadMessage, id?: number): string {
   return `${id === undefined ? '' : `id: ${id}\n`}data: ${JSON.stringify(message)}\n\n`;
 }
 

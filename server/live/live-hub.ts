@@ -23,6 +23,8 @@ export class LiveHub implements BroadcastListener {
   readonly #draftStreams = new StreamGroups<EventStream>();
   /** Those that asked for list updates. */
   readonly #listStreams = new WeakSet<EventStream>();
+  /** Those that asked for read events. */
+  readonly #readStreams = new WeakSet<EventStream>();
   readonly #lists: ListFeeds;
   readonly #records: RecordFeeds;
   readonly #timer = setInterval(() => this.#beat(), HEARTBEAT_MS).unref();
@@ -39,12 +41,13 @@ export class LiveHub implements BroadcastListener {
   followUser(
     reply: FastifyReply,
     caller: Caller,
-    { withDrafts, withLists }: Record<'withDrafts' | 'withLists', boolean>,
+    { withDrafts, withLists, withReads }: Record<'withDrafts' | 'withLists' | 'withReads', boolean>,
   ): void {
     const stream = this.#openStream(reply, caller);
     void stream.closed.then(this.#userStreams.add(stream.userId, stream));
     if (withDrafts) void stream.closed.then(this.#draftStreams.add(stream.userId, stream));
     if (withLists) this.#listStreams.add(stream);
+    if (withReads) this.#readStreams.add(stream);
   }
 
   /** Sends the events after `seenSeq`, and then each new one. The caller must be allowed to see the record. */
@@ -56,7 +59,14 @@ export class LiveHub implements BroadcastListener {
     if (this.#open.isEmpty) return;
     const heard = parseBroadcast(text);
     if ('lostAccessIds' in heard) endAll(heard.lostAccessIds.flatMap((userId) => this.#userStreams.of(userId)));
+    else if ('readerId' in heard) this.#deliverRead(heard.readerId);
     else this.#deliver(heard);
+  }
+
+  #deliverRead(userId: string): void {
+    for (const stream of this.#userStreams.of(userId)) {
+      if (this.#readStreams.has(stream)) stream.write(frameOf({ type: 'read' }));
+    }
   }
 
   #deliver({ companyId, message, notification, audience }: Change): void {

@@ -33,6 +33,7 @@ async function streamRoutes(app: App): Promise<void> {
     hub.followUser(reply, caller, {
       withDrafts: prefers(request, 'draft-events'),
       withLists: prefers(request, 'list-updates'),
+      withReads: prefers(request, 'read-events'),
     }),
   );
   route(app, 'GET /records/:id/events', async ({ caller, params, request, reply }) => {

@@ -19,6 +19,11 @@ interface LostAccess {
   lostAccessIds: string[];
 }
 
+/** What every server process hears when someone has read some of their notifications. */
+interface Reading {
+  readerId: string;
+}
+
 function broadcastInParts<Person>(tx: Tx, people: Person[], messageFor: (part: Person[]) => Change | LostAccess): void {
   for (let start = 0; start < people.length; start += PEOPLE_PER_BROADCAST) {
     tx.broadcast(JSON.stringify(messageFor(people.slice(start, start + PEOPLE_PER_BROADCAST))));
@@ -41,10 +46,15 @@ export function publishDraftChange(tx: Tx, type: 'saved' | 'deleted', flow: Flow
   publishChange(tx, { companyId: tx.companyId, message, audience: [[applicantId, false]] });
 }
 
+/** Tells the reader's other devices, whose bell would otherwise keep its dot. */
+export function publishReading(tx: Tx, readerId: string): void {
+  tx.broadcast(JSON.stringify({ readerId } satisfies Reading));
+}
+
 export function isDraftChange({ type }: StreamMessage): boolean {
   return type === 'saved' || type === 'deleted';
 }
 
-export function parseBroadcast(text: string): Change | LostAccess {
-  return JSON.parse(text) as Change | LostAccess;
+export function parseBroadcast(text: string): Change | LostAccess | Reading {
+  return JSON.parse(text) as Change | LostAccess | Reading;
 }

@@ -9,6 +9,7 @@ import type { NotificationRow } from '../db/tables/live';
 import type { Services } from '../services';
 import type { Caller } from '../sessions/authenticate';
 import { forEachBatch } from '../support/for-each-batch';
+import { publishReading } from './changes';
 
 const KEPT_FOR_MS = milliseconds({ days: 90 });
 
@@ -35,9 +36,10 @@ export function listNotifications(
 }
 
 export async function markNotificationsRead({ store }: Services, { user }: Caller, recordId?: string): Promise<void> {
-  await store.write(user.companyId, (tx) => {
+  await store.write(user.companyId, async (tx) => {
     const unread = tx.updateTable('notifications').set({ read: 1 }).where('userId', '=', user.id).where('read', '=', 0);
-    return (recordId ? unread.where('recordId', '=', recordId) : unread).execute();
+    const marked = await (recordId ? unread.where('recordId', '=', recordId) : unread).returning('id').execute();
+    if (marked.length > 0) publishReading(tx, user.id);
   });
 }
 

@@ -1,4 +1,4 @@
-import type { Notification, Page } from '@form-approval/core/api';
+import type { Notification, Page, ReadMessage, StreamMessage } from '@form-approval/core/api';
 import type { InfiniteData } from '@tanstack/react-query';
 
 import { startAlerts } from '@/components/notifications/alerts';
@@ -61,10 +61,12 @@ export function startLiveUpdates(userId: string): () => void {
   // A failure here is ignored, since the badge and the list work without any permission.
   void Promise.allSettled([scheduleBackgroundCheck(), systemNotifications.asksAtSignIn && systemNotifications.ask()]);
 
-  const stop = followStream({
+  const stop = followStream<StreamMessage | ReadMessage>({
     path: apiPath('GET /events'),
-    headers: { Prefer: 'draft-events, list-updates' },
-    onMessage({ recordId, type, lists, notification }) {
+    headers: { Prefer: 'draft-events, list-updates, read-events' },
+    onMessage(message) {
+      if (message.type === 'read') return refreshNotifications();
+      const { recordId, type, lists, notification } = message;
       if (lists && type !== 'viewed') applyListUpdate(recordId, lists);
       if (mayHoldStaleNotice(recordId, !lists || !!lists.row)) refreshNotifications();
       if (!notification) return;

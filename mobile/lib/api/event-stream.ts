@@ -17,13 +17,13 @@ const LONGEST_RETRY_MS = 30_000;
 
 export type StreamState = 'connecting' | 'live' | 'reconnecting';
 
-export interface StreamOptions {
+export interface StreamOptions<Message> {
   /** From the server's root. */
   path: string;
   headers?: Record<string, string>;
   /** The last event that the app has. The server replays those after it. */
   resumeAfter?: () => number | undefined;
-  onMessage: (message: StreamMessage) => void;
+  onMessage: (message: Message) => void;
   onState: (state: Exclude<StreamState, 'connecting'>) => void;
   /** Called every 15 seconds while the stream is not live. */
   poll: () => void;
@@ -37,7 +37,11 @@ function retryDelay(failures: number): number {
 }
 
 /** Reads one connection. It resolves if the server ends it, and rejects if it is refused, cut or aborted. */
-async function read(options: StreamOptions, signal: AbortSignal, onSignOfLife: () => void): Promise<void> {
+async function read<Message>(
+  options: StreamOptions<Message>,
+  signal: AbortSignal,
+  onSignOfLife: () => void,
+): Promise<void> {
   const sentHeaders = callHeaders();
   const lastEventId = options.resumeAfter?.();
   const headers = {
@@ -54,7 +58,7 @@ async function read(options: StreamOptions, signal: AbortSignal, onSignOfLife: (
     onComment: onSignOfLife,
     onEvent({ data }) {
       onSignOfLife();
-      options.onMessage(JSON.parse(data) as StreamMessage);
+      options.onMessage(JSON.parse(data) as Message);
     },
   });
   const reader = response.body.getReader();
@@ -65,7 +69,7 @@ async function read(options: StreamOptions, signal: AbortSignal, onSignOfLife: (
 }
 
 /** Keeps a stream of server-sent events open, and polls while it is not. Returns how to stop. */
-export function followStream(options: StreamOptions): () => void {
+export function followStream<Message = StreamMessage>(options: StreamOptions<Message>): () => void {
   let connection: AbortController | undefined;
   let liveSince: number | undefined;
   let lastHeard = 0;
