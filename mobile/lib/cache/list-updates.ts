@@ -74,6 +74,8 @@ function patchList(
     if (held && rows.length <= SCREENFUL && list.pages.at(-1)?.nextCursor) fetchSoon(queryKey);
     return held && withRow(list, id, undefined, 1);
   }
+  // A resubmit or a save brings new values, which may no longer match.
+  if (q && held && (held.round !== row.round || held.revision !== row.revision)) fetchSoon(queryKey);
   // Only the server can tell whether a record has come into a search, a range of dates, Handled or Copied.
   const position = isByPart || (q ?? from ?? to ?? closedFrom ?? closedTo) ? held?.position : positions[view];
   if (position !== undefined) return withRow(list, id, { ...row, position }, view === 'todo' ? 1 : -1);
