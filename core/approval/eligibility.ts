@@ -58,14 +58,19 @@ export function eligibilityFor(flow: Flow, step: Step, routing: Routing): (perso
   return (personId) => eligible.has(personId);
 }
 
-/** The waiting tasks of a step whose holders have lost the right to them, each with the reason. */
-export function findLapsedTasks(flow: Flow, step: Step, routing: Routing): Map<Approval, LapseReason> {
+/** Those of a step's waiting tasks whose holders have lost the right to them, each with the reason. */
+export function findLapsedTasks(
+  flow: Flow,
+  step: Step,
+  routing: Routing,
+  tasks = openTasksOn(flow, step.id),
+): Map<Approval, LapseReason> {
   const { directory } = routing;
   const isEligible = eligibilityFor(flow, step, routing);
   const barred = findBarredPeople(flow, step);
   const departmentId = departmentOf(flow, routing);
   const lapsed = new Map<Approval, LapseReason>();
-  for (const task of openTasksOn(flow, step.id)) {
+  for (const task of tasks) {
     const ownerId = task.onBehalfOfId ?? task.approverId;
     const owner = directory.people.get(ownerId);
     if (!directory.present(task.approverId)) lapsed.set(task, 'deactivated');

@@ -8,6 +8,9 @@ import { findVacantStep } from './steps';
 import type { Outcome } from './transition';
 import type { NotificationType } from './vocabulary';
 
+/** On a larger step, each remark would ring the phones of a whole workforce. */
+const MOST_HOLDERS_TOLD_OF_COMMENT = 100;
+
 interface ParticipantsNotice {
   type: Exclude<NotificationType, 'approver_needed'>;
   userIds: string[];
@@ -41,7 +44,8 @@ function noticeForParticipants(before: Flow, { flow, events }: Outcome): Partici
     const speakerIds = flow.timeline.flatMap((earlier) =>
       'comment' in earlier && earlier.comment && earlier.actorId ? [earlier.actorId] : [],
     );
-    return tell([applicantId, ...holderIds, ...speakerIds], 'commented');
+    const toldHolderIds = holderIds.length > MOST_HOLDERS_TOLD_OF_COMMENT ? [] : holderIds;
+    return tell([applicantId, ...toldHolderIds, ...speakerIds], 'commented');
   }
   if (status === 'approved' || status === 'rejected' || status === 'returned') return tell([applicantId], status);
 

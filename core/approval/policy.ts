@@ -52,7 +52,7 @@ function isAnotherAdmin(attempt: Attempt): boolean {
 /** A large hand-over takes a while, so a task may have lapsed although it has not moved yet. */
 function isTaskValid({ flow, task, routing }: Attempt): boolean {
   if (task?.decision !== 'pending' || !routing) return false;
-  return !findLapsedTasks(flow, stepOf(flow, task), routing).has(task);
+  return findLapsedTasks(flow, stepOf(flow, task), routing, [task]).size === 0;
 }
 
 /** From when on the applicant may send a reminder, in milliseconds since 1970. */
