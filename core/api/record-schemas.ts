@@ -79,7 +79,7 @@ export const recordSummarySchema = recordSchema
     keyValues: z.array(
       z.object({ label: z.string(), type: z.enum(FIELD_TYPES), value: z.unknown(), currency: z.string().optional() }),
     ),
-    /** The currency that it was submitted with. A draft has none. */
+    /** The currency that it was submitted with, or that a draft was saved in. */
     currency: z.string().optional(),
     /** The record's `version`. */
     seq: z.int(),
@@ -96,6 +96,7 @@ export const waitingFormSchema = recordSummarySchema
     waitingSince: instant,
     /** Empty when the step has nobody. */
     tasks: z.array(z.object({ approvalId: id, holder: personRefSchema, deactivated: z.boolean() })),
+    taskCount: z.int(),
     /** The step needs an approver whom it does not have. */
     vacant: z.boolean(),
     /** A new holder of this role would fill the vacancy. */

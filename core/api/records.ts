@@ -79,7 +79,13 @@ export const recordEndpoints = {
   'GET /records/waiting': {
     summary: 'Forms in review: those with nobody to act first, then the longest waiting. `stuck` keeps the former',
     access: 'admin',
-    query: pageQuery.extend({ stuck: queryFlag.optional() }),
+    query: pageQuery.extend({
+      stuck: queryFlag.optional(),
+      /** Lists only the first few of each form's tasks. */
+      brief: queryFlag.optional(),
+      /** Lists only this form. */
+      id: id.optional(),
+    }),
     reply: pageOf(waitingFormSchema),
   },
   'POST /records': {
@@ -95,6 +101,11 @@ export const recordEndpoints = {
       /** The round that these values are for: 1 for a draft. One that has been submitted already is a 409. */
       round: z.int().min(1).optional(),
       urgent: z.boolean().optional(),
+      /** What a draft's amounts were typed in. By default it is the company's currency. */
+      currency: z
+        .string()
+        .regex(/^[A-Z]{3}$/, 'Use a currency code, such as EUR.')
+        .optional(),
     }),
     reply: recordSchema,
   },

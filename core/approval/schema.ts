@@ -78,6 +78,8 @@ export const flowSchema = z.object({
   closedAt: instant.optional(),
   /** A draft has none. */
   snapshot: snapshotSchema.optional(),
+  /** What a draft's amounts were typed in. */
+  draftCurrency: z.string().optional(),
   /** Only a form with fields that approvers fill in has one. */
   basis: roundBasisSchema.optional(),
   /** Whom a confidential form is kept from: the people in its fields, and the applicant's superiors at each submit. */

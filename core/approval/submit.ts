@@ -1,4 +1,12 @@
-import { checkForm, hasStepFields, resolveForm, takeBasis, type FormulaContext, type Values } from '../forms';
+import {
+  checkForm,
+  hasAmounts,
+  hasStepFields,
+  resolveForm,
+  takeBasis,
+  type FormulaContext,
+  type Values,
+} from '../forms';
 import { Refusal, refuseIfInvalid } from '../refusal';
 import { advance } from './advance';
 import { checkChosenApprovers } from './chosen-approvers';
@@ -41,12 +49,18 @@ export function submit(before: Flow, command: Submit, context: FlowContext): Sub
     { ...checkChosenApprovers(form.values, context), ...checkForm(form) },
     'Some fields need your attention.',
   );
+  const { draftCurrency = currency } = before;
+  if (draftCurrency !== currency && hasAmounts(context.template.fields, form.values)) {
+    const message = `Amounts are now in ${currency}, not ${draftCurrency}. Check each amount and save the form again.`;
+    throw new Refusal('conflict', message);
+  }
   const { flow } = transition;
   const { problem } = addRound(flow, form, context);
   if (problem) throw new Refusal('no_approver', problem);
 
   flow.status = 'in_review';
   flow.submittedAt ??= context.now;
+  flow.draftCurrency = undefined;
   flow.snapshot = takeSnapshot(before, form.values, currency, context);
   if (hasStepFields(form.fields)) flow.basis = takeBasis(form.fields, form.values, command.formulaContext);
   const leftOutSteps = stepsOfRound(flow).flatMap(({ state, order }) => (state === 'left_out' ? [order] : []));

@@ -1,3 +1,4 @@
+export * from './amounts';
 export * from './changes';
 export * from './claims';
 export * from './conditions';

@@ -1,21 +1,25 @@
 import {
   isSetAside,
+  openSteps,
   pendingApprovals,
   stepsOfRound,
   waitingSince,
+  type Approval,
   type Flow,
   type StepState,
 } from '@form-approval/core';
 import type { RecordRow } from '../db/tables/forms';
 
-const LISTED_HOLDERS = 3;
+export const LISTED_HOLDERS = 3;
 
 /** What a list row shows of a flow. It is stored, so a new key must be optional or come with a migration. */
 export interface FlowSummary extends Pick<Flow, 'round' | 'currentStep' | 'submittedAt' | 'closedAt'> {
   currency?: string;
   applicantName?: string;
   steps: StepState[];
-  holderIds: string[];
+  stepName?: string;
+  /** The first few that wait. */
+  tasks: Pick<Approval, 'id' | 'approverId'>[];
   holderCount: number;
   waitingSince?: string;
   setAside?: boolean;
@@ -29,10 +33,11 @@ function summarizeFlow(flow: Flow): FlowSummary {
     currentStep,
     submittedAt,
     closedAt,
-    currency: snapshot?.currency,
+    currency: snapshot?.currency ?? flow.draftCurrency,
     applicantName: snapshot?.names[flow.applicantId],
     steps: stepsOfRound(flow).flatMap(({ state }) => (state === 'left_out' ? [] : state)),
-    holderIds: tasks.slice(0, LISTED_HOLDERS).map(({ approverId }) => approverId),
+    stepName: openSteps(flow)[0]?.name,
+    tasks: tasks.slice(0, LISTED_HOLDERS).map(({ id, approverId }) => ({ id, approverId })),
     holderCount: tasks.length,
     waitingSince: waitingSince(flow),
     setAside: isSetAside(flow) || undefined,

@@ -10,6 +10,7 @@ import {
   requireAction,
   resolveForm,
   type Directory,
+  type Flow,
   type Template,
   type Values,
 } from '@form-approval/core';
@@ -87,6 +88,11 @@ async function draftColumns(save: Save, template: Template): Promise<Pick<Record
   };
 }
 
+/** A returned form keeps the currency that it was submitted with. */
+function withCurrency({ input, caller }: Save, flow: Flow): Flow {
+  return flow.status === 'draft' ? { ...flow, draftCurrency: input.currency ?? caller.company.currency } : flow;
+}
+
 const insertUnlessTaken = prepared((db, row: Placeholders<Insertable<RecordRow>>) =>
   db
     .insertInto('records')
@@ -97,7 +103,7 @@ const insertUnlessTaken = prepared((db, row: Placeholders<Insertable<RecordRow>>
 
 async function createDraft(save: Save, template: Template): Promise<StoredRecord | undefined> {
   const { id, values, urgent = false } = save.input;
-  const flow = newFlow(id, save.caller.user.id);
+  const flow = withCurrency(save, newFlow(id, save.caller.user.id));
   const createdAt = save.now.toISOString();
   const { position, keyValues } = await draftColumns(save, template);
   const inserting = insertUnlessTaken(save.tx, {
@@ -130,6 +136,7 @@ async function createDraft(save: Save, template: Template): Promise<StoredRecord
 async function isRepeat(save: Save, record: StoredRecord, template: Template): Promise<boolean> {
   const { values, urgent } = save.input;
   if (template.version !== record.template.version || (urgent ?? record.urgent) !== record.urgent) return false;
+  if (withCurrency(save, record.flow).draftCurrency !== record.flow.draftCurrency) return false;
   if (isEditable(record.flow)) return isDeepStrictEqual(values, record.edits);
   const saved = applicantsValues(template.fields, await resolvedValues(save, template));
   return isDeepStrictEqual(saved, applicantsValues(template.fields, record.submitted ?? {}));
@@ -145,11 +152,16 @@ async function replaceValues(save: Save, record: StoredRecord, template: Templat
 
   const { values, urgent = record.urgent } = input;
   const revision = record.revision + 1;
+  const flow = withCurrency(save, record.flow);
   await tx
     .updateTable('records')
     .set({
       // Others see a returned form in their lists, so it keeps its submitted place and key values.
-      ...(record.flow.status === 'draft' && { ...(await draftColumns(save, template)), updatedAt: now.toISOString() }),
+      ...(flow.status === 'draft' && {
+        ...(await draftColumns(save, template)),
+        ...flowColumns(flow),
+        updatedAt: now.toISOString(),
+      }),
       templateVersion: template.version,
       urgent: urgent ? 1 : 0,
       revision,
@@ -157,7 +169,7 @@ async function replaceValues(save: Save, record: StoredRecord, template: Templat
     })
     .where('id', '=', input.id)
     .execute();
-  const saved = { ...record, template, urgent, revision, edits: values };
+  const saved = { ...record, flow, template, urgent, revision, edits: values };
   await settleSavedFiles(save.services, tx, record, saved);
   publishDraftChange(tx, 'saved', record.flow);
   return saved;

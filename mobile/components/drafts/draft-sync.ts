@@ -160,10 +160,10 @@ async function moveToNewDraft(id: string, { note, next, serverFiles }: Move): Pr
     if (info) files[copyId] = info;
   }
 
-  const { template, content } = requireDraft(id);
+  const { template, content, currency } = requireDraft(id);
   const values = renameFiles(template.fields, content.values, (fileId) => copyIds.get(fileId));
   const copy = newDraft(newId(), template, { ...content, values, files });
-  putDraft({ ...copy, isKept: true, notes: [note] });
+  putDraft({ ...copy, isKept: true, currency, notes: [note] });
   replaceDraft(id, next);
   return copy.id;
 }
@@ -209,11 +209,19 @@ async function sendDraft(
 }
 
 async function postAnswers(id: string): Promise<FormRecord> {
-  const { template, content, round, revision } = requireDraft(id);
+  const { template, content, round, revision, currency } = requireDraft(id);
   const sent = { values: withUntickedBoxes(template.fields, content.values), urgent: content.urgent };
   updateDraft(id, (draft) => ({ ...draft, sent, isKept: true }));
   const record = await api('POST /records', {
-    body: { id, templateId: template.id, templateVersion: template.version, round: round + 1, revision, ...sent },
+    body: {
+      id,
+      templateId: template.id,
+      templateVersion: template.version,
+      round: round + 1,
+      revision,
+      currency,
+      ...sent,
+    },
   });
   storeRecord(record);
   return record;

@@ -53,7 +53,7 @@ export function draftOf(record: FormRecord): Draft {
     updatedAt: record.createdAt,
     notes: [],
     returned: lastReturn && { by: people[lastReturn.actorId] ?? 'an approver', reason: lastReturn.comment ?? '' },
-    currency: record.snapshot?.currency,
+    currency: record.snapshot?.currency ?? record.draftCurrency,
   };
 }
 

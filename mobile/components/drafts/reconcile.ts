@@ -27,7 +27,7 @@ export function reconcile(held: Draft, record: FormRecord | undefined, context: 
 export function withOwnAnswers(draft: Draft, server: Draft): Draft {
   const { template, content, isKept, updatedAt, notes } = draft;
   const files = { ...content.files, ...server.content.files };
-  const currency = server.currency ?? draft.currency;
+  const currency = server.round > 0 ? server.currency : (draft.currency ?? server.currency);
   return { ...server, template, content: { ...content, files }, isKept, updatedAt, notes, currency };
 }
 

@@ -18,7 +18,9 @@ function needsAdmin({ tasks, vacant, neededRole, canReassign }: WaitingForm): bo
 
 /** For admins: says so when forms cannot move until one of them steps in. */
 export function StuckNotice(): ReactElement | null {
-  const { data } = useQuery(apiQuery('GET /records/waiting', { query: { stuck: 'true', limit: LOOKED_AT } }));
+  const { data } = useQuery(
+    apiQuery('GET /records/waiting', { query: { stuck: 'true', brief: 'true', limit: LOOKED_AT } }),
+  );
   const stuck = data?.items.filter(needsAdmin) ?? [];
   if (stuck.length === 0) return null;
   const roles = [...new Set(stuck.flatMap(({ neededRole }) => neededRole ?? []))].map(roleLabel);

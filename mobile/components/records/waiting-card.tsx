@@ -1,5 +1,6 @@
 import { roleLabel } from '@form-approval/core';
 import type { WaitingForm } from '@form-approval/core/api';
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,13 +14,14 @@ import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 import { useFontScale } from '@/hooks/use-font-scale';
 import { useNow } from '@/hooks/use-now';
+import { POLL_MS } from '@/lib/api/event-stream';
+import { apiQuery } from '@/lib/cache/queries';
 import { describeTimeSince } from '@/lib/format/time-words';
 
 import { templateLook } from './categories';
 
 export type WaitingTask = WaitingForm['tasks'][number];
 
-const TASKS_SHOWN = 3;
 /** With less room than this, the button goes below the name. */
 const NARROWEST_NAME = 120;
 
@@ -34,8 +36,15 @@ export function WaitingCard({ form, onReassign }: WaitingCardProps): ReactElemen
   // A list reuses its cards, so this holds the form's id and not a flag.
   const [unfoldedId, setUnfoldedId] = useState<string>();
   const fontScale = useFontScale();
-  const tasks = [...form.tasks].sort((a, b) => Number(b.deactivated) - Number(a.deactivated));
-  const shown = unfoldedId === id ? tasks : tasks.slice(0, TASKS_SHOWN);
+  const isUnfolded = unfoldedId === id;
+  const whole = useQuery({
+    ...apiQuery('GET /records/waiting', { query: { id } }),
+    enabled: isUnfolded,
+    refetchInterval: POLL_MS,
+    meta: { persist: false },
+  });
+  const { tasks } = (isUnfolded ? whole.data?.items[0] : undefined) ?? form;
+  const shown = [...tasks].sort((a, b) => Number(b.deactivated) - Number(a.deactivated));
   // A confidential form cannot be given to just anyone, so its way on is a new holder of the role.
   const offersVacancy = form.vacant && !(form.confidential && neededRole);
   return (
@@ -87,8 +96,14 @@ export function WaitingCard({ form, onReassign }: WaitingCardProps): ReactElemen
           )}
         </View>
       ))}
-      {shown.length < tasks.length && (
-        <Button label={`Show all ${tasks.length}`} variant="ghost" size="small" onPress={() => setUnfoldedId(id)} />
+      {shown.length < form.taskCount && (
+        <Button
+          label={`Show all ${form.taskCount}`}
+          loading={whole.isLoading}
+          variant="ghost"
+          size="small"
+          onPress={() => setUnfoldedId(id)}
+        />
       )}
       {!canReassign && (
         <Text variant="small" color="muted">

@@ -37,7 +37,7 @@ export async function loadListedRecords(
   for (const stored of ids.length > 0 ? await selectListed(db, { ids }).execute() : []) {
     const { id, templateId, applicantId, status, revision, version, updatedAt, position, confidentialFlow } = stored;
     const template = await templates.version(db, templateId, stored.templateVersion);
-    const { applicantName, holderIds, ...progress } = JSON.parse(stored.summary) as FlowSummary;
+    const { applicantName, tasks, stepName: _stepName, ...progress } = JSON.parse(stored.summary) as FlowSummary;
     const flow = confidentialFlow === null ? undefined : flowFrom({ flow: confidentialFlow, version });
     const readerIds = flow && participantsOf(flow, routingOf(flow, template, directory));
     const row = {
@@ -55,7 +55,7 @@ export async function loadListedRecords(
       urgent: stored.urgent === 1,
       keyValues: JSON.parse(stored.keyValues) as KeyValue[],
       applicant: { id: applicantId, name: applicantName ?? directory.refTo(applicantId).name },
-      holders: holderIds.map((holderId) => directory.refTo(holderId)),
+      holders: tasks.map(({ approverId }) => directory.refTo(approverId)),
       ...progress,
     };
     listed.set(id, {

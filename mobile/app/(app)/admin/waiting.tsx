@@ -34,7 +34,7 @@ async function reassign({ form, task }: Move, toId: string): Promise<void> {
 export default function WaitingScreen(): ReactElement {
   const { user } = useMe();
   const waiting = useInfiniteQuery({
-    ...apiPages('GET /records/waiting'),
+    ...apiPages('GET /records/waiting', { query: { brief: 'true' } }),
     refetchInterval: ({ state }) => (state.error ? POLL_MS : REFRESH_MS),
   });
   const [move, setMove] = useState<Move>();

@@ -29,6 +29,7 @@ interface Snapshot {
 export interface NewFlow extends OldFlow {
   steps: Step[];
   snapshot?: Snapshot;
+  draftCurrency?: string;
   exclusions?: { namedIds: string[]; superiorIds: string[] };
 }
 
@@ -41,7 +42,7 @@ const stepIdOf = (round: number, order: number): string => `${round}.${order}`;
  * each waiting task is held, and whom a confidential form is kept from.
  */
 export function convertFlow(flow: OldFlow, rounds: OldValues[], template: OldTemplate, company: OldCompany): NewFlow {
-  if (flow.status === 'draft') return { ...flow, steps: [] };
+  if (flow.status === 'draft') return { ...flow, steps: [], draftCurrency: company.currency };
   const { people, departments, currency } = company;
   const applicant = people.get(flow.applicantId);
   const department = departments.get(applicant?.departmentId);

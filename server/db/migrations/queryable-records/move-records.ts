@@ -106,17 +106,19 @@ function summaryOf(flow: NewFlow): string {
   const { round, currentStep, submittedAt, closedAt, snapshot } = flow;
   const steps = flow.steps.filter((step) => step.round === round && step.state !== 'left_out');
   const tasks = flow.approvals.filter(({ decision }) => decision === 'pending');
+  const open = steps.find(({ state }) => state === 'current');
   return JSON.stringify({
     round,
     currentStep,
     submittedAt,
     closedAt,
-    currency: snapshot?.currency,
+    currency: snapshot?.currency ?? flow.draftCurrency,
     applicantName: snapshot?.names[flow.applicantId],
     steps: steps.map(({ state }) => state),
-    holderIds: tasks.slice(0, LISTED_HOLDERS).map(({ approverId }) => approverId),
+    stepName: open?.name,
+    tasks: tasks.slice(0, LISTED_HOLDERS).map(({ id, approverId }) => ({ id, approverId })),
     holderCount: tasks.length,
-    waitingSince: steps.find(({ state }) => state === 'current')?.openedAt,
+    waitingSince: open?.openedAt,
   });
 }
 

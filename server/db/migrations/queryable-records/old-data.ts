@@ -26,6 +26,7 @@ export interface OldRecordRow {
 }
 
 export interface OldApproval {
+  id: string;
   round: number;
   step: number;
   approverId: string;
