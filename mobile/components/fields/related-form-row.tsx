@@ -7,8 +7,10 @@ import type { ReactElement } from 'react';
 import { MenuRow } from '@/components/ui/menu-row';
 import { apiQuery } from '@/lib/cache/queries';
 
+/** Never stored on the device, where it would outlast the reader's right to these forms. */
 export function useRelatedForms(id: string | undefined): Reply<'GET /records/:id/related'> | undefined {
-  return useQuery({ ...apiQuery('GET /records/:id/related', { params: { id: id ?? '' } }), enabled: !!id }).data;
+  const query = apiQuery('GET /records/:id/related', { params: { id: id ?? '' } });
+  return useQuery({ ...query, enabled: !!id, meta: { persist: false } }).data;
 }
 
 export function RelatedFormRow({ id, title, serialNo, status, canOpen }: RelatedForm): ReactElement {

@@ -18,6 +18,7 @@ export function ElapsedTime({ view: { record, now } }: { view: RecordView }): Re
     ...apiQuery('GET /records/:id/estimate', { params: { id: record.id } }),
     enabled: isRunning,
     staleTime: 10 * MINUTE_MS,
+    meta: { persist: false },
   });
   const startedAt = lastEvent(record, 'submitted')?.at;
   if (!startedAt || !(isRunning || record.status === 'approved')) return null;
