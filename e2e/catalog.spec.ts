@@ -22,6 +22,8 @@ async function expectLabels(page, title, fields) {
 test('every ready-made template shows in Form Fill and in Form Detail', async ({ company, openApp }) => {
   test.slow();
   const { employee, manager } = company;
+  // An admin who only stands in for a role is given no confidential form.
+  await company.addPerson({ name: 'Hana Personnel', roles: ['hr', 'legal'] });
   const { items } = await employee.api.call('GET /templates', { query: {} });
   expect(items.length).toBeGreaterThanOrEqual(110);
   const records = await Promise.all(items.map((template) => submitFilled(employee.api, template, manager.id)));
