@@ -1,5 +1,5 @@
 import { expect, publishTemplate, PURCHASE, submitForm, test } from './support';
-import { button, input, loseNextReply, shown } from './support/filling';
+import { button, choosePerson, input, loseNextReply, shown } from './support/filling';
 
 test('a cancelled reason goes with no approval or pass, and a comment left in its box goes with Approve', async ({
   company,
@@ -44,4 +44,26 @@ test('a rejection whose reply is lost closes its dialog once the form shows it',
   await button(page, 'Reject').last().tap();
   await expect(shown(page, 'You rejected this form.')).toBeVisible();
   await expect(shown(page, 'Reject this form?')).toBeHidden();
+});
+
+test('a pass and a withdrawal whose replies are lost close their dialogs too', async ({ company, openApp }) => {
+  const { id } = await submitForm(company.employee, await publishTemplate(company.admin));
+  const manager = await openApp(company.manager, { path: `/records/${id}` });
+  await button(manager, 'More actions').tap();
+  await button(manager, 'Pass to a colleague').tap();
+  await choosePerson(manager, 'Colleague', company.admin.name);
+  await loseNextReply(manager, '**/pass');
+  await button(manager, 'Pass on').tap();
+  await expect(shown(manager, 'You passed on this form.')).toBeVisible();
+  await expect(shown(manager, 'They decide this step in your place.')).toBeHidden();
+
+  const employee = await openApp(company.employee, { path: `/records/${id}` });
+  await button(employee, 'Withdraw').tap();
+  await employee.route('**/withdraw', (route) => route.abort(), { times: 1 });
+  await button(employee, 'Withdraw').last().tap();
+  await expect(shown(employee, "Can't reach server")).toBeVisible();
+  await loseNextReply(employee, '**/withdraw');
+  await button(employee, 'Withdraw').last().tap();
+  await expect(shown(employee, 'Withdraw this form?')).toBeHidden();
+  await expect(button(employee, 'Start again from a copy')).toBeVisible();
 });

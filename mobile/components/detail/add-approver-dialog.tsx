@@ -37,6 +37,14 @@ export function AddApproverDialog({ record, task, onClose }: AddApproverDialogPr
   async function add(userId: string): Promise<void> {
     const body = { approvalId: task.id, userId, when, comment: text };
     await act(() => api('POST /records/:id/add-approver', { params: { id }, body }));
+  }
+
+  const wasAdded = (userId: string): boolean =>
+    record.approvals.some(
+      ({ added, decision }) => added?.approvalId === task.id && added.userId === userId && decision !== 'cancelled',
+    );
+
+  function onAdded(): void {
     markSent();
     if (when === 'after') showToast(`Added. ${EFFECTS.after}`);
   }
@@ -48,6 +56,8 @@ export function AddApproverDialog({ record, task, onClose }: AddApproverDialogPr
       confirmLabel="Add"
       {...colleaguesFor(record, task)}
       move={add}
+      hasMovedTo={wasAdded}
+      onMoved={onAdded}
       onClose={onClose}
     >
       <ChoiceChips

@@ -1,12 +1,12 @@
 import { checkReason, isBlankText, verbOf, type Approval, type Decision } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { TextField } from '@/components/ui/text-field';
-import { isUnreachable } from '@/lib/api/api-error';
+import { useLostReply } from '@/hooks/use-lost-reply';
 
 import { useUnsentWords } from './unsent-words';
 import { useDecide } from './use-decide';
@@ -40,22 +40,16 @@ export function DecisionDialog({ record, task, decision, onClose }: DecisionDial
   const { decide } = useDecide(task);
   const verb = !needsReason && verbOf(record, task);
   const [tried, setTried] = useState(false);
-  const sending = useMutation({
-    mutationFn: (comment: string) => decide(decision, comment).then(markSent),
-    onSuccess: onClose,
-  });
-  const problem = needsReason || !isBlankText(text) ? checkReason(text) : undefined;
 
-  // The live record may show the decision although its reply was lost.
-  const isDecided = record.approvals.some((approval) => approval.id === task.id && approval.decision === decision);
-  const wasReplyLost = isDecided && isUnreachable(sending.error);
-  const finish = useEffectEvent(() => {
+  function finish(): void {
     markSent();
     onClose();
-  });
-  useEffect(() => {
-    if (wasReplyLost) finish();
-  }, [wasReplyLost]);
+  }
+
+  const sending = useMutation({ mutationFn: (comment: string) => decide(decision, comment), onSuccess: finish });
+  const problem = needsReason || !isBlankText(text) ? checkReason(text) : undefined;
+  const isDecided = record.approvals.some((approval) => approval.id === task.id && approval.decision === decision);
+  useLostReply(sending.error, isDecided, finish);
 
   function confirm(): void {
     setTried(true);

@@ -34,6 +34,7 @@ export function DetailPopup({ record, offered, popup, onChange }: DetailPopupPro
           confirmLabel="Withdraw"
           destructive
           action={() => applyAction(id, api('POST /records/:id/withdraw', { params: { id } }))}
+          isDone={record.status === 'withdrawn'}
           onClose={close}
         />
       );
@@ -49,6 +50,9 @@ export function DetailPopup({ record, offered, popup, onChange }: DetailPopupPro
           message="It no longer waits for them. If they are the last, the form goes on at once."
           confirmLabel="Take off"
           action={() => applyAction(id, api('POST /records/:id/remove-approver', { params: { id }, body }))}
+          isDone={record.timeline.some(
+            (event) => event.type === 'approver_removed' && event.approvalId === body.approvalId,
+          )}
           onClose={close}
         />
       );

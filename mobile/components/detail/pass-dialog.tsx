@@ -24,8 +24,10 @@ export function PassDialog({ record, task, onClose }: PassDialogProps): ReactEle
   async function pass(toId: string): Promise<void> {
     const body = { approvalId: task.id, toId, comment: text };
     await act(() => api('POST /records/:id/pass', { params: { id }, body }));
-    markSent();
   }
+
+  const wasPassedTo = (toId: string): boolean =>
+    record.timeline.some((event) => event.type === 'reassigned' && event.approvalId === task.id && event.toId === toId);
 
   return (
     <MoveTaskDialog
@@ -34,6 +36,8 @@ export function PassDialog({ record, task, onClose }: PassDialogProps): ReactEle
       confirmLabel="Pass on"
       {...colleaguesFor(record, task)}
       move={pass}
+      hasMovedTo={wasPassedTo}
+      onMoved={markSent}
       onClose={onClose}
     >
       <TextField label="Note" multiline value={text} onChangeText={setText} />

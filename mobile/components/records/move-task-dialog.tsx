@@ -4,6 +4,7 @@ import { PersonSelect } from '@/components/people/person-select';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { useForm } from '@/hooks/use-form';
+import { useLostReply } from '@/hooks/use-lost-reply';
 
 interface MoveTaskDialogProps {
   title: string;
@@ -14,6 +15,9 @@ interface MoveTaskDialogProps {
   /** Lists only the holders of this role. */
   holdersOf?: string;
   move: (toId: string) => Promise<void>;
+  /** Whether live data shows the move. */
+  hasMovedTo?: (toId: string) => boolean;
+  onMoved?: () => void;
   onClose: () => void;
   children?: ReactNode;
 }
@@ -23,14 +27,23 @@ export function MoveTaskDialog({
   excludeIds,
   holdersOf,
   move,
+  hasMovedTo,
+  onMoved,
   children,
   ...dialog
 }: MoveTaskDialogProps): ReactElement {
+  function finish(): void {
+    onMoved?.();
+    dialog.onClose();
+  }
+
   const form = useForm<{ toId: string | undefined }>({
     initial: { toId: undefined },
     check: ({ toId }) => ({ toId: !toId && 'Choose a colleague.' }),
-    send: ({ toId = '' }) => move(toId).then(dialog.onClose),
+    send: ({ toId = '' }) => move(toId).then(finish),
   });
+  const chosenId = form.values.toId;
+  useLostReply(form.failure, !!chosenId && !!hasMovedTo?.(chosenId), finish);
   return (
     <ConfirmDialog {...dialog} visible holdsInput loading={form.sending} onConfirm={form.submit}>
       <PersonSelect label="Colleague" required excludeIds={excludeIds} holdersOf={holdersOf} {...form.choice('toId')} />
