@@ -8,6 +8,7 @@ import {
   isRequired,
   isTable,
   problemWith,
+  REQUIRED_MESSAGE,
   resolveForm,
   startRow,
   startsWithRow,
@@ -61,7 +62,7 @@ interface PendingValue {
 }
 
 /** What a form shows of one content. It starts afresh when another is loaded. */
-interface FormView {
+interface FormView extends Pick<FormRules, 'checks'> {
   fields: readonly Field[];
   content: FormContent;
   resolved: ResolvedForm;
@@ -72,6 +73,8 @@ interface FormView {
   visited: Record<string, true>;
   /** Errors that only the server or an upload could find, by `inputName`. Each lasts until its input changes. */
   refused: Record<string, string>;
+  /** Those among `refused` that another answer may mend. Any change hands them back to the form's own rules. */
+  refusedByRules: string[];
   /** The input that the user changed last, by `inputName`. */
   lastChanged?: string;
   /** The input to scroll to. A new object asks again. With `typing`, the keyboard goes there too. */
@@ -160,6 +163,13 @@ export function errorAt(state: FormState, field: Field, address: Address): strin
   return state.refused[name] ?? (around && isDue ? problemWith(around, field) : undefined);
 }
 
+/** Whether an error comes from a check, a calculation or a condition, and so from other answers too. */
+function isFromRule(state: FormState, address: Address, message: string): boolean {
+  const field = fieldAt(state, address);
+  if (field?.computed || (field?.requiredIf && message === REQUIRED_MESSAGE)) return true;
+  return !!state.checks?.some((check) => check.message === message);
+}
+
 /** Values from elsewhere may lack a table's first row, or the lines of a checklist. */
 function withFirstRows(fields: readonly Field[], loaded: Values, step: number | undefined): Values {
   const values = { ...loaded };
@@ -193,12 +203,14 @@ export function createFormStore(
     const rowIds = Object.fromEntries(tables.map((key) => [key, idsOf(key)]));
     return {
       fields,
+      checks,
       content: { ...loaded, values },
       resolved: resolveForm(fields, values, currentFormulaContext(), checks, turn),
       rowIds,
       openRows: Object.fromEntries(tables.map((key) => [key, rowIds[key]?.length === 1 ? rowIds[key][0] : undefined])),
       visited: {},
       refused: {},
+      refusedByRules: [],
       lastChanged: undefined,
       target: undefined,
     };
@@ -222,7 +234,9 @@ export function createFormStore(
       const resolved = get().resolved.withValues(values, currentFormulaContext());
       const files = named?.files ? { ...content.files, ...named.files } : content.files;
       const people = named?.people ? { ...content.people, ...named.people } : content.people;
-      edit({ ...content, values, files, people }, { ...also, resolved });
+      const { refused, refusedByRules } = { ...get(), ...also };
+      const standing = Object.fromEntries(Object.entries(refused).filter(([name]) => !refusedByRules.includes(name)));
+      edit({ ...content, values, files, people }, { ...also, resolved, refused: standing });
     }
 
     /** Whether the row holds nothing but what a new one in its place would. */
@@ -349,7 +363,12 @@ export function createFormStore(
 
       showRefusals(errors) {
         const named = Object.entries(errors).map(([path, message]) => [inputName(addressOf(path)), message] as const);
-        set({ refused: Object.fromEntries(named) });
+        const refusedByRules = Object.entries(errors).flatMap(([path, message]) => {
+          const address = addressOf(path);
+          // A table's own error only points at its cell's.
+          return isFromRule(get(), address, message) ? [inputName(address), address.row?.table ?? address.key] : [];
+        });
+        set({ refused: Object.fromEntries(named), refusedByRules });
         showErrors(errors);
       },
     };
