@@ -4,6 +4,9 @@ export const PASSWORD_LENGTH = { min: 12, max: 128 } as const;
 
 /** The characters of RFC 5322's unquoted form, with the letters and digits of any script. */
 const EMAIL = /^[\p{L}\p{M}\p{N}.!#$%&'*+/=?^_`{|}~-]+@[\p{L}\p{M}\p{N}_-]+(\.[\p{L}\p{M}\p{N}_-]+)+$/u;
+/** A dot may only stand between other characters. */
+const STRAY_DOT = /^\.|\.[.@]/;
+const NOT_AN_EMAIL = 'Enter an e-mail address, such as name@company.com.';
 
 /** Said of an unknown and of a suspended company alike. */
 export const NOT_REGISTERED = 'Your company is not registered for this service.';
@@ -30,8 +33,13 @@ export function normalizeEmail(typed: string): string {
 
 export function checkEmail(typed: string): string | undefined {
   const email = normalizeEmail(typed);
-  const wellFormed = email.length <= 254 && EMAIL.test(email);
-  return wellFormed ? undefined : 'Enter an e-mail address, such as name@company.com.';
+  const wellFormed = email.length <= 254 && EMAIL.test(email) && !STRAY_DOT.test(email);
+  return wellFormed ? undefined : NOT_AN_EMAIL;
+}
+
+/** For the address of an account that exists. A stored one need not pass `checkEmail`, and its owner must get in. */
+export function checkAccountEmail(typed: string): string | undefined {
+  return /^[^\s@]+@[^\s@]+\.[^\s@.]+$/.test(normalizeEmail(typed)) ? undefined : NOT_AN_EMAIL;
 }
 
 /** The server also refuses common passwords, whose list is too large for the phone. */

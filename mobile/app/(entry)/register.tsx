@@ -1,4 +1,4 @@
-import { checkEmail, checkPassword, isAdmin, normalizeCode, trimText } from '@form-approval/core';
+import { checkAccountEmail, checkPassword, isAdmin, normalizeCode, trimText } from '@form-approval/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -26,7 +26,7 @@ export default function CreateAccountScreen(): ReactElement {
     initial: { invitationCode: '', email: offeredEmail, name: '', password: '' },
     check: ({ invitationCode, email, password }) => ({
       invitationCode: normalizeCode(invitationCode) === '' && 'Enter the code from your invitation.',
-      email: checkEmail(email),
+      email: checkAccountEmail(email),
       password: checkPassword(password),
     }),
     async send({ name, ...values }) {

@@ -1,4 +1,4 @@
-import { checkEmail } from '@form-approval/core';
+import { checkAccountEmail } from '@form-approval/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -23,7 +23,10 @@ export default function SignInScreen(): ReactElement {
   const [passwordInput, leadsToPassword] = useNextField();
   const form = useForm({
     initial: { email: (expired && me?.user.email) || offeredEmail, password: '' },
-    check: ({ email, password }) => ({ email: checkEmail(email), password: password === '' && 'Enter your password.' }),
+    check: ({ email, password }) => ({
+      email: checkAccountEmail(email),
+      password: password === '' && 'Enter your password.',
+    }),
     send: async (values) => beginSession(await api('POST /auth/login', { body: { companyCode, ...values } })),
   });
 

@@ -38,7 +38,10 @@ export function PersonEditor({ person }: { person?: ListedUser }): ReactElement 
       roles: NO_ROLE_EDITS,
       roleScopes: person?.roleScopes ?? {},
     },
-    check: (values) => ({ name: isBlankText(values.name) && 'Enter a name.', email: checkEmail(values.email) }),
+    check: (values) => ({
+      name: isBlankText(values.name) && 'Enter a name.',
+      email: values.email !== person?.email && checkEmail(values.email),
+    }),
     async send(values, { roles, ...changes }) {
       const ticked = tickedRoles(person, values.roles);
       const roleScopes = changes.roleScopes && {
