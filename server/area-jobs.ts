@@ -4,6 +4,7 @@ import { sweepJob, type Job } from './jobs';
 import { sweepNotifications } from './notifications/notifications';
 import { settleAwayDay, sweepEndedAbsences, watchAwayDays } from './people/away-days';
 import { copying } from './records/copies';
+import { sweepDeletedDrafts } from './records/delete-draft';
 import { rerouting } from './records/reroute-tasks';
 
 /** Every job that a server runs. */
@@ -15,5 +16,6 @@ export const areaJobs: Job<unknown>[] = [
   sweepJob('sweep-absences', sweepEndedAbsences),
   sweepJob('sweep-accounts', sweepAccounts),
   sweepJob('sweep-attachments', sweepAttachments),
+  sweepJob('sweep-deleted-drafts', sweepDeletedDrafts),
   sweepJob('sweep-notifications', sweepNotifications),
 ];

@@ -103,7 +103,7 @@ export interface SearchEntryRow {
 }
 
 /** All that is left of a deleted draft. If it is saved again, its revisions go on from here. */
-type DeletedDraftRow = Pick<RecordRow, 'id' | 'revision'>;
+type DeletedDraftRow = Pick<RecordRow, 'id' | 'revision'> & { deletedAt: string };
 
 /** A record whose latest round names an earlier one as a related form. */
 interface RecordLinkRow {
