@@ -1,5 +1,6 @@
 // With scene support, React Native starts when a scene connects. iOS connects none when it launches the app for the
 // background check, whose JavaScript would then never run. A scene that connects later uses the same React Native host.
+// A release build has no default dev menu configuration, and Swift would crash on passing that nil.
 const addLaunchCode = require('./add-launch-code');
 
 module.exports = addLaunchCode(
@@ -10,6 +11,6 @@ module.exports = addLaunchCode(
       factory.rootViewFactory.initializeReactHost(
         launchOptions: nil,
         bundleConfiguration: factory.bundleConfiguration,
-        devMenuConfiguration: RCTDevMenuConfiguration.default())
+        devMenuConfiguration: RCTDevMenuConfiguration.default() ?? RCTDevMenuConfiguration())
     }`,
 );
