@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
 
 import { createCompany, goTo, openApp, pressBack, publishTemplate, submitForm, tap, type } from '@/testing';
 
@@ -27,4 +28,21 @@ test('a dialog hides the screen from screen readers, waits under another screen,
 
   await pressBack();
   expect(await screen.findByRole('button', { name: 'Approve' })).toBeOnTheScreen();
+});
+
+test('a sheet closes the page’s keyboard, which would cover it', async () => {
+  const { admin, employee } = await createCompany();
+  const fields = Array.from({ length: 16 }, (_, index) => ({
+    key: `answer${index}`,
+    label: `Answer ${index}`,
+    type: 'text',
+    section: index === 0 ? 'First' : 'Rest',
+  }));
+  const template = await publishTemplate(admin, { fields });
+  await openApp(employee, `/fill/${crypto.randomUUID()}?template=${template.id}`);
+  await type('Answer 0', 'Yes');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await tap('All steps');
+  await screen.findByRole('heading', { name: 'Steps' });
+  expect(dismiss).toHaveBeenCalled();
 });

@@ -1,6 +1,6 @@
 import type { TemplateDefinition } from '@form-approval/core';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CATEGORY_LOOKS, templateLook } from '@/components/records/categories';
 import { Button } from '@/components/ui/button';
@@ -55,11 +55,6 @@ export function IconSelect({ template, onChange }: IconSelectProps): ReactElemen
   const [open, setOpen] = useState(false);
   const { tone } = CATEGORY_LOOKS[template.category];
 
-  function show(): void {
-    Keyboard.dismiss();
-    setOpen(true);
-  }
-
   function choose(icon: string | undefined): void {
     setOpen(false);
     onChange(icon);
@@ -69,7 +64,7 @@ export function IconSelect({ template, onChange }: IconSelectProps): ReactElemen
     <FieldFrame label="Icon">
       <View style={styles.row}>
         <IconTile {...templateLook(template)} />
-        <Button label="Change icon" variant="grey" size="small" onPress={show} />
+        <Button label="Change icon" variant="grey" size="small" onPress={() => setOpen(true)} />
       </View>
       <Sheet
         visible={open}

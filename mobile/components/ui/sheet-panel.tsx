@@ -4,8 +4,8 @@ import BottomSheet, {
   BottomSheetTextInput,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { useEffect, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { size, space } from '@/constants/theme';
@@ -36,6 +36,8 @@ export function SheetPanel({ tall, draggable = true, onClose, top, bottom, child
   const [bottomHeight, setBottomHeight] = useState(0);
   const tallest = window.height - insets.top - space.section;
   const height = tall ? tallest : Math.min(tallest, Math.max(size.control, topHeight + bodyHeight + bottomHeight));
+  // The library makes room only for the keyboard of the sheet's own inputs. The page's would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <BottomSheet
       accessible={false}

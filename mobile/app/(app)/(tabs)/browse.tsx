@@ -2,7 +2,6 @@ import { LIMITS } from '@form-approval/core';
 import type { RecordFilter } from '@form-approval/core/api';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import { ExportSheet } from '@/components/browse/export-sheet';
@@ -43,7 +42,6 @@ export default function BrowseScreen(): ReactElement {
   });
 
   function open(purpose: typeof sheet): void {
-    Keyboard.dismiss();
     setSheet(purpose);
     void browsable.refetch();
   }
