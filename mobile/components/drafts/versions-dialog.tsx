@@ -52,8 +52,8 @@ export function VersionsDialog({ id, onKeepBoth, onClose }: VersionsDialogProps)
         <View key={field.key} role="group" aria-label={`${field.label}, in both versions`} style={styles.difference}>
           <Text variant="smallStrong">{field.label}</Text>
           <View style={styles.sides}>
-            <Side label="This device" field={field} content={own} />
-            <Side label="Other device" field={field} content={other} />
+            <Side label="This device" field={field} content={own} currency={draft.currency} />
+            <Side label="Other device" field={field} content={other} currency={draft.currency} />
           </View>
         </View>
       ))}
@@ -66,9 +66,17 @@ export function VersionsDialog({ id, onKeepBoth, onClose }: VersionsDialogProps)
   );
 }
 
-function Side({ label, field, content }: { label: string; field: Field; content: FormContent }): ReactElement {
+interface SideProps {
+  label: string;
+  field: Field;
+  content: FormContent;
+  /** On a phone, the screen's `FormCurrency` does not reach into a dialog. */
+  currency: string | undefined;
+}
+
+function Side({ label, field, content, currency }: SideProps): ReactElement {
   const styles = useStyles();
-  const context = { ...useDisplayContext(content.people), answers: content.values, files: content.files };
+  const context = { ...useDisplayContext(content.people, currency), answers: content.values, files: content.files };
   const value = field === URGENT ? content.urgent : content.values[field.key];
   const Value = isTable(field) ? TableValue : FieldValue;
   return (
