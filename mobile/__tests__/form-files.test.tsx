@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Linking, Platform } from 'react-native';
@@ -6,6 +6,7 @@ import PhoneFormData from 'react-native/Libraries/Network/FormData';
 
 import { attachmentUri } from '@/lib/files/attachments';
 import { safeFileName } from '@/lib/files/safe-file-name';
+import { signOut } from '@/lib/session/account';
 import { currentOwner } from '@/stores/session';
 import { createCompany, nativeView, openApp, pressBack, publishTemplate, tap } from '@/testing';
 import { native, permission } from '@/testing/native-modules';
@@ -178,4 +179,13 @@ test('files past the limits are named and left out, and a refused camera leads t
   await screen.findByText('Camera access is off');
   await tap('Open settings');
   expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('the copy of a file that was picked for an import goes with the session', async () => {
+  await openForm();
+  const folder = new Directory(Paths.cache, 'DocumentPicker');
+  folder.create();
+  const copy = cached('DocumentPicker/staff.csv', 'name,email');
+  await act(signOut);
+  await waitFor(() => expect(copy.exists).toBe(false));
 });

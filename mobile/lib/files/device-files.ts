@@ -76,7 +76,8 @@ export const deviceFiles = {
   },
 
   forgetDownloads(): void {
-    const folder = sessionFolder();
-    if (folder.exists) folder.delete();
+    // The document picker leaves its copies here, such as an imported list of staff.
+    const pickedFolder = new Directory(Paths.cache, 'DocumentPicker');
+    for (const folder of [sessionFolder(), pickedFolder]) if (folder.exists) folder.delete();
   },
 };
