@@ -153,6 +153,15 @@ if (isIos) {
     expect(await submit()).toEqual({ travel: 'Plane' });
   });
 
+  test('Done takes the day that shows, when the first day has moved past the last', async () => {
+    const submit = await openForm([{ key: 'stay', label: 'Stay', type: 'daterange' }]);
+    await pickDate('Stay, to', new Date(2027, 0, 3));
+    await pickDate('Stay, from', new Date(2027, 0, 10));
+    await tap('Stay, to: 3 Jan 2027');
+    await tap('Done');
+    expect(await submit()).toEqual({ stay: { start: '2027-01-10', end: '2027-01-10' } });
+  });
+
   test('the page scrolls to a multi-line input that the keyboard would cover', async () => {
     await openForm([{ key: 'notes', label: 'Notes', type: 'text', multiline: true }]);
     const input = await screen.findByLabelText('Notes');

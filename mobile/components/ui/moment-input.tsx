@@ -47,12 +47,12 @@ const MODES = {
 export function MomentInput({ mode, value: given, onChange, onBlur, min, ...field }: MomentInputProps): ReactElement {
   const { placeholder, icon, display, read, write, show } = MODES[mode];
   // A draft may hold any text, and the system's pickers take only a real date.
-  const value = given && isValid(read(given)) ? given : undefined;
+  const [value, earliest] = [given, min].map((text) => (text && isValid(read(text)) ? text : undefined));
   const colors = usePalette();
   const scheme = useScheme();
   // What is marked on the iOS picker while its sheet is open.
   const [marked, setMarked] = useState<Date>();
-  const minimumDate = min ? read(min) : undefined;
+  const minimumDate = earliest ? read(earliest) : undefined;
 
   function finish(date: Date | undefined): void {
     setMarked(undefined);
@@ -61,7 +61,9 @@ export function MomentInput({ mode, value: given, onChange, onBlur, min, ...fiel
   }
 
   function open(): void {
-    const start = read(value ?? min ?? write(new Date()));
+    const wanted = read(value ?? earliest ?? write(new Date()));
+    // iOS marks the earliest day in place of one before it without saying so, and Done must take the day that shows.
+    const start = minimumDate && wanted < minimumDate ? minimumDate : wanted;
     if (Platform.OS === 'ios') {
       setMarked(start);
       return;
