@@ -24,16 +24,40 @@ export function instantFormatIn(timeZone: string): (instant: string) => string {
   return (instant) => clock.format(new Date(instant));
 }
 
+interface ZoneFormats {
+  day: Intl.DateTimeFormat;
+  time: Intl.DateTimeFormat;
+}
+
+const formatsByZone = new Map<string, ZoneFormats>();
+
+function makeFormats(timeZone?: string): ZoneFormats {
+  return {
+    day: new Intl.DateTimeFormat('en-GB', { timeZone, day: '2-digit', month: '2-digit', year: 'numeric' }),
+    time: new Intl.DateTimeFormat('en-GB', { timeZone, hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }),
+  };
+}
+
+function formatsIn(timeZone: string): ZoneFormats {
+  let formats = formatsByZone.get(timeZone);
+  try {
+    formats ??= makeFormats(timeZone);
+  } catch {
+    // An older phone refuses a newer name, such as Europe/Kyiv. Its own zone is the likeliest to be the company's.
+    formats = makeFormats();
+  }
+  formatsByZone.set(timeZone, formats);
+  return formats;
+}
+
 /** The day that a date falls on in that zone, as `yyyy-MM-dd`. */
 export function dayIn(timeZone: string, date: Date): string {
-  const calendar = new Intl.DateTimeFormat('en-GB', { timeZone, day: '2-digit', month: '2-digit', year: 'numeric' });
-  return calendar.format(date).split('/').reverse().join('-');
+  return formatsIn(timeZone).day.format(date).split('/').reverse().join('-');
 }
 
 /** What the clocks of that zone show at that moment, as `yyyy-MM-ddTHH:mm`. */
 export function dateTimeIn(timeZone: string, date: Date): string {
-  const clock = new Intl.DateTimeFormat('en-GB', { timeZone, hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
-  return `${dayIn(timeZone, date)}T${clock.format(date)}`;
+  return `${dayIn(timeZone, date)}T${formatsIn(timeZone).time.format(date)}`;
 }
 
 /** The day that a date falls on where the device is, as `yyyy-MM-dd`. */
