@@ -26,6 +26,9 @@ function rankOf({ isChanged, saved }: ListedTemplate): number {
   return saved?.status === 'retired' ? 2 : 1;
 }
 
+/** On a phone, `localeCompare` makes a collator for each comparison. */
+const alphabet = new Intl.Collator();
+
 function start(source?: TemplateDefinition): void {
   router.push(`/admin/templates/${startTemplate(source)}`);
 }
@@ -47,7 +50,7 @@ export default function TemplatesScreen(): ReactElement {
   const unsaved = Object.entries(edits)
     .filter(([id, edit]) => !isUntouched(edit) && !stored.some((one) => one.id === id))
     .map(([id, { definition }]): ListedTemplate => ({ ...definition, id, isChanged: true }));
-  const templates = [...unsaved, ...stored].sort((a, b) => rankOf(a) - rankOf(b) || a.name.localeCompare(b.name));
+  const templates = [...unsaved, ...stored].sort((a, b) => rankOf(a) - rankOf(b) || alphabet.compare(a.name, b.name));
 
   const source = useMutation({
     mutationFn: (id: string) => queryClient.query(workingCopyQuery(id)),
