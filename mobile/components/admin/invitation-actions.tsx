@@ -1,3 +1,4 @@
+import { formatDay } from '@form-approval/core';
 import type { Invitation, ListedUser } from '@form-approval/core/api';
 import { isPast } from 'date-fns/isPast';
 import { useState, type ReactElement } from 'react';
@@ -8,7 +9,6 @@ import { ButtonRow } from '@/components/ui/button-row';
 import { StatusPill } from '@/components/ui/status-pill';
 import { showToast } from '@/components/ui/toast';
 import { api } from '@/lib/api';
-import { formatDay } from '@/lib/format/dates';
 
 import { InvitationSheet } from './invitation-sheet';
 import { refreshPeople } from './people-data';

@@ -1,3 +1,4 @@
+import { formatDay } from '@form-approval/core';
 import type { Invitation } from '@form-approval/core/api';
 import { useQuery } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
@@ -12,7 +13,6 @@ import { LabelValue } from '@/components/ui/label-value';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { radius, space } from '@/constants/theme';
-import { formatDay } from '@/lib/format/dates';
 import { useMe } from '@/stores/session';
 
 import { PrintInvitations } from './print-invitations';

@@ -1,9 +1,8 @@
-import type { Company } from '@form-approval/core';
+import { formatDay, type Company } from '@form-approval/core';
 import type { Invitation } from '@form-approval/core/api';
 
 import { invitationUrl } from '@/components/account/invitation-link';
 import { serverOrigin } from '@/lib/api/server-address';
-import { formatDay } from '@/lib/format/dates';
 import { html, type Html } from '@/lib/print/html';
 import { printHtml } from '@/lib/print/print-html';
 

@@ -1,4 +1,4 @@
-import { isAway } from '@form-approval/core';
+import { formatDay, isAway } from '@form-approval/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { showToast } from '@/components/ui/toast';
 import { space } from '@/constants/theme';
 import { useNow } from '@/hooks/use-now';
 import { describeError } from '@/lib/api/api-error';
-import { formatDay, toDay } from '@/lib/format/dates';
+import { toDay } from '@/lib/format/dates';
 import { useMe } from '@/stores/session';
 
 import { saveAway } from './away';

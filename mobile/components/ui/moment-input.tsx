@@ -1,3 +1,4 @@
+import { formatDay } from '@form-approval/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
@@ -6,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { usePalette, useScheme } from '@/hooks/use-theme';
-import { formatDay, toDay } from '@/lib/format/dates';
+import { toDay } from '@/lib/format/dates';
 
 import { Button } from './button';
 import { ButtonRow } from './button-row';

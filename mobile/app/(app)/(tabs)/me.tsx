@@ -1,4 +1,4 @@
-import { isAdmin } from '@form-approval/core';
+import { formatDay, isAdmin } from '@form-approval/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -14,7 +14,6 @@ import { Section } from '@/components/ui/section';
 import { TabTitle } from '@/components/ui/tab-title';
 import { showToast } from '@/components/ui/toast';
 import { api } from '@/lib/api';
-import { formatDay } from '@/lib/format/dates';
 import { useMe } from '@/stores/session';
 
 async function signOutOtherDevices(): Promise<void> {
