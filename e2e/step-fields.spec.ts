@@ -48,6 +48,10 @@ test('an approver’s answers outlast a reload, a cut connection and an approval
   const { attachments } = await company.employee.api.call('GET /records/:id', { params: record });
   expect(attachments).toMatchObject([{ fileName: 'voucher.txt' }]);
 
+  await button(applicant, 'More actions').tap();
+  await button(applicant, /Print/).tap();
+  await expect(applicant.locator('iframe')).toHaveAttribute('srcdoc', /500\.00[^]*Allowed: entered by Fiona Finance/);
+
   await test.step('what is not sent is erased at sign-out', async () => {
     await page.goto(`/records/${(await submitForm(company.employee, template, AUDITED_CLAIM_VALUES)).id}`);
     await allowed.first().fill('777.77');

@@ -83,9 +83,9 @@ describe('a claim whose lines finance may cut', async () => {
     });
     const { items } = await ann.call('GET /records', { query: { view: 'mine', q: 'zanzibar' } });
     expect(items).toMatchObject([{ id: sent.id, keyValues: [{ value: '800.00' }, { value: 'Zanzibar' }] }]);
-    expect(await fay.call('GET /records/export', { query: { templateId: claim.id } })).toMatch(
-      /allowed: 500\.00[^]*800\.00,Zanzibar/,
-    );
+    const exported = (more) => fay.call('GET /records/export', { query: { templateId: claim.id, ...more } });
+    expect(await exported({})).toContain(',800,Zanzibar,No,');
+    expect(await exported({ table: 'lines' })).toContain(',900,500,500');
 
     // The replies to the decision and to the save before the submit may both have been lost.
     expect((await fillIn(sent, fay, cut)).version).toBe(record.version);
