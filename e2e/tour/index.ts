@@ -7,6 +7,7 @@ import { formulasStops } from './formulas';
 import { listsStops } from './lists';
 import { progressStops } from './progress';
 import { quickFillingStops } from './quick-filling';
+import { routesStops } from './routes';
 import { shellStops } from './shell';
 import { stepFieldsStops } from './step-fields';
 
@@ -19,6 +20,7 @@ export const TOUR = {
   progress: progressStops,
   'step-fields': stepFieldsStops,
   confidential: confidentialStops,
+  routes: routesStops,
   builder: builderStops,
   formulas: formulasStops,
   lists: listsStops,

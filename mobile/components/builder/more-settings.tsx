@@ -8,13 +8,12 @@ import {
   takesDefault,
   type Field,
 } from '@form-approval/core';
-import { Fragment, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { MenuRow } from '@/components/ui/menu-row';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { Text } from '@/components/ui/text';
 
 import { DefaultSetting } from './default-setting';
+import { ExtraSettings } from './extra-settings';
 import { FilledInBy } from './filled-in-by';
 import { ChecksEditor } from './rules/checks-editor';
 import { ConditionEditor } from './rules/condition-editor';
@@ -26,26 +25,8 @@ interface MoreSettingsProps extends SettingProps {
   inReach: readonly Field[];
 }
 
-/** The settings that a simple form does without. They stay behind one row until one of them is wanted. */
-export function MoreSettings(props: MoreSettingsProps): ReactElement | null {
-  // A setting that no longer fits the field still shows, so that it can be taken away.
-  const settings = [...extraTypeSettings(props), ...commonSettings(props)].filter(({ fits, isSet }) => fits || isSet);
-  const [open, setOpen] = useState(settings.some(({ isSet }) => isSet));
-  if (settings.length === 0) return null;
-  if (!open) {
-    const names = settings.map(({ name }) => name).join(' · ');
-    return <MenuRow icon="tune" label="More settings" detail={names} onPress={() => setOpen(true)} />;
-  }
-  return (
-    <>
-      <Text role="heading" aria-level={2} variant="heading">
-        More settings
-      </Text>
-      {settings.map(({ name, editor }) => (
-        <Fragment key={name}>{editor}</Fragment>
-      ))}
-    </>
-  );
+export function MoreSettings(props: MoreSettingsProps): ReactElement {
+  return <ExtraSettings all={[...extraTypeSettings(props), ...commonSettings(props)]} />;
 }
 
 function commonSettings(props: MoreSettingsProps): ExtraSetting[] {
