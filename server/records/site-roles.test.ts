@@ -89,6 +89,7 @@ test('a site’s holder browses, searches, exports, opens and follows only the f
     [{ q: theirs.serialNo }, []],
     [{ status: 'in_review' }, [ours, shared]],
     [{ status: 'approved' }, [approved]],
+    [{ closedFrom: '2020-01-01' }, [approved]],
     [{ templateId: byRole.id }, [ours]],
   ]) {
     const found = await listedIds(nora, { view: 'browse', ...filter });

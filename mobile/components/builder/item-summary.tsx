@@ -41,4 +41,6 @@ export function ItemSummary({ heading, title, detail, condition, problem, onPres
   );
 }
 
-const styles = StyleSheet.create({ summary: { minHeight: size.touch, paddingVertical: space.md } });
+const styles = StyleSheet.create({
+  summary: { minHeight: size.touch, paddingVertical: space.md, paddingEnd: space.sm },
+});

@@ -117,8 +117,9 @@ async function browsePositions(
 
   const inSegments: Condition = (eb) => eb('segment', 'in', status ? [SEGMENT_OF[status]] : SEGMENTS);
   const byApplicant = [matching(db, { applicantIds, status }), inSegments, ...inReach];
-  // Most records are approved ones. For any other status, its index narrows the search more than the departments' does.
-  const isByDepartment = departmentIds !== undefined && (status ?? 'approved') === 'approved';
+  // The departments' index runs by the submit. Most records are approved ones, so any other status narrows a search more.
+  const isByDepartment =
+    departmentIds !== undefined && search.order !== 'closed' && (status ?? 'approved') === 'approved';
   const runs = { templateIds, departmentIds: isByDepartment ? departmentIds : undefined };
   const byTemplate: Condition[] = [() => db.isAmong('templateId', templateIds), matching(db, { status })];
   if (isByDepartment) byTemplate.push(() => db.isAmong('departmentId', departmentIds));
