@@ -2,7 +2,8 @@ import { defaultSourcesFor, isTable, takesDefaultValue, type DefaultSource, type
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { partsOf } from '@/components/fields/by-type';
-import { createFormStore, EMPTY_CONTENT } from '@/components/fields/form-store';
+import { EMPTY_CONTENT } from '@/components/fields/form-state';
+import { createFormStore } from '@/components/fields/form-store';
 import { FormContext } from '@/components/fields/use-open-form';
 import { Select } from '@/components/ui/select';
 

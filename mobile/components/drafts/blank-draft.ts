@@ -1,7 +1,7 @@
 import { listIdsOfDefaults, needsLastAnswer, type Template } from '@form-approval/core';
 
 import { startContent, type LastAnswers } from '@/components/fields/default-facts';
-import { EMPTY_CONTENT } from '@/components/fields/form-store';
+import { EMPTY_CONTENT } from '@/components/fields/form-state';
 import { loadLists, useKeptLists } from '@/lib/cache/kept-lists';
 import { apiQuery } from '@/lib/cache/queries';
 import { queryClient } from '@/lib/cache/query-client';

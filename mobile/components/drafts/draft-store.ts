@@ -3,7 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 
-import { createFormStore, type FormContent, type FormStore } from '@/components/fields/form-store';
+import type { FormContent } from '@/components/fields/form-state';
+import { createFormStore, type FormStore } from '@/components/fields/form-store';
 import { ApiError } from '@/lib/api/api-error';
 import { writeWithPriority } from '@/lib/cache/query-storage';
 import { onOtherTabWrite } from '@/lib/device/other-tabs';

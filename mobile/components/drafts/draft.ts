@@ -1,7 +1,7 @@
 import { lastEvent, moveToVersion, referencesIn, type Reference, type Template } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 
-import { EMPTY_CONTENT, type FormContent } from '@/components/fields/form-store';
+import { EMPTY_CONTENT, type FormContent } from '@/components/fields/form-state';
 import { filesById } from '@/lib/files/file-info';
 
 import { areSameAnswers, type Answers } from './answers';

@@ -3,7 +3,7 @@ import type { FormRecord } from '@form-approval/core/api';
 import { router } from 'expo-router';
 
 import { currentDefaultFacts } from '@/components/fields/default-facts';
-import { EMPTY_CONTENT } from '@/components/fields/form-store';
+import { EMPTY_CONTENT } from '@/components/fields/form-state';
 import { currentKeptTemplate, findTemplate } from '@/lib/cache/kept-templates';
 import { queryClient } from '@/lib/cache/query-client';
 import { cachedRecord, recordQuery } from '@/lib/cache/record-cache';

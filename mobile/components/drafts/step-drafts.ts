@@ -1,7 +1,7 @@
 // What approvers have typed into their steps' fields. It outlasts the screen, the process and an expired session.
 import { create } from 'zustand';
 
-import type { FormContent } from '@/components/fields/form-store';
+import type { FormContent } from '@/components/fields/form-state';
 import { deviceMemory } from '@/lib/device/device-memory';
 import { currentOwner } from '@/stores/session';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { partsOf } from '@/components/fields/by-type';
 import { FieldValue } from '@/components/fields/field-value';
-import type { FormContent } from '@/components/fields/form-store';
+import type { FormContent } from '@/components/fields/form-state';
 import { TableValue } from '@/components/fields/table-value';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';

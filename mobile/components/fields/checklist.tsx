@@ -10,7 +10,7 @@ import { size, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { FieldInput } from './field-input';
-import { errorAt, inputName, type FormState } from './form-store';
+import { errorAt, inputName, type FormState } from './form-state';
 import { blockFlow, LongColumn } from './long-column';
 import { ScrollTarget } from './scroll-target';
 import { useFormDisplay } from './use-form-display';

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { radius, size, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 
-import { errorAt, valueAt, type Address } from './form-store';
+import { errorAt, valueAt, type Address } from './form-state';
 import { useFormDisplay } from './use-form-display';
 import { useFormStore } from './use-open-form';
 

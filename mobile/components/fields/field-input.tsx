@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 
 import { partsOf } from './by-type';
 import { ComputedField } from './computed';
-import { errorAt, inputName, isRequiredAt, isSomeoneElses, valueAt, type Address } from './form-store';
+import { errorAt, inputName, isRequiredAt, isSomeoneElses, valueAt, type Address } from './form-state';
 import { ScrollTarget } from './scroll-target';
 import { useFormStore, useOpenForm } from './use-open-form';
 

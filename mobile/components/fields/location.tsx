@@ -14,7 +14,7 @@ import { useDisplayContext } from '@/hooks/use-display-context';
 import { formatInstant } from '@/lib/format/dates';
 
 import { findPosition, isLocationDenied, type PositionProblem } from './find-position';
-import { inputName } from './form-store';
+import { inputName } from './form-state';
 import type { EditorProps, FieldParts } from './parts';
 import { useFormStore, useOpenForm } from './use-open-form';
 

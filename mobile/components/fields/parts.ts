@@ -5,7 +5,7 @@ import type { FieldProps } from '@/components/ui/field-frame';
 import type { FileInfo } from '@/lib/files/file-info';
 import type { Html } from '@/lib/print/html';
 
-import type { Address } from './form-store';
+import type { Address } from './form-state';
 
 export interface EditorProps {
   field: Field;

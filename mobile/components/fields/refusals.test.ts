@@ -1,4 +1,5 @@
-import { createFormStore, EMPTY_CONTENT, errorAt } from './form-store';
+import { EMPTY_CONTENT, errorAt } from './form-state';
+import { createFormStore } from './form-store';
 
 jest.mock('./formula-context', () => ({ currentFormulaContext: () => ({ today: '2027-03-01' }) }));
 

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 
 import { FieldInput } from './field-input';
-import { errorAt } from './form-store';
+import { errorAt } from './form-state';
 import { blockFlow, LongColumn } from './long-column';
 import { RowHeading } from './row-heading';
 import { ScrollTarget } from './scroll-target';

@@ -23,7 +23,7 @@ import { radius, size, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { FieldInput } from './field-input';
-import { nameOfRow, type FormState } from './form-store';
+import { nameOfRow, type FormState } from './form-state';
 import { RowHeading } from './row-heading';
 import { ScrollTarget } from './scroll-target';
 import { useFormDisplay } from './use-form-display';

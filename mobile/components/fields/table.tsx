@@ -8,7 +8,7 @@ import { FieldFrame } from '@/components/ui/field-frame';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 
-import { errorAt, isRequiredAt } from './form-store';
+import { errorAt, isRequiredAt } from './form-state';
 import { blockFlow, LongColumn } from './long-column';
 import { photoColumnOf, PhotoRowButton } from './photo-row-button';
 import { ScrollTarget } from './scroll-target';

@@ -3,7 +3,8 @@ import { useState } from 'react';
 
 import { takeInFile, type PickedFile } from '@/components/files/take-in-file';
 
-import { inputName, valueAt, type Address, type FormStore } from './form-store';
+import { inputName, valueAt, type Address } from './form-state';
+import type { FormStore } from './form-store';
 import { useFormStore, useOpenForm } from './use-open-form';
 
 interface Attaching {

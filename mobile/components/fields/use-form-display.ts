@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useDisplayContext } from '@/hooks/use-display-context';
 
-import { fieldAt, valueAt, type Address } from './form-store';
+import { fieldAt, valueAt, type Address } from './form-state';
 import { useOpenForm } from './use-open-form';
 
 /** What it takes to show these fields of the open form. Of the other answers it follows only their currencies. */

@@ -5,7 +5,7 @@ import { Keyboard, type TextInput } from 'react-native';
 import type { BareInputProps } from '@/components/ui/bare-input';
 
 import { findPage, pagesOf } from './form-pages';
-import { inputName, isRequiredAt, valueAt, type Address, type FormState } from './form-store';
+import { inputName, isRequiredAt, valueAt, type Address, type FormState } from './form-state';
 import { useFormStore, useOpenForm } from './use-open-form';
 
 interface Input {

@@ -2,7 +2,8 @@ import { createContext, use } from 'react';
 import type { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { FormState, FormStore } from './form-store';
+import type { FormState } from './form-state';
+import type { FormStore } from './form-store';
 
 interface OpenForm {
   store: FormStore;

@@ -10,7 +10,8 @@ import type { RoutePreview as Preview } from '@form-approval/core/api';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import type { FormState, FormStore } from '@/components/fields/form-store';
+import type { FormState } from '@/components/fields/form-state';
+import type { FormStore } from '@/components/fields/form-store';
 import { currentFormulaContext } from '@/components/fields/formula-context';
 import { useOnline } from '@/hooks/use-online';
 import { api } from '@/lib/api';

@@ -2,7 +2,8 @@ import type { TemplateDefinition } from '@form-approval/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { startContent } from '@/components/fields/default-facts';
-import { createFormStore, EMPTY_CONTENT } from '@/components/fields/form-store';
+import { EMPTY_CONTENT } from '@/components/fields/form-state';
+import { createFormStore } from '@/components/fields/form-store';
 import { Header } from '@/components/ui/header';
 import { showToast } from '@/components/ui/toast';
 

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
-import type { FormState, FormStore } from '@/components/fields/form-store';
+import type { FormState } from '@/components/fields/form-state';
+import type { FormStore } from '@/components/fields/form-store';
 
 const TYPING_PAUSE_MS = 250;
 

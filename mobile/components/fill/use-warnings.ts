@@ -2,7 +2,8 @@ import { claimsIn, referencesIn } from '@form-approval/core';
 import type { FormWarning } from '@form-approval/core/api';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import type { FormState, FormStore } from '@/components/fields/form-store';
+import type { FormState } from '@/components/fields/form-state';
+import type { FormStore } from '@/components/fields/form-store';
 import { api } from '@/lib/api';
 
 import { useSettled } from './use-settled';
