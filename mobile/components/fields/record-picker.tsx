@@ -1,40 +1,26 @@
 import { displayKeyValue, nameOfRelatedForm, RECORD_STATUS_LABELS } from '@form-approval/core';
 import type { RecordSummary } from '@form-approval/core/api';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { LoadingState } from '@/components/ui/loading-state';
 import { OptionRow } from '@/components/ui/option-row';
-import { SearchBox } from '@/components/ui/search-box';
-import { Sheet } from '@/components/ui/sheet';
+import { SearchSheet, type PickerProps } from '@/components/ui/search-sheet';
 import { Text } from '@/components/ui/text';
 import { useDisplayContext } from '@/hooks/use-display-context';
 import { useMe } from '@/stores/session';
 
 import { useRelatedChoices } from './use-related-choices';
 
-interface RecordPickerProps {
-  title: string;
+interface RecordPickerProps extends PickerProps {
   templateIds: readonly string[];
   selectedId: string | undefined;
   onPick: (form: RecordSummary) => void;
-  /** Adds a button that empties the choice. */
-  onClear: (() => void) | undefined;
-  onClose: () => void;
 }
 
 /** A searchable sheet of submitted forms, open for as long as it is mounted. */
-export function RecordPicker({
-  title,
-  templateIds,
-  selectedId,
-  onPick,
-  onClear,
-  onClose,
-}: RecordPickerProps): ReactElement {
+export function RecordPicker({ templateIds, selectedId, onPick, ...sheet }: RecordPickerProps): ReactElement {
   const [search, setSearch] = useState('');
   const { forms, partial, searching, error, retry } = useRelatedChoices(templateIds, search);
   const display = useDisplayContext();
@@ -64,26 +50,16 @@ export function RecordPicker({
   }
 
   return (
-    <Sheet
-      visible
-      tall
-      title={title}
-      onClose={onClose}
-      header={<SearchBox label="Search forms" value={search} onChange={setSearch} />}
-      footer={onClear && <Button label="Clear" variant="grey" onPress={onClear} />}
-    >
-      <View role="radiogroup" aria-label={title}>
-        {forms.map((form) => (
-          <OptionRow
-            key={form.id}
-            label={nameOfRelatedForm(form)}
-            detail={describe(form)}
-            selected={form.id === selectedId}
-            onPress={() => onPick(form)}
-          />
-        ))}
-      </View>
-      {status()}
-    </Sheet>
+    <SearchSheet {...sheet} searchLabel="Search forms" search={search} onSearch={setSearch} status={status()}>
+      {forms.map((form) => (
+        <OptionRow
+          key={form.id}
+          label={nameOfRelatedForm(form)}
+          detail={describe(form)}
+          selected={form.id === selectedId}
+          onPress={() => onPick(form)}
+        />
+      ))}
+    </SearchSheet>
   );
 }
