@@ -5,9 +5,8 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useDebounce } from 'use-debounce';
 
-import { SEARCH_DELAY_MS } from '@/components/people/use-people';
+import { useSettledSearch } from '@/hooks/use-settled-search';
 import { apiPages } from '@/lib/cache/queries';
 
 /** For a PagedList. With no status, everyone but the deactivated. */
@@ -15,6 +14,6 @@ export function usePeopleList(
   search: string,
   status?: ListedUser['status'],
 ): UseInfiniteQueryResult<InfiniteData<Page<ListedUser>>> {
-  const [q] = useDebounce(search.trim() || undefined, SEARCH_DELAY_MS);
+  const q = useSettledSearch(search) || undefined;
   return useInfiniteQuery({ ...apiPages('GET /users', { query: { q, status } }), placeholderData: keepPreviousData });
 }

@@ -1,9 +1,8 @@
 import { nameOfRelatedForm, searchFor } from '@form-approval/core';
 import type { Page, RecordSummary } from '@form-approval/core/api';
 import { useQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
-import { useDebounce } from 'use-debounce';
 
-import { SEARCH_DELAY_MS } from '@/components/people/use-people';
+import { useSettledSearch } from '@/hooks/use-settled-search';
 import { api } from '@/lib/api';
 import { queryClient } from '@/lib/cache/query-client';
 
@@ -46,7 +45,7 @@ function useFirstPages(templateIds: readonly string[], q: string): UseQueryResul
  */
 export function useRelatedChoices(templateIds: readonly string[], search: string): RelatedChoices {
   const typed = search.trim();
-  const [q] = useDebounce(typed, SEARCH_DELAY_MS);
+  const q = useSettledSearch(typed);
   const newest = useFirstPages(templateIds, '');
   const { data, error, refetch } = useFirstPages(templateIds, q);
   const found = q === typed ? data : undefined;

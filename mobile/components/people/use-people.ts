@@ -1,12 +1,11 @@
 import { LIMITS, searchFor } from '@form-approval/core';
 import type { ListedUser } from '@form-approval/core/api';
 import { useQuery } from '@tanstack/react-query';
-import { useDebounce } from 'use-debounce';
 
+import { useSettledSearch } from '@/hooks/use-settled-search';
 import { apiQuery } from '@/lib/cache/queries';
 import { queryClient } from '@/lib/cache/query-client';
 
-export const SEARCH_DELAY_MS = 200;
 const FRESH_FOR_MS = 5 * 60_000;
 
 /** The first colleagues by name. The device keeps them, so that people can be chosen offline. */
@@ -25,7 +24,7 @@ interface PeopleSearch {
 /** Answers each keystroke from the colleagues at hand, and asks the server only if those are not everyone. */
 export function usePeopleSearch(search: string, role?: string): PeopleSearch {
   const typed = search.trim();
-  const [q] = useDebounce(typed, SEARCH_DELAY_MS);
+  const q = useSettledSearch(typed);
   const known = useQuery(role ? apiQuery('GET /users', { query: { role, limit: LIMITS.pageRows } }) : colleaguesQuery);
   const knowsEveryone = known.data?.nextCursor === null;
   const found = useQuery({ ...apiQuery('GET /users', { query: { q, role } }), enabled: q !== '' && !knowsEveryone });

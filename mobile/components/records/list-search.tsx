@@ -1,10 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useDebounce } from 'use-debounce';
 
-import { SEARCH_DELAY_MS } from '@/components/people/use-people';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { SearchBox } from '@/components/ui/search-box';
+import { useSettledSearch } from '@/hooks/use-settled-search';
 
 export interface ListSearch {
   /** Absent while the box is closed. */
@@ -18,7 +17,7 @@ export interface ListSearch {
 export function useListSearch(): ListSearch {
   const [typed, setTyped] = useState<string>();
   const words = typed?.trim() ?? '';
-  const [settled] = useDebounce(words, SEARCH_DELAY_MS);
+  const settled = useSettledSearch(words);
   return { typed, setTyped, q: words && settled ? settled : undefined };
 }
 

@@ -2,13 +2,11 @@ import { LIMITS } from '@form-approval/core';
 import type { RecordFilter } from '@form-approval/core/api';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import { ExportSheet } from '@/components/browse/export-sheet';
 import { FilterChips } from '@/components/browse/filter-chips';
 import { FilterSheet } from '@/components/browse/filter-sheet';
 import { exportTitle, type ExportQuery } from '@/components/browse/filter-words';
-import { SEARCH_DELAY_MS } from '@/components/people/use-people';
 import { RecordRow } from '@/components/records/record-row';
 import { useRecordList } from '@/components/records/use-record-list';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -20,6 +18,7 @@ import { Screen } from '@/components/ui/screen';
 import { SearchBox } from '@/components/ui/search-box';
 import { TabTitle } from '@/components/ui/tab-title';
 import { useOnline } from '@/hooks/use-online';
+import { useSettledSearch } from '@/hooks/use-settled-search';
 import { apiQuery } from '@/lib/cache/queries';
 import { saveDownload } from '@/lib/files/save-download';
 
@@ -28,7 +27,7 @@ export default function BrowseScreen(): ReactElement {
   const [search, setSearch] = useState('');
   const [sheet, setSheet] = useState<'filter' | 'export'>();
   const typedSearch = search.trim().slice(0, LIMITS.nameLength) || undefined;
-  const [q] = useDebounce(typedSearch, SEARCH_DELAY_MS);
+  const q = useSettledSearch(typedSearch ?? '') || undefined;
   const online = useOnline();
   const records = useRecordList({ view: 'browse', ...filter, q });
   const browsable = useQuery(apiQuery('GET /templates/browsable'));
