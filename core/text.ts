@@ -33,6 +33,15 @@ export function isSameText(a: string, b: string): boolean {
   return comparableText(a) === comparableText(b);
 }
 
+const spellingsByTexts = new WeakMap<readonly string[], Map<string, string>>();
+
+/** The one of `texts` that says the same. They are folded only once, since a form's rules may ask thousands of times. */
+export function findSameText(texts: readonly string[], text: string): string | undefined {
+  let spellings = spellingsByTexts.get(texts);
+  if (!spellings) spellingsByTexts.set(texts, (spellings = new Map(texts.map((one) => [comparableText(one), one]))));
+  return spellings.get(comparableText(text));
+}
+
 /** "1 file", "2 files". */
 export function countOf(count: number, noun: string): string {
   return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;

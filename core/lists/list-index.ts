@@ -1,4 +1,4 @@
-import { isSameText } from '../text';
+import { findSameText } from '../text';
 import { columnNamesOf } from './items';
 import type { ListCell, ListItem } from './schema';
 
@@ -6,11 +6,13 @@ import type { ListCell, ListItem } from './schema';
 export class ListIndex {
   readonly items: readonly ListItem[];
   readonly columnNames: readonly string[];
+  private readonly names: readonly string[];
   private readonly byName = new Map<string, ListItem>();
 
   constructor(items: readonly ListItem[]) {
     this.items = items;
     this.columnNames = columnNamesOf(items);
+    this.names = items.map(({ name }) => name);
     for (const item of items) this.byName.set(item.name, item);
   }
 
@@ -24,12 +26,12 @@ export class ListIndex {
 
   /** Whether a condition that names this text can ever be true. */
   holdsText(text: string): boolean {
-    return this.byName.has(text) || this.items.some(({ name }) => isSameText(name, text));
+    return this.byName.has(text) || findSameText(this.names, text) !== undefined;
   }
 
   lookUp(name: string, column: string): ListCell | undefined {
-    const spelled = this.columnNames.find((own) => own === column || isSameText(own, column));
     const { columns = {} } = this.byName.get(name) ?? {};
+    const spelled = Object.hasOwn(columns, column) ? column : findSameText(this.columnNames, column);
     return spelled !== undefined && Object.hasOwn(columns, spelled) ? columns[spelled] : undefined;
   }
 }

@@ -1,6 +1,6 @@
 import type { Lists } from '../../lists/list-index';
 import { listLacks } from '../../lists/listed-choices';
-import { isSameText } from '../../text';
+import { findSameText } from '../../text';
 import { kindOf } from '../kinds';
 import type { OperandType } from '../kinds/kind';
 import type { Field } from '../schema';
@@ -86,7 +86,7 @@ export function checkTypes(formula: Formula, wanted: ValueType, reach: Reach, li
     const listId = targetOf(choice)?.field.listId;
     if (!listId) throw new FormulaError('This should be a choice from a shared list.', choice);
     const names = lists?.get(listId)?.columnNames;
-    if (isText(column) && names && !names.some((name) => isSameText(name, column.value))) {
+    if (isText(column) && names && findSameText(names, column.value) === undefined) {
       throw new FormulaError(`The list has no column called “${column.value}”.`, column);
     }
   }
@@ -151,7 +151,7 @@ export function checkTypes(formula: Formula, wanted: ValueType, reach: Reach, li
   for (const { field, literal } of findOptionTests(formula, reach)) {
     const isOption = field.listId
       ? !listLacks(field, literal.value, lists)
-      : field.options?.some((option) => isSameText(option, literal.value));
+      : findSameText(field.options ?? [], literal.value) !== undefined;
     if (!isOption) {
       throw new FormulaError(`“${field.label}” has no option “${literal.value}”.`, literal);
     }

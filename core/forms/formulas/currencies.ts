@@ -50,9 +50,8 @@ export function checkCurrencies(formula: Formula, reach: Reach, result?: Field):
   function sharedCurrency(parts: Formula[]): Currency {
     const all = parts.map((part) => ({ part, currency: currencyOf(part) }));
     const fixed = all.filter(({ currency }) => currency !== 'any');
-    for (const { part, currency } of fixed) {
-      if (isChosen(currency) && fixed.some((other) => other.currency !== currency)) throw needsRate(currency, part);
-    }
+    const areMixed = fixed.some(({ currency }) => currency !== fixed[0]?.currency);
+    for (const { part, currency } of fixed) if (areMixed && isChosen(currency)) throw needsRate(currency, part);
     return (fixed.find(({ currency }) => currency !== 'none') ?? fixed[0])?.currency ?? 'any';
   }
 

@@ -26,8 +26,15 @@ export function stepOfField(field: Field, table?: Field): number | undefined {
   return field.step ?? table?.step;
 }
 
-const byKey = (fields: readonly Field[], key: string | undefined): Field | undefined =>
-  fields.find((field) => field.key === key);
+const indexByFields = new WeakMap<readonly Field[], Map<string, Field>>();
+
+/** A form's rules may name its fields a hundred thousand times. Where a working copy repeats a key, the first counts. */
+function byKey(fields: readonly Field[], key: string | undefined): Field | undefined {
+  if (key === undefined || fields.length === 0) return undefined;
+  let index = indexByFields.get(fields);
+  if (!index) indexByFields.set(fields, (index = new Map([...fields].reverse().map((field) => [field.key, field]))));
+  return index.get(key);
+}
 
 function withRangeEnd(target: Target, [rangeEnd, ...more]: string[]): Target | undefined {
   if (rangeEnd === undefined) return target;
