@@ -92,7 +92,7 @@ export async function isVisible(
   services: Services,
   db: CompanyDb,
   { user, directory }: Viewer,
-  { flow, template }: StoredRecord,
+  { flow, template }: Pick<StoredRecord, 'flow' | 'template'>,
 ): Promise<boolean> {
   const current = hasTakenPart(flow, user.id) ? undefined : await findCurrent(services, db, template.id);
   const isAdmitted = current !== undefined && mayReadByTemplate(flow, { own: template, current }, user, directory);

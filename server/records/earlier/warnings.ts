@@ -1,5 +1,4 @@
 // Finds what a form asks for a second time. A form that the caller may not read is treated as if it did not exist.
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   claimsIn,
   claimsOverlap,
@@ -16,6 +15,7 @@ import { sql } from 'kysely';
 import type { Services } from '../../services';
 import type { Caller } from '../../sessions/authenticate';
 import { getTemplate } from '../../templates/find-templates';
+import { largeRowsAt } from '../lists/page';
 import { loadAttachments } from '../record-attachments';
 import { findRecord, isVisible, loadVisibleRecord, type StoredRecord } from '../stored-record';
 import { latestFormIds } from './own-forms';
@@ -33,6 +33,12 @@ interface Subject {
   /** Its record, once it has one. */
   record?: StoredRecord;
   digests?: Record<string, string>;
+}
+
+/** A field that asks for what another form did, and the words that come before that form's number. */
+interface Repeat {
+  field: string;
+  opening: string;
 }
 
 export async function warnOfValues(
@@ -60,28 +66,36 @@ async function findWarnings(services: Services, caller: Caller, subject: Subject
   return [...(await repeatedClaims(services, caller, subject)), ...(await repeatedFiles(services, caller, subject))];
 }
 
-/** Reads one form a turn, since each may be large. */
-async function* otherForms(
+/**
+ * Warns once for each field, of the first of these forms that it repeats. Most repeat nothing, so a form's flow and the
+ * caller's right to it are read only after its values have matched.
+ */
+async function warnOfRepeats(
   services: Services,
   caller: Caller,
   { record }: Subject,
   ids: readonly string[],
-): AsyncGenerator<StoredRecord> {
-  for (const id of ids.filter((one) => one !== record?.flow.id).slice(0, FORMS_COMPARED)) {
-    const other = await findRecord(services, caller.db, id);
-    if (other && STANDING.includes(other.flow.status) && (await isVisible(services, caller.db, caller, other))) {
-      yield other;
+  findRepeats: (template: Template, values: Values) => Repeat[],
+): Promise<FormWarning[]> {
+  const { db } = caller;
+  const otherIds = ids.filter((id) => id !== record?.flow.id).slice(0, FORMS_COMPARED);
+  const warnings = new Map<string, FormWarning>();
+  for await (const row of largeRowsAt(db, otherIds, ['id', 'templateId', 'templateVersion', 'submitted'])) {
+    const template = await services.templates.version(db, row.templateId, row.templateVersion);
+    const values = JSON.parse(row.submitted ?? '{}') as Values;
+    const repeats = findRepeats(template, values).filter(({ field }) => !warnings.has(field));
+    const other = repeats.length > 0 && (await findRecord(services, db, row.id));
+    if (!other || !STANDING.includes(other.flow.status) || !(await isVisible(services, db, caller, other))) continue;
+
+    const named = `${other.serialNo ?? ''} (${RECORD_STATUS_LABELS[other.flow.status].toLowerCase()})`;
+    for (const { field, opening } of repeats) {
+      warnings.set(field, { field, message: `${opening} ${named}.`, recordId: row.id });
     }
-    await nextTurn();
   }
+  return [...warnings.values()];
 }
 
-function warning(field: string, opening: string, { flow, serialNo = '' }: StoredRecord): FormWarning {
-  const status = RECORD_STATUS_LABELS[flow.status].toLowerCase();
-  return { field, message: `${opening} ${serialNo} (${status}).`, recordId: flow.id };
-}
-
-function identifiedClaims(template: Template, values: Values = {}): (Claim & { identity: string })[] {
+function identifiedClaims(template: Template, values: Values): (Claim & { identity: string })[] {
   return claimsIn(template.fields, values)
     .slice(0, CLAIMS_COMPARED)
     .map((claim) => ({ ...claim, identity: fieldIdentity(template, claim.fieldKey) }));
@@ -89,22 +103,20 @@ function identifiedClaims(template: Template, values: Values = {}): (Claim & { i
 
 async function repeatedClaims(services: Services, caller: Caller, subject: Subject): Promise<FormWarning[]> {
   const { template, applicantId, values } = subject;
-  const unmatched = new Set(identifiedClaims(template, values));
-  if (unmatched.size === 0) return [];
+  const claims = identifiedClaims(template, values);
+  if (claims.length === 0) return [];
 
   const ownForms = { applicantId, templateId: template.id, statuses: STANDING, count: FORMS_COMPARED + 1 };
-  const warnings = [];
-  for await (const other of otherForms(services, caller, subject, await latestFormIds(caller.db, ownForms))) {
-    const earlier = identifiedClaims(other.template, other.submitted);
-    for (const claim of unmatched) {
-      if (!earlier.some((one) => one.identity === claim.identity && claimsOverlap(one, claim))) continue;
-      const opening = claim.amount ? 'The same day and amount are in' : 'These dates overlap';
-      warnings.push(warning(claim.path, opening, other));
-      unmatched.delete(claim);
-    }
-    if (unmatched.size === 0) break;
-  }
-  return warnings;
+  const recordIds = await latestFormIds(caller.db, ownForms);
+  return warnOfRepeats(services, caller, subject, recordIds, (version, submitted) => {
+    const earlier = identifiedClaims(version, submitted);
+    return claims
+      .filter((claim) => earlier.some((one) => one.identity === claim.identity && claimsOverlap(one, claim)))
+      .map(({ path, amount }) => ({
+        field: path,
+        opening: amount ? 'The same day and amount are in' : 'These dates overlap',
+      }));
+  });
 }
 
 async function repeatedFiles(services: Services, caller: Caller, subject: Subject): Promise<FormWarning[]> {
@@ -124,16 +136,13 @@ async function repeatedFiles(services: Services, caller: Caller, subject: Subjec
     .limit(2 * FILES_COMPARED)
     .execute();
 
-  const warnings = new Map<string, FormWarning>();
   const recordIds = [...new Set(copies.map(({ recordId }) => recordId))];
-  for await (const other of otherForms(services, caller, subject, recordIds)) {
+  return warnOfRepeats(services, caller, subject, recordIds, ({ fields }, submitted) => {
     // A file that a later round left out is no longer claimed.
-    const held = new Set(referencesIn(other.template.fields, other.submitted ?? {}, 'attachment').map(({ id }) => id));
+    const held = new Set(referencesIn(fields, submitted, 'attachment').map(({ id }) => id));
     const claimed = new Set(copies.filter(({ id }) => held.has(id)).map(({ sha256 }) => sha256));
-    for (const { id, path } of files) {
-      if (warnings.has(path) || !claimed.has(digestById.get(id) ?? null)) continue;
-      warnings.set(path, warning(path, 'The same file was sent with', other));
-    }
-  }
-  return [...warnings.values()];
+    return files
+      .filter(({ id }) => claimed.has(digestById.get(id) ?? null))
+      .map(({ path }) => ({ field: path, opening: 'The same file was sent with' }));
+  });
 }

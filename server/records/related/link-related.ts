@@ -21,8 +21,8 @@ function problemWith(
 ): string | undefined {
   // A form that may not be seen is answered like one that does not exist.
   if (!related?.canOpen) return 'Choose a form that you can see.';
-  if (related.flow.id === ownId) return 'A form cannot be related to itself.';
-  if (related.flow.status === 'draft') return 'Choose a form that has been submitted.';
+  if (related.id === ownId) return 'A form cannot be related to itself.';
+  if (related.status === 'draft') return 'Choose a form that has been submitted.';
   const fits = templateIds.length === 0 || templateIds.includes(related.template.id);
   return fits ? undefined : 'This kind of form cannot be chosen here.';
 }
@@ -40,7 +40,7 @@ export async function withRelatedForms(
   const ids = relatedIdsIn(record, values).slice(0, LIMITS.relatedForms);
   if (ids.length === 0 || !snapshot) return outcome;
 
-  const related = new Map((await readRelated(services, tx, applicant, ids)).map((one) => [one.flow.id, one]));
+  const related = new Map((await readRelated(services, tx, applicant, ids)).map((one) => [one.id, one]));
   const errors: FieldErrors = {};
   for (const { id, path, fieldKey } of referencesIn(fields, values, 'record')) {
     const problem = ids.includes(id)

@@ -1,12 +1,14 @@
-import { referencesIn, type Values } from '@form-approval/core';
+import { referencesIn, type Template, type Values } from '@form-approval/core';
 import type { RelatedForm } from '@form-approval/core/api';
 import type { CompanyDb } from '../../db';
 import type { Services } from '../../services';
-import { rowsAt } from '../lists/page';
-import { isVisible, RECORD_COLUMNS, recordFrom, type StoredRecord, type Viewer } from '../stored-record';
+import { largeRowsAt } from '../lists/page';
+import { flowFrom, isVisible, type StoredRecord, type Viewer } from '../stored-record';
 
-export interface RelatedRecord extends StoredRecord {
-  canOpen: boolean;
+const COLUMNS = ['id', 'templateId', 'templateVersion', 'serialNo', 'version', 'flow'] as const;
+
+export interface RelatedRecord extends Omit<RelatedForm, 'title'> {
+  template: Template;
 }
 
 export function relatedIdsIn({ template }: StoredRecord, values: Values = {}): string[] {
@@ -21,15 +23,16 @@ export async function readRelated(
   ids: string[],
 ): Promise<RelatedRecord[]> {
   const related = [];
-  for (const row of await rowsAt(db, ids, ['id', ...RECORD_COLUMNS])) {
-    const record = await recordFrom(services, db, row);
-    related.push({ ...record, canOpen: await isVisible(services, db, viewer, record) });
+  for await (const row of largeRowsAt(db, ids, COLUMNS)) {
+    const flow = flowFrom(row);
+    const template = await services.templates.version(db, row.templateId, row.templateVersion);
+    const canOpen = await isVisible(services, db, viewer, { flow, template });
+    related.push({ id: row.id, template, serialNo: row.serialNo ?? undefined, status: flow.status, canOpen });
   }
   return related;
 }
 
 /** A confidential form's template is itself a secret from those who cannot open it. */
-export function presentRelated({ flow, template, serialNo, canOpen }: RelatedRecord): RelatedForm {
-  const title = template.confidential && !canOpen ? 'Confidential form' : template.name;
-  return { id: flow.id, title, serialNo, status: flow.status, canOpen };
+export function presentRelated({ template, ...related }: RelatedRecord): RelatedForm {
+  return { ...related, title: template.confidential && !related.canOpen ? 'Confidential form' : template.name };
 }
