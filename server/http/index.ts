@@ -1,3 +1,4 @@
+export { JsonText } from './json-text';
 export { storableText } from './request-text';
 export { route, type App } from './route';
 export { StreamedPage } from './tagged-reply';

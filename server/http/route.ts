@@ -12,6 +12,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Services } from '../services';
 import { authenticate, type Caller } from '../sessions/authenticate';
 import { compressionFor } from './compression';
+import { JsonText } from './json-text';
 import type { RateLimits } from './rate-limits';
 import { sendTagged, StreamedPage } from './tagged-reply';
 import { parseInput } from './validation';
@@ -41,7 +42,7 @@ export interface Call<Name extends EndpointName> {
 
 /** A download gives its content, a stream hijacks the reply, and a call with nothing to say gives nothing. */
 type Answer<Name extends EndpointName> = Endpoints[Name] extends { reply: unknown }
-  ? Reply<Name> | Streamed<Name>
+  ? Reply<Name> | Streamed<Name> | JsonText
   : unknown;
 
 type Streamed<Name extends EndpointName> = [Endpoints[Name], Reply<Name>] extends [{ hasEtag: true }, Page<infer Item>]
@@ -88,6 +89,11 @@ export function route<Name extends EndpointName>(
         request,
         reply,
       } as Call<Name>);
+      if (answer instanceof JsonText) {
+        if (app.checksReplies) endpoint.reply?.parse(JSON.parse(answer.text));
+        void reply.type('application/json; charset=utf-8');
+        return answer.text;
+      }
       if (app.checksReplies && !(answer instanceof StreamedPage)) endpoint.reply?.parse(answer);
       if (endpoint.hasEtag) return sendTagged(reply, answer);
       return endpoint.reply || endpoint.produces ? answer : reply.code(204).send();

@@ -1,6 +1,7 @@
-import { notFound, type ListItem, type ListSummary, type SharedList } from '@form-approval/core';
+import { notFound, type ListSummary } from '@form-approval/core';
 import type { CompanyDb } from '../db';
 import type { ListRow } from '../db/tables/lists';
+import { JsonText } from '../http';
 
 const SUMMARY_COLUMNS = ['id', 'name', 'revision', 'updatedAt', 'itemCount', 'columnNames', 'digest'] as const;
 
@@ -13,7 +14,12 @@ export async function listSummaries(db: CompanyDb): Promise<ListSummary[]> {
   return rows.map(summaryFrom).sort((a, b) => a.name.localeCompare(b.name));
 }
 
-export async function loadList(db: CompanyDb, id: string): Promise<SharedList> {
+/** A `SharedList`, whose megabytes of items go out as they are stored. */
+export function presentList(summary: ListSummary, itemsJson: string): JsonText {
+  return new JsonText(`${JSON.stringify(summary).slice(0, -1)},"items":${itemsJson}}`);
+}
+
+export async function loadList(db: CompanyDb, id: string): Promise<JsonText> {
   const row = await db
     .selectFrom('lists')
     .select(SUMMARY_COLUMNS)
@@ -21,5 +27,6 @@ export async function loadList(db: CompanyDb, id: string): Promise<SharedList> {
     .where('id', '=', id)
     .executeTakeFirst();
   if (!row) throw notFound('list');
-  return { ...summaryFrom(row), items: JSON.parse(row.items) as ListItem[] };
+  const { items, ...summary } = row;
+  return presentList(summaryFrom(summary), items);
 }

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   checkListItems,
   columnNamesOf,
@@ -6,23 +7,26 @@ import {
   Refusal,
   refuseIfInvalid,
   type ListDefinition,
-  type SharedList,
+  type ListSummary,
 } from '@form-approval/core';
 import { auditEntry } from '../audit/audit-entry';
 import type { Tx } from '../db';
+import type { JsonText } from '../http';
 import type { Services } from '../services';
 import type { Caller } from '../sessions/authenticate';
-import { listSummaries } from './find-lists';
+import { listSummaries, presentList } from './find-lists';
 import { requireTestedItems } from './list-use';
 
 /** Creates a list or replaces it. Every form follows at once, with no new version of its template. */
-export function saveList(
+export async function saveList(
   services: Services,
   { company, user }: Caller,
   id: string,
   { name, items, revision }: ListDefinition & { revision?: number },
-): Promise<SharedList> {
+): Promise<JsonText> {
   const { store, clock } = services;
+  // Reading a long list's body has taken a while, so other calls go first.
+  await nextTurn();
   const problems = checkListItems(items);
   refuseIfInvalid(problems, Object.values(problems)[0] ?? '');
   const json = JSON.stringify(items);
@@ -33,10 +37,10 @@ export function saveList(
     digest: hash('sha256', json, 'base64url'),
   };
 
-  async function save(tx: Tx): Promise<SharedList> {
+  async function save(tx: Tx): Promise<ListSummary> {
     const all = await listSummaries(tx);
     const before = all.find((list) => list.id === id);
-    if (before?.digest === content.digest && before.name === name) return { ...before, items };
+    if (before?.digest === content.digest && before.name === name) return before;
     if (revision !== undefined && revision !== (before?.revision ?? 0)) {
       throw new Refusal('stale_revision', 'Someone else has changed this list since you opened it.');
     }
@@ -53,8 +57,8 @@ export function saveList(
       tx.insertInto('lists').values(row),
       auditEntry(tx, now, { type: 'list_saved', data: { id, name, itemCount: items.length }, actorId: user.id }),
     ]);
-    return { ...summary, items };
+    return summary;
   }
 
-  return store.write(company.id, save, { exclusive: true });
+  return presentList(await store.write(company.id, save, { exclusive: true }), json);
 }
