@@ -1,14 +1,13 @@
 import { readFile } from 'node:fs/promises';
-import pLimit, { type LimitFunction } from 'p-limit';
 import type { AttachmentRow } from '../db/tables/attachments';
 import { pathOfFile, pathOfThumbnail, removeFile, writeDurably } from '../file-store/files';
 import type { Services } from '../services';
+import { CompanyQueues } from '../support/company-queues';
 import { drawThumbnail } from './thumbnail-process';
 
 const PICTURE_TYPES = /^image\/(jpeg|png|apng|gif|webp|avif)$/;
 
-/** Each company has one picture drawn at a time, so nobody waits behind another company's hundreds. */
-const queues = new Map<string, LimitFunction>();
+const queues = new CompanyQueues(1);
 
 /** A picture's thumbnail, made when it is first asked for. Other files, and huge or broken pictures, have none. */
 export async function thumbnailOf(
@@ -21,15 +20,9 @@ export async function thumbnailOf(
   const readStored = (): Promise<Buffer> => readFile(pathOfThumbnail(picture));
   // Another reader of the same form may have had it made during the wait.
   const content = await readStored().catch(() =>
-    queueOf(companyId)(() => readStored().catch(() => makeThumbnail(picture))),
+    queues.run(companyId, () => readStored().catch(() => makeThumbnail(picture))),
   );
   return content.length > 0 ? content : undefined;
-}
-
-function queueOf(companyId: string): LimitFunction {
-  const queue = queues.get(companyId) ?? pLimit(1);
-  queues.set(companyId, queue);
-  return queue;
 }
 
 /** An empty thumbnail is stored too, so that a picture which cannot be drawn is tried only once. */

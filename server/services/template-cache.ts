@@ -2,8 +2,8 @@ import { hash } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { extendFieldHistory, type Template, type TemplateDefinition, type TemplateOutline } from '@form-approval/core';
 import { LRUCache } from 'lru-cache';
-import pLimit, { type LimitFunction } from 'p-limit';
 import { Tx, type CompanyDb } from '../db';
+import { CompanyQueues } from '../support/company-queues';
 
 // These sizes are in characters of JSON.
 const MAX_DEFINITIONS_SIZE = 12_000_000;
@@ -47,7 +47,7 @@ export class TemplateCache {
   readonly #versions = new LRUCache<string, CachedVersion>({ maxSize: MAX_VERSIONS_SIZE, sizeCalculation });
   readonly #definitions = new LRUCache<string, StoredDefinition>({ maxSize: MAX_DEFINITIONS_SIZE });
   readonly #outlines = new LRUCache<string, DefinitionOutline>({ maxSize: MAX_OUTLINES_SIZE, sizeCalculation });
-  readonly #queues = new Map<string, LimitFunction>();
+  readonly #queues = new CompanyQueues(1);
 
   /** A version as it was published. */
   async version(db: CompanyDb, id: string, version: number): Promise<Template> {
@@ -67,15 +67,7 @@ export class TemplateCache {
   async oneAtATime<Result>(db: CompanyDb, read: () => Promise<Result>): Promise<Result> {
     const readInNextTurn = (): Promise<Result> => nextTurn().then(read);
     // A write unit holds a connection and a lock, so it must not wait behind a read that needs one.
-    if (db instanceof Tx) return readInNextTurn();
-
-    const queue = this.#queues.get(db.companyId) ?? pLimit(1);
-    this.#queues.set(db.companyId, queue);
-    return queue(() =>
-      readInNextTurn().finally(() => {
-        if (queue.pendingCount === 0) this.#queues.delete(db.companyId);
-      }),
-    );
+    return db instanceof Tx ? readInNextTurn() : this.#queues.run(db.companyId, readInNextTurn);
   }
 
   #cached<Part extends object>(key: string, parts: LRUCache<string, Part>): (Part & VersionDetails) | undefined {
