@@ -77,6 +77,18 @@ test('a receipt is known by its file, or by its day and amount, and only to thos
   expect((await ann.refusal('GET /records/:id/warnings', { params })).status).toBe(404);
 });
 
+test('the same number in another currency is another amount', async () => {
+  const cost = column('cost', 'money', { currencyField: 'currency' });
+  const template = await publish(
+    { key: 'currency', type: 'select', options: ['EUR', 'CHF'] },
+    { key: 'items', type: 'table', columns: [column('day', 'date'), cost, column('receipt', 'attachment')] },
+  );
+  const twenty = (currency) => ({ currency, items: [{ day: '2027-01-04', cost: '20.00' }] });
+  await submitForm(ann, template, twenty('EUR'));
+  expect(await warningsFor(ann, template, { values: twenty('CHF') })).toEqual([]);
+  expect(await warningsFor(ann, template, { values: twenty('EUR') })).toMatchObject([{ field: 'items.0.cost' }]);
+});
+
 test("last answers are the caller's own latest, and the server fills in no default", async () => {
   const template = await publish(
     { key: 'plate', type: 'text', default: { from: 'last' } },
