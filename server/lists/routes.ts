@@ -13,8 +13,8 @@ export function listRoutes(app: App): void {
   route(app, 'DELETE /lists/:id', ({ caller, params }) => deleteList(services, caller, params.id));
 
   // The readers load when first used, which keeps their libraries out of the server's start.
-  route(app, 'POST /lists/read-file', ({ request }) =>
-    withSpreadsheet(request, async (file) => (await import('./read-sheets')).readFileSheets(file)),
+  route(app, 'POST /lists/read-file', ({ caller, request }) =>
+    withSpreadsheet(request, caller.company.id, async (file) => (await import('./read-sheets')).readFileSheets(file)),
   );
   route(app, 'POST /lists/read-text', async ({ body }) => (await import('./read-sheets')).readPastedSheet(body.text));
 }

@@ -2,6 +2,7 @@ import { extname } from 'node:path';
 import { invalidField, LIMITS, Refusal } from '@form-approval/core';
 import type { FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
+import { CompanyQueues } from '../support/company-queues';
 import { fileRefusal } from './file-refusal';
 
 const UNREAD_FORMATS = ['.xls', '.ods', '.numbers', '.pdf'];
@@ -14,10 +15,13 @@ export interface SpreadsheetFile {
 
 /** This bounds the memory that imports take. */
 const oneAtATime = pLimit(1);
+/** Each company has only one file in that line, so companies take turns. */
+const queues = new CompanyQueues(1);
 
 /** Receives the uploaded file, and hands it to `use` when its turn comes. */
 export async function withSpreadsheet<Result>(
   request: FastifyRequest,
+  companyId: string,
   use: (file: SpreadsheetFile) => Promise<Result>,
 ): Promise<Result> {
   const part = await request.file({ limits: { fileSize: LIMITS.importBytes } }).catch(() => undefined);
@@ -32,5 +36,5 @@ export async function withSpreadsheet<Result>(
   if (UNREAD_FORMATS.includes(extension)) {
     throw fileRefusal(`A ${extension} file cannot be read. Save it as .xlsx or as CSV UTF-8.`);
   }
-  return oneAtATime(() => use({ isWorkbook: extension === '.xlsx', bytes }));
+  return queues.run(companyId, () => oneAtATime(() => use({ isWorkbook: extension === '.xlsx', bytes })));
 }

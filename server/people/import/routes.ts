@@ -5,7 +5,7 @@ import { SAMPLE_STAFF_LIST } from './sample';
 
 export function importRoutes(app: App): void {
   route(app, 'POST /users/import', ({ services, caller, query, request }) =>
-    withSpreadsheet(request, async (file) => {
+    withSpreadsheet(request, caller.company.id, async (file) => {
       const { readStaffList } = await import('./read-staff-list');
       const list = await readStaffList(file);
       return query.dryRun === 'true' ? previewImport(services, caller, list) : importPeople(services, caller, list);
