@@ -6,7 +6,7 @@ import { startFaultyLink } from '../testing/faulty-link';
 import { gate } from '../testing/gate';
 import { afterThisFile, onPostgres, testLocation } from '../testing/test-location';
 import { DEADLINES } from './deadlines';
-import { connectionConfig } from './postgres-config';
+import { connectionConfig } from './postgres/postgres-config';
 
 const usualDeadlines = { ...DEADLINES };
 const shorten = (deadlines: Partial<typeof DEADLINES>) => Object.assign(DEADLINES, deadlines);

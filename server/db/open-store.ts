@@ -12,7 +12,8 @@ export async function openStore(location: StoreLocation, options: Partial<Migrat
 
 // Only the driver in use is loaded, which shortens the start.
 async function openEngine(location: StoreLocation, options: MigrateOptions): Promise<Engine> {
-  if (location.kind === 'postgres') return (await import('./open-postgres')).openPostgres(location.url, options);
-  const { openSqlite, openSqliteInMemory } = await import('./open-sqlite');
+  if (location.kind === 'postgres')
+    return (await import('./postgres/open-postgres')).openPostgres(location.url, options);
+  const { openSqlite, openSqliteInMemory } = await import('./sqlite/open-sqlite');
   return location.kind === 'sqlite' ? openSqlite(location.file, options) : openSqliteInMemory(options);
 }

@@ -1,7 +1,7 @@
-import { StoreUnavailableError, type Engine } from './engine';
+import { StoreUnavailableError, type Engine } from '../engine';
 import { isBusy, tryLockFile } from './file-lock';
-import { migrate, waitForTurnToMigrate, type MigrateOptions } from './migrate';
-import type { MigrationConnection } from './migration-log';
+import { migrate, waitForTurnToMigrate, type MigrateOptions } from '../migrate';
+import type { MigrationConnection } from '../migration-log';
 import { SqliteConnection } from './sqlite-connection';
 import { IN_MEMORY, SqliteEngine } from './sqlite-engine';
 

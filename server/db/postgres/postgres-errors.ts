@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { StoreUnavailableError } from './engine';
+import { StoreUnavailableError } from '../engine';
 
 /**
  * Connection, transaction rollback, insufficient resources, operator intervention (a statement's deadline among it),

@@ -1,6 +1,6 @@
 import pg from 'pg';
-import { isLoopback } from '../support/loopback';
-import { DEADLINES } from './deadlines';
+import { isLoopback } from '../../support/loopback';
+import { DEADLINES } from '../deadlines';
 
 /** Sooner than firewalls forget an idle connection. */
 const KEEP_ALIVE_MS = 30_000;

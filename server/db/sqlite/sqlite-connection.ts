@@ -1,8 +1,8 @@
 import Database from 'better-sqlite3';
 import type { CompiledQuery, QueryResult } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { DEADLINES } from './deadlines';
-import { StoreUnavailableError } from './engine';
+import { DEADLINES } from '../deadlines';
+import { StoreUnavailableError } from '../engine';
 
 const MAX_CACHED_SQL_LENGTH = 500_000;
 const OUTAGE_CODES = /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|NOMEM|READONLY)/;

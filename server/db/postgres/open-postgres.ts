@@ -1,6 +1,6 @@
 import pg from 'pg';
-import { StoreSetupError, type Engine } from './engine';
-import { migrate, waitForTurnToMigrate, type MigrateOptions } from './migrate';
+import { StoreSetupError, type Engine } from '../engine';
+import { migrate, waitForTurnToMigrate, type MigrateOptions } from '../migrate';
 import { CHANNEL } from './postgres-broadcast';
 import { connectionConfig, isTlsImplied, LOCK_SPACE } from './postgres-config';
 import { PostgresEngine } from './postgres-engine';

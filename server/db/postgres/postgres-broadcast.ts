@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Broadcast, type BroadcastListener } from './broadcast';
-import { DEADLINES } from './deadlines';
+import { Broadcast, type BroadcastListener } from '../broadcast';
+import { DEADLINES } from '../deadlines';
 import { PeerWatch } from './peer-watch';
 import type { PostgresConnections } from './postgres-connections';
 import { PostgresListener } from './postgres-listener';

@@ -1,6 +1,6 @@
 import { crc32 } from 'node:zlib';
 import pg from 'pg';
-import type { CompanyLock } from './engine';
+import type { CompanyLock } from '../engine';
 import { LOCK_SPACE } from './postgres-config';
 
 /** Each connection runs this once, since planning the query takes several times as long as running it. */

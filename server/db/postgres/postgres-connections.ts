@@ -1,7 +1,7 @@
 import { Socket } from 'node:net';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import pg from 'pg';
-import { DEADLINES } from './deadlines';
+import { DEADLINES } from '../deadlines';
 import { FairShare } from './fair-share';
 import { connectionConfig } from './postgres-config';
 import { ignore, isConnectionLoss, rethrowAsOutage, rethrowClassified } from './postgres-errors';

@@ -1,4 +1,4 @@
-import { FairQueue, type Waiter } from './fair-queue';
+import { FairQueue, type Waiter } from '../fair-queue';
 
 /**
  * Shares a number of places among lanes. A lane takes at most half of what the others leave, and the last quarter is

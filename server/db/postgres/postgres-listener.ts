@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type pg from 'pg';
-import { DEADLINES } from './deadlines';
+import { DEADLINES } from '../deadlines';
 import type { PostgresConnections } from './postgres-connections';
 import { ignore } from './postgres-errors';
 

@@ -1,5 +1,5 @@
 import type { CompiledQuery, QueryResult } from 'kysely';
-import { Broadcast } from './broadcast';
+import { Broadcast } from '../broadcast';
 import {
   StoreSetupError,
   StoreUnavailableError,
@@ -7,7 +7,7 @@ import {
   type Engine,
   type OpenTransaction,
   type RunQuery,
-} from './engine';
+} from '../engine';
 import { tryLockFile } from './file-lock';
 import { GroupCommit } from './group-commit';
 import { SqliteConnection } from './sqlite-connection';

@@ -1,6 +1,6 @@
-import { DEADLINES } from './deadlines';
-import { StoreUnavailableError } from './engine';
-import { FairQueue, type Waiter } from './fair-queue';
+import { DEADLINES } from '../deadlines';
+import { StoreUnavailableError } from '../engine';
+import { FairQueue, type Waiter } from '../fair-queue';
 import type { SqliteConnection } from './sqlite-connection';
 
 /** A batch takes no further unit after this long, so that a crowd of writes holds up neither replies nor reads. */

@@ -1,6 +1,6 @@
 import { CompiledQuery, SelectQueryNode, type QueryResult } from 'kysely';
 import type pg from 'pg';
-import { StoreSetupError, type CompanyLock, type Engine, type OpenTransaction, type RunQuery } from './engine';
+import { StoreSetupError, type CompanyLock, type Engine, type OpenTransaction, type RunQuery } from '../engine';
 import { PostgresBroadcast, SERVER_NAME_PREFIX } from './postgres-broadcast';
 import { PostgresConnections } from './postgres-connections';
 import { ignore } from './postgres-errors';
