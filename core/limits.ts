@@ -18,6 +18,8 @@ export const LIMITS = {
   formulaPartsPerForm: 250_000,
   /** In one form, the steps of arithmetic whose results have a long denominator, and so are slow. */
   longFractionSteps: 5000,
+  /** Characters in all of one form's calculated texts. */
+  calculatedTextLength: 1_000_000,
   conditionsPerGroup: 50,
   checksPerTemplate: 100,
   holidays: 1000,

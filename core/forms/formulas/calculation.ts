@@ -12,8 +12,6 @@ import { contextOfBasis, type StepTurn } from './step-turn';
 import { columnsOf, findTarget, stepOfField, type Target } from './targets';
 import { Workspace } from './workspace';
 
-const OVERWORKED = 'These numbers are too long to work out exactly. Use fewer rows or fewer decimals.';
-
 export interface CalculationInput {
   fields: readonly Field[];
   typed: Values;
@@ -45,7 +43,7 @@ export class Calculation {
     this.input = input;
     this.plan = Plan.of(fields);
     this.workspace = new Workspace(roundContext);
-    this.previous = previous?.input.context === context && !previous?.workspace.isOverworked ? previous : undefined;
+    this.previous = previous?.input.context === context && !previous?.workspace.overwork ? previous : undefined;
     this.formSheet = new Sheet(typed, this.previous?.formSheet);
 
     for (const planned of this.plan.order) this.inEachSheet(planned, (sheet) => this.settle(planned, sheet));
@@ -67,10 +65,11 @@ export class Calculation {
   }
 
   private inEachSheet({ field, table }: Pick<Target, 'field' | 'table'>, work: (sheet: Sheet) => void): void {
-    const { isOverworked } = this.workspace;
+    const wasOverworked = !!this.workspace.overwork;
     if (table) this.rowSheets.get(table)?.forEach(work);
     else work(this.formSheet);
-    if (this.workspace.isOverworked !== isOverworked) this.formSheet.failedChecks[(table ?? field).key] = OVERWORKED;
+    const { overwork } = this.workspace;
+    if (overwork && !wasOverworked) this.formSheet.failedChecks[(table ?? field).key] = overwork;
   }
 
   /** Whether the person at work, the applicant or a step's approver, can change the field's value. */
@@ -96,7 +95,7 @@ export class Calculation {
   }
 
   private calculate({ field, computed }: PlannedField, sheet: Sheet): void {
-    sheet.fill(field, this.run(computed, sheet), calculatedCell);
+    sheet.fill(field, this.workspace.boundText(this.run(computed, sheet)), calculatedCell);
     const value = sheet.cells.get(field)?.value;
     if (!this.isOpen(field)) {
       // The stored value stands. It is worked out only for the exact fraction behind it.

@@ -15,7 +15,7 @@ interface Evaluation {
 }
 
 export function evaluateRule(rule: Rule, inputs: Evaluation['inputs'], workspace: Workspace): Result {
-  return workspace.isOverworked ? UNKNOWN : evaluate(rule.formula, { rule, inputs, workspace });
+  return workspace.overwork ? UNKNOWN : evaluate(rule.formula, { rule, inputs, workspace });
 }
 
 function evaluate(part: Formula | undefined, within: Evaluation): Result {
