@@ -28,7 +28,10 @@ interface Move {
 async function reassign({ form, task }: Move, toId: string): Promise<void> {
   const body = { approvalId: task?.approvalId, toId };
   await api('POST /records/:id/reassign', { params: { id: form.id }, body }).finally(refreshRecordLists);
-  showToast('The form has been reassigned.');
+}
+
+function isHeldBy(forms: WaitingForm[] | undefined, formId: string, personId: string): boolean {
+  return !!forms?.find(({ id }) => id === formId)?.tasks.some(({ holder }) => holder.id === personId);
 }
 
 export default function WaitingScreen(): ReactElement {
@@ -37,6 +40,7 @@ export default function WaitingScreen(): ReactElement {
     ...apiPages('GET /records/waiting', { query: { brief: 'true' } }),
     refetchInterval: ({ state }) => (state.error ? POLL_MS : REFRESH_MS),
   });
+  const forms = waiting.data?.pages.flatMap(({ items }) => items);
   const [move, setMove] = useState<Move>();
 
   // A notification that a form needs an approver leads here, which counts as reading it.
@@ -60,6 +64,8 @@ export default function WaitingScreen(): ReactElement {
           confirmLabel="Reassign"
           excludeIds={[user.id, ...move.form.tasks.map(({ holder }) => holder.id)]}
           move={(toId) => reassign(move, toId)}
+          hasMovedTo={(toId) => isHeldBy(forms, move.form.id, toId)}
+          onMoved={() => showToast('The form has been reassigned.')}
           onClose={() => setMove(undefined)}
         />
       )}
