@@ -47,7 +47,7 @@ test('a template that was saved and never published is deleted', async () => {
   await screen.findByText('Delete this template?');
   await tap('Delete');
   await screen.findByRole('button', { name: 'Start blank' });
-  await waitFor(() => expect(screen.queryByText('Abandoned idea')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Abandoned idea')).not.toBeOnTheScreen());
   const { items } = await api('GET /templates', { query: { manage: 'true' } });
   expect(items.map(({ name }) => name)).not.toContain('Abandoned idea');
 });

@@ -72,7 +72,7 @@ test('Back closes the picker before the dialog under it, and no dialog stays ove
   expect(screen.getByRole('button', { name: 'Pass on' })).toBeVisible();
 
   await act(async () => router.push(`/records/${other.id}`));
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Pass on' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Pass on' })).not.toBeOnTheScreen());
 });
 
 test('a link that is opened after a sign-out leads to its form once the next person has signed in', async () => {

@@ -46,7 +46,7 @@ async function pickDate(label, date) {
     fireEvent(nativeView(/RNDateTimePicker/), 'change', { nativeEvent: choice });
     await tap('Done');
   }
-  await waitFor(() => expect(screen.queryByRole('button', { name: `${label}: Choose a date` })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: `${label}: Choose a date` })).not.toBeOnTheScreen());
   return new Date(minimumDate);
 }
 
@@ -58,7 +58,7 @@ async function pickTime(label, hours, minutes) {
     fireEvent(nativeView(/RNDateTimePicker/), 'change', { nativeEvent: choice });
     await tap('Done');
   }
-  await waitFor(() => expect(screen.queryByRole('button', { name: `${label}: Choose a time` })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: `${label}: Choose a time` })).not.toBeOnTheScreen());
 }
 
 function pickOption(newValue, index) {
@@ -224,7 +224,7 @@ test('a refused location blocks a required field until it is allowed in settings
   expect(Linking.openSettings).toHaveBeenCalled();
   setLocationPermission('granted');
   await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
-  await waitFor(() => expect(screen.queryByText('Location access is off')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Location access is off')).not.toBeOnTheScreen());
 
   Location.getCurrentPositionAsync.mockRejectedValueOnce(new Error('Location services are disabled'));
   await tap('Use my location for Place');
