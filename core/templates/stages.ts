@@ -1,5 +1,5 @@
 /** Splits a route, or a round's steps, into the groups that open together. */
-export function stagesOf<Step extends { alongside?: boolean }>(steps: readonly Step[]): Step[][] {
+function stagesOf<Step extends { alongside?: boolean }>(steps: readonly Step[]): Step[][] {
   const stages: Step[][] = [];
   for (const step of steps) {
     const stage = step.alongside ? stages.at(-1) : undefined;

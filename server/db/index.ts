@@ -1,6 +1,6 @@
 export type { BroadcastListener } from './broadcast';
 export { copyDatabase } from './copy-database';
-export { isUniqueViolation, StoreSetupError, StoreUnavailableError } from './engine';
+export { isUniqueViolation, StoreUnavailableError } from './engine';
 export { CompanyDb, Tx } from './handles';
 export { MIGRATIONS_TABLE } from './migration-log';
 export { openStore, type StoreLocation } from './open-store';
