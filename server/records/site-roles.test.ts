@@ -103,5 +103,7 @@ test('a site’s holder browses, searches, exports, opens and follows only the f
 
   const stream = await openStream(nora, `/api/records/${ours.id}/events`);
   await change(nora, { roleScopes: { finance: [south.id] } });
+  await decideOn(ours, admin);
   expect(await stream.ended).toBe('clean');
+  expect(stream.messages.map(({ type }) => type)).not.toContain('approved');
 });
