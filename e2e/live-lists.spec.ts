@@ -1,5 +1,5 @@
 import { decide, expect, publishTemplate, submitForm, test } from './support';
-import { button, shown } from './support/filling';
+import { button } from './support/filling';
 import { untilLive } from './support/form-detail';
 import { submitWithLongHistory } from './support/long-history';
 
@@ -12,7 +12,7 @@ test('the bell follows another device, and a search lets go of a form whose valu
   const { id } = await submitForm(employee, template, { item: 'Oak desk', amount: '5.00' });
   await submitForm(employee, template, { item: 'Lamp', amount: '5.00' });
   await decide(manager, { id });
-  const page = await openApp(finance, { path: '/browse' });
+  const page = await openApp(finance);
   await untilLive(page);
 
   const unreadBell = button(page, /^Notifications.*unread/i);
@@ -20,7 +20,8 @@ test('the bell follows another device, and a search lets go of a form whose valu
   await finance.api.call('POST /notifications/read', { body: {} });
   await expect(unreadBell).toHaveCount(0);
 
-  const rows = shown(page, /Oak desk|Steel desk|Lamp/);
+  await page.getByRole('tab', { name: 'Browse' }).tap();
+  const rows = button(page, /Oak desk|Steel desk|Lamp/);
   await expect(rows).toHaveCount(2);
   await page.getByRole('searchbox').fill('oak');
   await expect(rows).toHaveCount(1);
