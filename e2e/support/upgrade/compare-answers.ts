@@ -20,6 +20,8 @@ const INTENDED_CHANGES = [
   /^ada \/records\/waiting: \.items is in another order$/,
   // A request counts as read once its task has gone.
   / \/notifications\S+: \.items\[\S+\]\.read is true/,
+  // An approver can also add a colleague, and an applicant can set a returned form aside.
+  / \/records\/\w+: \.actions\[[45]\] is new$/,
   // Two fields that shared a key are exported apart.
   / \/records\/export\S+: \[1\]\.VAT 20% is "", not "5"$/,
 ];

@@ -1,6 +1,7 @@
 import type { FormRecord } from '@form-approval/core/api';
 import { expect } from '@playwright/test';
 import { parse } from 'csv-parse/sync';
+import { companyDay } from '../../../server/support/company-day';
 import { Client } from '../../../server/testing/client';
 import { PASSWORD, signIn } from '../company';
 import type { Server } from '../server';
@@ -115,12 +116,22 @@ async function expectSharedKeyToExportApart(upgraded: Upgraded): Promise<void> {
   ]);
 }
 
+async function expectToBeFoundByClosingDay(upgraded: Upgraded): Promise<void> {
+  const { id, closedAt = '' } = await upgraded.read('approved');
+  const day = companyDay((await upgraded.as('marco').call('GET /me')).company, new Date(closedAt));
+  const query = { view: 'handled', closedFrom: day, closedTo: day } as const;
+  const { items } = await upgraded.as('marco').call('GET /records', { query });
+  expect(items.map((row) => row.id)).toContain(id);
+  expect(items.filter((row) => !row.closedAt)).toEqual([]);
+}
+
 /** Checks a server that has been started on the old data. */
 export async function expectUpgraded(server: Server, old: OldAnswers): Promise<void> {
   expect(await unintendedChanges(server, old)).toEqual([]);
   for (const person of Object.values(old.people)) await signIn(server.url, { ...person, password: PASSWORD });
   const upgraded = new Upgraded(server, old);
   await expectSharedKeyToExportApart(upgraded);
+  await expectToBeFoundByClosingDay(upgraded);
   await expectNamesToBeKept(upgraded);
   await expectFormsToFinish(upgraded);
 }
