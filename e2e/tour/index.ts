@@ -5,6 +5,7 @@ import { fieldsStops } from './fields';
 import { formsStops } from './forms';
 import { formulasStops } from './formulas';
 import { listsStops } from './lists';
+import { monthEndStops } from './month-end';
 import { progressStops } from './progress';
 import { quickFillingStops } from './quick-filling';
 import { routesStops } from './routes';
@@ -24,5 +25,6 @@ export const TOUR = {
   builder: builderStops,
   formulas: formulasStops,
   lists: listsStops,
+  'month-end': monthEndStops,
   shell: shellStops,
 };

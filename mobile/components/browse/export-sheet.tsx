@@ -70,18 +70,19 @@ export function ExportSheet({ initial, templates, onExport, onClose }: ExportShe
       onClose={onClose}
     >
       <FilterChips filter={{ q }} onChange={() => setFilter({ ...filter, q: undefined })} />
-      <FilterInputs needsTemplate filter={filter} templates={templates} onChange={setFilter} />
-      <ErrorNotice error={template.error} onRetry={() => void template.refetch()} />
-      {tables.length > 0 && (
-        <Select
-          label="Rows"
-          clearable
-          placeholder="One for each form"
-          options={tables.map(({ key, label }) => ({ value: key, label: `One for each line of ${label}` }))}
-          value={table}
-          onChange={setChosenTable}
-        />
-      )}
+      <FilterInputs needsTemplate filter={filter} templates={templates} onChange={setFilter}>
+        <ErrorNotice error={template.error} onRetry={() => void template.refetch()} />
+        {tables.length > 0 && (
+          <Select
+            label="Rows"
+            clearable
+            placeholder="One for each form"
+            options={tables.map(({ key, label }) => ({ value: key, label: `One for each line of ${label}` }))}
+            value={table}
+            onChange={setChosenTable}
+          />
+        )}
+      </FilterInputs>
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import { CATEGORY_LABELS, RECORD_STATUS_LABELS, RECORD_STATUSES } from '@form-approval/core';
 import type { RecordFilter, Reply } from '@form-approval/core/api';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Select } from '@/components/ui/select';
 
@@ -18,10 +18,18 @@ interface FilterInputsProps {
   filter: RecordFilter;
   templates: BrowsableTemplates;
   needsTemplate?: boolean;
+  /** Shown under the template, for choices that depend on it. */
+  children?: ReactNode;
   onChange: (filter: RecordFilter) => void;
 }
 
-export function FilterInputs({ filter, templates, needsTemplate, onChange }: FilterInputsProps): ReactElement {
+export function FilterInputs({
+  filter,
+  templates,
+  needsTemplate,
+  children,
+  onChange,
+}: FilterInputsProps): ReactElement {
   const set = (changes: RecordFilter): void => onChange({ ...filter, ...changes });
   const { templateId, status } = filter;
   const options = templates.map(({ id, name, category }) => ({
@@ -40,6 +48,7 @@ export function FilterInputs({ filter, templates, needsTemplate, onChange }: Fil
         value={templateId}
         onChange={(id) => set({ templateId: id })}
       />
+      {children}
       <Select
         label="Status"
         clearable
