@@ -23,14 +23,7 @@ interface CachedVersion {
 const sizeCalculation = (value: object): number => JSON.stringify(value).length;
 
 export function outlineOf(definition: StoredDefinition, size: number): DefinitionOutline {
-  const {
-    fields: _fields,
-    checks: _checks,
-    route: _route,
-    copyTo: _copyTo,
-    fieldHistory: _history,
-    ...outline
-  } = definition;
+  const { fields: _fields, checks: _checks, route: _route, fieldHistory: _history, ...outline } = definition;
   return { ...outline, size };
 }
 
