@@ -142,6 +142,8 @@ test('every field type is filled in Taipei, then read and printed in Los Angeles
     const sheet = reader.frameLocator('iframe').locator('body');
     for (const text of [...texts, 'Sign-off history', 'Marco Manager']) await expect(sheet).toContainText(text);
     await expect(sheet.locator('svg path')).toHaveCount(1);
-    await expect(sheet.locator('img')).toHaveCount(0);
+    // The attached photo is the only picture, so the title's markup made none.
+    await expect(sheet.locator('img')).toHaveCount(1);
+    await expect(sheet.locator('img')).toHaveAttribute('src', /^data:image\//);
   });
 });
