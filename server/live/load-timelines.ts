@@ -1,17 +1,9 @@
-import {
-  canViewRecord,
-  hasTakenPart,
-  routingOf,
-  type Directory,
-  type Flow,
-  type RecordEvent,
-  type Template,
-} from '@form-approval/core';
+import { hasTakenPart, type Directory, type Flow, type RecordEvent, type Template } from '@form-approval/core';
 import type { CompanyDb } from '../db';
 import { loadSideEvents, withSideEvents, type StoredHistory } from '../records/side-events';
-import { flowFrom } from '../records/stored-record';
+import { flowFrom, mayView } from '../records/stored-record';
 import type { Services } from '../services';
-import { findCurrent, mayReadByTemplate } from '../templates/find-templates';
+import { findCurrent } from '../templates/find-templates';
 
 export interface TimelineRequest {
   userId: string;
@@ -80,8 +72,7 @@ function viewCheck(services: Services, db: CompanyDb): (record: FollowedRecord, 
     ]);
     const user = directory.present(userId);
     if (!current || !user) return false;
-    const own = await services.templates.version(db, templateId, templateVersion);
-    const isAdmitted = mayReadByTemplate(flow, { own, current }, user, directory);
-    return canViewRecord(flow, userId, routingOf(flow, own, directory), isAdmitted);
+    const template = await services.templates.version(db, templateId, templateVersion);
+    return mayView({ user, directory }, { flow, template }, current);
   };
 }

@@ -88,15 +88,26 @@ export async function findRecord(services: Services, db: CompanyDb, id: string):
   return row && recordFrom(services, db, row);
 }
 
+type RecordWithoutValues = Pick<StoredRecord, 'flow' | 'template'>;
+
+/** `current` is the template's latest version, whose scopes are in force. Someone who has taken part needs none. */
+export function mayView(
+  { user, directory }: Viewer,
+  { flow, template }: RecordWithoutValues,
+  current?: Template,
+): boolean {
+  const isAdmitted = current !== undefined && mayReadByTemplate(flow, { own: template, current }, user, directory);
+  return canViewRecord(flow, user.id, routingOf(flow, template, directory), isAdmitted);
+}
+
 export async function isVisible(
   services: Services,
   db: CompanyDb,
-  { user, directory }: Viewer,
-  { flow, template }: Pick<StoredRecord, 'flow' | 'template'>,
+  viewer: Viewer,
+  record: RecordWithoutValues,
 ): Promise<boolean> {
-  const current = hasTakenPart(flow, user.id) ? undefined : await findCurrent(services, db, template.id);
-  const isAdmitted = current !== undefined && mayReadByTemplate(flow, { own: template, current }, user, directory);
-  return canViewRecord(flow, user.id, routingOf(flow, template, directory), isAdmitted);
+  if (hasTakenPart(record.flow, viewer.user.id)) return mayView(viewer, record);
+  return mayView(viewer, record, await findCurrent(services, db, record.template.id));
 }
 
 /** A record that may not be seen is answered like one that does not exist. */
