@@ -7,7 +7,6 @@ import { colleaguesQuery } from '@/components/people/use-people';
 import { keepLikelyTemplates, openKeptTemplates } from '@/lib/cache/kept-templates';
 import { queryClient } from '@/lib/cache/query-client';
 import { templatesQuery } from '@/lib/cache/templates';
-import { deviceFiles } from '@/lib/files/device-files';
 
 /** For the length of a session, keeps on the device what it takes to fill in a form with no network. */
 export function OfflineKit(): null {
@@ -17,7 +16,6 @@ export function OfflineKit(): null {
   useEffect(() => {
     // Whatever fails here is tried again by the screen that needs it.
     void Promise.allSettled([openKeptTemplates(), queryClient.query(colleaguesQuery), sweepDraftFiles()]);
-    return () => deviceFiles.forgetDownloads();
   }, []);
 
   // Each answer starts another try, even if the list is as it was.

@@ -7,6 +7,7 @@ import { eraseKeptTemplates } from '@/lib/cache/kept-templates';
 import { closeQueryStorage, openQueryStorage, writeWithPriority } from '@/lib/cache/query-storage';
 import { onOtherTabWrite } from '@/lib/device/other-tabs';
 import { storedFormat } from '@/lib/device/stored-format';
+import { deviceFiles } from '@/lib/files/device-files';
 import { endSession, ownerKey, useSession, type SessionEnd } from '@/stores/session';
 
 import { confirmEndedSessions, rememberEndedSession, watchEndedSessions } from './ended-sessions';
@@ -44,14 +45,18 @@ function ignoreFailure(work: Promise<unknown>): Promise<unknown> {
   return work.catch(() => undefined);
 }
 
+async function eraseSession(): Promise<void> {
+  const erasing = Promise.allSettled([tokenVault.erase(), closeQueryStorage(), eraseKeptTemplates()]);
+  deviceFiles.forgetDownloads();
+  await erasing;
+}
+
 function keepDeviceInStep(): void {
   useSession.subscribe(({ companyCode, suspendedCode, token, me, ended }, previous) => {
     const account: StoredAccount = { companyCode, suspendedCode, me: token ? me : undefined, ended };
     void ignoreFailure(writeWithPriority(ACCOUNT_KEY, accountFormat.serialize(account)));
     if (token === previous.token) return;
-    void ignoreFailure(
-      token ? tokenVault.write(token) : Promise.all([tokenVault.erase(), closeQueryStorage(), eraseKeptTemplates()]),
-    );
+    void ignoreFailure(token ? tokenVault.write(token) : eraseSession());
   });
 }
 
