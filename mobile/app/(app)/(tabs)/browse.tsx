@@ -1,4 +1,3 @@
-import { LIMITS } from '@form-approval/core';
 import type { RecordFilter } from '@form-approval/core/api';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
@@ -26,8 +25,7 @@ export default function BrowseScreen(): ReactElement {
   const [filter, setFilter] = useState<RecordFilter>({});
   const [search, setSearch] = useState('');
   const [sheet, setSheet] = useState<'filter' | 'export'>();
-  const typedSearch = search.trim().slice(0, LIMITS.nameLength) || undefined;
-  const q = useSettledSearch(typedSearch ?? '') || undefined;
+  const q = useSettledSearch(search) || undefined;
   const online = useOnline();
   const records = useRecordList({ view: 'browse', ...filter, q });
   const browsable = useQuery(apiQuery('GET /templates/browsable'));
@@ -116,7 +114,7 @@ export default function BrowseScreen(): ReactElement {
       )}
       {sheet === 'export' && (
         <ExportSheet
-          initial={{ ...filter, q: typedSearch }}
+          initial={{ ...filter, q: search.trim() || undefined }}
           templates={templates}
           onExport={startExport}
           onClose={closeSheet}
