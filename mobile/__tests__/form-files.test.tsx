@@ -6,8 +6,7 @@ import PhoneFormData from 'react-native/Libraries/Network/FormData';
 
 import { attachmentUri } from '@/lib/files/attachments';
 import { safeFileName } from '@/lib/files/safe-file-name';
-import { signOut } from '@/lib/session/account';
-import { currentOwner } from '@/stores/session';
+import { currentOwner, endSession } from '@/stores/session';
 import { createCompany, nativeView, openApp, pressBack, publishTemplate, tap } from '@/testing';
 import { native, permission } from '@/testing/native-modules';
 
@@ -186,6 +185,6 @@ test('the copy of a file that was picked for an import goes with the session', a
   const folder = new Directory(Paths.cache, 'DocumentPicker');
   folder.create();
   const copy = cached('DocumentPicker/staff.csv', 'name,email');
-  await act(signOut);
+  act(() => endSession('expired'));
   await waitFor(() => expect(copy.exists).toBe(false));
 });
