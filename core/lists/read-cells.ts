@@ -15,7 +15,7 @@ function partsOf(text: string): Partial<Record<'figures' | 'percent' | 'exponent
 const figuresOf = (cell: ListCell): string => (typeof cell === 'string' ? (partsOf(cell).figures ?? '') : '');
 
 /** `1.234` is one number with a decimal point, and another with a decimal comma. */
-export function isAmbiguousNumber(cell: ListCell): cell is string {
+export function isAmbiguousNumber(cell: ListCell): boolean {
   return /^-?[1-9]\d{0,2}[.,]\d{3}$/.test(figuresOf(cell));
 }
 

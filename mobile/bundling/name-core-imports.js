@@ -1,6 +1,6 @@
-const { join, sep } = require('node:path');
+const { dirname, sep } = require('node:path');
 
-const CORE_FOLDER = join(__dirname, '../../core') + sep;
+const CORE_FOLDER = dirname(require.resolve('../../core/package.json')) + sep;
 
 /**
  * Metro bundles whole modules, so one name taken from an index of `core` would bring all of `core` to the first screen.

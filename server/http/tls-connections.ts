@@ -1,4 +1,5 @@
 import type { Http2SecureServer } from 'node:http2';
+import type { TLSSocket } from 'node:tls';
 import { queueHandshakes } from './handshake-queue';
 
 /** How much a client may send before it hears back. HTTP/2's default of 64 KB would slow uploads over a long way. */
@@ -12,7 +13,7 @@ export function tuneTlsConnections(server: Http2SecureServer): void {
   server.updateSettings({ initialWindowSize: UPLOAD_WINDOW_BYTES });
   server.on('session', (session) => session.setLocalWindowSize(UPLOAD_WINDOW_BYTES));
 
-  server.on('secureConnection', (socket) => {
+  server.on('secureConnection', (socket: TLSSocket) => {
     if (socket.alpnProtocol === 'h2') return;
     // Only HTTP/2 gets this by default. Without it, a reply's later parts wait for the first to be acknowledged.
     socket.setNoDelay();

@@ -18,7 +18,7 @@ import { nameOfField, nameOfTemplate, problemAt } from './words';
 
 export function FieldScreen({ editing }: EditingProps): ReactElement {
   const { field: key, table } = useLocalSearchParams<{ field: string; table?: string }>();
-  const { definition, saved, problems, change } = editing;
+  const { definition, problems, change } = editing;
   const siblings = fieldsIn(definition, table);
   const field = siblings.find((one) => one.key === key);
   if (!field) return <MissingItem title="This field was removed" />;
