@@ -46,6 +46,8 @@ test('a route is tried, an added approver is taken back, and a returned form is 
 
   await decide(finance, record, 'returned', 'Wrong supplier');
   await expect(stop(applicant, 'Step 1, Budget: Stopped')).toBeVisible();
+  await expect(button(applicant, 'Set aside')).toBeVisible();
+  await applicant.goto(`/fill/${record.id}`);
   await button(applicant, 'Set aside').tap();
   await expect(shown(applicant, /^Set aside\. It stays under Returned/)).toBeVisible();
 });

@@ -5,6 +5,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { startFromRecord } from '@/components/drafts/open-draft';
+import { applyAction } from '@/components/records/apply-action';
+import { useSetAside } from '@/components/records/use-set-aside';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { ConnectHint } from '@/components/ui/connect-hint';
@@ -15,8 +17,6 @@ import { useOnline } from '@/hooks/use-online';
 import { api } from '@/lib/api';
 import { describeError } from '@/lib/api/api-error';
 import { describeMoment } from '@/lib/format/time-words';
-
-import { applyAction } from './record-actions';
 
 interface ApplicantBarProps {
   record: FormRecord;
@@ -33,11 +33,7 @@ export function ApplicantBar({ record, onWithdraw }: ApplicantBarProps): ReactEl
 
 function WhileReturned({ record: { id, actions } }: { record: FormRecord }): ReactElement {
   const online = useOnline();
-  const settingAside = useMutation({
-    mutationFn: () => applyAction(id, api('POST /records/:id/set-aside', { params: { id } })),
-    onSuccess: () => showToast('Set aside. It stays under Returned, and you can still resubmit it.'),
-    onError: (error) => showToast(describeError(error), { tone: 'danger', title: 'Not set aside' }),
-  });
+  const settingAside = useSetAside(id);
   // Back to Form Fill if that is where the user came from, and otherwise in place of this screen.
   const edit = (): void => router.dismissTo(`/fill/${id}`);
   return (

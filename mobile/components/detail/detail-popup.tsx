@@ -2,6 +2,7 @@ import type { Approval } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 import type { ReactElement } from 'react';
 
+import { applyAction } from '@/components/records/apply-action';
 import { personName } from '@/components/timeline/progress-words';
 import { ActionDialog } from '@/components/ui/action-dialog';
 import { api } from '@/lib/api';
@@ -11,7 +12,6 @@ import { DecisionDialog } from './decision-dialog';
 import { MoreSheet } from './more-sheet';
 import { PassDialog } from './pass-dialog';
 import type { Popup } from './popup';
-import { applyAction } from './record-actions';
 
 interface DetailPopupProps {
   record: FormRecord;

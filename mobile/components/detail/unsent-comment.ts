@@ -1,10 +1,10 @@
 import { checkComment, isBlankText } from '@form-approval/core';
 import type { FormRecord } from '@form-approval/core/api';
 
+import { applyAction } from '@/components/records/apply-action';
 import { api } from '@/lib/api';
 import { ApiError } from '@/lib/api/api-error';
 
-import { applyAction } from './record-actions';
 import { useUnsentWords, type UnsentWords } from './unsent-words';
 
 export async function postComment(recordId: string, { text, id, markSent }: UnsentWords): Promise<void> {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/notice';
 
 import { updateDraft, useDraft } from './draft-store';
+import { ReturnedNotice } from './returned-notice';
 
 interface DraftNoticesProps {
   id: string;
@@ -25,7 +26,7 @@ export function DraftNotices({ id, obstacle, onCompare }: DraftNoticesProps): Re
           action={{ label: 'Compare', onPress: onCompare }}
         />
       )}
-      {returned && <Notice tone="warning" icon="undo" title={`Returned by ${returned.by}`} message={returned.reason} />}
+      {returned && <ReturnedNotice id={id} {...returned} />}
       {!!headline && (
         <Notice
           title={headline}
