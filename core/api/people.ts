@@ -65,6 +65,8 @@ const setupSchema = z.object({
   /** People whose manager step would find nobody: how many, and the first of them. */
   withoutManager: z.object({ count: z.int(), people: z.array(personRefSchema) }),
   rolesWithoutHolder: z.array(z.string()),
+  /** The roles that are held only for some departments, each with the names of the staffed ones that are left out. */
+  rolesWithGaps: z.array(z.object({ role: z.string(), departments: z.array(z.string()) })),
   /** The roles that the first admin still stands in for. */
   rolesOnlyWithFirstAdmin: z.array(z.string()),
   notJoined: z.int(),

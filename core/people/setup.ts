@@ -1,5 +1,6 @@
 import type { Setup } from '../api/people';
 import type { Directory } from './directory';
+import { scopeOfRole } from './role-scopes';
 import { ADMIN_ROLE, EMPLOYEE_ROLE, JOB_ROLES } from './roles';
 
 const PEOPLE_NAMED = 20;
@@ -15,8 +16,23 @@ export function listRoles(directory: Directory): { name: string; holders: number
 }
 
 /** How many kinds of thing would block or misroute a form. */
-export function countSetupIssues({ withoutManager, rolesWithoutHolder, rolesOnlyWithFirstAdmin }: Setup): number {
-  return [withoutManager.count, rolesWithoutHolder.length, rolesOnlyWithFirstAdmin.length].filter(Boolean).length;
+export function countSetupIssues(setup: Setup): number {
+  const { withoutManager, rolesWithoutHolder, rolesWithGaps, rolesOnlyWithFirstAdmin } = setup;
+  const lists = [withoutManager.people, rolesWithoutHolder, rolesWithGaps, rolesOnlyWithFirstAdmin];
+  return lists.filter(({ length }) => length > 0).length;
+}
+
+function findRolesWithGaps(roles: string[], directory: Directory): Setup['rolesWithGaps'] {
+  const staffedIds = new Set(directory.holdersOf(EMPLOYEE_ROLE).map(({ departmentId }) => departmentId));
+  return roles.flatMap((role) => {
+    const scopes = directory.holdersOf(role).map((holder) => scopeOfRole(holder, role));
+    if (scopes.length === 0 || !scopes.every((scope) => scope !== undefined)) return [];
+    const coveredIds = new Set(directory.withDescendants(scopes.flat()));
+    const departments = [...staffedIds]
+      .filter((id) => !coveredIds.has(id))
+      .flatMap((id) => directory.departments.get(id)?.name ?? []);
+    return departments.length > 0 ? { role, departments } : [];
+  });
 }
 
 /** What would block or misroute a form. */
@@ -33,6 +49,10 @@ export function reviewSetup(directory: Directory): Setup {
       people: withoutManager.slice(0, PEOPLE_NAMED).map(({ id, name }) => ({ id, name })),
     },
     rolesWithoutHolder: jobRoles.filter(({ holders }) => holders === 0).map(({ name }) => name),
+    rolesWithGaps: findRolesWithGaps(
+      jobRoles.map(({ name }) => name),
+      directory,
+    ),
     rolesOnlyWithFirstAdmin: [...new Set(standIns.flatMap(({ standsIn }) => standsIn))],
     notJoined: everyone.filter((person) => person.status === 'invited').length,
   };

@@ -114,6 +114,7 @@ test('the set-up list names what would block or misroute a form', async () => {
   expect(await admin.call('GET /setup')).toEqual({
     withoutManager: { count: 1, people: [{ id: ana.id, name: 'Ana' }] },
     rolesWithoutHolder: ['legal'],
+    rolesWithGaps: [],
     rolesOnlyWithFirstAdmin: JOB_ROLES.filter((role) => role !== 'legal' && role !== 'finance'),
     notJoined: 1,
   });

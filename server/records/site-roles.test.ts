@@ -53,6 +53,16 @@ test('neither an empty list nor an import makes a site’s holder one for everyo
   expect((await change(nora, { removeRoles: ['finance'] })).body).not.toHaveProperty('roleScopes');
 });
 
+test('Set-up names the staffed departments that a role has no holder for', async () => {
+  const { admin, nora, sue, change } = await twoSites();
+  const gaps = async () => (await admin.call('GET /setup')).rolesWithGaps;
+  await change(sue, { removeRoles: ['finance'] });
+  const [{ role, departments }] = await gaps();
+  expect([role, departments.includes('South'), departments.includes('Plant')]).toEqual(['finance', true, false]);
+  await change(nora, { roleScopes: {} });
+  expect(await gaps()).toEqual([]);
+});
+
 test('a form goes to its own site’s holder, and follows a change of holder or of site', async () => {
   const { admin, ann, sam, nora, sue, north, south, plant, change } = await twoSites();
   const template = await publishForm(admin, { route: [roleStep('finance')] });

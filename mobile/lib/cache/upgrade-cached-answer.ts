@@ -1,5 +1,5 @@
 import { withSteps } from '@form-approval/core';
-import type { EndpointName, FormRecord, Page, RecordSummary } from '@form-approval/core/api';
+import type { EndpointName, FormRecord, Page, RecordSummary, Setup } from '@form-approval/core/api';
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 
 /** One of the server's answers, as the device keeps it. */
@@ -25,6 +25,7 @@ const CHANGES: Partial<Record<EndpointName, (answer: CachedAnswer) => Partial<Ca
     const counts = { version: record.timeline.length, commentCount: record.comments.length, partial: false };
     return { data: withSteps({ ...record, ...counts }, record.template.route) };
   },
+  'GET /setup': ({ data }) => ({ data: { ...(data as Setup), rolesWithGaps: [] } }),
   // This is the admins' list, which is paged. `kept-templates.ts` takes over the New tab's.
   'GET /templates': ({ queryKey: [, input, paged] }) =>
     paged ? { queryKey: ['GET /templates/summaries', input, paged] } : {},

@@ -1,4 +1,4 @@
-import { describeRoles } from '@form-approval/core';
+import { describeRoles, roleLabel } from '@form-approval/core';
 import type { Setup } from '@form-approval/core/api';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -25,7 +25,13 @@ export default function SetupScreen(): ReactElement {
   );
 }
 
-function Checks({ withoutManager, rolesWithoutHolder, rolesOnlyWithFirstAdmin, notJoined }: Setup): ReactElement {
+function Checks({
+  withoutManager,
+  rolesWithoutHolder,
+  rolesWithGaps,
+  rolesOnlyWithFirstAdmin,
+  notJoined,
+}: Setup): ReactElement {
   const unlisted = withoutManager.count - withoutManager.people.length;
   return (
     <>
@@ -58,6 +64,19 @@ function Checks({ withoutManager, rolesWithoutHolder, rolesOnlyWithFirstAdmin, n
         failed="Roles with no holder"
         consequence="Forms that need one of them cannot be submitted."
       />
+      <Check
+        count={rolesWithGaps.length}
+        passed="No role leaves out a department"
+        failed="Roles that leave out a department"
+        consequence="People there cannot submit a form that needs the role."
+      >
+        {rolesWithGaps.map(({ role, departments }) => (
+          <Text key={role} numberOfLines={6}>
+            {roleLabel(role)} has no holder for {departments.join(', ')}.
+          </Text>
+        ))}
+        <GiveRolesButton />
+      </Check>
       <RolesCheck
         roles={rolesOnlyWithFirstAdmin}
         passed="Nobody is standing in for a role"
@@ -94,8 +113,14 @@ function RolesCheck({ roles, ...words }: Omit<CheckProps, 'count' | 'children'> 
   return (
     <Check count={roles.length} {...words}>
       <Text>{describeRoles(roles)}</Text>
-      <Button label="Give roles to people" variant="tinted" size="small" onPress={() => router.push('/admin/people')} />
+      <GiveRolesButton />
     </Check>
+  );
+}
+
+function GiveRolesButton(): ReactElement {
+  return (
+    <Button label="Give roles to people" variant="tinted" size="small" onPress={() => router.push('/admin/people')} />
   );
 }
 
