@@ -6,6 +6,7 @@ export * from './check-template';
 export * from './edit-fields';
 export * from './edit-rules';
 export * from './field-keys';
+export * from './narrow-basis';
 export * from './ordering';
 export * from './outline';
 export * from './route-fields';

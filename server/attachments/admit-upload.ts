@@ -4,15 +4,17 @@ import {
   kindOf,
   invalidField,
   LIMITS,
+  pendingApprovalOf,
   Refusal,
   requireAction,
   requireActor,
   rowsOf,
   stepOfFieldKey,
+  stepTurnOf,
 } from '@form-approval/core';
 import type { Tx } from '../db';
 import type { AttachmentRow } from '../db/tables/attachments';
-import { fileReferences, isFieldOf, loadAttachments } from '../records/record-attachments';
+import { fileReferences, isShownTo, loadShownAttachments } from '../records/record-attachments';
 import type { StoredRecord } from '../records/stored-record';
 
 /** An approver saves no draft that would release a file. So a step's field has room for this many tries at filling it. */
@@ -25,11 +27,20 @@ interface Arrival {
   now: string;
 }
 
+export type Placement = Pick<AttachmentRow, 'heldBy' | 'approverId'>;
+
 /** Either this upload has been stored already, or there is a place for it. */
-export type Admission = { earlier: AttachmentRow } | { heldBy: AttachmentRow['heldBy'] };
+export type Admission = { earlier: AttachmentRow } | Placement;
 
 export function idInUse(): Refusal {
   return new Refusal('conflict', 'Another file has this id. Upload it under a new one.');
+}
+
+/** Whether a field is this person's: as the applicant, or as someone who may fill in its step now. */
+function isFieldOf(userId: string, { flow, template: { fields } }: StoredRecord, fieldKey: string): boolean {
+  const step = stepOfFieldKey(fields, fieldKey);
+  if (step === undefined) return userId === flow.applicantId;
+  return stepTurnOf(flow, pendingApprovalOf(flow, userId), fields)?.step === step;
 }
 
 export async function admitUpload(tx: Tx, record: StoredRecord, arrival: Arrival): Promise<Admission> {
@@ -38,7 +49,8 @@ export async function admitUpload(tx: Tx, record: StoredRecord, arrival: Arrival
   if (!isStepField) requireActor('edit', record.flow, userId);
   if (!isFieldOf(userId, record, fieldKey)) throw new Refusal('forbidden', 'This field is not yours to fill in.');
   const earlier = await tx.selectFrom('attachments').selectAll().where('id', '=', id).executeTakeFirst();
-  if (earlier?.recordId === record.flow.id && earlier.fieldKey === fieldKey) return { earlier };
+  const isInField = earlier?.recordId === record.flow.id && earlier.fieldKey === fieldKey;
+  if (isInField && isShownTo(userId, record, earlier)) return { earlier };
   if (earlier) throw idInUse();
 
   if (!isStepField) requireAction('edit', record.flow, userId, now);
@@ -46,8 +58,9 @@ export async function admitUpload(tx: Tx, record: StoredRecord, arrival: Arrival
   if (!field || kindOf(field.type).refersTo !== 'attachment') {
     throw invalidField('fieldKey', 'This form has no attachment field with that key.');
   }
-  const stored = (await loadAttachments(tx, record)).filter((row) => row.fieldKey === fieldKey);
-  return { heldBy: findPlace(record, stored, arrival, isStepField ? STEP_TRIES : 1) };
+  const stored = (await loadShownAttachments(tx, record, userId)).filter((row) => row.fieldKey === fieldKey);
+  const heldBy = findPlace(record, stored, arrival, isStepField ? STEP_TRIES : 1);
+  return { heldBy, approverId: isStepField ? userId : null };
 }
 
 /**

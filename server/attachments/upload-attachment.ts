@@ -7,11 +7,9 @@ import { discardFiles, forgetStray, noteStray } from '../file-store/stray-files'
 import { withRecord } from '../records/act-on-record';
 import type { Services } from '../services';
 import type { Caller } from '../sessions/authenticate';
-import { admitUpload, idInUse } from './admit-upload';
+import { admitUpload, idInUse, type Placement } from './admit-upload';
 import { sniffType } from './media-types';
 import type { Upload } from './receive-upload';
-
-type Holder = AttachmentRow['heldBy'];
 
 /** Stores a file and then its row, so an attachment never lacks its file. A repeat gives the first result. */
 export async function uploadAttachment(services: Services, caller: Caller, upload: Upload): Promise<AttachmentRow> {
@@ -21,10 +19,10 @@ export async function uploadAttachment(services: Services, caller: Caller, uploa
   const path = pathOfFile(services, caller.company.id, storedAs);
 
   // Asked before the file is read, to refuse quickly, and after, since the form may have moved on meanwhile.
-  const ifAdmitted = <Result>(write: (tx: Tx, heldBy: Holder) => Promise<Result>): Promise<Result | AttachmentRow> =>
+  const ifAdmitted = <Result>(write: (tx: Tx, place: Placement) => Promise<Result>): Promise<Result | AttachmentRow> =>
     withRecord(services, caller, recordId, async (tx, record, { now }) => {
       const admission = await admitUpload(tx, record, { id, fieldKey, userId: caller.user.id, now });
-      return 'earlier' in admission ? admission.earlier : write(tx, admission.heldBy);
+      return 'earlier' in admission ? admission.earlier : write(tx, admission);
     });
 
   const earlier = await ifAdmitted((tx) => tx.applyAll([noteStray(tx, [storedAs], services.clock())]));
@@ -36,9 +34,9 @@ export async function uploadAttachment(services: Services, caller: Caller, uploa
     await writeDurably(path, hashing(upload.content, hash));
     const sha256 = hash.digest('hex');
     const [mime, { size: sizeBytes }] = await Promise.all([sniffType(path, upload.claimedType), stat(path)]);
-    const attachment = await ifAdmitted(async (tx, heldBy) => {
+    const attachment = await ifAdmitted(async (tx, place) => {
       const createdAt = services.clock().toISOString();
-      const row = { id, recordId, fieldKey, fileName, mime, sizeBytes, sha256, storedAs, heldBy, createdAt };
+      const row = { id, recordId, fieldKey, fileName, mime, sizeBytes, sha256, storedAs, createdAt, ...place };
       await tx.applyAll([tx.insertInto('attachments').values(row), forgetStray(tx, storedAs)]);
       return row;
     });

@@ -44,7 +44,7 @@ export async function admitValues(
   const entered = step === undefined ? values : pickValues(fieldsOfStep(fields, step), values);
   requirePresentPeople(fields, entered, author.directory);
   const outcome = await withRelatedForms(services, tx, author, record, { values: entered, outcome: routed });
-  await settleSubmittedFiles(services, tx, record, entered, step);
+  await settleSubmittedFiles(services, tx, record, { values: entered, authorId: author.user.id, step });
 
   const next = { ...record, submitted: values };
   const keyValues = keyValuesOf(fields, values, outcome.flow.snapshot?.names);

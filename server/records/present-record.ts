@@ -2,9 +2,12 @@ import {
   actorIdOf,
   allowedActions,
   keptNames,
+  narrowBasis,
+  pendingApprovalOf,
   planUpcomingSteps,
   referencesIn,
   routingOf,
+  stepTurnOf,
   type Directory,
   type Flow,
   type RecordEvent,
@@ -55,9 +58,11 @@ export async function presentRecord(
   const shownValues = new Set([values, submitted, ...earlierRounds.map((earlier) => earlier.values)]);
   const chosenIds = [...shownValues].flatMap((some) => referencesIn(template.fields, some, 'user').map(({ id }) => id));
   const routing = routingOf(stored, template, directory);
+  const turn = stepTurnOf(stored, pendingApprovalOf(stored, user.id), template.fields);
 
   return {
     ...flow,
+    basis: turn && narrowBasis(turn.basis, template),
     templateId: template.id,
     templateVersion: template.version,
     template,

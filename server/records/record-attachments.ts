@@ -1,10 +1,8 @@
 import {
   canReferTo,
-  pendingApprovalOf,
   referencesIn,
   refuseIfInvalid,
   stepOfFieldKey,
-  stepTurnOf,
   type Field,
   type Reference,
   type Values,
@@ -23,21 +21,21 @@ export function presentAttachment({ id, recordId, fieldKey, fileName, mime, size
   return { id, recordId, fieldKey, fileName, mime, sizeBytes, url: `${API_PREFIX}/attachments/${id}` };
 }
 
-/** Whether a field is this person's: as the applicant, or as someone who may fill in its step now. */
-export function isFieldOf(userId: string, { flow, template: { fields } }: StoredRecord, fieldKey: string): boolean {
-  const step = stepOfFieldKey(fields, fieldKey);
-  if (step === undefined) return userId === flow.applicantId;
-  return stepTurnOf(flow, pendingApprovalOf(flow, userId), fields)?.step === step;
-}
-
-/** Until a file is submitted or goes with an approval, it is only for whoever fills in its field. */
-export function isShownTo(userId: string, record: StoredRecord, { heldBy, fieldKey }: AttachmentRow): boolean {
-  return heldBy === 'round' || isFieldOf(userId, record, fieldKey);
+/** Until a file is submitted or goes with an approval, it is only for whoever uploaded it. */
+export function isShownTo(userId: string, { flow }: StoredRecord, { heldBy, approverId }: AttachmentRow): boolean {
+  return heldBy === 'round' || userId === (approverId ?? flow.applicantId);
 }
 
 export async function listAttachments(db: CompanyDb, record: StoredRecord, userId: string): Promise<Attachment[]> {
-  const rows = await loadAttachments(db, record);
-  return rows.filter((row) => isShownTo(userId, record, row)).map(presentAttachment);
+  return (await loadShownAttachments(db, record, userId)).map(presentAttachment);
+}
+
+export async function loadShownAttachments(
+  db: CompanyDb,
+  record: StoredRecord,
+  userId: string,
+): Promise<AttachmentRow[]> {
+  return (await loadAttachments(db, record)).filter((row) => isShownTo(userId, record, row));
 }
 
 /** Oldest first. Most templates take no files, and their records cost no query. */
@@ -69,12 +67,11 @@ export async function settleSubmittedFiles(
   services: Services,
   tx: Tx,
   record: StoredRecord,
-  values: Values,
-  step?: number,
+  { values, authorId, step }: { values: Values; authorId: string; step?: number },
 ): Promise<void> {
   const rows = await loadAttachments(tx, record);
   const references = fileReferences(record.template.fields, values);
-  const uploaded = new Set(rows.map(slotOf));
+  const uploaded = new Set(rows.filter((row) => isShownTo(authorId, record, row)).map(slotOf));
   const missing = references.filter((reference) => !uploaded.has(slotOf(reference)));
   refuseIfInvalid(
     Object.fromEntries(missing.map(({ path }) => [path, 'A file has not been uploaded. Attach it again.'])),

@@ -1,6 +1,7 @@
 import type { Migration } from '../schema';
 import { accountDetails } from './account-details';
 import { accounts } from './accounts';
+import { approversFiles } from './approvers-files';
 import { attachments } from './attachments';
 import { deletedDrafts } from './deleted-drafts';
 import { fileDigests } from './file-digests';
@@ -36,4 +37,5 @@ export const migrations: Record<string, Migration> = {
   staffDetails,
   fileDigests,
   roleScopes,
+  approversFiles,
 };

@@ -11,6 +11,8 @@ export interface AttachmentRow {
   storedAs: string;
   /** What names it: nothing yet, the applicant's saved values, or a submitted round, which keeps it for good. */
   heldBy: 'nothing' | 'draft' | 'round';
+  /** The approver who uploaded it to their step's field. The applicant's files have none. */
+  approverId: string | null;
   createdAt: string;
 }
 

@@ -1,0 +1,5 @@
+import type { Migration } from '../schema';
+
+export const approversFiles: Migration = async (schema) => {
+  await schema.addColumn('attachments', 'approverId', 'text?');
+};
