@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { addApprover, decide, removeApprover, tasksAddedBy } from '..';
+import { addApprover, decide, describeRound, removeApprover, shareDoneOf, tasksAddedBy } from '..';
 import { fieldsOf } from '../testing/fixtures';
 import { awayTo, gone, role, submitted, user } from '../testing/submitted-form';
 
@@ -98,6 +98,11 @@ describe('an added approver', () => {
       ['lee'],
     ]);
     expect(told(form, 'approval_requested')).toEqual(['lee']);
+  });
+
+  test('counts in how far the step has come', () => {
+    const shareOf = ({ flow }) => shareDoneOf(describeRound(flow)[0]);
+    expect([shareOf(withTess('after')), shareOf(withTess('after').approve('lee'))]).toEqual([0.25, 0.75]);
   });
 
   test('keeps their place after a task that is passed on', () => {

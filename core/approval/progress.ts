@@ -36,6 +36,14 @@ export function countApprovals({ approvals, omitted }: StepProgress): Record<'to
   };
 }
 
+/** From 0 to 1. An open step is partly done for having been reached, and nears 1 with each approval that it needs. */
+export function shareDoneOf(step: StepProgress): number {
+  if (step.state !== 'current') return 1;
+  const { total, approved } = countApprovals(step);
+  const needed = step.rule === 'all' ? total : 1 + step.approvals.filter(({ added }) => added).length;
+  return (approved + 0.5) / Math.max(needed, approved + 1);
+}
+
 /** The decision or withdrawal that ended a round, if it has ended. Only a return lets another round follow. */
 export function endingOf(flow: Flow, round = flow.round): EndingEvent | undefined {
   const status = round < flow.round ? 'returned' : flow.status;

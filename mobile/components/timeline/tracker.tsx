@@ -1,4 +1,4 @@
-import { countApprovals, type StepProgress } from '@form-approval/core';
+import { shareDoneOf, type StepProgress } from '@form-approval/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -10,13 +10,6 @@ import { themedStyles, usePalette } from '@/hooks/use-theme';
 import { Appear } from './appear';
 
 const MOST_NAMED_STEPS = 4;
-
-/** The current step is partly full for having been reached, and fills up as the people of an "all" step approve. */
-function shareOf(step: StepProgress): number {
-  if (step.state !== 'current') return 1;
-  const { total, approved } = countApprovals(step);
-  return (approved + 0.5) / (step.rule === 'all' ? Math.max(total, 1) : 1);
-}
 
 /** The route as one bar. The timeline says the same to a screen reader. */
 export function Tracker({ steps }: { steps: readonly StepProgress[] }): ReactElement {
@@ -35,7 +28,7 @@ export function Tracker({ steps }: { steps: readonly StepProgress[] }): ReactEle
                 <Appear
                   key={state}
                   how="fillAcross"
-                  style={[styles.fill, { width: `${shareOf(step) * 100}%`, backgroundColor: colors[bar] }]}
+                  style={[styles.fill, { width: `${shareDoneOf(step) * 100}%`, backgroundColor: colors[bar] }]}
                 />
               )}
             </View>
