@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits';
 import { invalidField } from '../refusal';
 import { advanceFrom } from './advance';
-import { isOpenTask, requireApproval } from './flow';
+import { isOutstanding, requireApproval } from './flow';
 import { whyNotPassTo } from './move-task';
 import { withAddedTasks } from './queue';
 import { callQueuedTasks } from './reroute';
@@ -57,8 +57,9 @@ export function removeApprover(before: Flow, { actorId, approvalId }: OnTask, co
   const transition = Transition.ofCommand('remove_approver', before, { actorId, task }, context);
   const { flow } = transition;
   const step = stepOf(flow, task);
-  for (const removed of withAddedTasks(requireApproval(flow, approvalId), flow.approvals).filter(isOpenTask)) {
+  for (const removed of withAddedTasks(requireApproval(flow, approvalId), flow.approvals).filter(isOutstanding)) {
     removed.decision = 'cancelled';
+    delete removed.owed;
     const from = { fromId: removed.approverId, fromName: context.directory.refTo(removed.approverId).name };
     transition.log({ type: 'approver_removed', ...onStep(step), actorId, approvalId: removed.id, ...from });
   }

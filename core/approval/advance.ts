@@ -4,7 +4,7 @@ import { followAbsences } from './delegation';
 import { planStep } from './plan-route';
 import { callQueuedTasks, releaseBarredPeople, rerouteStep } from './reroute';
 import type { Flow, Step } from './schema';
-import { hasOwnApproval, onStep, openSteps, openTasksOn, stepsOfRound, upcomingSteps } from './steps';
+import { hasOwnApproval, onStep, openSteps, openTasksOn, owedTasksOn, stepsOfRound, upcomingSteps } from './steps';
 import type { Transition } from './transition';
 
 /** While no step is open, opens the next one with those alongside it. With none left, the form is approved. */
@@ -38,15 +38,18 @@ function openOrSkip(transition: Transition, step: Step): void {
   followAbsences(transition, step);
 }
 
+const waitsForNobody = (flow: Flow, step: Step): boolean => openTasksOn(flow, step.id).length === 0;
+
 function hasAllApprovals(flow: Flow, step: Step): boolean {
-  return !step.vacancies && openTasksOn(flow, step.id).length === 0 && hasOwnApproval(flow, step);
+  const isShort = !!step.vacancies || owedTasksOn(flow, step.id).length > 0;
+  return !isShort && waitsForNobody(flow, step) && hasOwnApproval(flow, step);
 }
 
 /** Moves the form on as far as it can go, now that `step` waits for one task fewer. */
 export function advanceFrom(transition: Transition, step: Step): void {
   for (const affected of [step, ...releaseBarredPeople(transition, step)]) {
     if (hasAllApprovals(transition.flow, affected)) transition.closeStep(affected, 'approved');
-    else if (affected !== step) rerouteStep(transition, affected);
+    else if (affected !== step || waitsForNobody(transition.flow, step)) rerouteStep(transition, affected);
   }
   callQueuedTasks(transition);
   advance(transition);

@@ -50,9 +50,14 @@ export function isOpenTask({ decision }: Approval): boolean {
   return decision === 'pending' || decision === 'queued';
 }
 
-/** The undecided tasks that this person has added, and so may take back. */
+/** Whether a task keeps its step from closing. */
+export function isOutstanding(task: Approval): boolean {
+  return isOpenTask(task) || !!task.owed;
+}
+
+/** The outstanding tasks that this person has added, and so may take back. */
 export function tasksAddedBy({ approvals }: Flow, userId: string): Approval[] {
-  return approvals.filter((task) => task.added?.byId === userId && isOpenTask(task));
+  return approvals.filter((task) => task.added?.byId === userId && isOutstanding(task));
 }
 
 export function lastEvent<Type extends RecordEvent['type']>(

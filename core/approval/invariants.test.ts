@@ -9,11 +9,13 @@ import {
   describeRound,
   isClosed,
   isOpenTask,
+  isOutstanding,
   markViewed,
   newFlow,
   noticesFor,
   passTask,
   pendingApprovals,
+  planUpcomingSteps,
   reassignTask,
   Refusal,
   removeApprover,
@@ -21,11 +23,12 @@ import {
   rerouteTasks,
   setAside,
   stageAt,
+  stepTurnOf,
   submit,
   withdraw,
   withSteps,
 } from '..';
-import { directoryOf, fieldsOf } from '../testing/fixtures';
+import { directoryOf, fieldsOf, formulaContext } from '../testing/fixtures';
 
 const IDS = ['ann', 'b', 'c', 'd', 'e', 'f', 'g', 'h'];
 const NOW = '2027-01-05T09:00:00.000Z';
@@ -57,6 +60,8 @@ const step = fc
     fc.record({
       alongside: fc.boolean(),
       distinct: seldom(true),
+      hasFields: fc.boolean(),
+      followsCut: fc.boolean(),
       passTo: fc.constantFrom(undefined, 'anyone', 'anyone', 'holders', 'nobody'),
     }),
   )
@@ -81,21 +86,51 @@ const world = fc.record({
   moves: fc.array(move, { minLength: 10, maxLength: 40 }),
 });
 
-/** Starts with a submit, and has half of those who go away come straight back, which chance alone seldom gives. */
-function storyOf(moves) {
-  const withReturns = moves.flatMap((one) =>
-    one.kind === 'away' && one.pick % 2 ? [one, { ...one, kind: 'back' }] : one,
+/** An "any" step may have an amount to fill in, and a step that opens later may be asked only above 5 of that. */
+function templateOf(steps, confidential) {
+  const numbered = renumber(steps);
+  const filling = numbered.filter(({ hasFields, rule }) => hasFields && rule === 'any').map(({ order }) => order);
+  const route = numbered.map((one) => {
+    const read = one.followsCut && filling.findLast((order) => order < stageAt(numbered, one.order)[0].order);
+    return read ? { ...one, when: { field: `cut${read}`, op: 'gt', value: 5 } } : one;
+  });
+  const fields = fieldsOf(
+    { key: 'amount', type: 'number' },
+    { key: 'about', type: 'user' },
+    { key: 'owner', type: 'user', required: true },
+    ...filling.map((order) => ({ key: `cut${order}`, type: 'number', required: true, step: order })),
   );
-  return [{ ...moves[0], kind: 'submit' }, ...withReturns];
+  return { fields, route, confidential };
+}
+
+/** Mostly what the app would send, and sometimes nothing, or an answer that may be someone else's to give. */
+function answersFor(flow, task, pick, fields) {
+  const wrong = [{}, { amount: 1 }, { cut1: 1 }, { [`cut${task?.step}`]: 1 }][pick % 23];
+  return wrong ?? (stepTurnOf(flow, task, fields) && { [`cut${task.step}`]: pick % 10 });
+}
+
+/**
+ * Starts with a submit, and often with an added approver. Half of those who go away come straight back, and half of
+ * those who are added before leave at once, which chance alone seldom gives.
+ */
+function storyOf(moves) {
+  const sequels = { away: 'back', before: 'leave' };
+  const opening = moves[0].pick % 3 ? [] : [{ ...moves[1], kind: 'before', lag: 0 }];
+  const withSequels = [...opening, ...moves].flatMap((one) =>
+    one.kind in sequels && one.pick % 2 ? [one, { ...one, kind: sequels[one.kind] }] : one,
+  );
+  return [{ ...moves[0], kind: 'submit' }, ...withSequels];
 }
 
 /** `onScreen` is the flow as the actor last saw it. When that is an older one, their action has lost a race. */
-function play(flow, onScreen, { kind, pick, a, b, roles, roleScopes }, people, contextNow) {
+function play(flow, onScreen, { kind, pick, a, b, roles, roleScopes }, people, contextNow, submitted) {
   const tasks =
-    { stale: flow.approvals, remove: onScreen.approvals.filter((task) => task.added && isOpenTask(task)) }[kind] ??
+    { stale: flow.approvals, remove: onScreen.approvals.filter((task) => task.added && isOutstanding(task)) }[kind] ??
     pendingApprovals(onScreen);
-  const { id: approvalId = 'none', approverId: actorId = a, added } = tasks[pick % tasks.length] ?? {};
-  if (kind === 'leave' && a !== 'ann') people[a].status = 'deactivated';
+  const task = tasks[pick % tasks.length];
+  const { id: approvalId = 'none', approverId: actorId = a, added } = task ?? {};
+  const leaverId = tasks.find((one) => one.added)?.approverId ?? a;
+  if (kind === 'leave' && leaverId !== 'ann') people[leaverId].status = 'deactivated';
   if (kind === 'rejoin') people[a].status = 'active';
   if (kind === 'roles') people[pick % 2 ? a : actorId].roles = roles;
   if (kind === 'sites') people[actorId].roleScopes = roleScopes;
@@ -103,10 +138,18 @@ function play(flow, onScreen, { kind, pick, a, b, roles, roleScopes }, people, c
   if (kind === 'away') people[pick % 3 ? actorId : a].away = { from: '2027-01-01', to: '2027-01-31', delegateId: b };
   if (kind === 'back') for (const id of IDS) delete people[id].away;
   const context = contextNow();
-  const deciding = (decision) => () => decide(flow, { actorId, approvalId, decision, comment: 'why' }, context);
+  const answers = {
+    values: answersFor(onScreen, task, pick, context.template.fields),
+    round: { submitted, formulaContext },
+  };
+  const deciding = (decision) => () =>
+    decide(flow, { actorId, approvalId, decision, comment: 'why', ...answers }, context);
+  const values = { ...submitted, amount: pick % 10, about: b, owner: a, cut1: 0 };
+  // Chance seldom picks someone whom a confidential form may reach.
+  const upcomingIds = planUpcomingSteps(flow, context).flatMap((planned) => planned.people.map(({ id }) => id));
+  const userId = upcomingIds[pick % 3] ?? b;
   const moves = {
-    submit: () =>
-      submit(flow, { actorId: 'ann', values: { amount: pick % 10, about: b, owner: a }, currency: 'USD' }, context),
+    submit: () => submit(flow, { actorId: 'ann', values, formulaContext, currency: 'USD' }, context),
     approve: deciding('approved'),
     stale: deciding('approved'),
     rejected: deciding('rejected'),
@@ -115,8 +158,8 @@ function play(flow, onScreen, { kind, pick, a, b, roles, roleScopes }, people, c
     comment: () => addComment(flow, { actorId: a, commentId: String(pick), body: 'hello' }, context),
     view: () => markViewed(flow, a, context),
     pass: () => passTask(flow, { actorId, approvalId, toId: b }, context),
-    before: () => addApprover(flow, { actorId, approvalId, userId: b, when: 'before' }, context),
-    after: () => addApprover(flow, { actorId, approvalId, userId: b, when: 'after' }, context),
+    before: () => addApprover(flow, { actorId, approvalId, userId, when: 'before' }, context),
+    after: () => addApprover(flow, { actorId, approvalId, userId, when: 'after' }, context),
     remove: () => removeApprover(flow, { actorId: added?.byId ?? a, approvalId }, context),
     aside: () => setAside(flow, 'ann', context),
     reassign: () =>
@@ -149,7 +192,8 @@ function checkInvariants(before, flow, { template, directory, applicant }) {
     'no gaps',
   ).toBe(true);
   if (flow.status !== 'in_review') expect(pending, 'nothing waits on a form that is not in review').toEqual([]);
-  if (!template.route.some(({ alongside }) => alongside) && !flow.approvals.some(({ added }) => added)) {
+  // The first release had none of these, and only its flows have their steps rebuilt.
+  if (!template.route.some(({ alongside }) => alongside) && !flow.basis && !flow.approvals.some(({ added }) => added)) {
     expect(flow.steps, 'the steps agree with the events').toMatchObject(withSteps(flow, template.route).steps);
   }
 
@@ -177,8 +221,11 @@ function checkInvariants(before, flow, { template, directory, applicant }) {
     ['current', 'approved'].includes(is.state) &&
     !['excluded', 'has_approved', 'approver_removed'].some((reason) => reasons.includes(reason))
   ) {
-    const places = ({ approvals, vacancies = 0 }) => approvals.length + vacancies;
-    expect(places(is), 'an "all" step keeps its number of signatures').toBeGreaterThanOrEqual(places(was));
+    const places = (some, { id, approvals, vacancies = 0 }) =>
+      approvals.length + vacancies + some.approvals.filter(({ stepId, owed }) => stepId === id && owed).length;
+    expect(places(flow, is), 'an "all" step keeps its number of signatures').toBeGreaterThanOrEqual(
+      places(before, was),
+    );
   }
   for (const { role, approverId, onBehalfOfId = approverId } of pending.filter((task) => task.role)) {
     const owner = directory.people.get(onBehalfOfId);
@@ -222,8 +269,32 @@ function checkSignatures(before, { flow, events }, route) {
       'no step closes over an approval that it is owed',
     ).toBe(true);
   }
+  for (const { id, stepId } of before.approvals.filter(({ owed }) => owed)) {
+    if (flow.steps.find((one) => one.id === stepId).state !== 'approved') continue;
+    const takenBack = expect.objectContaining({ type: 'approver_removed', approvalId: id });
+    expect(events, 'nor over that of an added person who has gone').toContainEqual(takenBack);
+  }
   for (const event of events.filter(({ type, reason }) => type === 'approver_added' || reason === 'passed')) {
     expect(route[event.step - 1]?.passTo).not.toBe('nobody');
+  }
+}
+
+function checkStepValues(before, { flow, events }, [was, is], { fields, route }) {
+  const steps = describeRound(flow);
+  const approvedStep = events.find(({ type }) => type === 'approved')?.step;
+  for (const { key, step } of fields) {
+    if (flow.round === before.round && !(step && step === approvedStep && was[key] === undefined)) {
+      expect(is[key], 'an answer is given once, with the approval of its own step').toBe(was[key]);
+    }
+    if (!step) continue;
+    const { approvals, filledById } = steps[step - 1];
+    const signerIds = approvals.flatMap((task) => (task.decision === 'approved' && !task.added ? task.approverId : []));
+    expect(key in is, 'a field is blank until its step approves in this round').toBe(signerIds.length > 0);
+    expect(signerIds.includes(filledById), 'the step says who filled it in').toBe(key in is);
+  }
+  for (const { order, when } of route) {
+    const isLeftOut = steps[order - 1].state === 'left_out';
+    expect(isLeftOut, 'only an answer that was given leaves a step out').toBe(is[when?.field] <= 5);
   }
 }
 
@@ -289,17 +360,10 @@ function checkNobodyWaitsUnnoticed(before, flow, notices) {
 test('random routes, actions and changes to people hold the invariants', { timeout: 180_000 }, () => {
   const seen = new Map([true, false].map((confidential) => [confidential, new Set()]));
   fc.assert(
-    fc.property(world, ({ heads, route, confidential, moves, ...rest }) => {
+    fc.property(world, ({ heads, confidential, moves, ...rest }) => {
       const people = structuredClone(rest.people);
-      const template = {
-        fields: fieldsOf(
-          { key: 'amount', type: 'number' },
-          { key: 'about', type: 'user' },
-          { key: 'owner', type: 'user', required: true },
-        ),
-        route: renumber(route),
-        confidential,
-      };
+      const template = templateOf(rest.route, confidential);
+      const { route } = template;
       const contextNow = () => {
         const directory = directoryOf(people, {
           root: { headId: heads.root },
@@ -308,11 +372,11 @@ test('random routes, actions and changes to people hold the invariants', { timeo
         });
         return { template, directory, applicant: directory.people.get('ann'), now: NOW, today: '2027-01-05' };
       };
-      let flow = newFlow('r', 'ann');
+      let [flow, values] = [newFlow('r', 'ann'), {}];
       const [chosen, owners, history] = [new Set(), [], [flow]];
       for (const next of storyOf(moves)) {
         const before = JSON.stringify(flow);
-        const outcome = play(flow, history[next.lag] ?? flow, next, people, contextNow);
+        const outcome = play(flow, history[next.lag] ?? flow, next, people, contextNow, values);
         expect(JSON.stringify(flow), 'an action leaves its input alone').toBe(before);
         if (outcome.flow.round > flow.round) {
           chosen.add(next.b);
@@ -329,7 +393,12 @@ test('random routes, actions and changes to people hold the invariants', { timeo
         checkSignatures(flow, outcome, route);
         if (context.directory.holdersOf('admin').length > 0) checkNobodyWaitsUnnoticed(flow, outcome.flow, notices);
         if (confidential) checkConfidence(outcome.flow, notices, context, { people, heads, route, chosen, owners });
-        flow = outcome.flow;
+        checkStepValues(flow, outcome, [values, outcome.values ?? values], template);
+        ({ flow, values = values } = outcome);
+        if (flow.approvals.some(({ owed }) => owed)) seen.get(confidential).add('owed');
+      }
+      for (const { order, state } of flow.steps) {
+        if (route[order - 1]?.when?.field.startsWith('cut')) seen.get(confidential).add(`${state} after a cut`);
       }
       for (const { type, reason, status } of flow.timeline) seen.get(confidential).add(reason).add(type).add(status);
     }),
@@ -353,6 +422,9 @@ test('random routes, actions and changes to people hold the invariants', { timeo
     'approver_removed',
     'has_approved',
     'set_aside',
+    'owed',
+    'left_out after a cut',
+    'approved after a cut',
   ];
   expect([...seen.get(false)]).toEqual(expect.arrayContaining(hardCases));
   expect([...seen.get(true)]).toEqual(expect.arrayContaining([...hardCases, 'excluded']));

@@ -56,6 +56,7 @@ export function move(transition: Transition, { step, task }: Place, details: Mov
   const isQueued = task?.decision === 'queued';
   if (task) task.decision = 'cancelled';
   else if (step.vacancies) step.vacancies -= 1;
+  else transition.replaceOwedTask(step);
 
   // A delegate only acts for the task's owner. Any other move gives the task a new owner, by name and not by role.
   const kept = reason === 'delegated' || reason === 'back' ? task : undefined;

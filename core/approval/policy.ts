@@ -3,7 +3,7 @@ import { isAdmin } from '../people';
 import { Refusal } from '../refusal';
 import type { Routing } from './approvers';
 import { findLapsedTasks } from './eligibility';
-import { isClosed, isEditable, isOpenTask, isSetAside, lastEvent, pendingApprovalOf, tasksAddedBy } from './flow';
+import { isClosed, isEditable, isOutstanding, isSetAside, lastEvent, pendingApprovalOf, tasksAddedBy } from './flow';
 import type { Approval, Flow } from './schema';
 import { stepOf } from './steps';
 import { RECORD_ACTIONS, RECORD_STATUS_LABELS, type RecordAction } from './vocabulary';
@@ -97,7 +97,7 @@ const POLICIES: Record<Command, Policy> = {
   add_approver: SHARE_TASK,
   remove_approver: {
     who: (attempt) => attempt.task?.added?.byId === attempt.actorId && isParticipant(attempt),
-    when: ({ task }) => !!task && isOpenTask(task),
+    when: ({ task }) => !!task && isOutstanding(task),
     taskOf: (flow, actorId) => tasksAddedBy(flow, actorId)[0],
     whyNotThem: 'Only whoever added an approver can take that back.',
     whyNotNow: TASK_IS_GONE,

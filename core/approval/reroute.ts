@@ -2,6 +2,7 @@ import { fallbackReviewerOf, type Choice } from './approvers';
 import { followAbsences } from './delegation';
 import { findBarredPeople } from './distinct';
 import { findLapsedTasks } from './eligibility';
+import { isOpenTask } from './flow';
 import { move } from './move-task';
 import { findApprovers } from './plan-route';
 import { findDueTasks } from './queue';
@@ -29,8 +30,10 @@ interface Lapse {
 /**
  * An "all" step keeps its number of signatures, so that it never closes because someone left. It gives up only that of
  * someone whom it would not ask if it opened now, being excluded or having approved, unless they sign for another.
+ * No step gives up that of someone who was added.
  */
 function isSignatureOwed({ timeline }: Flow, { step, task, reason }: Lapse): boolean {
+  if (task.added) return true;
   if (step.rule === 'any') return false;
   if (reason !== 'excluded' && reason !== 'has_approved') return true;
   return timeline.some(
@@ -86,17 +89,18 @@ function replaceLapsedTasks(transition: Transition, step: Step): void {
   const needsSuccessor = (lapse: Lapse): boolean => {
     if (isSignatureOwed(flow, lapse)) return true;
     if (lapse.reason === 'has_approved' && hasOwnApproval(flow, step)) return false;
-    return !!lapse.task.added || openTasksOn(flow, step.id).every((task) => !!task.added || lapsedTasks.has(task));
+    return openTasksOn(flow, step.id).every((task) => !!task.added || lapsedTasks.has(task));
   };
   const mayRestWithLeaver = !context.template.confidential && !step.distinct;
 
   for (const lapse of lapses) if (needsSuccessor(lapse)) handOver(transition, lapse);
 
-  for (const lapse of lapses.filter(({ task }) => task.decision === 'pending')) {
+  for (const lapse of lapses.filter(({ task }) => isOpenTask(task))) {
     // A leaver cannot sign in, so an ordinary task can rest with them until an admin chooses who follows them.
     if (lapse.reason === 'deactivated' && mayRestWithLeaver && needsSuccessor(lapse)) continue;
     cancel(transition, lapse);
-    if (isSignatureOwed(flow, lapse)) step.vacancies = (step.vacancies ?? 0) + 1;
+    if (lapse.task.added) lapse.task.owed = true;
+    else if (isSignatureOwed(flow, lapse)) step.vacancies = (step.vacancies ?? 0) + 1;
   }
 }
 
@@ -105,6 +109,7 @@ function fillVacancies(transition: Transition, step: Step): void {
   const places = vacanciesOn(flow, step);
   const approvers = places > 0 && findApprovers(flow, step, context);
   if (!approvers || approvers.people.length === 0) return;
+  if (!step.vacancies) transition.replaceOwedTask(step);
   step.vacancies = assign(transition, step, approvers, places) || undefined;
   // The first choice may have had too few people.
   fillVacancies(transition, step);

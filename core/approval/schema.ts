@@ -45,6 +45,8 @@ const approvalSchema = z.object({
   added: z.object({ byId: id, userId: id, when: z.enum(ADDED_WHEN), approvalId: id }).optional(),
   /** A `queued` task waits its turn behind another, and then becomes `pending`. */
   decision: z.enum(['pending', 'queued', ...DECISIONS, 'cancelled']),
+  /** Set on an added person's task that was cancelled with nobody to take it, while its step still needs that approval. */
+  owed: z.boolean().optional(),
   comment: z.string().optional(),
   assignedAt: instant,
   viewedAt: instant.optional(),
@@ -80,7 +82,7 @@ export const flowSchema = z.object({
   snapshot: snapshotSchema.optional(),
   /** What a draft's amounts were typed in. */
   draftCurrency: z.string().optional(),
-  /** Only a form with fields that approvers fill in has one. */
+  /** Only a form with fields that approvers fill in has one. A reply holds it only for someone who is filling them in. */
   basis: roundBasisSchema.optional(),
   /** Whom a confidential form is kept from: the people in its fields, and the applicant's superiors at each submit. */
   exclusions: z.object({ namedIds: z.array(id), superiorIds: z.array(id) }).optional(),

@@ -88,6 +88,10 @@ export function openTasksOn({ approvals }: Flow, stepId: string): Approval[] {
   return approvals.filter((approval) => approval.stepId === stepId && isOpenTask(approval));
 }
 
+export function owedTasksOn({ approvals }: Flow, stepId: string): Approval[] {
+  return approvals.filter((approval) => approval.stepId === stepId && approval.owed);
+}
+
 /** Whether one of the step's own approvers has approved. Those who were added do not count. */
 export function hasOwnApproval(flow: Flow, step: Step): boolean {
   return liveApprovalsOn(flow, step.id).some(({ decision, added }) => decision === 'approved' && !added);

@@ -3,7 +3,7 @@ import { pendingApprovals } from './flow';
 import { requireAllowed, type Command } from './policy';
 import type { Approval, Flow, Step } from './schema';
 import type { EventDetails, RecordEvent } from './schema-events';
-import { currentStepOf, onStep, openSteps, openTasksOn, upcomingSteps } from './steps';
+import { currentStepOf, hasOwnApproval, onStep, openSteps, openTasksOn, owedTasksOn, upcomingSteps } from './steps';
 import type { Decision } from './vocabulary';
 
 export interface FlowContext extends Routing {
@@ -83,6 +83,12 @@ export class Transition {
     return approvals.slice(start);
   }
 
+  /** Whoever fills an empty step that has its own approval already signs in the place of an added person. */
+  replaceOwedTask(step: Step): void {
+    const [task] = owedTasksOn(this.flow, step.id);
+    if (task && hasOwnApproval(this.flow, step)) delete task.owed;
+  }
+
   openStep(step: Step): void {
     step.state = 'current';
     step.openedAt = this.context.now;
@@ -92,6 +98,7 @@ export class Transition {
 
   closeStep(step: Step, state: Ending | 'skipped' | 'stopped'): void {
     for (const approval of openTasksOn(this.flow, step.id)) approval.decision = 'cancelled';
+    for (const approval of owedTasksOn(this.flow, step.id)) delete approval.owed;
     step.state = state;
     step.closedAt = this.context.now;
   }
