@@ -48,6 +48,7 @@ test('an approver’s answers outlast a reload, a cut connection and an approval
   const { attachments } = await company.employee.api.call('GET /records/:id', { params: record });
   expect(attachments).toMatchObject([{ fileName: 'voucher.txt' }]);
 
+  await applicant.addInitScript(() => (window.print = () => undefined));
   await button(applicant, 'More actions').tap();
   await button(applicant, /Print/).tap();
   await expect(applicant.locator('iframe')).toHaveAttribute('srcdoc', /500\.00[^]*Allowed: entered by Fiona Finance/);
