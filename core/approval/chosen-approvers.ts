@@ -31,9 +31,10 @@ export function chooseApprovers(flow: Flow, values: Values, { template }: Routin
   }
 }
 
-/** Whether the approver of an earlier step has yet to say whom this one asks. */
-export function isYetToBeChosen(flow: Flow, step: Step, { template }: Routing): boolean {
+/** Whether the approver of an earlier step has yet to say whom this one asks. The `skipped` steps will have none. */
+export function isYetToBeChosen(flow: Flow, step: Step, { template }: Routing, skipped: readonly Step[]): boolean {
   const choosingOrder = step.chosenId ? undefined : choosingFieldOf(template, step.order)?.step;
+  if (skipped.some(({ order }) => order === choosingOrder)) return false;
   return stepsOfRound(flow).some(
     ({ order, state }) => order === choosingOrder && (state === 'upcoming' || state === 'current'),
   );

@@ -67,7 +67,8 @@ const toBeChosen = (step: Step): PlannedStep => ({ step, outcome: 'asked', peopl
 /** Who would be asked at a step, as things stand. */
 export function planStep(flow: Flow, step: Step, routing: Routing, planned: readonly PlannedStep[] = []): PlannedStep {
   if (isSkipped(flow, step, routing)) return { step, outcome: 'skipped', people: [] };
-  if (isYetToBeChosen(flow, step, routing)) return toBeChosen(step);
+  const skipped = planned.flatMap((one) => (one.outcome === 'skipped' ? one.step : []));
+  if (isYetToBeChosen(flow, step, routing, skipped)) return toBeChosen(step);
   const approvers = findApprovers(flow, step, routing, planned);
   return { step, outcome: approvers.people.length > 0 ? 'asked' : 'no_approver', ...approvers };
 }

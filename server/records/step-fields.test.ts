@@ -230,6 +230,16 @@ test('an approver may choose the next one, but not the applicant', async () => {
   expect(holdersOf(await fillIn(sent, ivy, { next: sam.id }))).toEqual([sam.id]);
 });
 
+test('when the step that would choose the next approver is skipped, the second choice is asked or the submit is blocked', async () => {
+  const publish = (secondChoice?) =>
+    publishForm(admin, {
+      fields: [{ key: 'next', type: 'user', step: 1, required: true }],
+      route: [userStep(ivy), { approverType: 'field', approverRef: 'next', rule: 'any', secondChoice }],
+    });
+  await expect(submitForm(ivy, await publish(), {})).rejects.toThrow('No approver for step 2');
+  expect(holdersOf(await submitForm(ivy, await publish('finance'), {}))).toEqual([fay.id]);
+});
+
 test('a confidential form leaves someone whom an approver names in it', async () => {
   const template = await publishForm(admin, {
     confidential: true,
