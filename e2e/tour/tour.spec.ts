@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+import pLimit from 'p-limit';
 import { expect, test } from '../support';
 import { PHONE_INSETS, setInsets } from '../support/safe-area';
 import { TOUR } from '.';
@@ -9,7 +11,8 @@ test('every screen and state meets WCAG 2.2 AA, cuts nothing off and can be tapp
   test.setTimeout(Object.values(TOUR).flat().length * 20_000);
   const faults = [];
   const paths = [];
-  for (const [area, stops] of Object.entries(TOUR)) {
+  // Each area runs a server and a page of its own.
+  await pLimit(Math.ceil(availableParallelism() / 2)).map(Object.entries(TOUR), async ([area, stops]) => {
     const onFault = (stop, fault) => faults.push(`${area}/${stop.name}: ${fault}`);
     await walk({
       browser,
@@ -20,7 +23,7 @@ test('every screen and state meets WCAG 2.2 AA, cuts nothing off and can be tapp
         for (const fault of await visit.faults()) onFault(stop, fault);
       },
     });
-  }
+  });
   expect(faults).toEqual([]);
   expect(routesMissedBy(paths), 'routes that no stop shows').toEqual([]);
 });
