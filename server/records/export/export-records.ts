@@ -15,10 +15,10 @@ import { searchView } from '../lists/search-view';
 import { RECORD_COLUMNS, recordFrom, type StoredRecord } from '../stored-record';
 import { ExportLayout } from './layout';
 
-/** Small enough that other calls hardly wait on one batch. */
-const BATCH_RECORDS = 200;
+/** Small enough that other calls hardly wait on one batch, and that its memory is soon free again. */
+const BATCH_RECORDS = 50;
 const ROWS_A_TURN = 500;
-/** Counting stops here, for the same reason. */
+/** Counting stops here, so that other calls do not wait on it. */
 const MOST_COUNTED = 10_000;
 
 const FORMATS = {
