@@ -2,16 +2,17 @@ import { expect, test } from 'vitest';
 import { PASSWORD, startServer } from '../testing';
 import { queueHashing } from './hashing-queue';
 
-test('a network may fail twice more for each different person who has signed in from it', async () => {
+test('a large office may fail twice for each different person who has signed in from it', async () => {
   const server = await startServer({ behindProxy: true });
   const company = await server.addCompany();
   const people = [company.admin, await company.addPerson('Ana')];
+  while (people.length < 52) people.push(await company.addPerson(`Colleague${people.length}`));
   const headers = { 'x-forwarded-for': '192.0.2.1' };
   const signIn = async (email: string, companyCode = company.code) =>
     (await server.stranger.attempt('POST /auth/login', { body: { companyCode, email, password: PASSWORD }, headers }))
       .status;
 
-  for (const { user } of [...people, ...people]) await signIn(user.email);
+  for (const { user } of [...people, company.admin]) await signIn(user.email);
   for (let failure = 0; failure < 103; failure++) await signIn('ana@example.com', 'MISTYPED');
   expect(await signIn('ana@example.com')).toBe(200);
   await signIn('ana@example.com', 'MISTYPED');

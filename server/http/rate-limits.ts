@@ -5,8 +5,8 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 
 const MINUTE_MS = 60_000;
-/** A network may fail more often for each person who has signed in from it, since a large office mistypes more. */
-const FAILURES = { base: 100, perPerson: 2, most: 2000, minutes: 10 };
+/** A network that many people have signed in from may fail more often, since a large office mistypes more. */
+const FAILURES = { least: 100, perPerson: 2, most: 2000, minutes: 10 };
 /** How many users or addresses a limiter remembers. */
 const CAPACITY = { cache: 50_000 };
 
@@ -39,7 +39,7 @@ export async function createRateLimits(app: FastifyInstance, callsPerMinute: num
     ...CAPACITY,
     timeWindow,
     max: (_request, network) =>
-      Math.min(FAILURES.base + FAILURES.perPerson * (peopleByNetwork.get(network)?.size ?? 0), FAILURES.most),
+      Math.min(Math.max(FAILURES.least, FAILURES.perPerson * (peopleByNetwork.get(network)?.size ?? 0)), FAILURES.most),
   });
 
   function refuseIfExceeded(state: Awaited<ReturnType<typeof calls>>, reply: FastifyReply, limit: string): void {
@@ -49,7 +49,7 @@ export async function createRateLimits(app: FastifyInstance, callsPerMinute: num
   }
 
   const callLimit = `The limit is ${countOf(callsPerMinute, 'call')} a minute`;
-  const failureLimit = `Too many failed tries from this network (at least ${FAILURES.base} in ${FAILURES.minutes} minutes)`;
+  const failureLimit = `Too many failed tries from this network (at least ${FAILURES.least} in ${FAILURES.minutes} minutes)`;
   const limits: RateLimits = {
     async countCall(request, reply) {
       if (callsPerMinute > 0) refuseIfExceeded(await calls(request), reply, callLimit);
