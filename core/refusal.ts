@@ -50,6 +50,6 @@ export function invalidField(key: string, message: string): Refusal {
   return new Refusal('invalid', message, { fields: { [key]: message } });
 }
 
-export function refuseIfInvalid(fields: FieldErrors, message: string): void {
+export function refuseIfInvalid(fields: FieldErrors, message = 'Some fields need your attention.'): void {
   if (Object.keys(fields).length > 0) throw new Refusal('invalid', message, { fields });
 }

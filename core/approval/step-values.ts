@@ -23,8 +23,6 @@ import { stepOf, stepsOfRound, upcomingSteps } from './steps';
 import type { Transition } from './transition';
 import type { Decision } from './vocabulary';
 
-const NEEDS_ATTENTION = 'Some fields need your attention.';
-
 export interface StepAnswers {
   decision: Decision;
   values?: Values;
@@ -57,14 +55,14 @@ export function fillInStep(transition: Transition, task: Approval, answers: Step
   const { fields, checks, route } = context.template;
   const { decision, values = {}, round } = answers;
   const turn = stepTurnOf(flow, task, fields);
-  refuseIfInvalid(checkStepOwnership(fields, turn?.step, round?.submitted ?? {}, values), NEEDS_ATTENTION);
+  refuseIfInvalid(checkStepOwnership(fields, turn?.step, round?.submitted ?? {}, values));
   if (!turn || decision !== 'approved') return undefined;
   if (!round) throw new Error(`Step ${task.stepId} of record ${flow.id} cannot be approved without the round's values`);
 
   const typed = withStepValues(fields, turn.step, round.submitted, values);
   const answered = withUntickedBoxes(fieldsOfStep(fields, turn.step), typed);
   const form = resolveForm(fields, answered, round.formulaContext, checks, turn);
-  refuseIfInvalid({ ...checkChosenApprovers(values, context), ...checkForm(form) }, NEEDS_ATTENTION);
+  refuseIfInvalid({ ...checkChosenApprovers(values, context), ...checkForm(form) });
 
   stepOf(flow, task).filledById = task.approverId;
   flow.basis = takeBasis(fields, form.values, round.formulaContext, turn.basis);

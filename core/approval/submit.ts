@@ -45,10 +45,7 @@ export function submit(before: Flow, command: Submit, context: FlowContext): Sub
   if (round !== undefined && round !== before.round + 1) throw movedOn(before);
 
   const form = resolveForm(context.template.fields, command.values, command.formulaContext, context.template.checks);
-  refuseIfInvalid(
-    { ...checkChosenApprovers(form.values, context), ...checkForm(form) },
-    'Some fields need your attention.',
-  );
+  refuseIfInvalid({ ...checkChosenApprovers(form.values, context), ...checkForm(form) });
   const { draftCurrency = currency } = before;
   if (draftCurrency !== currency && hasAmounts(context.template.fields, form.values)) {
     const message = `Amounts are now in ${currency}, not ${draftCurrency}. Check each amount and save the form again.`;

@@ -59,5 +59,5 @@ export async function admitValues(
 function requirePresentPeople(fields: readonly Field[], values: Values, directory: Directory): void {
   const absent = referencesIn(fields, values, 'user').filter(({ id }) => !directory.present(id));
   const errors = absent.map(({ path }) => [path, 'Choose someone who works at your company.'] as const);
-  refuseIfInvalid(Object.fromEntries(errors), 'Some fields need your attention.');
+  refuseIfInvalid(Object.fromEntries(errors));
 }

@@ -48,7 +48,7 @@ export async function withRelatedForms(
       : `A form can name at most ${LIMITS.relatedForms} others.`;
     if (problem) errors[path] = problem;
   }
-  refuseIfInvalid(errors, 'Some fields need your attention.');
+  refuseIfInvalid(errors);
 
   // Every reader gets these names, so they say only what someone with no right to the form may know.
   const names = { ...snapshot.names };
