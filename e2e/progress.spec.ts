@@ -1,4 +1,4 @@
-import { decide, expect, expectAccessible, publishTemplate, submitForm, test, type Page } from './support';
+import { decide, expect, expectAccessible, publishTemplate, submitForm, test } from './support';
 import { button, choosePerson, shown } from './support/filling';
 import { headline, stop, untilLive } from './support/form-detail';
 

@@ -1,4 +1,4 @@
-import type { SettingProblems } from '../forms';
+import { kindOf, type SettingProblems } from '../forms';
 import type { RouteStep, TemplateDefinition } from './schema';
 import { stageAt } from './stages';
 
@@ -11,7 +11,7 @@ function checkChoosingField(
   const field = fields.find(({ key }) => key === approverRef);
   if (!field)
     return approverRef ? 'The field that chose this approver is gone. Choose another.' : 'Choose a person field.';
-  if (field.type !== 'user') return `“${field.label}” is not a person field.`;
+  if (kindOf(field.type).refersTo !== 'user') return `“${field.label}” is not a person field.`;
   if (!field.required) return `Make “${field.label}” required, so that this step always has someone to ask.`;
   if (field.showIf && !when && !secondChoice) {
     return `“${field.label}” is sometimes hidden. Give this step a condition or a second choice.`;

@@ -1,5 +1,4 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { FormStore } from '@/components/fields/form-store';

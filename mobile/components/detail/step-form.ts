@@ -117,7 +117,9 @@ export function useStepForm(record: FormRecord, task: Approval | undefined): Ste
 
   // Within a round, the values change only when a step that was pending is no longer.
   const pendingSteps = turn?.pending.join();
-  const follow = useEffectEvent(() => turn && form?.follow(record, turn));
-  useEffect(() => void follow(), [pendingSteps]);
+  const follow = useEffectEvent(() => {
+    if (turn) form?.follow(record, turn);
+  });
+  useEffect(() => follow(), [pendingSteps]);
   return form;
 }

@@ -1,5 +1,5 @@
 import type { FormWarning } from '@form-approval/core/api';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 

@@ -65,7 +65,10 @@ export function startLiveUpdates(userId: string): () => void {
     path: apiPath('GET /events'),
     headers: { Prefer: 'draft-events, list-updates, read-events' },
     onMessage(message) {
-      if (message.type === 'read') return refreshNotifications();
+      if (message.type === 'read') {
+        refreshNotifications();
+        return;
+      }
       const { recordId, type, lists, notification } = message;
       if (lists && type !== 'viewed') applyListUpdate(recordId, lists);
       if (mayHoldStaleNotice(recordId, !lists || !!lists.row)) refreshNotifications();

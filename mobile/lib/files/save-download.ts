@@ -12,7 +12,7 @@ export function saveDownload<Name extends EndpointName>(
   name: Name,
   query: Sent<Name, 'query'>,
   title: string,
-  format: ExportFormat = 'csv',
+  format: ExportFormat,
 ): Promise<void> {
   const path = axios.getUri({ url: apiPath(name), params: query });
   return shareWritten({ name: `${title}.${format}`, mime: EXPORT_MIME_TYPES[format] }, (file) =>

@@ -36,7 +36,7 @@ export const earlier = (a: string, b: string): string => (a < b ? a : b);
 
 const spanOfDays = (from = '', to = ''): Span => ({ floor: dayPrefix(from), ceiling: dayPrefix(to) + END });
 
-const overlapOf = (a: Span, b: Span = a): Span => ({
+const overlapOf = (a: Span, b = a): Span => ({
   floor: later(a.floor, b.floor),
   ceiling: earlier(a.ceiling, b.ceiling),
 });

@@ -89,7 +89,7 @@ export default function ImportScreen(): ReactElement {
 
 function Instructions(): ReactElement {
   const sample = useMutation({
-    mutationFn: () => saveDownload('GET /users/import/sample', undefined, 'Sample staff list'),
+    mutationFn: () => saveDownload('GET /users/import/sample', undefined, 'Sample staff list', 'csv'),
   });
   return (
     <>
