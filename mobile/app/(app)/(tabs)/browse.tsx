@@ -35,7 +35,12 @@ export default function BrowseScreen(): ReactElement {
 
   const exporting = useMutation({
     mutationFn: (query: ExportQuery) =>
-      saveDownload('GET /records/export', query, exportTitle(query, templateNameOf(query.templateId)), query.format),
+      saveDownload(
+        'GET /records/export',
+        query,
+        exportTitle(query, templateNameOf(query.templateId)),
+        query.format ?? 'csv',
+      ),
   });
 
   function open(purpose: typeof sheet): void {
