@@ -10,6 +10,8 @@ import type { View } from './search-view';
 
 /** Looking up one person's forms takes about as long as scanning this many records. */
 const RECORDS_PER_SEEK = 8;
+/** A page is first sought among the company's newest records, up to this many for each of its rows. */
+const NEWEST_PER_ROW = 40;
 const LEAST_DEPTH = 8;
 const DEPTH_GROWTH = 4;
 const WHOLE_DAY = 'yyyyMMdd'.length;
@@ -79,7 +81,8 @@ export function browseView(caller: Caller, browsed: BrowsedTemplate[]): View {
 
 /**
  * The positions of the newest `count` matching records of these templates. One index finds the candidates: the serial
- * numbers', the applicants', the departments' or the templates'. The other filters are checked on each candidate.
+ * numbers', the company's, the applicants', the departments' or the templates'. The other filters are checked on each
+ * candidate.
  */
 async function browsePositions(
   db: CompanyDb,
@@ -132,6 +135,11 @@ async function browsePositions(
     applicantIds !== undefined && applicantIds.length * RECORDS_PER_SEEK <= depth * templateIds.length;
 
   if (templateIds.length === 1 && !isByDepartment && !applicantIds) return newest(byTemplate, search, count);
+  if (search.order === 'submitted' && !serial && !arePeopleFew()) {
+    const ofPeople: Condition[] = applicantIds ? [() => db.isAmongUnindexed('applicantId', applicantIds)] : [];
+    const page = await scanNewest(db, [matching(db, { status }), ...inReach, ...ofPeople], search, count);
+    if (page.length === count) return page;
+  }
 
   // Reads ever deeper into the templates' records, unless reading each named person's has become the shorter way.
   const found: string[] = [];
@@ -141,6 +149,26 @@ async function browsePositions(
     ceiling = floor;
   }
   return found;
+}
+
+/** One short read that fills the page whenever matches are common. Otherwise it gives fewer than `count`. */
+async function scanNewest(db: CompanyDb, conditions: Condition[], span: Span, count: number): Promise<string[]> {
+  const newest = db
+    .selectFrom('records')
+    .select(['position', 'templateId', 'status', 'applicantId', 'departmentId'])
+    .where(isBrowsable)
+    .where('templateVersion', '>', sql.lit(0))
+    .where(within('position', span))
+    .orderBy('position', 'desc')
+    .limit(count * NEWEST_PER_ROW);
+  const rows = await db
+    .selectFrom(newest.as('records'))
+    .select('position')
+    .where((eb) => eb.and(conditions.map((condition) => condition(eb))))
+    .orderBy('position', 'desc')
+    .limit(count)
+    .execute();
+  return rows.map(({ position }) => position);
 }
 
 /**

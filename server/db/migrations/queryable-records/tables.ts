@@ -63,6 +63,13 @@ export async function createIndexes(schema: Schema): Promise<void> {
   await index('by_applicant', ['applicantId', 'segment', 'position', 'templateId', 'status', 'browsable']);
   await index('by_template', ['templateId', 'position', 'serialNo', 'applicantId'], 'browsable = 1');
   await index('by_status', ['templateId', 'status', 'position', 'applicantId', 'departmentId'], 'browsable = 1');
+  // Planners would take this index for its order, and scan every record for a rare template. So it has a condition that
+  // always holds, and serves only the query that repeats it.
+  await index(
+    'by_position',
+    ['position', 'templateId', 'status', 'applicantId', 'departmentId'],
+    'browsable = 1 and "templateVersion" > 0',
+  );
   await index('by_department', ['departmentId', 'templateId', 'position'], 'browsable = 1');
   await index(
     'by_closing',
