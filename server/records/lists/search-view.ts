@@ -8,6 +8,8 @@ import { matching, narrowToSerial, newestOf, type Condition, type Search } from 
 const SCAN_SIZES = [128, 512, 2048] as const;
 /** Reading this many hits from the index takes about as long as scanning one record. */
 const HITS_PER_SCANNED = 8;
+/** Words in this share of the scanned records fill a page sooner than the index could list their hits. */
+const COMMON_SHARE = 1 / 64;
 const CHECKED_AT_ONCE = 200;
 const PLACED_AT_ONCE = 1024;
 
@@ -47,7 +49,8 @@ async function findByWords(db: CompanyDb, view: View, search: Search, count: num
     if (found.length >= count || ceiling === undefined) return found;
 
     rest = { ...search, ceiling };
-    const hits = turn < SCAN_SIZES.length && (await lookUpWords(db, search.words, size * HITS_PER_SCANNED));
+    const needsIndex = turn < SCAN_SIZES.length && found.length < size * COMMON_SHARE;
+    const hits = needsIndex && (await lookUpWords(db, search.words, size * HITS_PER_SCANNED));
     if (hits) return [...found, ...(await keepInView(db, view, rest, hits, count - found.length))];
     await nextTurn();
   }
