@@ -13,7 +13,7 @@ const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800]/gu;
 
 /** Whether the text shows nothing, since it has only spaces, control codes and invisible characters. */
 export function isBlankText(text: string): boolean {
-  return /^[\s\p{Cc}]*$/u.test(text.replace(INVISIBLE, ''));
+  return !/[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u.test(text);
 }
 
 /** The text without its outer spaces, or "" if it shows nothing. Joiners stay, since words and emoji need them. */

@@ -11,12 +11,22 @@ export interface Answers {
 function meaningOf(field: Field, value: unknown): unknown {
   if (field.computed || field.step !== undefined || isBlank(field.type, value)) return undefined;
   if (isTable(field)) {
-    const rows = rowsOf(field, value)
-      .map((row) => (field.columns ?? []).map((column) => meaningOf(column, row[column.key])))
-      .filter((cells) => cells.some((cell) => cell !== undefined));
+    const rows = rowsOf(field, value).flatMap((row) => hashOfRow(field, row) ?? []);
     return rows.length > 0 ? rows : undefined;
   }
   return normalizeValue(field, value);
+}
+
+const rowHashes = new WeakMap<Values, { table: Field; hash: string | undefined }>();
+
+/** An empty row has none. An edit replaces only its own row, so a keystroke in a long table hashes one. */
+function hashOfRow(table: Field, row: Values): string | undefined {
+  const known = rowHashes.get(row);
+  if (known?.table === table) return known.hash;
+  const cells = (table.columns ?? []).map((column) => meaningOf(column, row[column.key]));
+  const hash = cells.some((cell) => cell !== undefined) ? hashKey(cells) : undefined;
+  rowHashes.set(row, { table, hash });
+  return hash;
 }
 
 /** The fields that two sets of values, as typed, answer differently. */
