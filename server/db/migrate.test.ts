@@ -2,9 +2,14 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { openStore, type StoreLocation } from '.';
 import { testLocation } from '../testing/test-location';
+import { accounts } from './migrations/accounts';
 import type { Migration } from './schema';
 
-const notes: Migration = (schema) => schema.table('notes', { id: 'integer', text: 'text' }, { key: ['id'] });
+const notes: Migration = async (schema) => {
+  // Each connection to PostgreSQL prepares a statement on the companies' table.
+  await accounts(schema);
+  await schema.table('notes', { id: 'integer', text: 'text' }, { key: ['id'] });
+};
 const ROWS = 700;
 
 async function oldDatabase() {
