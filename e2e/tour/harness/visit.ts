@@ -33,7 +33,10 @@ export class Visit {
   /** Call it before the page loads. */
   static async prepare(page: Page): Promise<Visit> {
     await page.addInitScript(inspectorScript());
-    return new Visit(page, await page.context().newCDPSession(page));
+    const devTools = await page.context().newCDPSession(page);
+    // At each load Chromium takes the insets from the newest session.
+    await setInsets(devTools, VIEWS[390].insets);
+    return new Visit(page, devTools);
   }
 
   async settle({ isLoading = false } = {}): Promise<void> {
